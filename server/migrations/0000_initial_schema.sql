@@ -1,0 +1,406 @@
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea",
+	CONSTRAINT "socket_io_attachments_id_unique" UNIQUE("id")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"phone" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"used_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "user_blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "user_blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"phone" text NOT NULL,
+	"role" text DEFAULT 'consumer' NOT NULL,
+	"nickname" text NOT NULL,
+	"avatar_key" uuid,
+	"city_code" text DEFAULT '310000' NOT NULL,
+	"birth_date" date,
+	"locale" text DEFAULT 'zh' NOT NULL,
+	"aftercare_reminders_enabled" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_phone_unique" UNIQUE("phone"),
+	CONSTRAINT "users_role" CHECK ("users"."role" in ('consumer', 'doctor', 'clinic', 'reviewer'))
+);
+--> statement-breakpoint
+CREATE TABLE "cities" (
+	"code" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"name_en" text NOT NULL,
+	"pinyin" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "clinic_doctors" (
+	"clinic_id" uuid NOT NULL,
+	"doctor_id" uuid NOT NULL,
+	CONSTRAINT "clinic_doctors_clinic_id_doctor_id_pk" PRIMARY KEY("clinic_id","doctor_id")
+);
+--> statement-breakpoint
+CREATE TABLE "clinic_operators" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"clinic_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "clinics" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"name_en" text,
+	"description" text DEFAULT '' NOT NULL,
+	"description_en" text,
+	"licence_no" text NOT NULL,
+	"licence_photo_keys" uuid[] DEFAULT '{}' NOT NULL,
+	"verification" text DEFAULT 'pending' NOT NULL,
+	"rejection_reason" text,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	"verified_at" timestamp (3) with time zone,
+	"curated" boolean DEFAULT false NOT NULL,
+	"city_code" text NOT NULL,
+	"district" text NOT NULL,
+	"district_en" text,
+	"address" text NOT NULL,
+	"address_en" text,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"opening_hours" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"photo_keys" uuid[] DEFAULT '{}' NOT NULL,
+	"search_vector" "tsvector" DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "clinics_verification" CHECK ("clinics"."verification" in ('pending', 'verified', 'rejected'))
+);
+--> statement-breakpoint
+CREATE TABLE "doctors" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"name" text NOT NULL,
+	"name_en" text,
+	"title" text DEFAULT '' NOT NULL,
+	"title_en" text,
+	"biography" text DEFAULT '' NOT NULL,
+	"biography_en" text,
+	"practice_start_year" integer,
+	"specialties" text[] NOT NULL,
+	"photo_key" uuid,
+	"licence_no" text NOT NULL,
+	"licence_photo_keys" uuid[] DEFAULT '{}' NOT NULL,
+	"verification" text DEFAULT 'pending' NOT NULL,
+	"rejection_reason" text,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	"verified_at" timestamp (3) with time zone,
+	"search_vector" "tsvector" DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "doctors_userId_unique" UNIQUE("user_id"),
+	CONSTRAINT "doctors_verification" CHECK ("doctors"."verification" in ('pending', 'verified', 'rejected'))
+);
+--> statement-breakpoint
+CREATE TABLE "listing_price_history" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"price_cny" integer NOT NULL,
+	"replaced_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"city_code" text NOT NULL,
+	"treatment_id" uuid NOT NULL,
+	"doctor_ids" uuid[] NOT NULL,
+	"title" text NOT NULL,
+	"title_en" text,
+	"inclusions" text NOT NULL,
+	"inclusions_en" text,
+	"duration_minutes" integer NOT NULL,
+	"price_cny" integer NOT NULL,
+	"deposit_cny" integer NOT NULL,
+	"insured" boolean NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"archived_at" timestamp (3) with time zone,
+	"search_vector" "tsvector" DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "listings_deposit_within_price" CHECK ("listings"."deposit_cny" between 0 and "listings"."price_cny"),
+	CONSTRAINT "listings_archived_inactive" CHECK ("listings"."archived_at" is null or not "listings"."active")
+);
+--> statement-breakpoint
+CREATE TABLE "treatments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"slug" text,
+	"category" text NOT NULL,
+	"name" text NOT NULL,
+	"name_en" text NOT NULL,
+	"summary" text NOT NULL,
+	"summary_en" text NOT NULL,
+	"description" text NOT NULL,
+	"description_en" text NOT NULL,
+	"risks" text NOT NULL,
+	"risks_en" text NOT NULL,
+	"aliases" text[] DEFAULT '{}' NOT NULL,
+	"anaesthesia" text NOT NULL,
+	"recovery_days" integer NOT NULL,
+	"photo_key" uuid,
+	"search_vector" "tsvector" DEFAULT '' NOT NULL,
+	CONSTRAINT "treatments_slug_unique" UNIQUE("slug"),
+	CONSTRAINT "treatments_category" CHECK ("treatments"."category" in ('eye', 'nose', 'skin', 'injectable', 'body', 'other'))
+);
+--> statement-breakpoint
+CREATE TABLE "clinic_diary_totals" (
+	"clinic_id" uuid PRIMARY KEY NOT NULL,
+	"diary_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"uploader_id" uuid,
+	"file_name" text NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"owner_type" text,
+	"owner_id" uuid,
+	"is_public" boolean DEFAULT false NOT NULL,
+	"is_reviewer_readable" boolean DEFAULT false NOT NULL,
+	"reader_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "review_decisions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"reviewer_id" uuid NOT NULL,
+	"subject_type" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"amount" integer,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"parameters" jsonb NOT NULL,
+	"link_type" text,
+	"link_id" uuid,
+	"deduplication_key" text,
+	"read_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "notifications_deduplicationKey_unique" UNIQUE("deduplication_key")
+);
+--> statement-breakpoint
+CREATE TABLE "clinic_feedback_totals" (
+	"clinic_id" uuid PRIMARY KEY NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"rating_sum" integer DEFAULT 0 NOT NULL,
+	"price_sample_count" integer DEFAULT 0 NOT NULL,
+	"price_match_count" integer DEFAULT 0 NOT NULL,
+	"doctor_sample_count" integer DEFAULT 0 NOT NULL,
+	"doctor_match_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "order_feedback" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"treatment_id" uuid NOT NULL,
+	"city_code" text NOT NULL,
+	"rating" integer NOT NULL,
+	"final_price" integer,
+	"doctor_matched" boolean,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "order_feedback_rating" CHECK ("order_feedback"."rating" between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "treatment_popularity" (
+	"city_code" text NOT NULL,
+	"treatment_id" uuid NOT NULL,
+	"order_count" integer NOT NULL,
+	CONSTRAINT "treatment_popularity_city_code_treatment_id_pk" PRIMARY KEY("city_code","treatment_id")
+);
+--> statement-breakpoint
+CREATE TABLE "claims" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"state" text NOT NULL,
+	"reason" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"photos" uuid[] DEFAULT '{}' NOT NULL,
+	"requested_amount" integer NOT NULL,
+	"amount" integer,
+	"decision_reason" text,
+	"reviewing_at" timestamp (3) with time zone,
+	"decided_at" timestamp (3) with time zone,
+	"paid_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "claims_state" CHECK ("claims"."state" in ('submitted', 'reviewing', 'approved', 'rejected', 'paid'))
+);
+--> statement-breakpoint
+CREATE TABLE "insurance_policies" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"policy_no" text NOT NULL,
+	"state" text DEFAULT 'active' NOT NULL,
+	CONSTRAINT "insurance_policies_orderId_unique" UNIQUE("order_id"),
+	CONSTRAINT "insurance_policies_policyNo_unique" UNIQUE("policy_no")
+);
+--> statement-breakpoint
+CREATE TABLE "order_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"from_state" text,
+	"to_state" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"idempotency_key" text,
+	"listing_id" uuid NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"treatment_id" uuid NOT NULL,
+	"doctor_id" uuid,
+	"city_code" text NOT NULL,
+	"title" text NOT NULL,
+	"title_en" text,
+	"inclusions" text NOT NULL,
+	"inclusions_en" text,
+	"duration_minutes" integer NOT NULL,
+	"insured" boolean NOT NULL,
+	"payment_option" text NOT NULL,
+	"amount" integer NOT NULL,
+	"deposit" integer NOT NULL,
+	"paid" integer DEFAULT 0 NOT NULL,
+	"refunded" integer DEFAULT 0 NOT NULL,
+	"compensated" integer DEFAULT 0 NOT NULL,
+	"state" text DEFAULT 'pending_payment' NOT NULL,
+	"booking_at" timestamp (3) with time zone,
+	"booking_status" text,
+	"redeem_code" text,
+	"payment_ref" text,
+	"paid_at" timestamp (3) with time zone,
+	"redeemed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "orders_redeemCode_unique" UNIQUE("redeem_code"),
+	CONSTRAINT "orders_idempotency" UNIQUE("user_id","idempotency_key"),
+	CONSTRAINT "orders_state" CHECK ("orders"."state" in ('pending_payment', 'paid', 'booked', 'redeemed', 'refund_requested', 'refunded', 'cancelled')),
+	CONSTRAINT "orders_paid_within_amount" CHECK ("orders"."paid" between 0 and "orders"."amount"),
+	CONSTRAINT "orders_returned_within_paid" CHECK ("orders"."refunded" >= 0 and "orders"."compensated" >= 0 and "orders"."refunded" + "orders"."compensated" <= "orders"."paid")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"amount" integer NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"reference" text,
+	"payment_url" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "transfers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"claim_id" uuid,
+	"type" text NOT NULL,
+	"amount" integer NOT NULL,
+	"payment_reference" text NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"reference" text,
+	"completed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "transfers_claimId_unique" UNIQUE("claim_id"),
+	CONSTRAINT "transfers_amount_positive" CHECK ("transfers"."amount" > 0)
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clinic_doctors" ADD CONSTRAINT "clinic_doctors_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clinic_doctors" ADD CONSTRAINT "clinic_doctors_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clinic_operators" ADD CONSTRAINT "clinic_operators_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clinic_operators" ADD CONSTRAINT "clinic_operators_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clinics" ADD CONSTRAINT "clinics_city_code_cities_code_fk" FOREIGN KEY ("city_code") REFERENCES "public"."cities"("code") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "doctors" ADD CONSTRAINT "doctors_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listing_price_history" ADD CONSTRAINT "listing_price_history_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_treatment_id_treatments_id_fk" FOREIGN KEY ("treatment_id") REFERENCES "public"."treatments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clinic_diary_totals" ADD CONSTRAINT "clinic_diary_totals_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clinic_feedback_totals" ADD CONSTRAINT "clinic_feedback_totals_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_feedback" ADD CONSTRAINT "order_feedback_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_feedback" ADD CONSTRAINT "order_feedback_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_feedback" ADD CONSTRAINT "order_feedback_treatment_id_treatments_id_fk" FOREIGN KEY ("treatment_id") REFERENCES "public"."treatments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "treatment_popularity" ADD CONSTRAINT "treatment_popularity_treatment_id_treatments_id_fk" FOREIGN KEY ("treatment_id") REFERENCES "public"."treatments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "insurance_policies" ADD CONSTRAINT "insurance_policies_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_treatment_id_treatments_id_fk" FOREIGN KEY ("treatment_id") REFERENCES "public"."treatments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_phone_created_at_index" ON "sign_in_codes" USING btree ("phone","created_at");--> statement-breakpoint
+CREATE INDEX "user_blocks_blocked_id_index" ON "user_blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "clinic_doctors_doctor_id_index" ON "clinic_doctors" USING btree ("doctor_id");--> statement-breakpoint
+CREATE INDEX "clinic_operators_clinic_id_index" ON "clinic_operators" USING btree ("clinic_id");--> statement-breakpoint
+CREATE INDEX "clinics_city_code_index" ON "clinics" USING btree ("city_code");--> statement-breakpoint
+CREATE INDEX "clinics_search_vector_index" ON "clinics" USING gin ("search_vector");--> statement-breakpoint
+CREATE INDEX "doctors_search_vector_index" ON "doctors" USING gin ("search_vector");--> statement-breakpoint
+CREATE INDEX "listing_price_history_listing_id_replaced_at_index" ON "listing_price_history" USING btree ("listing_id","replaced_at");--> statement-breakpoint
+CREATE INDEX "listings_clinic_id_index" ON "listings" USING btree ("clinic_id");--> statement-breakpoint
+CREATE INDEX "listings_offers" ON "listings" USING btree ("treatment_id","city_code","price_cny","id") WHERE "listings"."active";--> statement-breakpoint
+CREATE INDEX "listings_doctor_ids_index" ON "listings" USING gin ("doctor_ids");--> statement-breakpoint
+CREATE INDEX "listings_search_vector_index" ON "listings" USING gin ("search_vector");--> statement-breakpoint
+CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "photos_unattached" ON "photos" USING btree ("created_at") WHERE "photos"."owner_id" is null;--> statement-breakpoint
+CREATE INDEX "review_decisions_created_at_id_index" ON "review_decisions" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "order_feedback_clinic_id_index" ON "order_feedback" USING btree ("clinic_id");--> statement-breakpoint
+CREATE INDEX "order_feedback_treatment_id_city_code_final_price_index" ON "order_feedback" USING btree ("treatment_id","city_code","final_price");--> statement-breakpoint
+CREATE INDEX "claims_order_id_index" ON "claims" USING btree ("order_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "claims_one_open_per_order" ON "claims" USING btree ("order_id") WHERE "claims"."state" in ('submitted', 'reviewing');--> statement-breakpoint
+CREATE INDEX "claims_queue" ON "claims" USING btree ("created_at","id") WHERE "claims"."state" in ('submitted', 'reviewing');--> statement-breakpoint
+CREATE INDEX "order_events_order_id_index" ON "order_events" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "orders_user_id_created_at_id_index" ON "orders" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_clinic_bookings" ON "orders" USING btree ("clinic_id","booking_at") WHERE "orders"."booking_at" is not null;--> statement-breakpoint
+CREATE INDEX "orders_doctor_bookings" ON "orders" USING btree ("doctor_id","booking_at") WHERE "orders"."booking_at" is not null;--> statement-breakpoint
+CREATE INDEX "orders_unpaid" ON "orders" USING btree ("created_at") WHERE "orders"."state" = 'pending_payment';--> statement-breakpoint
+CREATE INDEX "payments_order_id_index" ON "payments" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "payments_pending" ON "payments" USING btree ("created_at") WHERE "payments"."state" = 'pending';--> statement-breakpoint
+CREATE INDEX "transfers_order_id_index" ON "transfers" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "transfers_unsettled" ON "transfers" USING btree ("state","created_at") WHERE "transfers"."state" <> 'succeeded';

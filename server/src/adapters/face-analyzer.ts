@@ -1,0 +1,7 @@
+export interface FaceAnalyzer {
+    close(): Promise<void>;
+}
+
+export function createFaceAnalyzer(): FaceAnalyzer {
+    return { close: () => Promise.resolve() };
+}

@@ -1,0 +1,17 @@
+import { drizzle } from "drizzle-orm/node-postgres";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import { Logger as WorkerLogger, runMigrations as migrateJobQueue } from "graphile-worker";
+import pg from "pg";
+
+/** Applies pending migrations from ./migrations. An advisory lock serializes concurrent runs. */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+    const client = new pg.Client({ connectionString: databaseUrl });
+    await client.connect();
+    try {
+        await client.query("select pg_advisory_lock(hashtext('migrate'))");
+        await migrateJobQueue({ connectionString: databaseUrl, logger: new WorkerLogger(() => () => undefined) });
+        await migrate(drizzle({ client }), { migrationsFolder: "migrations" });
+    } finally {
+        await client.end();
+    }
+}

@@ -1,0 +1,17 @@
+import { bigint, bigserial, customType, integer, pgTable, timestamp, varchar } from "drizzle-orm/pg-core";
+
+const bytea = customType<{ data: Buffer }>({ dataType: () => "bytea" });
+
+/** Layout defined by rate-limiter-flexible. */
+export const rateLimits = pgTable("rate_limits", {
+    key: varchar({ length: 255 }).primaryKey(),
+    points: integer().notNull().default(0),
+    expire: bigint({ mode: "number" }),
+});
+
+/** Layout defined by @socket.io/postgres-adapter. */
+export const socketIoAttachments = pgTable("socket_io_attachments", {
+    id: bigserial({ mode: "number" }).unique(),
+    createdAt: timestamp({ withTimezone: true }).defaultNow(),
+    payload: bytea(),
+});

@@ -1,0 +1,5 @@
+import type { ErrorDefinitions, NotificationDefinitions } from "./definitions";
+
+export const providerErrors = {} satisfies ErrorDefinitions;
+
+export const providerNotifications = {} satisfies NotificationDefinitions;

@@ -1,0 +1,20 @@
+import { createHttpPaymentGateway } from "@/adapters/http-payment-gateway";
+import { createHttpSmsSender } from "@/adapters/sms-sender";
+import { createDiskPhotoStore } from "@/adapters/photo-store";
+import { createFaceAnalyzer } from "@/adapters/face-analyzer";
+import { createApp } from "@/app";
+import { parseEnvironment, productionEnvironmentSchema } from "@/config";
+import { createDependencies } from "@/create-dependencies";
+import { startServer } from "@/start-server";
+import { runCommand } from "@/utils/run-command";
+
+await runCommand(async () => {
+    const environment = parseEnvironment(productionEnvironmentSchema);
+    const dependencies = createDependencies(environment, {
+        smsSender: createHttpSmsSender({ url: environment.SMS_URL, secret: environment.SMS_SECRET }),
+        paymentGateway: createHttpPaymentGateway({ url: environment.PAYMENT_URL, secret: environment.PAYMENT_SECRET }),
+        faceAnalyzer: createFaceAnalyzer(),
+        photoStore: createDiskPhotoStore(environment.MEDIA_DIRECTORY),
+    });
+    await startServer(dependencies, createApp(dependencies), environment.PORT);
+});

@@ -1,0 +1,51 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import type { AddressInfo } from "node:net";
+import { getRequestListener } from "@hono/node-server";
+import { createAdapter } from "@socket.io/postgres-adapter";
+import type { Hono } from "hono";
+import type { Dependencies } from "@/dependencies";
+import { startWorker } from "@/jobs/worker";
+import { serverJobs } from "@/server-modules";
+import { registerSocketHandlers } from "@/sockets";
+
+export interface RunningServer {
+    port: number;
+    stop: () => Promise<void>;
+}
+
+type FetchHandler = Pick<Hono, "fetch">;
+
+/** Serves HTTP and Socket.IO on `port`. Stopping waits for requests in progress. */
+export async function startHttpServer(
+    dependencies: Dependencies,
+    app: FetchHandler,
+    port: number,
+): Promise<RunningServer> {
+    const { socketServer, database, logger } = dependencies;
+    const httpServer = createServer(getRequestListener(app.fetch));
+    socketServer.adapter(
+        createAdapter(database.$client, { errorHandler: (error) => logger.error({ error }, "Socket adapter failed") }),
+    );
+    socketServer.attach(httpServer);
+    registerSocketHandlers(dependencies);
+    await once(httpServer.listen(port), "listening");
+    return { port: (httpServer.address() as AddressInfo).port, stop: () => socketServer.close() };
+}
+
+/** Starts the HTTP server and the job worker, and shuts both down gracefully on SIGINT or SIGTERM. */
+export async function startServer(dependencies: Dependencies, app: FetchHandler, port: number): Promise<RunningServer> {
+    const httpServer = await startHttpServer(dependencies, app, port);
+    const worker = await startWorker(dependencies, serverJobs);
+
+    async function stopServer(): Promise<void> {
+        await Promise.all([httpServer.stop(), worker.stop()]);
+        await dependencies.faceAnalyzer.close();
+        await dependencies.database.$client.end();
+        dependencies.logger.info("Server stopped");
+    }
+
+    for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void stopServer());
+    dependencies.logger.info({ port: httpServer.port }, "Server listening");
+    return { port: httpServer.port, stop: stopServer };
+}
