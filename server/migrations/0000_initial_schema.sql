@@ -50,6 +50,19 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_role" CHECK ("users"."role" in ('consumer', 'doctor', 'clinic', 'reviewer'))
 );
 --> statement-breakpoint
+CREATE TABLE "articles" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"title" text NOT NULL,
+	"title_en" text,
+	"summary" text NOT NULL,
+	"summary_en" text,
+	"body" text NOT NULL,
+	"body_en" text,
+	"photo_key" uuid,
+	"published_at" timestamp (3) with time zone,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "cities" (
 	"code" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -169,6 +182,46 @@ CREATE TABLE "treatments" (
 	"search_vector" "tsvector" DEFAULT '' NOT NULL,
 	CONSTRAINT "treatments_slug_unique" UNIQUE("slug"),
 	CONSTRAINT "treatments_category" CHECK ("treatments"."category" in ('eye', 'nose', 'skin', 'injectable', 'body', 'other'))
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"doctor_id" uuid NOT NULL,
+	"channel" text NOT NULL,
+	"last_message_at" timestamp (3) with time zone,
+	"unanswered_since" timestamp (3) with time zone,
+	"patient_read_at" timestamp (3) with time zone NOT NULL,
+	"doctor_read_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "design_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"doctor_id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"goals" text NOT NULL,
+	"budget" integer NOT NULL,
+	"areas" text[] NOT NULL,
+	"face_analysis_id" uuid,
+	"state" text DEFAULT 'open' NOT NULL,
+	"idempotency_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "design_requests_state" CHECK ("design_requests"."state" in ('open', 'answered', 'closed'))
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"client_message_id" text,
+	"text" text NOT NULL,
+	"photo_key" uuid,
+	"treatment_id" uuid,
+	"design_request_id" uuid,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"removed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "clinic_diary_totals" (
@@ -351,6 +404,15 @@ ALTER TABLE "doctors" ADD CONSTRAINT "doctors_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "listing_price_history" ADD CONSTRAINT "listing_price_history_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_treatment_id_treatments_id_fk" FOREIGN KEY ("treatment_id") REFERENCES "public"."treatments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "design_requests" ADD CONSTRAINT "design_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "design_requests" ADD CONSTRAINT "design_requests_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "design_requests" ADD CONSTRAINT "design_requests_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_treatment_id_treatments_id_fk" FOREIGN KEY ("treatment_id") REFERENCES "public"."treatments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_design_request_id_design_requests_id_fk" FOREIGN KEY ("design_request_id") REFERENCES "public"."design_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clinic_diary_totals" ADD CONSTRAINT "clinic_diary_totals_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -374,6 +436,7 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_phone_created_at_index" ON "sign_in_codes" USING btree ("phone","created_at");--> statement-breakpoint
 CREATE INDEX "user_blocks_blocked_id_index" ON "user_blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "articles_published_at_id_index" ON "articles" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "clinic_doctors_doctor_id_index" ON "clinic_doctors" USING btree ("doctor_id");--> statement-breakpoint
 CREATE INDEX "clinic_operators_clinic_id_index" ON "clinic_operators" USING btree ("clinic_id");--> statement-breakpoint
 CREATE INDEX "clinics_city_code_index" ON "clinics" USING btree ("city_code");--> statement-breakpoint
@@ -384,6 +447,16 @@ CREATE INDEX "listings_clinic_id_index" ON "listings" USING btree ("clinic_id");
 CREATE INDEX "listings_offers" ON "listings" USING btree ("treatment_id","city_code","price_cny","id") WHERE "listings"."active";--> statement-breakpoint
 CREATE INDEX "listings_doctor_ids_index" ON "listings" USING gin ("doctor_ids");--> statement-breakpoint
 CREATE INDEX "listings_search_vector_index" ON "listings" USING gin ("search_vector");--> statement-breakpoint
+CREATE UNIQUE INDEX "conversations_user_id_doctor_id_index" ON "conversations" USING btree ("user_id","doctor_id");--> statement-breakpoint
+CREATE INDEX "conversations_doctor_id_last_message_at_id_index" ON "conversations" USING btree ("doctor_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "conversations_unanswered" ON "conversations" USING btree ("doctor_id","unanswered_since","id") WHERE "conversations"."unanswered_since" is not null;--> statement-breakpoint
+CREATE INDEX "conversations_unread_by_doctor" ON "conversations" USING btree ("doctor_id") WHERE "conversations"."last_message_at" > "conversations"."doctor_read_at";--> statement-breakpoint
+CREATE UNIQUE INDEX "design_requests_user_id_idempotency_key_index" ON "design_requests" USING btree ("user_id","idempotency_key");--> statement-breakpoint
+CREATE INDEX "design_requests_doctor_id_state_created_at_id_index" ON "design_requests" USING btree ("doctor_id","state","created_at","id");--> statement-breakpoint
+CREATE INDEX "design_requests_conversation_id_index" ON "design_requests" USING btree ("conversation_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_conversation_id_sent_at_index" ON "messages" USING btree ("conversation_id","sent_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_client_message_id" ON "messages" USING btree ("sender_id","conversation_id","client_message_id");--> statement-breakpoint
+CREATE INDEX "messages_design_request" ON "messages" USING btree ("design_request_id") WHERE "messages"."design_request_id" is not null;--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "photos_unattached" ON "photos" USING btree ("created_at") WHERE "photos"."owner_id" is null;--> statement-breakpoint

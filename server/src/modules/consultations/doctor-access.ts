@@ -1,0 +1,45 @@
+import { and, eq } from "drizzle-orm";
+import type { Database } from "@/database/client";
+import { doctors } from "@/modules/catalog/tables";
+import { setPhotoAccess } from "@/modules/media/attachments";
+import { photos } from "@/modules/media/tables";
+import { createNotification } from "@/modules/notifications/create-notification";
+import { conversations, designRequests, messages } from "./tables";
+
+async function setPatientPhotoReaders(database: Database, doctorId: string, readerIds: string[]): Promise<void> {
+    const patientPhotos = await database
+        .select({ key: photos.key, isReviewerReadable: photos.isReviewerReadable })
+        .from(conversations)
+        .innerJoin(
+            messages,
+            and(eq(messages.conversationId, conversations.id), eq(messages.senderId, conversations.userId)),
+        )
+        .innerJoin(photos, eq(photos.key, messages.photoKey))
+        .where(eq(conversations.doctorId, doctorId));
+    for (const isReviewerReadable of [false, true]) {
+        const photoKeys = patientPhotos
+            .filter((photo) => photo.isReviewerReadable === isReviewerReadable)
+            .map((photo) => photo.key);
+        await setPhotoAccess(database, photoKeys, { readerIds, isReviewerReadable });
+    }
+}
+
+/** Ends the doctor's access to patients' photos, and closes the design requests that they have not answered. */
+export async function endDoctorConversationAccess(database: Database, doctorId: string, now: Date): Promise<void> {
+    await setPatientPhotoReaders(database, doctorId, []);
+    const closedRequests = await database
+        .update(designRequests)
+        .set({ state: "closed" })
+        .where(and(eq(designRequests.doctorId, doctorId), eq(designRequests.state, "open")))
+        .returning();
+    for (const { userId, conversationId } of closedRequests) {
+        const link = { type: "conversation", id: conversationId } as const;
+        await createNotification(database, { userId, kind: "design_request_unanswerable", link }, now);
+    }
+}
+
+/** Restores a reinstated doctor's access to the photos in their conversations. */
+export async function restoreDoctorConversationAccess(database: Database, doctorId: string): Promise<void> {
+    const [doctor] = await database.select({ userId: doctors.userId }).from(doctors).where(eq(doctors.id, doctorId));
+    if (doctor?.userId) await setPatientPhotoReaders(database, doctorId, [doctor.userId]);
+}
