@@ -229,6 +229,76 @@ CREATE TABLE "clinic_diary_totals" (
 	"diary_count" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "diaries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"author_id" uuid NOT NULL,
+	"idempotency_key" text,
+	"order_id" uuid,
+	"treatment_id" uuid NOT NULL,
+	"clinic_id" uuid,
+	"doctor_id" uuid,
+	"city_code" text,
+	"verified" boolean NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"submitted_at" timestamp (3) with time zone,
+	"published_at" timestamp (3) with time zone,
+	"like_count" integer DEFAULT 0 NOT NULL,
+	"comment_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"title" text DEFAULT '' NOT NULL,
+	"entry_count" integer DEFAULT 0 NOT NULL,
+	"last_day_number" integer DEFAULT 0 NOT NULL,
+	"cover_photo_key" uuid,
+	"cover_day_number" integer,
+	"cover_aspect_ratio" real,
+	"before_photo_key" uuid,
+	"search_vector" "tsvector" DEFAULT '' NOT NULL,
+	CONSTRAINT "diaries_one_per_order" UNIQUE("order_id"),
+	CONSTRAINT "diaries_idempotency" UNIQUE("author_id","idempotency_key"),
+	CONSTRAINT "diaries_status" CHECK ("diaries"."status" in ('pending', 'published', 'hidden')),
+	CONSTRAINT "diaries_verified_by_order" CHECK ("diaries"."verified" = ("diaries"."order_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "diary_comments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"diary_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "diary_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"diary_id" uuid NOT NULL,
+	"day_number" integer NOT NULL,
+	"title" text DEFAULT '' NOT NULL,
+	"text" text NOT NULL,
+	"photo_keys" uuid[] DEFAULT '{}' NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"rejection_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "diary_entries_status" CHECK ("diary_entries"."status" in ('pending', 'approved', 'rejected'))
+);
+--> statement-breakpoint
+CREATE TABLE "diary_likes" (
+	"diary_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "diary_likes_diary_id_user_id_pk" PRIMARY KEY("diary_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "published_diary_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"diary_id" uuid NOT NULL,
+	"treatment_id" uuid NOT NULL,
+	"verified" boolean NOT NULL,
+	"day_number" integer NOT NULL,
+	"title" text DEFAULT '' NOT NULL,
+	"text" text NOT NULL,
+	"photo_keys" uuid[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"key" uuid PRIMARY KEY NOT NULL,
 	"uploader_id" uuid,
@@ -414,6 +484,18 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN K
 ALTER TABLE "messages" ADD CONSTRAINT "messages_treatment_id_treatments_id_fk" FOREIGN KEY ("treatment_id") REFERENCES "public"."treatments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_design_request_id_design_requests_id_fk" FOREIGN KEY ("design_request_id") REFERENCES "public"."design_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clinic_diary_totals" ADD CONSTRAINT "clinic_diary_totals_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diaries" ADD CONSTRAINT "diaries_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diaries" ADD CONSTRAINT "diaries_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diaries" ADD CONSTRAINT "diaries_treatment_id_treatments_id_fk" FOREIGN KEY ("treatment_id") REFERENCES "public"."treatments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diaries" ADD CONSTRAINT "diaries_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diaries" ADD CONSTRAINT "diaries_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diary_comments" ADD CONSTRAINT "diary_comments_diary_id_diaries_id_fk" FOREIGN KEY ("diary_id") REFERENCES "public"."diaries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diary_comments" ADD CONSTRAINT "diary_comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diary_entries" ADD CONSTRAINT "diary_entries_diary_id_diaries_id_fk" FOREIGN KEY ("diary_id") REFERENCES "public"."diaries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diary_likes" ADD CONSTRAINT "diary_likes_diary_id_diaries_id_fk" FOREIGN KEY ("diary_id") REFERENCES "public"."diaries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diary_likes" ADD CONSTRAINT "diary_likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "published_diary_entries" ADD CONSTRAINT "published_diary_entries_id_diary_entries_id_fk" FOREIGN KEY ("id") REFERENCES "public"."diary_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "published_diary_entries" ADD CONSTRAINT "published_diary_entries_diary_id_diaries_id_fk" FOREIGN KEY ("diary_id") REFERENCES "public"."diaries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clinic_feedback_totals" ADD CONSTRAINT "clinic_feedback_totals_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -457,6 +539,20 @@ CREATE INDEX "design_requests_conversation_id_index" ON "design_requests" USING 
 CREATE UNIQUE INDEX "messages_conversation_id_sent_at_index" ON "messages" USING btree ("conversation_id","sent_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_client_message_id" ON "messages" USING btree ("sender_id","conversation_id","client_message_id");--> statement-breakpoint
 CREATE INDEX "messages_design_request" ON "messages" USING btree ("design_request_id") WHERE "messages"."design_request_id" is not null;--> statement-breakpoint
+CREATE INDEX "diaries_feed" ON "diaries" USING btree ("published_at","id") WHERE "diaries"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "diaries_treatment_feed" ON "diaries" USING btree ("treatment_id","published_at","id") WHERE "diaries"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "diaries_clinic_feed" ON "diaries" USING btree ("clinic_id","published_at","id") WHERE "diaries"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "diaries_doctor_feed" ON "diaries" USING btree ("doctor_id","published_at","id") WHERE "diaries"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "diaries_city_feed" ON "diaries" USING btree ("city_code","published_at","id") WHERE "diaries"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "diaries_verified_last_day" ON "diaries" USING btree ("treatment_id","last_day_number") WHERE "diaries"."status" = 'published' and "diaries"."verified";--> statement-breakpoint
+CREATE INDEX "diaries_queue" ON "diaries" USING btree ("submitted_at","id") WHERE "diaries"."submitted_at" is not null;--> statement-breakpoint
+CREATE INDEX "diaries_search_vector_index" ON "diaries" USING gin ("search_vector");--> statement-breakpoint
+CREATE INDEX "diary_comments_diary_id_created_at_id_index" ON "diary_comments" USING btree ("diary_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "diary_comments_author_id_index" ON "diary_comments" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "diary_entries_diary_id_index" ON "diary_entries" USING btree ("diary_id");--> statement-breakpoint
+CREATE INDEX "diary_likes_user_id_index" ON "diary_likes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "published_diary_entries_diary_id_index" ON "published_diary_entries" USING btree ("diary_id");--> statement-breakpoint
+CREATE INDEX "published_diary_entries_recovery" ON "published_diary_entries" USING btree ("treatment_id","day_number","id") WHERE "published_diary_entries"."verified";--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "photos_unattached" ON "photos" USING btree ("created_at") WHERE "photos"."owner_id" is null;--> statement-breakpoint

@@ -1,0 +1,62 @@
+import { and, desc, eq, sql } from "drizzle-orm";
+import type { Database } from "@/database/client";
+import { prepareQuery } from "@/database/prepare-query";
+import { decodeCursor, mapPage, timeSortKeySchema, toPage, type Page } from "@/http/pagination";
+import type { Locale } from "@/locales/locale";
+import { treatments } from "@/modules/catalog/tables";
+import type { DiaryFeedQuery, DiarySummary } from "./schemas";
+import { selectDiarySummaries, toDiarySummary, type DiarySummaryRow } from "./summaries";
+import { diaries } from "./tables";
+import { isDiaryCase, isDiaryPublished, isNotBlockedBy } from "./visibility";
+
+/** The condition that applies when the parameter of the same name is present. */
+const FEED_CONDITIONS = {
+    verified: eq(diaries.verified, sql.placeholder("verified")),
+    isCase: eq(isDiaryCase, sql.placeholder("isCase")),
+    category: eq(treatments.category, sql.placeholder("category")),
+    treatmentId: eq(diaries.treatmentId, sql.placeholder("treatmentId")),
+    clinicId: eq(diaries.clinicId, sql.placeholder("clinicId")),
+    doctorId: eq(diaries.doctorId, sql.placeholder("doctorId")),
+    cityCode: eq(diaries.cityCode, sql.placeholder("cityCode")),
+    viewerId: isNotBlockedBy(sql.placeholder("viewerId"), diaries.authorId),
+    cursorId: sql`(${diaries.publishedAt}, ${diaries.id}) < (${sql.placeholder("cursorTime")}, ${sql.placeholder("cursorId")})`,
+};
+
+type ConditionName = keyof typeof FEED_CONDITIONS;
+
+interface FeedStatement {
+    execute(parameters: Record<string, unknown>): Promise<DiarySummaryRow[]>;
+}
+
+const CONDITION_NAMES = Object.keys(FEED_CONDITIONS) as ConditionName[];
+
+const getFeedStatements = prepareQuery(() => new Map<string, FeedStatement>());
+
+/** Each combination of conditions is its own prepared statement, so that each is planned with its own index. */
+function getFeedStatement(database: Database, conditionNames: ConditionName[]): FeedStatement {
+    const statements = getFeedStatements(database);
+    const statementName = `diary_feed_${conditionNames.map((name) => CONDITION_NAMES.indexOf(name)).join("_")}`;
+    const statement =
+        statements.get(statementName) ??
+        selectDiarySummaries(database)
+            .where(and(isDiaryPublished, ...conditionNames.map((name) => FEED_CONDITIONS[name])))
+            .orderBy(desc(diaries.publishedAt), desc(diaries.id))
+            .limit(sql.placeholder("rowLimit"))
+            .prepare(statementName);
+    statements.set(statementName, statement);
+    return statement;
+}
+
+/** Lists published diaries, most recently updated first, without those of authors whom `viewerId` has blocked. */
+export async function listDiaries(
+    database: Database,
+    { cursor, limit, ...filters }: DiaryFeedQuery,
+    { locale, viewerId }: { locale: Locale; viewerId?: string },
+): Promise<Page<DiarySummary>> {
+    const [cursorTime, cursorId] = cursor ? decodeCursor(cursor, timeSortKeySchema) : [];
+    const parameters = { ...filters, viewerId, cursorTime, cursorId, rowLimit: limit + 1 };
+    const conditionNames = CONDITION_NAMES.filter((name) => parameters[name] !== undefined);
+    const rows = await getFeedStatement(database, conditionNames).execute(parameters);
+    const page = toPage(rows, limit, (row) => [row.publishedAt, row.id]);
+    return mapPage(page, (row) => toDiarySummary(row, locale));
+}
