@@ -1,0 +1,45 @@
+import { and, eq, isNotNull, ne, sql } from "drizzle-orm";
+import type { Database } from "@/database/client";
+import { prepareQuery } from "@/database/prepare-query";
+import { ApiError } from "@/http/api-error";
+import type { Viewer } from "@/http/router";
+import { doctors } from "@/modules/catalog/tables";
+import { photos, type PhotoOwnerType, type PhotoRow } from "./tables";
+
+const CONSULTATION_OWNER_TYPES: (PhotoOwnerType | null)[] = ["message", "face_analysis"];
+const EDITORIAL_OWNER_TYPES: (PhotoOwnerType | null)[] = ["treatment", "article"];
+
+const getPhotoQuery = prepareQuery((database) =>
+    database
+        .select()
+        .from(photos)
+        .where(eq(photos.key, sql.placeholder("photoKey")))
+        .prepare("get_photo"),
+);
+
+async function isRevokedDoctor(database: Database, userId: string): Promise<boolean> {
+    const isRevoked = and(ne(doctors.verification, "verified"), isNotNull(doctors.verifiedAt));
+    return (await database.$count(doctors, and(eq(doctors.userId, userId), isRevoked))) > 0;
+}
+
+async function canReadPhoto(database: Database, photo: PhotoRow, viewer: Viewer | undefined): Promise<boolean> {
+    if (photo.isPublic) return true;
+    if (!viewer) return false;
+    if (photo.uploaderId === viewer.id || (photo.isReviewerReadable && viewer.role === "reviewer")) return true;
+    if (!photo.readerIds.includes(viewer.id)) return false;
+    return !(CONSULTATION_OWNER_TYPES.includes(photo.ownerType) && (await isRevokedDoctor(database, viewer.id)));
+}
+
+/** Returns the photo's row, or throws `not_found` if it does not exist or `viewer` may not read it. */
+export async function getReadablePhoto(database: Database, photoKey: string, viewer?: Viewer): Promise<PhotoRow> {
+    const [photo] = await getPhotoQuery(database).execute({ photoKey });
+    if (!photo || !(await canReadPhoto(database, photo, viewer))) throw new ApiError("not_found");
+    return photo;
+}
+
+/** A public photo of a person or provider can be withdrawn, so an HTTP cache revalidates it after a minute. */
+export function getCacheControl(photo: PhotoRow): string {
+    if (!photo.isPublic) return "private, no-store";
+    const maxAgeSeconds = EDITORIAL_OWNER_TYPES.includes(photo.ownerType) ? 86_400 : 60;
+    return `public, max-age=${maxAgeSeconds}, must-revalidate`;
+}
