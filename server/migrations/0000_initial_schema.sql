@@ -63,6 +63,15 @@ CREATE TABLE "articles" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "favourites" (
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "favourites_user_id_type_target_id_pk" PRIMARY KEY("user_id","type","target_id"),
+	CONSTRAINT "favourites_type" CHECK ("favourites"."type" in ('treatment', 'clinic', 'doctor'))
+);
+--> statement-breakpoint
 CREATE TABLE "cities" (
 	"code" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -462,9 +471,18 @@ CREATE TABLE "transfers" (
 	CONSTRAINT "transfers_amount_positive" CHECK ("transfers"."amount" > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "search_history" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"query" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "search_history_query" UNIQUE("user_id","query")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clinic_doctors" ADD CONSTRAINT "clinic_doctors_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clinic_doctors" ADD CONSTRAINT "clinic_doctors_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clinic_operators" ADD CONSTRAINT "clinic_operators_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -514,11 +532,13 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_doctor_id_doctors_id_fk" FOREIGN KEY
 ALTER TABLE "payments" ADD CONSTRAINT "payments_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_history" ADD CONSTRAINT "search_history_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_phone_created_at_index" ON "sign_in_codes" USING btree ("phone","created_at");--> statement-breakpoint
 CREATE INDEX "user_blocks_blocked_id_index" ON "user_blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "articles_published_at_id_index" ON "articles" USING btree ("published_at","id");--> statement-breakpoint
+CREATE INDEX "favourites_user_id_type_created_at_target_id_index" ON "favourites" USING btree ("user_id","type","created_at","target_id");--> statement-breakpoint
 CREATE INDEX "clinic_doctors_doctor_id_index" ON "clinic_doctors" USING btree ("doctor_id");--> statement-breakpoint
 CREATE INDEX "clinic_operators_clinic_id_index" ON "clinic_operators" USING btree ("clinic_id");--> statement-breakpoint
 CREATE INDEX "clinics_city_code_index" ON "clinics" USING btree ("city_code");--> statement-breakpoint
@@ -560,7 +580,8 @@ CREATE INDEX "review_decisions_created_at_id_index" ON "review_decisions" USING 
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "order_feedback_clinic_id_index" ON "order_feedback" USING btree ("clinic_id");--> statement-breakpoint
-CREATE INDEX "order_feedback_treatment_id_city_code_final_price_index" ON "order_feedback" USING btree ("treatment_id","city_code","final_price");--> statement-breakpoint
+CREATE INDEX "order_feedback_city_prices" ON "order_feedback" USING btree ("treatment_id","city_code","order_id") WHERE "order_feedback"."final_price" is not null;--> statement-breakpoint
+CREATE INDEX "order_feedback_national_prices" ON "order_feedback" USING btree ("treatment_id","order_id") WHERE "order_feedback"."final_price" is not null;--> statement-breakpoint
 CREATE INDEX "claims_order_id_index" ON "claims" USING btree ("order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "claims_one_open_per_order" ON "claims" USING btree ("order_id") WHERE "claims"."state" in ('submitted', 'reviewing');--> statement-breakpoint
 CREATE INDEX "claims_queue" ON "claims" USING btree ("created_at","id") WHERE "claims"."state" in ('submitted', 'reviewing');--> statement-breakpoint

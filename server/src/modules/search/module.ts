@@ -1,3 +1,4 @@
 import type { ServerModule } from "@/server-module";
+import { historyRoutes } from "./history-routes";
 
-export const searchModule: ServerModule = { routers: [] };
+export const searchModule: ServerModule = { routers: [historyRoutes] };

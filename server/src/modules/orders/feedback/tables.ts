@@ -25,7 +25,12 @@ export const orderFeedback = pgTable(
     (table) => [
         check("order_feedback_rating", sql`${table.rating} between 1 and 5`),
         index().on(table.clinicId),
-        index().on(table.treatmentId, table.cityCode, table.finalPrice),
+        index("order_feedback_city_prices")
+            .on(table.treatmentId, table.cityCode, table.orderId)
+            .where(sql`${table.finalPrice} is not null`),
+        index("order_feedback_national_prices")
+            .on(table.treatmentId, table.orderId)
+            .where(sql`${table.finalPrice} is not null`),
     ],
 );
 

@@ -1,0 +1,70 @@
+import { and, eq, isNotNull, or } from "drizzle-orm";
+import type { Database } from "@/database/client";
+import { requireRow } from "@/database/rows";
+import type { Dependencies } from "@/dependencies";
+import { ApiError } from "@/http/api-error";
+import { listOperatorUserIds } from "@/modules/catalog/staff";
+import { clinicDoctors, doctors } from "@/modules/catalog/tables";
+import { formatYuan } from "@/utils/money";
+import { orders, type OrderRow } from "../tables";
+import type { FeedbackInput } from "./schemas";
+import { orderFeedback } from "./tables";
+import { applyFeedbackToTotals } from "./totals";
+
+const MAX_PRICE_FACTOR = 5;
+/** ¥20,000. A bait price can be many times below the final bill, so cheap listings get an absolute allowance. */
+const MIN_SURCHARGE_ALLOWANCE_FEN = 2_000_000;
+
+function assertPlausiblePrice(finalPrice: number, orderAmount: number): void {
+    const minPrice = Math.ceil(orderAmount / MAX_PRICE_FACTOR);
+    const maxPrice = Math.max(orderAmount * MAX_PRICE_FACTOR, orderAmount + MIN_SURCHARGE_ALLOWANCE_FEN);
+    if (finalPrice < minPrice || finalPrice > maxPrice) {
+        throw new ApiError("implausible_final_price", { minimum: formatYuan(minPrice), maximum: formatYuan(maxPrice) });
+    }
+}
+
+/** Whether `userId` operates the order's clinic, practises there, or is the order's doctor. */
+async function isClinicStaff(database: Database, userId: string, order: OrderRow): Promise<boolean> {
+    const operatorUserIds = await listOperatorUserIds(database, order.clinicId);
+    if (operatorUserIds.includes(userId)) return true;
+    const isOrderDoctor = order.doctorId ? eq(doctors.id, order.doctorId) : undefined;
+    const matchingDoctors = await database
+        .select({ id: doctors.id })
+        .from(doctors)
+        .leftJoin(
+            clinicDoctors,
+            and(eq(clinicDoctors.doctorId, doctors.id), eq(clinicDoctors.clinicId, order.clinicId)),
+        )
+        .where(and(eq(doctors.userId, userId), or(isNotNull(clinicDoctors.clinicId), isOrderDoctor)));
+    return matchingDoctors.length > 0;
+}
+
+/** Stores the buyer's answer for a redeemed order, replacing any earlier one. A later refund does not affect it. */
+export function saveFeedback(
+    { database, clock }: Dependencies,
+    userId: string,
+    orderId: string,
+    { rating, finalPrice = null, doctorMatched = null }: FeedbackInput,
+): Promise<void> {
+    return database.transaction(async (transaction) => {
+        const order = requireRow(
+            await transaction
+                .select()
+                .from(orders)
+                .where(and(eq(orders.id, orderId), eq(orders.userId, userId)))
+                .for("no key update"),
+        );
+        if (!order.redeemedAt) throw new ApiError("feedback_before_visit");
+        if (await isClinicStaff(transaction, userId, order)) throw new ApiError("feedback_own_clinic");
+        if (finalPrice !== null) assertPlausiblePrice(finalPrice, order.amount);
+
+        const { clinicId, treatmentId, cityCode } = order;
+        const answer = { rating, finalPrice, doctorMatched, updatedAt: clock.now() };
+        await applyFeedbackToTotals(transaction, [orderId], -1);
+        await transaction
+            .insert(orderFeedback)
+            .values({ orderId, clinicId, treatmentId, cityCode, ...answer })
+            .onConflictDoUpdate({ target: orderFeedback.orderId, set: answer });
+        await applyFeedbackToTotals(transaction, [orderId], 1);
+    });
+}
