@@ -105,6 +105,7 @@ CREATE TABLE "clinics" (
 	"submitted_at" timestamp (3) with time zone NOT NULL,
 	"verified_at" timestamp (3) with time zone,
 	"curated" boolean DEFAULT false NOT NULL,
+	"rating" double precision DEFAULT 0 NOT NULL,
 	"city_code" text NOT NULL,
 	"district" text NOT NULL,
 	"district_en" text,
@@ -541,11 +542,15 @@ CREATE INDEX "articles_published_at_id_index" ON "articles" USING btree ("publis
 CREATE INDEX "favourites_user_id_type_created_at_target_id_index" ON "favourites" USING btree ("user_id","type","created_at","target_id");--> statement-breakpoint
 CREATE INDEX "clinic_doctors_doctor_id_index" ON "clinic_doctors" USING btree ("doctor_id");--> statement-breakpoint
 CREATE INDEX "clinic_operators_clinic_id_index" ON "clinic_operators" USING btree ("clinic_id");--> statement-breakpoint
-CREATE INDEX "clinics_city_code_index" ON "clinics" USING btree ("city_code");--> statement-breakpoint
+CREATE INDEX "clinics_city_code_rating_id_index" ON "clinics" USING btree ("city_code","rating","id");--> statement-breakpoint
+CREATE INDEX "clinics_rating_id_index" ON "clinics" USING btree ("rating","id");--> statement-breakpoint
 CREATE INDEX "clinics_search_vector_index" ON "clinics" USING gin ("search_vector");--> statement-breakpoint
 CREATE INDEX "doctors_search_vector_index" ON "doctors" USING gin ("search_vector");--> statement-breakpoint
 CREATE INDEX "listing_price_history_listing_id_replaced_at_index" ON "listing_price_history" USING btree ("listing_id","replaced_at");--> statement-breakpoint
-CREATE INDEX "listings_clinic_id_index" ON "listings" USING btree ("clinic_id");--> statement-breakpoint
+CREATE INDEX "listings_clinic_id_price_cny_id_index" ON "listings" USING btree ("clinic_id","price_cny","id");--> statement-breakpoint
+CREATE INDEX "listings_by_price" ON "listings" USING btree ("price_cny","id") WHERE "listings"."active";--> statement-breakpoint
+CREATE INDEX "listings_by_city" ON "listings" USING btree ("city_code","price_cny","id") WHERE "listings"."active";--> statement-breakpoint
+CREATE INDEX "listings_by_treatment" ON "listings" USING btree ("treatment_id","price_cny","id") WHERE "listings"."active";--> statement-breakpoint
 CREATE INDEX "listings_offers" ON "listings" USING btree ("treatment_id","city_code","price_cny","id") WHERE "listings"."active";--> statement-breakpoint
 CREATE INDEX "listings_doctor_ids_index" ON "listings" USING gin ("doctor_ids");--> statement-breakpoint
 CREATE INDEX "listings_search_vector_index" ON "listings" USING gin ("search_vector");--> statement-breakpoint

@@ -6,3 +6,15 @@ $$;
 --> statement-breakpoint
 CREATE TRIGGER review_decisions_append_only BEFORE UPDATE OR DELETE ON review_decisions
 FOR EACH STATEMENT EXECUTE FUNCTION reject_review_decision_change();
+--> statement-breakpoint
+CREATE FUNCTION update_clinic_rating() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE clinics
+    SET rating = coalesce(NEW.rating_sum::double precision / nullif(NEW.rating_count, 0), 0)
+    WHERE id = coalesce(NEW.clinic_id, OLD.clinic_id);
+    RETURN NULL;
+END;
+$$;
+--> statement-breakpoint
+CREATE TRIGGER clinic_feedback_totals_update_rating AFTER INSERT OR UPDATE OR DELETE ON clinic_feedback_totals
+FOR EACH ROW EXECUTE FUNCTION update_clinic_rating();

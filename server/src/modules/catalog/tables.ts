@@ -81,6 +81,8 @@ export const clinics = pgTable(
         /** Time of the latest approval. Set on a `rejected` clinic when it was revoked. */
         verifiedAt: defineInstant(),
         curated: boolean().notNull().default(false),
+        /** Mean rating, or 0 with none. A trigger on `clinic_feedback_totals` sets it, so that an index can sort by it. */
+        rating: doublePrecision().notNull().default(0),
         cityCode: text()
             .notNull()
             .references(() => cities.code),
@@ -98,7 +100,8 @@ export const clinics = pgTable(
     },
     (table) => [
         check("clinics_verification", isOneOf(table.verification, VERIFICATIONS)),
-        index().on(table.cityCode),
+        index().on(table.cityCode, table.rating, table.id),
+        index().on(table.rating, table.id),
         index().using("gin", table.searchVector),
     ],
 );
@@ -193,7 +196,16 @@ export const listings = pgTable(
     (table) => [
         check("listings_deposit_within_price", sql`${table.depositCny} between 0 and ${table.priceCny}`),
         check("listings_archived_inactive", sql`${table.archivedAt} is null or not ${table.active}`),
-        index().on(table.clinicId),
+        index().on(table.clinicId, table.priceCny, table.id),
+        index("listings_by_price")
+            .on(table.priceCny, table.id)
+            .where(sql`${table.active}`),
+        index("listings_by_city")
+            .on(table.cityCode, table.priceCny, table.id)
+            .where(sql`${table.active}`),
+        index("listings_by_treatment")
+            .on(table.treatmentId, table.priceCny, table.id)
+            .where(sql`${table.active}`),
         index("listings_offers")
             .on(table.treatmentId, table.cityCode, table.priceCny, table.id)
             .where(sql`${table.active}`),

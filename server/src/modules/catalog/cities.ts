@@ -1,0 +1,42 @@
+import { and, eq, sql } from "drizzle-orm";
+import type { Database } from "@/database/client";
+import { prepareQuery } from "@/database/prepare-query";
+import { selectText, type Locale } from "@/locales/locale";
+import type { City, ClinicLocation } from "./schemas";
+import { cities, clinics } from "./tables";
+import { isClinicVisible } from "./visibility";
+
+const cityListQuery = prepareQuery((database) =>
+    database
+        .select({
+            code: cities.code,
+            nameZh: cities.name,
+            nameEn: cities.nameEn,
+            pinyin: cities.pinyin,
+            lat: cities.lat,
+            lng: cities.lng,
+            // A scalar subquery stops at the first clinic; EXISTS may be planned as a hash of every clinic.
+            hasClinics: sql<boolean>`(select true from ${clinics}
+                where ${and(eq(clinics.cityCode, cities.code), isClinicVisible)} limit 1) is not null`,
+        })
+        .from(cities)
+        .orderBy(cities.pinyin)
+        .prepare("list_cities"),
+);
+
+const clinicLocationQuery = prepareQuery((database) =>
+    database
+        .select({ id: clinics.id, curated: clinics.curated, lat: clinics.lat, lng: clinics.lng })
+        .from(clinics)
+        .where(and(eq(clinics.cityCode, sql.placeholder("cityCode")), isClinicVisible))
+        .prepare("list_clinic_locations"),
+);
+
+export async function listCities(database: Database, locale: Locale): Promise<City[]> {
+    const rows = await cityListQuery(database).execute();
+    return rows.map((row) => ({ ...row, name: selectText(locale, row.nameZh, row.nameEn) }));
+}
+
+export function listClinicLocations(database: Database, cityCode: string): Promise<ClinicLocation[]> {
+    return clinicLocationQuery(database).execute({ cityCode });
+}

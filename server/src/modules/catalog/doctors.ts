@@ -1,0 +1,93 @@
+import { and, eq, gt, sql, type SQL } from "drizzle-orm";
+import { z } from "zod";
+import type { Database } from "@/database/client";
+import { buildJsonArray } from "@/database/json-array";
+import { localizeColumn } from "@/database/localized-column";
+import { prepareVariants } from "@/database/prepare-variants";
+import { requireRow } from "@/database/rows";
+import { decodeCursor, toPage, type Page } from "@/http/pagination";
+import { idSchema } from "@/http/schemas";
+import type { Locale } from "@/locales/locale";
+import { clinicDiaryTotals } from "@/modules/diaries/tables";
+import { clinicFeedbackTotals } from "@/modules/orders/feedback/tables";
+import {
+    clinicListingClauses,
+    diaryTotalsJoin,
+    feedbackTotalsJoin,
+    getClinicOverviewColumns,
+    toClinicOverview,
+    type ClinicOverviewRow,
+} from "./clinic-summary";
+import { doctorClinicClauses, getDoctorSummaryColumns, selectDoctorSummaries } from "./doctor-summary";
+import { combineFilters, getListVariant, type ListVariant } from "./list-filters";
+import type { Doctor, DoctorQuery, DoctorSummary } from "./schemas";
+import { clinicDoctors, clinics, doctors, listings } from "./tables";
+import { isClinicVisible, isDoctorVisible } from "./visibility";
+
+const sortKeySchema = z.tuple([idSchema]);
+
+const filterConditions = {
+    ids: sql`${doctors.id} = any(${sql.placeholder("ids")})`,
+    specialty: sql`${sql.placeholder("specialty")} = any(${doctors.specialties})`,
+    cityCode: sql`exists (select ${doctorClinicClauses} and ${clinics.cityCode} = ${sql.placeholder("cityCode")})`,
+    clinicId: sql`exists (select ${doctorClinicClauses} and ${clinics.id} = ${sql.placeholder("clinicId")})`,
+    treatmentId: sql`exists (select ${doctorClinicClauses} and exists (select ${clinicListingClauses}
+        and ${listings.treatmentId} = ${sql.placeholder("treatmentId")} and ${doctors.id} = any(${listings.doctorIds})))`,
+    cursorId: gt(doctors.id, sql.placeholder("cursorId")),
+};
+
+function aggregateDoctorClinics(locale: Locale): SQL<ClinicOverviewRow[]> {
+    const subquery = sql`select ${buildJsonArray(getClinicOverviewColumns(locale), clinics.id)}
+        from ${clinicDoctors}
+        join ${clinics} on ${clinics.id} = ${clinicDoctors.clinicId}
+        left join ${clinicFeedbackTotals} on ${feedbackTotalsJoin}
+        left join ${clinicDiaryTotals} on ${diaryTotalsJoin}
+        where ${clinicDoctors.doctorId} = ${doctors.id} and ${isClinicVisible}`;
+    // In a single-table query, Drizzle omits the table name of columns that are not in a nested SQL object.
+    return sql`(${subquery})`;
+}
+
+const listQuery = prepareVariants("list_doctors", (database, variant: ListVariant, statementName) =>
+    selectDoctorSummaries(database, variant.locale)
+        .where(and(isDoctorVisible, combineFilters(filterConditions, variant)))
+        .orderBy(doctors.id)
+        .limit(sql.placeholder("limit"))
+        .prepare(statementName),
+);
+
+const detailQuery = prepareVariants("get_doctor", (database, locale: Locale, statementName) =>
+    database
+        .select({
+            ...getDoctorSummaryColumns(locale),
+            licenceNo: doctors.licenceNo,
+            verification: doctors.verification,
+            verifiedAt: doctors.verifiedAt,
+            biography: localizeColumn(locale, doctors.biography, doctors.biographyEn),
+            clinics: aggregateDoctorClinics(locale),
+        })
+        .from(doctors)
+        .where(and(eq(doctors.id, sql.placeholder("id")), isDoctorVisible))
+        .prepare(statementName),
+);
+
+/** Lists visible doctors in the order in which they joined. */
+export async function listDoctors(
+    database: Database,
+    locale: Locale,
+    query: DoctorQuery,
+): Promise<Page<DoctorSummary>> {
+    const [cursorId] = query.cursor ? decodeCursor(query.cursor, sortKeySchema) : [];
+    const values = { ...query, specialty: query.specialty ?? query.category, cursorId, limit: query.limit + 1 };
+    const rows = await listQuery(database, getListVariant(locale, filterConditions, values)).execute(values);
+    return toPage(rows, query.limit, (row) => [row.id]);
+}
+
+export async function getDoctor(database: Database, locale: Locale, id: string): Promise<Doctor> {
+    const row = requireRow(await detailQuery(database, locale).execute({ id }));
+    return {
+        ...row,
+        verifiedAt: row.verifiedAt?.toISOString() ?? null,
+        clinicIds: row.clinics.map((clinic) => clinic.id),
+        clinics: row.clinics.map(toClinicOverview),
+    };
+}
