@@ -72,6 +72,25 @@ CREATE TABLE "favourites" (
 	CONSTRAINT "favourites_type" CHECK ("favourites"."type" in ('treatment', 'clinic', 'doctor'))
 );
 --> statement-breakpoint
+CREATE TABLE "clinic_invitations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"doctor_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "clinic_invitations_clinicId_doctorId_unique" UNIQUE("clinic_id","doctor_id")
+);
+--> statement-breakpoint
+CREATE TABLE "doctor_identity_changes" (
+	"doctor_id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"name_en" text,
+	"licence_no" text NOT NULL,
+	"licence_photo_keys" uuid[] DEFAULT '{}' NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"rejection_reason" text,
+	"submitted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "cities" (
 	"code" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -484,6 +503,9 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clinic_invitations" ADD CONSTRAINT "clinic_invitations_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clinic_invitations" ADD CONSTRAINT "clinic_invitations_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "doctor_identity_changes" ADD CONSTRAINT "doctor_identity_changes_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clinic_doctors" ADD CONSTRAINT "clinic_doctors_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clinic_doctors" ADD CONSTRAINT "clinic_doctors_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clinic_operators" ADD CONSTRAINT "clinic_operators_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -540,6 +562,7 @@ CREATE INDEX "sign_in_codes_phone_created_at_index" ON "sign_in_codes" USING btr
 CREATE INDEX "user_blocks_blocked_id_index" ON "user_blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "articles_published_at_id_index" ON "articles" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "favourites_user_id_type_created_at_target_id_index" ON "favourites" USING btree ("user_id","type","created_at","target_id");--> statement-breakpoint
+CREATE INDEX "clinic_invitations_doctor_id_index" ON "clinic_invitations" USING btree ("doctor_id");--> statement-breakpoint
 CREATE INDEX "clinic_doctors_doctor_id_index" ON "clinic_doctors" USING btree ("doctor_id");--> statement-breakpoint
 CREATE INDEX "clinic_operators_clinic_id_index" ON "clinic_operators" USING btree ("clinic_id");--> statement-breakpoint
 CREATE INDEX "clinics_city_code_rating_id_index" ON "clinics" USING btree ("city_code","rating","id");--> statement-breakpoint

@@ -1,0 +1,82 @@
+import { and, desc, eq, getTableColumns, isNull, sql } from "drizzle-orm";
+import { z } from "zod";
+import type { Database } from "@/database/client";
+import { prepareQuery } from "@/database/prepare-query";
+import { requireRow } from "@/database/rows";
+import { decodeCursor, mapPage, toPage, type Page } from "@/http/pagination";
+import { idSchema } from "@/http/schemas";
+import { selectText, type Locale } from "@/locales/locale";
+import { listings, treatments } from "../tables";
+import type { OwnListing, OwnListingQuery } from "./listing-schemas";
+
+const MAX_UUID = "ffffffff-ffff-ffff-ffff-ffffffffffff";
+
+const { searchVector, archivedAt, cityCode, ...listingColumns } = getTableColumns(listings);
+
+const ownListingColumns = {
+    ...listingColumns,
+    treatmentName: treatments.name,
+    treatmentNameEn: treatments.nameEn,
+    photoKey: treatments.photoKey,
+};
+
+// Ids are UUIDv7, so descending id order is newest first.
+const getOwnListingsQuery = prepareQuery((database) =>
+    database
+        .select(ownListingColumns)
+        .from(listings)
+        .innerJoin(treatments, eq(treatments.id, listings.treatmentId))
+        .where(
+            and(
+                eq(listings.clinicId, sql.placeholder("clinicId")),
+                isNull(listings.archivedAt),
+                sql`${listings.active} = coalesce(${sql.placeholder("active")}, ${listings.active})`,
+                sql`${listings.id} < ${sql.placeholder("beforeId")}`,
+            ),
+        )
+        .orderBy(desc(listings.id))
+        .limit(sql.placeholder("limit"))
+        .prepare("list_own_listings"),
+);
+
+type OwnListingRow = Awaited<ReturnType<ReturnType<typeof getOwnListingsQuery>["execute"]>>[number];
+
+function toOwnListing({ treatmentNameEn, ...row }: OwnListingRow, locale: Locale): OwnListing {
+    return {
+        ...row,
+        treatmentName: selectText(locale, row.treatmentName, treatmentNameEn),
+        createdAt: row.createdAt.toISOString(),
+    };
+}
+
+export async function listOwnListings(
+    database: Database,
+    clinicId: string,
+    { cursor, limit, active }: OwnListingQuery,
+    locale: Locale,
+): Promise<Page<OwnListing>> {
+    const [beforeId] = cursor ? decodeCursor(cursor, z.tuple([idSchema])) : [MAX_UUID];
+    const rows = await getOwnListingsQuery(database).execute({
+        clinicId,
+        active: active ?? null,
+        beforeId,
+        limit: limit + 1,
+    });
+    return mapPage(
+        toPage(rows, limit, ({ id }) => [id]),
+        (row) => toOwnListing(row, locale),
+    );
+}
+
+export async function getOwnListing(
+    database: Database,
+    { clinicId, id }: { clinicId: string; id: string },
+    locale: Locale,
+): Promise<OwnListing> {
+    const rows = await database
+        .select(ownListingColumns)
+        .from(listings)
+        .innerJoin(treatments, eq(treatments.id, listings.treatmentId))
+        .where(and(eq(listings.id, id), eq(listings.clinicId, clinicId), isNull(listings.archivedAt)));
+    return toOwnListing(requireRow(rows), locale);
+}
