@@ -4,8 +4,8 @@ import type { Database } from "@/database/client";
 import { getSingleRow, requireRow } from "@/database/rows";
 import { createTextSchema, idSchema } from "@/http/schemas";
 import { replacePhotos } from "@/modules/media/attachments";
-import { indexListings, indexTreatments } from "../search-index";
-import { ANAESTHESIA_TYPES, CATEGORIES, listings, treatments, type TreatmentRow } from "../tables";
+import { indexTreatments } from "../search-index";
+import { ANAESTHESIA_TYPES, CATEGORIES, treatments, type TreatmentRow } from "../tables";
 import { PUBLIC_ACCESS, toPhotoKeys } from "./photos";
 
 export const treatmentInputSchema = z
@@ -37,10 +37,6 @@ function replaceTreatmentPhoto(transaction: Database, treatment: TreatmentRow, u
     });
 }
 
-function getSearchTerms({ name, nameEn, aliases }: TreatmentRow): string {
-    return [name, nameEn, ...aliases].join("\n");
-}
-
 export async function createTreatment(
     transaction: Database,
     input: TreatmentInput,
@@ -64,15 +60,5 @@ export async function updateTreatment(
     const treatment = getSingleRow(await transaction.update(treatments).set(changes).where(isTarget).returning());
     if (treatment.photoKey !== previous.photoKey) await replaceTreatmentPhoto(transaction, treatment, uploaderId);
     await indexTreatments(transaction, [treatmentId]);
-    if (getSearchTerms(treatment) !== getSearchTerms(previous)) {
-        const rows = await transaction
-            .select({ id: listings.id })
-            .from(listings)
-            .where(eq(listings.treatmentId, treatmentId));
-        await indexListings(
-            transaction,
-            rows.map(({ id }) => id),
-        );
-    }
     return treatment;
 }
