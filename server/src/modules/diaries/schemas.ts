@@ -84,6 +84,17 @@ export const diarySchema = z
 
 export type Diary = z.infer<typeof diarySchema>;
 
+export const diaryReviewSchema = z
+    .object({
+        ...diarySchema.shape,
+        revision: z.int(),
+        submittedAt: instantSchema.nullable().openapi({ description: "Null while no entry is pending" }),
+        publishedEntries: z.array(diaryEntrySchema),
+    })
+    .openapi("DiaryReview");
+
+export type DiaryReview = z.infer<typeof diaryReviewSchema>;
+
 export const diaryFeedQuerySchema = pageQuerySchema.extend({
     verified: booleanQuerySchema.optional(),
     isCase: booleanQuerySchema.optional(),

@@ -1,0 +1,111 @@
+import { and, desc, eq, or, sql } from "drizzle-orm";
+import { v7 as createUuidV7 } from "uuid";
+import type { Database, Transaction } from "@/database/client";
+import { prepareQuery } from "@/database/prepare-query";
+import { requireRow } from "@/database/rows";
+import type { Dependencies } from "@/dependencies";
+import { ApiError } from "@/http/api-error";
+import { decodeCursor, mapPage, timeSortKeySchema, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { userBlocks, users } from "@/modules/accounts/tables";
+import { lockDiary, lockPublishedDiary } from "./publication";
+import type { Comment, CommentInput } from "./schemas";
+import { diaries, diaryComments } from "./tables";
+import { isDiaryPublished, isNotBlockedBy } from "./visibility";
+
+/** Sorts after every comment. */
+const FIRST_PAGE_SORT_KEY = ["infinity", "ffffffff-ffff-ffff-ffff-ffffffffffff"];
+
+const commentColumns = {
+    id: diaryComments.id,
+    diaryId: diaryComments.diaryId,
+    authorId: diaryComments.authorId,
+    author: { id: users.id, nickname: users.nickname, avatarKey: users.avatarKey },
+    text: diaryComments.text,
+    createdAt: diaryComments.createdAt,
+};
+
+function toComment(row: Omit<Comment, "createdAt"> & { createdAt: Date }): Comment {
+    return { ...row, createdAt: row.createdAt.toISOString() };
+}
+
+const getCommentPageQuery = prepareQuery((database) =>
+    database
+        .select(commentColumns)
+        .from(diaryComments)
+        .innerJoin(users, eq(users.id, diaryComments.authorId))
+        .innerJoin(diaries, eq(diaries.id, diaryComments.diaryId))
+        .where(
+            and(
+                eq(diaryComments.diaryId, sql.placeholder("diaryId")),
+                or(isDiaryPublished, eq(diaries.authorId, sql.placeholder("viewerId"))),
+                isNotBlockedBy(sql.placeholder("viewerId"), diaryComments.authorId),
+                sql`(${diaryComments.createdAt}, ${diaryComments.id}) < (${sql.placeholder("cursorTime")}, ${sql.placeholder("cursorId")})`,
+            ),
+        )
+        .orderBy(desc(diaryComments.createdAt), desc(diaryComments.id))
+        .limit(sql.placeholder("rowLimit"))
+        .prepare("diary_comment_page"),
+);
+
+/** Lists comments newest first. The list is empty for a diary that `viewerId` cannot read. */
+export async function listComments(
+    database: Database,
+    { diaryId, viewerId }: { diaryId: string; viewerId: string | null },
+    { cursor, limit }: PageQuery,
+): Promise<Page<Comment>> {
+    const [cursorTime, cursorId] = cursor ? decodeCursor(cursor, timeSortKeySchema) : FIRST_PAGE_SORT_KEY;
+    const parameters = { diaryId, viewerId, cursorTime, cursorId, rowLimit: limit + 1 };
+    const rows = await getCommentPageQuery(database).execute(parameters);
+    return mapPage(
+        toPage(rows, limit, (row) => [row.createdAt, row.id]),
+        toComment,
+    );
+}
+
+async function addToCommentCount(transaction: Transaction, diaryId: string, delta: number): Promise<void> {
+    await transaction
+        .update(diaries)
+        .set({ commentCount: sql`${diaries.commentCount} + ${delta}` })
+        .where(eq(diaries.id, diaryId));
+}
+
+export function createComment(
+    { database, clock }: Dependencies,
+    { diaryId, authorId }: { diaryId: string; authorId: string },
+    { id = createUuidV7(), text }: CommentInput,
+): Promise<Comment> {
+    return database.transaction(async (transaction) => {
+        const diary = await lockPublishedDiary(transaction, diaryId);
+        const isBlockOfCommenter = and(eq(userBlocks.blockerId, diary.authorId), eq(userBlocks.blockedId, authorId));
+        if ((await transaction.$count(userBlocks, isBlockOfCommenter)) > 0) throw new ApiError("comment_not_allowed");
+
+        const { rowCount } = await transaction
+            .insert(diaryComments)
+            .values({ id, diaryId, authorId, text, createdAt: clock.now() })
+            .onConflictDoNothing();
+        if (rowCount) await addToCommentCount(transaction, diaryId, 1);
+        const rows = await transaction
+            .select(commentColumns)
+            .from(diaryComments)
+            .innerJoin(users, eq(users.id, diaryComments.authorId))
+            .where(and(eq(diaryComments.id, id), eq(diaryComments.authorId, authorId)));
+        return toComment(requireRow(rows));
+    });
+}
+
+/** Deletes the comment if it still exists. */
+export async function removeComment(transaction: Transaction, commentId: string): Promise<void> {
+    const [comment] = await transaction.select().from(diaryComments).where(eq(diaryComments.id, commentId));
+    if (!comment) return;
+    await lockDiary(transaction, comment.diaryId);
+    const { rowCount } = await transaction.delete(diaryComments).where(eq(diaryComments.id, commentId));
+    if (rowCount) await addToCommentCount(transaction, comment.diaryId, -1);
+}
+
+export function deleteOwnComment({ database }: Dependencies, authorId: string, commentId: string): Promise<void> {
+    return database.transaction(async (transaction) => {
+        const isOwnComment = and(eq(diaryComments.id, commentId), eq(diaryComments.authorId, authorId));
+        if ((await transaction.$count(diaryComments, isOwnComment)) === 0) throw new ApiError("not_found");
+        await removeComment(transaction, commentId);
+    });
+}

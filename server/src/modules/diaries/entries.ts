@@ -1,0 +1,25 @@
+import { inArray } from "drizzle-orm";
+import type { Database } from "@/database/client";
+import type { DiaryEntry } from "./schemas";
+import { diaryEntries, publishedDiaryEntries, type DiaryEntryRow, type PublishedDiaryEntryRow } from "./tables";
+
+/** Returns the latest submitted version of each entry, in day order. Only for the author and reviewers. */
+export function listSubmittedEntries(database: Database, diaryIds: string[]): Promise<DiaryEntryRow[]> {
+    return database
+        .select()
+        .from(diaryEntries)
+        .where(inArray(diaryEntries.diaryId, diaryIds))
+        .orderBy(diaryEntries.dayNumber, diaryEntries.createdAt, diaryEntries.id);
+}
+
+export function listPublishedEntries(database: Database, diaryIds: string[]): Promise<PublishedDiaryEntryRow[]> {
+    return database
+        .select()
+        .from(publishedDiaryEntries)
+        .where(inArray(publishedDiaryEntries.diaryId, diaryIds))
+        .orderBy(publishedDiaryEntries.dayNumber, publishedDiaryEntries.createdAt, publishedDiaryEntries.id);
+}
+
+export function toDiaryEntry(row: DiaryEntryRow): DiaryEntry {
+    return { ...row, createdAt: row.createdAt.toISOString() };
+}

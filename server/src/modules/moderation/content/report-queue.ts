@@ -1,0 +1,97 @@
+import { and, eq, inArray, isNull } from "drizzle-orm";
+import type { Database } from "@/database/client";
+import { requireRow } from "@/database/rows";
+import { createTimeKeyset, toPage, type Page, type PageQuery } from "@/http/pagination";
+import type { PublicUser } from "@/modules/accounts/schemas";
+import { users } from "@/modules/accounts/tables";
+import { messages } from "@/modules/consultations/tables";
+import { listPublishedEntries } from "@/modules/diaries/entries";
+import { diaryComments } from "@/modules/diaries/tables";
+import type { Report, ReportedContent } from "./schemas";
+import { reports, type ReportRow } from "./tables";
+
+const reportColumns = {
+    report: reports,
+    targetAuthor: { id: users.id, nickname: users.nickname, avatarKey: users.avatarKey },
+};
+
+/** Maps each report's id to its target's current content. A chat message is disclosed only while its report is open. */
+async function loadReportedContent(
+    database: Database,
+    rows: ReportRow[],
+): Promise<Map<string, ReportedContent | null>> {
+    const listTargetIds = (targetType: ReportRow["targetType"]): string[] =>
+        rows.filter((row) => row.targetType === targetType).map(({ targetId }) => targetId);
+    const [entries, comments, reportedMessages] = await Promise.all([
+        listPublishedEntries(database, listTargetIds("diary")),
+        database
+            .select()
+            .from(diaryComments)
+            .where(inArray(diaryComments.id, listTargetIds("comment"))),
+        database
+            .select()
+            .from(messages)
+            .where(and(inArray(messages.id, listTargetIds("message")), isNull(messages.removedAt))),
+    ]);
+
+    function findContent({ targetType, targetId, state }: ReportRow): ReportedContent | null {
+        switch (targetType) {
+            case "diary": {
+                const diaryEntries = entries.filter(({ diaryId }) => diaryId === targetId);
+                if (diaryEntries.length === 0) return null;
+                const paragraphs = diaryEntries.flatMap(({ title, text }) => [title, text]).filter(Boolean);
+                const photoKeys = diaryEntries.flatMap((entry) => entry.photoKeys);
+                return { diaryId: targetId, text: paragraphs.join("\n\n"), photoKeys };
+            }
+            case "comment": {
+                const comment = comments.find(({ id }) => id === targetId);
+                return comment ? { diaryId: comment.diaryId, text: comment.text, photoKeys: [] } : null;
+            }
+            case "message": {
+                const message = reportedMessages.find(({ id }) => id === targetId);
+                if (!message || state !== "open") return null;
+                return { diaryId: null, text: message.text, photoKeys: message.photoKey ? [message.photoKey] : [] };
+            }
+        }
+    }
+
+    return new Map(rows.map((row) => [row.id, findContent(row)]));
+}
+
+async function toReports(
+    database: Database,
+    rows: { report: ReportRow; targetAuthor: PublicUser }[],
+): Promise<Report[]> {
+    const contentByReportId = await loadReportedContent(
+        database,
+        rows.map(({ report }) => report),
+    );
+    return rows.map(({ report: { reporterId, targetAuthorId, ...report }, targetAuthor }) => ({
+        ...report,
+        targetAuthor,
+        content: contentByReportId.get(report.id) ?? null,
+        createdAt: report.createdAt.toISOString(),
+    }));
+}
+
+export async function listOpenReports(database: Database, { cursor, limit }: PageQuery): Promise<Page<Report>> {
+    const keyset = createTimeKeyset([reports.createdAt, reports.id], "oldest_first", cursor);
+    const rows = await database
+        .select(reportColumns)
+        .from(reports)
+        .innerJoin(users, eq(users.id, reports.targetAuthorId))
+        .where(and(eq(reports.state, "open"), keyset.condition))
+        .orderBy(...keyset.orderBy)
+        .limit(limit + 1);
+    const page = toPage(rows, limit, ({ report }) => [report.createdAt, report.id]);
+    return { items: await toReports(database, page.items), nextCursor: page.nextCursor };
+}
+
+export async function getReport(database: Database, reportId: string): Promise<Report> {
+    const rows = await database
+        .select(reportColumns)
+        .from(reports)
+        .innerJoin(users, eq(users.id, reports.targetAuthorId))
+        .where(eq(reports.id, reportId));
+    return requireRow(await toReports(database, rows));
+}
