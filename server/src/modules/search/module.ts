@@ -1,4 +1,5 @@
 import type { ServerModule } from "@/server-module";
 import { historyRoutes } from "./history-routes";
+import { searchRoutes } from "./search-routes";
 
-export const searchModule: ServerModule = { routers: [historyRoutes] };
+export const searchModule: ServerModule = { routers: [searchRoutes, historyRoutes] };

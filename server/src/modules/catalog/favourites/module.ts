@@ -1,3 +1,4 @@
 import type { ServerModule } from "@/server-module";
+import { favouriteRoutes } from "./routes";
 
-export const favouritesModule: ServerModule = { routers: [] };
+export const favouritesModule: ServerModule = { routers: [favouriteRoutes] };

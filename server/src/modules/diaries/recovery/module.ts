@@ -1,3 +1,4 @@
 import type { ServerModule } from "@/server-module";
+import { recoveryRoutes } from "./routes";
 
-export const recoveryModule: ServerModule = { routers: [] };
+export const recoveryModule: ServerModule = { routers: [recoveryRoutes] };

@@ -1,0 +1,67 @@
+import { and, not, sql, type SQL } from "drizzle-orm";
+import type { AnyPgColumn, PgTable } from "drizzle-orm/pg-core";
+import { matchSearchVector } from "@/database/search-vector";
+import { placeholders, type SearchVariant } from "./source";
+
+/** A term is common when at least one row in this many matches it. */
+const PROBE_ROWS_PER_RESULT = 80;
+
+export interface MatchSpecification {
+    table: PgTable & { id: AnyPgColumn; searchVector: AnyPgColumn };
+    orderBy: SQL;
+    /** Keyset condition for `orderBy`. */
+    isAfterCursor: SQL;
+    /** Conditions served by the same B-tree index as `orderBy`. */
+    scope?: (SQL | undefined)[];
+    /** Other conditions. They are evaluated only for matching rows, and only until the page is full. */
+    filters: (SQL | undefined)[];
+    /** Required by the `offer` match mode. */
+    offersMatchingTreatment?: SQL;
+}
+
+function combineConditions(conditions: (SQL | undefined)[]): SQL {
+    return and(...conditions) ?? sql`true`;
+}
+
+/**
+ * Condition that a row of `table` is among the first `variant.rowLimit` matches.
+ *
+ * The GIN index must read and sort every match, which is slow for a common term; a scan in sort order is slow for
+ * a rare one. So a bounded scan runs first, and the index is used only if that did not fill the page.
+ * Subqueries take the table's own name as their alias, so that its column references resolve at every level.
+ */
+export function buildMatchCondition(specification: MatchSpecification, variant: SearchVariant): SQL {
+    const { table, orderBy, isAfterCursor, offersMatchingTreatment } = specification;
+    const scope = combineConditions([...(specification.scope ?? []), variant.hasCursor ? isAfterCursor : undefined]);
+    const filters = combineConditions(specification.filters);
+    const isMatch = matchSearchVector(table.searchVector, placeholders.tsquery);
+    // Limits are literals: with a parameter, PostgreSQL plans the statement again on each call.
+    const rowLimit = sql.raw(String(variant.rowLimit));
+    const probeLimit = sql.raw(String(variant.rowLimit * PROBE_ROWS_PER_RESULT));
+
+    if (variant.matchMode !== "vector") {
+        const offerConditions = variant.matchMode === "offer" ? [offersMatchingTreatment, not(isMatch)] : [];
+        return sql`${table.id} = any(array(
+            select ${table.id} from ${table} where ${combineConditions([scope, filters, ...offerConditions])}
+            order by ${orderBy} limit ${rowLimit}))`;
+    }
+
+    // OFFSET 0 stops the planner from merging a subquery into its parent, which fixes the order of the steps.
+    return sql`${table.id} = any(array(
+        with probed as materialized (
+            select ${table.id}
+            from (select * from ${table} where ${scope} order by ${orderBy} limit ${probeLimit}) as ${table}
+            where ${isMatch} and ${filters}
+            order by ${orderBy} limit ${rowLimit}
+        )
+        select id from probed
+        union all (
+            select ${table.id}
+            from (
+                select * from (select * from ${table} where ${scope} and ${isMatch} offset 0) as ${table}
+                order by ${orderBy} offset 0
+            ) as ${table}
+            where (select count(*) from probed) < ${rowLimit} and ${filters}
+            order by ${orderBy} limit ${rowLimit}
+        )))`;
+}

@@ -1,0 +1,76 @@
+import { z } from "zod";
+import type { Database } from "@/database/client";
+import type { SearchQuery } from "@/database/search-vector";
+import { idSchema } from "@/http/schemas";
+import type { Locale } from "@/locales/locale";
+import { MAX_AMOUNT_FEN } from "@/utils/money";
+import type { SearchRequest, SearchResult } from "./schemas";
+import type { MatchMode, SearchSource } from "./source";
+
+/** A statement fetches the smallest of these row counts that suffices, which bounds the number of statements. */
+const ROW_LIMITS = [5, 11, 21, 51];
+const MAX_ROW_LIMIT = 101;
+const MAX_SORT_VALUE = 1e13;
+
+/** The tier index, sort value and id of the last returned result. */
+export const positionSchema = z.tuple([z.int().min(0), z.number().min(0).max(MAX_SORT_VALUE), idSchema]);
+
+export type Position = z.infer<typeof positionSchema>;
+
+export interface SearchCriteria extends Pick<SearchRequest, "cityCode" | "category" | "minPrice" | "maxPrice"> {
+    /** Undefined matches every record. */
+    query: SearchQuery | undefined;
+    locale: Locale;
+    viewerId: string | null;
+}
+
+export interface PositionedResult {
+    result: SearchResult;
+    position: Position;
+}
+
+interface Tier {
+    matchMode: MatchMode;
+    tsquery?: string;
+}
+
+function listTiers(source: SearchSource, query: SearchQuery | undefined): Tier[] {
+    if (!query) return [{ matchMode: "all" }];
+    const tiersByName = {
+        name: { matchMode: "vector", tsquery: query.nameOnly },
+        other_field: { matchMode: "vector", tsquery: `${query.anyField} & !(${query.nameOnly})` },
+        any_field: { matchMode: "vector", tsquery: query.anyField },
+        offer: { matchMode: "offer", tsquery: query.anyField },
+    } as const;
+    return source.tiers.map((name) => tiersByName[name]);
+}
+
+/** Returns up to `count` results of `source` that follow `after`, reading a tier only when the earlier ones ran out. */
+export async function searchSource(
+    database: Database,
+    source: SearchSource,
+    criteria: SearchCriteria,
+    { count, after }: { count: number; after: Position | null },
+): Promise<PositionedResult[]> {
+    const { locale, viewerId, cityCode, category, minPrice = 0, maxPrice = MAX_AMOUNT_FEN } = criteria;
+    const results: PositionedResult[] = [];
+    for (const [tierIndex, { matchMode, tsquery }] of listTiers(source, criteria.query).entries()) {
+        if (after && tierIndex < after[0]) continue;
+        const [, cursorValue, cursorId] = after?.[0] === tierIndex ? after : [];
+        const variant = {
+            locale,
+            matchMode,
+            rowLimit: ROW_LIMITS.find((rowLimit) => rowLimit >= count - results.length) ?? MAX_ROW_LIMIT,
+            hasCity: cityCode !== undefined,
+            hasCategory: category !== undefined,
+            hasPriceRange: minPrice > 0 || maxPrice < MAX_AMOUNT_FEN,
+            hasCursor: cursorId !== undefined,
+        };
+        const values = { tsquery, viewerId, cityCode, category, minPrice, maxPrice, cursorValue, cursorId };
+        for (const { result, sortValue } of await source.findMatches(database, variant, values)) {
+            results.push({ result, position: [tierIndex, sortValue, result.id] });
+        }
+        if (results.length >= count) break;
+    }
+    return results.slice(0, count);
+}

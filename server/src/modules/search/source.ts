@@ -1,0 +1,58 @@
+import { sql } from "drizzle-orm";
+import type { Database } from "@/database/client";
+import type { Locale } from "@/locales/locale";
+import type { Category } from "@/modules/catalog/tables";
+import type { SearchResult } from "./schemas";
+
+/**
+ * How rows are matched. `vector`: their own search vector matches. `offer`: it does not, but the provider offers
+ * a treatment whose vector does. `all`: there is no query text.
+ */
+export type MatchMode = "vector" | "offer" | "all";
+
+/** Everything that changes the SQL text. Each distinct value is one prepared statement. */
+export interface SearchVariant {
+    locale: Locale;
+    matchMode: MatchMode;
+    rowLimit: number;
+    hasCity: boolean;
+    hasCategory: boolean;
+    hasPriceRange: boolean;
+    hasCursor: boolean;
+}
+
+export type SearchValues = {
+    tsquery: string | undefined;
+    viewerId: string | null;
+    cityCode: string | undefined;
+    category: Category | undefined;
+    minPrice: number;
+    maxPrice: number;
+    cursorValue: number | undefined;
+    cursorId: string | undefined;
+};
+
+export const placeholders = {
+    // The subquery hides the value from the planner, so that one cached plan serves common and rare terms.
+    tsquery: sql`(select ${sql.placeholder("tsquery")}::tsquery)`,
+    viewerId: sql.placeholder("viewerId"),
+    cityCode: sql.placeholder("cityCode"),
+    category: sql.placeholder("category"),
+    minPrice: sql.placeholder("minPrice"),
+    maxPrice: sql.placeholder("maxPrice"),
+    cursorValue: sql.placeholder("cursorValue"),
+    cursorId: sql.placeholder("cursorId"),
+} satisfies Record<keyof SearchValues, unknown>;
+
+export interface SearchMatch {
+    result: SearchResult;
+    /** Value of the leading sort column, or 0 when the source sorts by id alone. */
+    sortValue: number;
+}
+
+/** One searchable type of record. */
+export interface SearchSource {
+    /** Successive result tiers. `name` and `other_field` split the vector matches; `any_field` does not. */
+    tiers: ("name" | "other_field" | "any_field" | "offer")[];
+    findMatches(database: Database, variant: SearchVariant, values: SearchValues): Promise<SearchMatch[]>;
+}

@@ -1,0 +1,47 @@
+import { eq, sql } from "drizzle-orm";
+import { prepareVariants } from "@/database/prepare-variants";
+import { selectDiarySummaries, toDiarySummary } from "@/modules/diaries/summaries";
+import { diaries } from "@/modules/diaries/tables";
+import { isDiaryPublished, isNotBlockedBy } from "@/modules/diaries/visibility";
+import { orders } from "@/modules/orders/tables";
+import { buildMatchCondition } from "../match-condition";
+import { hasAnyRow, isInCategory, isInPriceRange } from "../offer-conditions";
+import { placeholders, type SearchSource, type SearchVariant } from "../source";
+
+const orderBy = sql`${diaries.publishedAt} desc, ${diaries.id} desc`;
+
+const cursorTime = sql`to_timestamp(${placeholders.cursorValue}::double precision / 1000)`;
+
+const isOrderInPriceRange = hasAnyRow(
+    sql`from ${orders} where ${orders.id} = ${diaries.orderId} and ${isInPriceRange(orders.amount)}`,
+);
+
+const getQuery = prepareVariants("search_diaries", (database, variant: SearchVariant, statementName) => {
+    const specification = {
+        table: diaries,
+        orderBy,
+        isAfterCursor: sql`(${diaries.publishedAt}, ${diaries.id}) < (${cursorTime}, ${placeholders.cursorId})`,
+        scope: [isDiaryPublished, variant.hasCity ? eq(diaries.cityCode, placeholders.cityCode) : undefined],
+        filters: [
+            variant.hasCategory ? isInCategory(diaries.treatmentId) : undefined,
+            variant.hasPriceRange ? isOrderInPriceRange : undefined,
+            isNotBlockedBy(placeholders.viewerId, diaries.authorId),
+        ],
+    };
+    return selectDiarySummaries(database)
+        .where(buildMatchCondition(specification, variant))
+        .orderBy(orderBy)
+        .prepare(statementName);
+});
+
+/** Most recently updated first. The price filter applies to the diary's order, so it excludes unverified diaries. */
+export const diarySource: SearchSource = {
+    tiers: ["any_field"],
+    async findMatches(database, variant, values) {
+        const rows = await getQuery(database, variant).execute(values);
+        return rows.map((row) => ({
+            result: { type: "diary", ...toDiarySummary(row, variant.locale) },
+            sortValue: row.publishedAt?.getTime() ?? 0,
+        }));
+    },
+};

@@ -1,0 +1,48 @@
+import { asc, eq, gt, sql, type SQL } from "drizzle-orm";
+import { prepareVariants } from "@/database/prepare-variants";
+import { clinicListingClauses } from "@/modules/catalog/clinic-summary";
+import { doctorClinicClauses, selectDoctorSummaries } from "@/modules/catalog/doctor-summary";
+import { clinics, doctors, listings } from "@/modules/catalog/tables";
+import { isDoctorVisible } from "@/modules/catalog/visibility";
+import { buildMatchCondition } from "../match-condition";
+import { buildListingFilters, buildOfferMatch, hasAnyRow } from "../offer-conditions";
+import { placeholders, type SearchSource, type SearchVariant } from "../source";
+
+const orderBy = asc(doctors.id);
+
+const practisesInCity = hasAnyRow(sql`${doctorClinicClauses} and ${eq(clinics.cityCode, placeholders.cityCode)}`);
+
+function hasOffer(listingCondition: SQL): SQL {
+    const isOfferedAtClinic = hasAnyRow(
+        sql`${clinicListingClauses} and ${doctors.id} = any(${listings.doctorIds}) and (${listingCondition}) is true`,
+    );
+    return hasAnyRow(sql`${doctorClinicClauses} and ${isOfferedAtClinic}`);
+}
+
+const getQuery = prepareVariants("search_doctors", (database, variant: SearchVariant, statementName) => {
+    const specification = {
+        table: doctors,
+        orderBy,
+        isAfterCursor: gt(doctors.id, placeholders.cursorId),
+        filters: [
+            isDoctorVisible,
+            variant.hasCategory ? sql`${placeholders.category} = any(${doctors.specialties})` : undefined,
+            variant.hasCity ? practisesInCity : undefined,
+            variant.hasPriceRange ? hasOffer(buildListingFilters(variant)) : undefined,
+        ],
+        offersMatchingTreatment: buildOfferMatch(variant, hasOffer),
+    };
+    return selectDoctorSummaries(database, variant.locale)
+        .where(buildMatchCondition(specification, variant))
+        .orderBy(orderBy)
+        .prepare(statementName);
+});
+
+/** In the order in which they joined. */
+export const doctorSource: SearchSource = {
+    tiers: ["name", "other_field", "offer"],
+    async findMatches(database, variant, values) {
+        const rows = await getQuery(database, variant).execute(values);
+        return rows.map((row) => ({ result: { type: "doctor", ...row }, sortValue: 0 }));
+    },
+};

@@ -1,0 +1,35 @@
+import { desc, eq, lt, sql } from "drizzle-orm";
+import { prepareVariants } from "@/database/prepare-variants";
+import { selectListings, toListing } from "@/modules/catalog/listing-summary";
+import { clinics, listings } from "@/modules/catalog/tables";
+import { isListingVisible } from "@/modules/catalog/visibility";
+import { buildMatchCondition } from "../match-condition";
+import { buildListingFilters, hasAnyRow } from "../offer-conditions";
+import { placeholders, type SearchSource, type SearchVariant } from "../source";
+
+const orderBy = desc(listings.id);
+
+const isVisible = hasAnyRow(sql`from ${clinics} where ${clinics.id} = ${listings.clinicId} and ${isListingVisible}`);
+
+const getQuery = prepareVariants("search_listings", (database, variant: SearchVariant, statementName) => {
+    const specification = {
+        table: listings,
+        orderBy,
+        isAfterCursor: lt(listings.id, placeholders.cursorId),
+        scope: [sql`${listings.active}`, variant.hasCity ? eq(listings.cityCode, placeholders.cityCode) : undefined],
+        filters: [buildListingFilters({ ...variant, hasCity: false }), isVisible],
+    };
+    return selectListings(database, variant.locale)
+        .where(buildMatchCondition(specification, variant))
+        .orderBy(orderBy)
+        .prepare(statementName);
+});
+
+/** Newest first. Sorting by price would reward bait prices. */
+export const listingSource: SearchSource = {
+    tiers: ["name", "other_field"],
+    async findMatches(database, variant, values) {
+        const rows = await getQuery(database, variant).execute(values);
+        return rows.map((row) => ({ result: { type: "listing", ...toListing(row) }, sortValue: 0 }));
+    },
+};
