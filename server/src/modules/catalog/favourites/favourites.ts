@@ -31,7 +31,10 @@ async function loadTargets(
     const query = { ids, limit: ids.length };
     switch (type) {
         case "treatment":
-            return (await listTreatments(database, locale, { ...query, cityCode })).items.map((item) => ({ type, ...item }));
+            return (await listTreatments(database, locale, { ...query, cityCode })).items.map((item) => ({
+                type,
+                ...item,
+            }));
         case "clinic":
             return (await listClinics(database, locale, query)).items.map((item) => ({ type, ...item }));
         case "doctor":

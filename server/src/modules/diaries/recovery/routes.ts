@@ -18,7 +18,11 @@ recoveryRoutes.openapi(
     }),
     async (context) => {
         const { dependencies, viewer } = context.var;
-        const query = { ...context.req.valid("query"), treatmentId: context.req.valid("param").id, viewerId: viewer?.id };
+        const query = {
+            ...context.req.valid("query"),
+            treatmentId: context.req.valid("param").id,
+            viewerId: viewer?.id,
+        };
         return context.json(await listRecoveryEntries(dependencies.database, query), 200);
     },
 );

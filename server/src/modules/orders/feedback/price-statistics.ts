@@ -1,6 +1,6 @@
+import { MIN_SAMPLE_COUNT } from "@/modules/catalog/clinic-summary";
 import type { PaidPrices } from "./schemas";
 
-const MIN_SAMPLE_COUNT = 5;
 const MIN_BIN_COUNT = 5;
 const MAX_BIN_COUNT = 16;
 /** Bin widths are multiples of ¥50. */
