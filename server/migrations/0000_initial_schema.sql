@@ -440,6 +440,8 @@ CREATE TABLE "order_events" (
 	"type" text NOT NULL,
 	"from_state" text,
 	"to_state" text NOT NULL,
+	"booking_at" timestamp (3) with time zone,
+	"reason" text,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -467,6 +469,7 @@ CREATE TABLE "orders" (
 	"state" text DEFAULT 'pending_payment' NOT NULL,
 	"booking_at" timestamp (3) with time zone,
 	"booking_status" text,
+	"is_reminder_due" boolean DEFAULT false NOT NULL,
 	"redeem_code" text,
 	"payment_ref" text,
 	"paid_at" timestamp (3) with time zone,
@@ -498,6 +501,7 @@ CREATE TABLE "transfers" (
 	"payment_reference" text NOT NULL,
 	"state" text DEFAULT 'pending' NOT NULL,
 	"reference" text,
+	"retry_count" integer DEFAULT 0 NOT NULL,
 	"completed_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "transfers_claimId_unique" UNIQUE("claim_id"),
@@ -636,8 +640,14 @@ CREATE INDEX "order_events_order_id_index" ON "order_events" USING btree ("order
 CREATE INDEX "orders_user_id_created_at_id_index" ON "orders" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_clinic_bookings" ON "orders" USING btree ("clinic_id","booking_at") WHERE "orders"."booking_at" is not null;--> statement-breakpoint
 CREATE INDEX "orders_doctor_bookings" ON "orders" USING btree ("doctor_id","booking_at") WHERE "orders"."booking_at" is not null;--> statement-breakpoint
+CREATE INDEX "orders_clinic_payments" ON "orders" USING btree ("clinic_id","paid_at","id") WHERE "orders"."paid_at" is not null;--> statement-breakpoint
+CREATE INDEX "orders_clinic_redemptions" ON "orders" USING btree ("clinic_id","redeemed_at") WHERE "orders"."redeemed_at" is not null;--> statement-breakpoint
+CREATE INDEX "orders_clinic_requested_bookings" ON "orders" USING btree ("clinic_id","booking_at","id") WHERE "orders"."state" = 'booked' and "orders"."booking_status" = 'requested';--> statement-breakpoint
+CREATE INDEX "orders_redemptions" ON "orders" USING btree ("redeemed_at") WHERE "orders"."redeemed_at" is not null;--> statement-breakpoint
+CREATE INDEX "orders_unanswered_bookings" ON "orders" USING btree ("booking_at") WHERE "orders"."booking_status" = 'requested' and "orders"."redeemed_at" is null;--> statement-breakpoint
+CREATE INDEX "orders_due_reminders" ON "orders" USING btree ("booking_at") WHERE "orders"."is_reminder_due" and "orders"."state" = 'booked';--> statement-breakpoint
 CREATE INDEX "orders_unpaid" ON "orders" USING btree ("created_at") WHERE "orders"."state" = 'pending_payment';--> statement-breakpoint
 CREATE INDEX "payments_order_id_index" ON "payments" USING btree ("order_id");--> statement-breakpoint
-CREATE INDEX "payments_pending" ON "payments" USING btree ("created_at") WHERE "payments"."state" = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_pending_per_order" ON "payments" USING btree ("order_id") WHERE "payments"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "transfers_order_id_index" ON "transfers" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "transfers_unsettled" ON "transfers" USING btree ("state","created_at") WHERE "transfers"."state" <> 'succeeded';

@@ -18,3 +18,10 @@ $$;
 --> statement-breakpoint
 CREATE TRIGGER clinic_feedback_totals_update_rating AFTER INSERT OR UPDATE OR DELETE ON clinic_feedback_totals
 FOR EACH ROW EXECUTE FUNCTION update_clinic_rating();
+--> statement-breakpoint
+CREATE EXTENSION IF NOT EXISTS btree_gist;
+--> statement-breakpoint
+ALTER TABLE orders ADD CONSTRAINT orders_confirmed_bookings_disjoint EXCLUDE USING gist (
+    doctor_id WITH =,
+    tsrange(booking_at AT TIME ZONE 'UTC', (booking_at AT TIME ZONE 'UTC') + duration_minutes * interval '1 minute') WITH &&
+) WHERE (booking_status = 'confirmed' AND booking_at IS NOT NULL AND state IN ('booked', 'refund_requested') AND redeemed_at IS NULL);

@@ -7,7 +7,7 @@ const succeededSchema = z.object({ status: z.literal("succeeded"), reference: z.
 const chargeResultSchema = z.discriminatedUnion("status", [
     succeededSchema,
     z.object({ status: z.literal("declined") }),
-    z.object({ status: z.literal("pending"), paymentUrl: z.url() }),
+    z.object({ status: z.literal("pending"), paymentUrl: z.url({ protocol: /^(https?|weixin|alipays)$/ }) }),
 ]);
 
 const chargeLookupSchema = chargeResultSchema.or(z.object({ status: z.literal("not_found") }));

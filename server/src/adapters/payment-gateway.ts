@@ -3,6 +3,8 @@ export interface ChargeRequest {
     paymentId: string;
     orderId: string;
     amount: number;
+    /** ISO 8601. The gateway declines a charge that is still pending at this time. */
+    expiresAt: string;
 }
 
 export type ChargeResult =

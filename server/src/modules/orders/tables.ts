@@ -15,7 +15,28 @@ export const ORDER_STATES = [
 ] as const;
 export const CLAIM_TYPES = ["refund", "compensation"] as const;
 export const CLAIM_STATES = ["submitted", "reviewing", "approved", "rejected", "paid"] as const;
+export const ORDER_EVENT_TYPES = [
+    "created",
+    "paid",
+    "payment_expired",
+    "cancelled",
+    "booking_requested",
+    "booking_rescheduled",
+    "booking_confirmed",
+    "booking_declined",
+    "booking_released",
+    "booking_expired",
+    "redeemed",
+    "refund_requested",
+    "refund_rejected",
+    "refunded",
+] as const;
+export const PAYMENT_OPTIONS = ["deposit", "full"] as const;
+export const BOOKING_STATUSES = ["requested", "confirmed"] as const;
+export const SETTLEMENT_STATES = ["pending", "succeeded", "failed"] as const;
+export const TRANSFER_TYPES = ["refund", "compensation", "surplus_return"] as const;
 
+export type OrderEventType = (typeof ORDER_EVENT_TYPES)[number];
 export type OrderState = (typeof ORDER_STATES)[number];
 
 export const orders = pgTable(
@@ -42,7 +63,7 @@ export const orders = pgTable(
         inclusionsEn: text(),
         durationMinutes: integer().notNull(),
         insured: boolean().notNull(),
-        paymentOption: text({ enum: ["deposit", "full"] }).notNull(),
+        paymentOption: text({ enum: PAYMENT_OPTIONS }).notNull(),
         /** The full price. */
         amount: integer().notNull(),
         deposit: integer().notNull(),
@@ -53,7 +74,9 @@ export const orders = pgTable(
         compensated: integer().notNull().default(0),
         state: text({ enum: ORDER_STATES }).notNull().default("pending_payment"),
         bookingAt: defineInstant(),
-        bookingStatus: text({ enum: ["requested", "confirmed"] }),
+        /** Null when the order holds no time in the schedule. A refund before redemption clears it and keeps `bookingAt`. */
+        bookingStatus: text({ enum: BOOKING_STATUSES }),
+        isReminderDue: boolean().notNull().default(false),
         redeemCode: text().unique(),
         paymentRef: text(),
         paidAt: defineInstant(),
@@ -75,6 +98,24 @@ export const orders = pgTable(
         index("orders_doctor_bookings")
             .on(table.doctorId, table.bookingAt)
             .where(sql`${table.bookingAt} is not null`),
+        index("orders_clinic_payments")
+            .on(table.clinicId, table.paidAt, table.id)
+            .where(sql`${table.paidAt} is not null`),
+        index("orders_clinic_redemptions")
+            .on(table.clinicId, table.redeemedAt)
+            .where(sql`${table.redeemedAt} is not null`),
+        index("orders_clinic_requested_bookings")
+            .on(table.clinicId, table.bookingAt, table.id)
+            .where(sql`${table.state} = 'booked' and ${table.bookingStatus} = 'requested'`),
+        index("orders_redemptions")
+            .on(table.redeemedAt)
+            .where(sql`${table.redeemedAt} is not null`),
+        index("orders_unanswered_bookings")
+            .on(table.bookingAt)
+            .where(sql`${table.bookingStatus} = 'requested' and ${table.redeemedAt} is null`),
+        index("orders_due_reminders")
+            .on(table.bookingAt)
+            .where(sql`${table.isReminderDue} and ${table.state} = 'booked'`),
         index("orders_unpaid")
             .on(table.createdAt)
             .where(sql`${table.state} = 'pending_payment'`),
@@ -88,9 +129,13 @@ export const orderEvents = pgTable(
         orderId: uuid()
             .notNull()
             .references(() => orders.id),
-        type: text().notNull(),
+        type: text({ enum: ORDER_EVENT_TYPES }).notNull(),
         fromState: text({ enum: ORDER_STATES }),
         toState: text({ enum: ORDER_STATES }).notNull(),
+        /** The appointment that the event concerns. */
+        bookingAt: defineInstant(),
+        /** The clinic's explanation of a decline or release. */
+        reason: text(),
         createdAt: defineInstant().notNull(),
     },
     (table) => [index().on(table.orderId)],
@@ -104,17 +149,15 @@ export const payments = pgTable(
             .notNull()
             .references(() => orders.id),
         amount: integer().notNull(),
-        state: text({ enum: ["pending", "succeeded", "failed"] })
-            .notNull()
-            .default("pending"),
+        state: text({ enum: SETTLEMENT_STATES }).notNull().default("pending"),
         reference: text(),
         paymentUrl: text(),
         createdAt: defineInstant().notNull(),
     },
     (table) => [
         index().on(table.orderId),
-        index("payments_pending")
-            .on(table.createdAt)
+        uniqueIndex("payments_one_pending_per_order")
+            .on(table.orderId)
             .where(sql`${table.state} = 'pending'`),
     ],
 );
@@ -175,13 +218,13 @@ export const transfers = pgTable(
         claimId: uuid()
             .unique()
             .references(() => claims.id),
-        type: text({ enum: ["refund", "compensation", "surplus_return"] }).notNull(),
+        type: text({ enum: TRANSFER_TYPES }).notNull(),
         amount: integer().notNull(),
         paymentReference: text().notNull(),
-        state: text({ enum: ["pending", "succeeded", "failed"] })
-            .notNull()
-            .default("pending"),
+        state: text({ enum: SETTLEMENT_STATES }).notNull().default("pending"),
         reference: text(),
+        /** Number of times that a reviewer resubmitted the transfer after a permanent failure. */
+        retryCount: integer().notNull().default(0),
         completedAt: defineInstant(),
         createdAt: defineInstant().notNull(),
     },
@@ -195,5 +238,6 @@ export const transfers = pgTable(
 );
 
 export type OrderRow = typeof orders.$inferSelect;
+export type PaymentRow = typeof payments.$inferSelect;
 export type ClaimRow = typeof claims.$inferSelect;
 export type TransferRow = typeof transfers.$inferSelect;

@@ -1,0 +1,43 @@
+import { createRoute } from "@hono/zod-openapi";
+import { createRouter, describeJsonBody, describeJsonResponse } from "@/http/router";
+import { idParameters } from "@/http/schemas";
+import { declareAccess, getViewer } from "@/modules/accounts/access";
+import { getOrder } from "../order-queries";
+import { orderSchema } from "../schemas";
+import { bookOrder } from "./book-order";
+import { bookingInputSchema, bookingSlotsSchema } from "./schemas";
+import { listBookingDays } from "./slots";
+
+export const bookingRoutes = createRouter();
+
+bookingRoutes.openapi(
+    createRoute({
+        method: "get",
+        path: "/orders/{id}/booking-slots",
+        summary: "Suggest appointment times for the next four weeks",
+        ...declareAccess("user"),
+        request: { params: idParameters },
+        responses: describeJsonResponse(bookingSlotsSchema),
+    }),
+    async (context) => {
+        const ownOrder = { orderId: context.req.valid("param").id, userId: getViewer(context).id };
+        return context.json({ days: await listBookingDays(context.var.dependencies, ownOrder) }, 200);
+    },
+);
+
+bookingRoutes.openapi(
+    createRoute({
+        method: "put",
+        path: "/orders/{id}/booking",
+        summary: "Book or reschedule the appointment",
+        ...declareAccess("user"),
+        request: { params: idParameters, body: describeJsonBody(bookingInputSchema) },
+        responses: describeJsonResponse(orderSchema),
+    }),
+    async (context) => {
+        const { dependencies, locale } = context.var;
+        const ownOrder = { orderId: context.req.valid("param").id, userId: getViewer(context).id };
+        await bookOrder(dependencies, ownOrder, context.req.valid("json").bookingAt);
+        return context.json(await getOrder(dependencies, ownOrder, locale), 200);
+    },
+);

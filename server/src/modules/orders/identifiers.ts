@@ -1,0 +1,24 @@
+import { randomInt } from "node:crypto";
+import { toBeijingCalendar } from "@/utils/time";
+
+/** Omits 0, O, 1 and I, which are easily confused. */
+const ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ";
+const REDEEM_CODE_LENGTH = 8;
+const POLICY_SUFFIX_LENGTH = 10;
+
+function generateCharacters(length: number): string {
+    return Array.from({ length }, () => ALPHABET.charAt(randomInt(ALPHABET.length))).join("");
+}
+
+export function generateRedeemCode(): string {
+    return generateCharacters(REDEEM_CODE_LENGTH);
+}
+
+/** Converts a typed or scanned code to its stored form, ignoring case, character width, spaces and dashes. */
+export function normalizeRedeemCode(input: string): string {
+    return input.normalize("NFKC").replace(/[\s-]/g, "").toUpperCase();
+}
+
+export function generatePolicyNumber(now: Date): string {
+    return `MY${toBeijingCalendar(now).format("YYMMDD")}${generateCharacters(POLICY_SUFFIX_LENGTH)}`;
+}

@@ -1,0 +1,156 @@
+import { and, desc, eq, sql } from "drizzle-orm";
+import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
+import { MAX as MAX_UUID } from "uuid";
+import type { Database } from "@/database/client";
+import { prepareQuery } from "@/database/prepare-query";
+import { requireRow } from "@/database/rows";
+import type { Dependencies } from "@/dependencies";
+import { ApiError } from "@/http/api-error";
+import { decodeCursor, mapPage, timeSortKeySchema, toPage, type Page } from "@/http/pagination";
+import { selectText, type Locale } from "@/locales/locale";
+import { clinics, doctors, treatments } from "@/modules/catalog/tables";
+import { orderFeedback } from "./feedback/tables";
+import { orderDetailSelection, orderSummarySelection } from "./order-selection";
+import {
+    canChangeBooking,
+    canClaimCompensation,
+    getBookingChangeDeadline,
+    getCompensationDeadline,
+    getOnlineAmount,
+    getPaymentDeadline,
+    getRefundMode,
+    getReturnableAmount,
+    isClaimOpen,
+} from "./rules";
+import type { Order, OrderGroup, OrderListQuery, OrderSummary } from "./schemas";
+import { ORDER_STATES, orders, type OrderState } from "./tables";
+
+type SummaryRow = SelectResultFields<typeof orderSummarySelection>;
+
+const GROUP_BY_STATE: Record<OrderState, OrderGroup> = {
+    pending_payment: "unpaid",
+    paid: "upcoming",
+    booked: "upcoming",
+    redeemed: "completed",
+    refund_requested: "refunds",
+    refunded: "refunds",
+    cancelled: "cancelled",
+};
+
+function toOrderSummary({ titleEn, clinicNameEn, ...row }: SummaryRow, locale: Locale): OrderSummary {
+    return {
+        ...row,
+        title: selectText(locale, row.title, titleEn),
+        clinicName: selectText(locale, row.clinicName, clinicNameEn),
+        group: GROUP_BY_STATE[row.state],
+        onlineAmount: getOnlineAmount(row),
+        paymentDeadline: row.state === "pending_payment" ? getPaymentDeadline(row).toISOString() : null,
+        bookingAt: row.bookingAt?.toISOString() ?? null,
+        redeemedAt: row.redeemedAt?.toISOString() ?? null,
+        createdAt: row.createdAt.toISOString(),
+    };
+}
+
+const getOrderListQuery = prepareQuery((database) =>
+    database
+        .select(orderSummarySelection)
+        .from(orders)
+        .innerJoin(clinics, eq(clinics.id, orders.clinicId))
+        .innerJoin(treatments, eq(treatments.id, orders.treatmentId))
+        .where(
+            and(
+                eq(orders.userId, sql.placeholder("userId")),
+                sql`${orders.state} = any(${sql.placeholder("states")})`,
+                sql`(${orders.createdAt}, ${orders.id}) < (${sql.placeholder("beforeTime")}, ${sql.placeholder("beforeId")})`,
+            ),
+        )
+        .orderBy(desc(orders.createdAt), desc(orders.id))
+        .limit(sql.placeholder("rowLimit"))
+        .prepare("list_orders"),
+);
+
+export async function listOrders(
+    database: Database,
+    userId: string,
+    { group, state, cursor, limit }: OrderListQuery,
+    locale: Locale,
+): Promise<Page<OrderSummary>> {
+    const states = ORDER_STATES.filter(
+        (candidate) => (!group || GROUP_BY_STATE[candidate] === group) && (!state || candidate === state),
+    );
+    const [beforeTime, beforeId] = cursor ? decodeCursor(cursor, timeSortKeySchema) : ["infinity", MAX_UUID];
+    const rows = await getOrderListQuery(database).execute({
+        userId,
+        states,
+        beforeTime,
+        beforeId,
+        rowLimit: limit + 1,
+    });
+    return mapPage(
+        toPage(rows, limit, (row) => [row.createdAt, row.id]),
+        (row) => toOrderSummary(row, locale),
+    );
+}
+
+const getOrderQuery = prepareQuery((database) =>
+    database
+        .select({ order: orderSummarySelection, detail: orderDetailSelection })
+        .from(orders)
+        .innerJoin(clinics, eq(clinics.id, orders.clinicId))
+        .innerJoin(treatments, eq(treatments.id, orders.treatmentId))
+        .leftJoin(doctors, eq(doctors.id, orders.doctorId))
+        .leftJoin(orderFeedback, eq(orderFeedback.orderId, orders.id))
+        .where(eq(orders.id, sql.placeholder("orderId")))
+        .prepare("get_order"),
+);
+
+/** Returns the buyer's view of an order, with its redemption code. With `userId`, another user's order is `not_found`. */
+export async function getOrder(
+    { database, clock }: Pick<Dependencies, "database" | "clock">,
+    { orderId, userId }: { orderId: string; userId?: string },
+    locale: Locale,
+): Promise<Order> {
+    const { order, detail } = requireRow(await getOrderQuery(database).execute({ orderId }));
+    if (userId && order.userId !== userId) throw new ApiError("not_found");
+    const now = clock.now();
+    const summary = toOrderSummary(order, locale);
+    const hasOpenClaim = order.claims.some(isClaimOpen);
+    const { rating, finalPrice, doctorMatched } = detail;
+    return {
+        ...summary,
+        inclusions: selectText(locale, detail.inclusions, detail.inclusionsEn),
+        durationMinutes: detail.durationMinutes,
+        paidAt: detail.paidAt?.toISOString() ?? null,
+        clinic: {
+            id: order.clinicId,
+            name: summary.clinicName,
+            address: selectText(locale, detail.clinicAddress, detail.clinicAddressEn),
+            isListed: detail.isClinicListed,
+        },
+        doctor:
+            order.doctorId && detail.doctorName
+                ? {
+                      id: order.doctorId,
+                      name: selectText(locale, detail.doctorName, detail.doctorNameEn),
+                      photoKey: detail.doctorPhotoKey,
+                      isListed: detail.isDoctorListed,
+                  }
+                : null,
+        treatment: {
+            id: order.treatmentId,
+            name: selectText(locale, detail.treatmentName, detail.treatmentNameEn),
+            category: detail.category,
+            recoveryDays: detail.recoveryDays,
+        },
+        payment: detail.payments.at(-1) ?? null,
+        timeline: detail.timeline,
+        transfers: detail.transfers,
+        canChangeBooking: canChangeBooking(order, now),
+        bookingChangeDeadline: order.bookingAt && getBookingChangeDeadline(order.bookingAt).toISOString(),
+        refundMode: getRefundMode(order, hasOpenClaim, now),
+        returnableAmount: getReturnableAmount(order),
+        canClaimCompensation: canClaimCompensation(order, hasOpenClaim, now),
+        compensationDeadline: order.redeemedAt && getCompensationDeadline(order.redeemedAt).toISOString(),
+        feedback: rating === null ? null : { rating, finalPrice, doctorMatched },
+    };
+}

@@ -1,0 +1,96 @@
+import { and, eq, inArray } from "drizzle-orm";
+import type { Database, Transaction } from "@/database/client";
+import { getSingleRow } from "@/database/rows";
+import type { Dependencies } from "@/dependencies";
+import { ApiError } from "@/http/api-error";
+import { attachPhotos } from "@/modules/media/attachments";
+import { notifyClinic } from "../order-notifications";
+import { getRefundMode, getReturnableAmount, OPEN_CLAIM_STATES } from "../rules";
+import type { RefundInput } from "../schemas";
+import { claims, insurancePolicies, type ClaimRow, type OrderRow } from "../tables";
+import { createTransfer } from "../transfers/transfers";
+import { applyTransition, assertTransition, lockOrder, type OwnOrder } from "../transitions";
+
+export async function findOpenClaim(database: Database, orderId: string): Promise<ClaimRow | undefined> {
+    const [claim] = await database
+        .select()
+        .from(claims)
+        .where(and(eq(claims.orderId, orderId), inArray(claims.state, OPEN_CLAIM_STATES)));
+    return claim;
+}
+
+/**
+ * Sets the locked `order` to `refunded`, voids its policy, approves its open refund claim and transfers all that
+ * remains. The clinic is notified of a cancelled booking; the buyer is notified when the transfer succeeds.
+ */
+export async function refundInFull(transaction: Transaction, order: OrderRow, now: Date): Promise<OrderRow> {
+    const refundedOrder = await applyTransition(transaction, order, "refunded", now);
+    await transaction.update(insurancePolicies).set({ state: "void" }).where(eq(insurancePolicies.orderId, order.id));
+    if (order.bookingStatus && !order.redeemedAt)
+        await notifyClinic(transaction, order, "clinic_booking_cancelled", now);
+
+    const amount = getReturnableAmount(order);
+    const claim = await findOpenClaim(transaction, order.id);
+    if (claim) {
+        await transaction
+            .update(claims)
+            .set({ state: "approved", amount, decidedAt: now })
+            .where(eq(claims.id, claim.id));
+    }
+    if (amount > 0) await createTransfer(transaction, order, { type: "refund", amount, claimId: claim?.id }, now);
+    return { ...refundedOrder, refunded: order.refunded + amount };
+}
+
+/** Refunds the locked `order` at once, or opens a refund claim for review and returns it. */
+export async function applyRefundRule(
+    transaction: Transaction,
+    order: OrderRow,
+    input: RefundInput,
+    now: Date,
+): Promise<ClaimRow | undefined> {
+    const hasOpenClaim = (await findOpenClaim(transaction, order.id)) !== undefined;
+    const refundMode = getRefundMode(order, hasOpenClaim, now);
+    if (refundMode === "instant") {
+        await refundInFull(transaction, order, now);
+        return undefined;
+    }
+    assertTransition(order, "refund_requested");
+    if (refundMode === "unavailable") throw new ApiError(hasOpenClaim ? "refund_claim_open" : "nothing_to_refund");
+
+    await applyTransition(transaction, order, "refund_requested", now);
+    const amount = getReturnableAmount(order);
+    return getSingleRow(
+        await transaction
+            .insert(claims)
+            .values({
+                ...input,
+                reason: input.reason || "other",
+                orderId: order.id,
+                type: "refund",
+                state: "reviewing",
+                requestedAmount: amount,
+                amount,
+                reviewingAt: now,
+                createdAt: now,
+            })
+            .returning(),
+    );
+}
+
+export async function requestRefund(
+    { database, clock }: Dependencies,
+    { userId, orderId }: OwnOrder,
+    input: RefundInput,
+): Promise<void> {
+    await database.transaction(async (transaction) => {
+        const order = await lockOrder(transaction, orderId, { userId });
+        const claim = await applyRefundRule(transaction, order, input, clock.now());
+        if (!claim) return;
+        await attachPhotos(transaction, {
+            photoKeys: claim.photos,
+            uploaderId: userId,
+            owner: { type: "claim", id: claim.id },
+            access: { isReviewerReadable: true },
+        });
+    });
+}
