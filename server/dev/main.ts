@@ -1,6 +1,5 @@
 import { Hono } from "hono";
 import { cors } from "hono/cors";
-import { createFaceAnalyzer } from "@/adapters/face-analyzer";
 import { createDiskPhotoStore } from "@/adapters/photo-store";
 import { createApp } from "@/app";
 import { createDependencies } from "@/create-dependencies";
@@ -16,6 +15,7 @@ import { loadDevelopmentEnvironment } from "./environment";
 import { createFakeFaceAnalyzer } from "./fake-face-analyzer";
 import { createFakeSmsSender } from "./fake-sms-sender";
 import { createDevRoutes } from "./routes";
+import { createSourceFaceAnalyzer } from "./source-face-analyzer";
 import { TEST_ACCOUNTS } from "./test-accounts";
 
 await runCommand(async () => {
@@ -28,7 +28,7 @@ await runCommand(async () => {
     const dependencies = createDependencies(environment, {
         smsSender,
         paymentGateway,
-        faceAnalyzer: environment.FACE_ANALYZER === "fake" ? createFakeFaceAnalyzer() : createFaceAnalyzer(),
+        faceAnalyzer: environment.FACE_ANALYZER === "fake" ? createFakeFaceAnalyzer() : createSourceFaceAnalyzer(),
         photoStore: createDiskPhotoStore(environment.MEDIA_DIRECTORY),
     });
 

@@ -328,6 +328,35 @@ CREATE TABLE "published_diary_entries" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "face_analyses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"consent_version" integer NOT NULL,
+	"photo_key" uuid NOT NULL,
+	"photo_width" integer NOT NULL,
+	"photo_height" integer NOT NULL,
+	"beauty_type" text NOT NULL,
+	"scores" jsonb NOT NULL,
+	"suggestions" text[] DEFAULT '{}' NOT NULL,
+	"contours" jsonb NOT NULL,
+	"is_sample" boolean NOT NULL,
+	"saved" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "face_analyses_photoKey_unique" UNIQUE("photo_key")
+);
+--> statement-breakpoint
+CREATE TABLE "face_analysis_shares" (
+	"analysis_id" uuid NOT NULL,
+	"doctor_id" uuid NOT NULL,
+	CONSTRAINT "face_analysis_shares_analysis_id_doctor_id_pk" PRIMARY KEY("analysis_id","doctor_id")
+);
+--> statement-breakpoint
+CREATE TABLE "face_consents" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"granted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"key" uuid PRIMARY KEY NOT NULL,
 	"uploader_id" uuid,
@@ -554,6 +583,10 @@ ALTER TABLE "diary_likes" ADD CONSTRAINT "diary_likes_diary_id_diaries_id_fk" FO
 ALTER TABLE "diary_likes" ADD CONSTRAINT "diary_likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "published_diary_entries" ADD CONSTRAINT "published_diary_entries_id_diary_entries_id_fk" FOREIGN KEY ("id") REFERENCES "public"."diary_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "published_diary_entries" ADD CONSTRAINT "published_diary_entries_diary_id_diaries_id_fk" FOREIGN KEY ("diary_id") REFERENCES "public"."diaries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "face_analyses" ADD CONSTRAINT "face_analyses_user_id_face_consents_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."face_consents"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "face_analysis_shares" ADD CONSTRAINT "face_analysis_shares_analysis_id_face_analyses_id_fk" FOREIGN KEY ("analysis_id") REFERENCES "public"."face_analyses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "face_analysis_shares" ADD CONSTRAINT "face_analysis_shares_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "face_consents" ADD CONSTRAINT "face_consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_target_author_id_users_id_fk" FOREIGN KEY ("target_author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -620,6 +653,8 @@ CREATE INDEX "diary_entries_diary_id_index" ON "diary_entries" USING btree ("dia
 CREATE INDEX "diary_likes_user_id_index" ON "diary_likes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "published_diary_entries_diary_id_index" ON "published_diary_entries" USING btree ("diary_id");--> statement-breakpoint
 CREATE INDEX "published_diary_entries_recovery" ON "published_diary_entries" USING btree ("treatment_id","day_number","id") WHERE "published_diary_entries"."verified";--> statement-breakpoint
+CREATE INDEX "face_analyses_user_id_created_at_id_index" ON "face_analyses" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "face_analyses_unsaved" ON "face_analyses" USING btree ("created_at") WHERE not "face_analyses"."saved";--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "photos_unattached" ON "photos" USING btree ("created_at") WHERE "photos"."owner_id" is null;--> statement-breakpoint

@@ -44,9 +44,9 @@ describe("GET /media/:photoKey access", () => {
         expect((await (await createReviewer()).client.get(path)).status).toBe(200);
     });
 
-    it("serves a chat photo to the doctor until the doctor is revoked", async () => {
+    it("serves a shared face photo to the doctor until the doctor is revoked", async () => {
         const { doctor, doctorClient: client } = await createDoctor();
-        const { path } = await createAttachedPhoto({ readerIds: [doctor.userId] }, "message");
+        const { path } = await createAttachedPhoto({ readerIds: [doctor.userId] }, "face_analysis");
         expect((await client.get(path)).status).toBe(200);
 
         await database.update(doctors).set({ verification: "rejected" }).where(eq(doctors.id, doctor.id));

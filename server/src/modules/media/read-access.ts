@@ -6,7 +6,6 @@ import type { Viewer } from "@/http/router";
 import { doctors } from "@/modules/catalog/tables";
 import { photos, type PhotoOwnerType, type PhotoRow } from "./tables";
 
-const CONSULTATION_OWNER_TYPES: (PhotoOwnerType | null)[] = ["message", "face_analysis"];
 const EDITORIAL_OWNER_TYPES: (PhotoOwnerType | null)[] = ["treatment", "article"];
 
 const getPhotoQuery = prepareQuery((database) =>
@@ -27,7 +26,7 @@ async function canReadPhoto(database: Database, photo: PhotoRow, viewer: Viewer 
     if (!viewer) return false;
     if (photo.uploaderId === viewer.id || (photo.isReviewerReadable && viewer.role === "reviewer")) return true;
     if (!photo.readerIds.includes(viewer.id)) return false;
-    return !(CONSULTATION_OWNER_TYPES.includes(photo.ownerType) && (await isRevokedDoctor(database, viewer.id)));
+    return !(photo.ownerType === "face_analysis" && (await isRevokedDoctor(database, viewer.id)));
 }
 
 /** Returns the photo's row, or throws `not_found` if it does not exist or `viewer` may not read it. */

@@ -1,0 +1,75 @@
+import { and, eq, exists, inArray, or } from "drizzle-orm";
+import type { Database } from "@/database/client";
+import { getSingleRow, requireRow } from "@/database/rows";
+import { createTimeKeyset, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { selectText, type Locale } from "@/locales/locale";
+import { doctors, treatments } from "@/modules/catalog/tables";
+import { isDoctorVisible } from "@/modules/catalog/visibility";
+import type { FaceAnalysis } from "./schemas";
+import { faceAnalyses, faceAnalysisShares, type FaceAnalysisRow } from "./tables";
+
+async function describeAnalyses(database: Database, rows: FaceAnalysisRow[], locale: Locale): Promise<FaceAnalysis[]> {
+    if (rows.length === 0) return [];
+    const { id, slug, name, nameEn, summary, summaryEn, photoKey } = treatments;
+    const treatmentRows = await database
+        .select({ id, slug, name, nameEn, summary, summaryEn, photoKey })
+        .from(treatments)
+        .where(inArray(slug, [...new Set(rows.flatMap((row) => row.suggestions))]));
+    return rows.map(({ consentVersion, createdAt, ...analysis }) => ({
+        ...analysis,
+        createdAt: createdAt.toISOString(),
+        suggestedTreatments: analysis.suggestions
+            .flatMap((suggestion) => treatmentRows.filter((treatment) => treatment.slug === suggestion))
+            .map((treatment) => ({
+                id: treatment.id,
+                name: selectText(locale, treatment.name, treatment.nameEn),
+                summary: selectText(locale, treatment.summary, treatment.summaryEn),
+                photoKey: treatment.photoKey,
+            })),
+    }));
+}
+
+export async function describeAnalysis(
+    database: Database,
+    row: FaceAnalysisRow,
+    locale: Locale,
+): Promise<FaceAnalysis> {
+    return getSingleRow(await describeAnalyses(database, [row], locale));
+}
+
+/** Returns the analysis to its owner or to a verified doctor it is shared with, and otherwise throws `not_found`. */
+export async function getReadableAnalysis(
+    database: Database,
+    viewerId: string,
+    analysisId: string,
+): Promise<FaceAnalysisRow> {
+    const shareWithViewer = database
+        .select({ doctorId: doctors.id })
+        .from(faceAnalysisShares)
+        .innerJoin(doctors, eq(doctors.id, faceAnalysisShares.doctorId))
+        .where(and(eq(faceAnalysisShares.analysisId, analysisId), eq(doctors.userId, viewerId), isDoctorVisible));
+    const isReadable = or(eq(faceAnalyses.userId, viewerId), exists(shareWithViewer));
+    return requireRow(
+        await database
+            .select()
+            .from(faceAnalyses)
+            .where(and(eq(faceAnalyses.id, analysisId), isReadable)),
+    );
+}
+
+export async function listSavedAnalyses(
+    database: Database,
+    userId: string,
+    query: PageQuery,
+    locale: Locale,
+): Promise<Page<FaceAnalysis>> {
+    const keyset = createTimeKeyset([faceAnalyses.createdAt, faceAnalyses.id], "newest_first", query.cursor);
+    const rows = await database
+        .select()
+        .from(faceAnalyses)
+        .where(and(eq(faceAnalyses.userId, userId), eq(faceAnalyses.saved, true), keyset.condition))
+        .orderBy(...keyset.orderBy)
+        .limit(query.limit + 1);
+    const page = toPage(rows, query.limit, (row) => [row.createdAt, row.id]);
+    return { ...page, items: await describeAnalyses(database, page.items, locale) };
+}
