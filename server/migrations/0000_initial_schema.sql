@@ -617,9 +617,11 @@ CREATE INDEX "favourites_user_id_type_created_at_target_id_index" ON "favourites
 CREATE INDEX "clinic_invitations_doctor_id_index" ON "clinic_invitations" USING btree ("doctor_id");--> statement-breakpoint
 CREATE INDEX "clinic_doctors_doctor_id_index" ON "clinic_doctors" USING btree ("doctor_id");--> statement-breakpoint
 CREATE INDEX "clinic_operators_clinic_id_index" ON "clinic_operators" USING btree ("clinic_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "clinics_verified_licence" ON "clinics" USING btree ("licence_no") WHERE "clinics"."verification" = 'verified';--> statement-breakpoint
 CREATE INDEX "clinics_city_code_rating_id_index" ON "clinics" USING btree ("city_code","rating","id");--> statement-breakpoint
 CREATE INDEX "clinics_rating_id_index" ON "clinics" USING btree ("rating","id");--> statement-breakpoint
 CREATE INDEX "clinics_search_vector_index" ON "clinics" USING gin ("search_vector");--> statement-breakpoint
+CREATE UNIQUE INDEX "doctors_verified_licence" ON "doctors" USING btree ("licence_no") WHERE "doctors"."verification" = 'verified';--> statement-breakpoint
 CREATE INDEX "doctors_search_vector_index" ON "doctors" USING gin ("search_vector");--> statement-breakpoint
 CREATE INDEX "listing_price_history_listing_id_replaced_at_index" ON "listing_price_history" USING btree ("listing_id","replaced_at");--> statement-breakpoint
 CREATE INDEX "listings_clinic_id_price_cny_id_index" ON "listings" USING btree ("clinic_id","price_cny","id");--> statement-breakpoint

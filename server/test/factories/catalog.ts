@@ -1,4 +1,5 @@
 import { getSingleRow } from "@/database/rows";
+import { indexClinics, indexDoctors, indexListings, indexTreatments } from "@/modules/catalog/search-index";
 import { clinicDoctors, clinicOperators, clinics, doctors, listings, treatments } from "@/modules/catalog/tables";
 import { database, dependencies, SHANGHAI } from "../support/test-server";
 import { createUser } from "./accounts";
@@ -19,12 +20,14 @@ export async function createTreatment(overrides: Partial<typeof treatments.$infe
         anaesthesia: "local",
         recoveryDays: 14,
     };
-    return getSingleRow(
+    const treatment = getSingleRow(
         await database
             .insert(treatments)
             .values({ ...values, ...overrides })
             .returning(),
     );
+    await indexTreatments(database, [treatment.id]);
+    return treatment;
 }
 
 /** Creates a verified Shanghai clinic, open 09:00 to 18:00 daily, with a signed-in operator. */
@@ -51,6 +54,7 @@ export async function createClinic(overrides: Partial<typeof clinics.$inferInser
             .values({ ...values, ...overrides })
             .returning(),
     );
+    await indexClinics(database, [clinic.id]);
     const operator = await createUser({
         role: clinic.verification === "verified" ? "clinic" : "consumer",
         nickname: "Front desk",
@@ -85,6 +89,7 @@ export async function createDoctor({
             .returning(),
     );
     if (clinicId) await database.insert(clinicDoctors).values({ clinicId, doctorId: doctor.id });
+    await indexDoctors(database, [doctor.id]);
     return { doctor, doctorUser: account.user, doctorClient: account.client, doctorToken: account.token };
 }
 
@@ -104,12 +109,14 @@ export async function insertListing(overrides: ListingOverrides & { clinicId: st
         insured: true,
         createdAt: dependencies.clock.now(),
     };
-    return getSingleRow(
+    const listing = getSingleRow(
         await database
             .insert(listings)
             .values({ ...values, ...overrides })
             .returning(),
     );
+    await indexListings(database, [listing.id]);
+    return listing;
 }
 
 /** Creates a listing together with its own treatment, clinic and doctor. */

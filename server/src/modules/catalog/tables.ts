@@ -9,6 +9,7 @@ import {
     pgTable,
     primaryKey,
     text,
+    uniqueIndex,
     uuid,
 } from "drizzle-orm/pg-core";
 import {
@@ -100,6 +101,9 @@ export const clinics = pgTable(
     },
     (table) => [
         check("clinics_verification", isOneOf(table.verification, VERIFICATIONS)),
+        uniqueIndex("clinics_verified_licence")
+            .on(table.licenceNo)
+            .where(sql`${table.verification} = 'verified'`),
         index().on(table.cityCode, table.rating, table.id),
         index().on(table.rating, table.id),
         index().using("gin", table.searchVector),
@@ -149,6 +153,9 @@ export const doctors = pgTable(
     },
     (table) => [
         check("doctors_verification", isOneOf(table.verification, VERIFICATIONS)),
+        uniqueIndex("doctors_verified_licence")
+            .on(table.licenceNo)
+            .where(sql`${table.verification} = 'verified'`),
         index().using("gin", table.searchVector),
     ],
 );

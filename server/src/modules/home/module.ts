@@ -1,3 +1,4 @@
 import type { ServerModule } from "@/server-module";
+import { homeRoutes } from "./routes";
 
-export const homeModule: ServerModule = { routers: [] };
+export const homeModule: ServerModule = { routers: [homeRoutes] };
