@@ -1,11 +1,11 @@
 import { and, desc, eq, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
-import { prepareQuery } from "@/database/prepare-query";
+import { prepareVariants } from "@/database/prepare-variants";
 import { decodeCursor, mapPage, timeSortKeySchema, toPage, type Page } from "@/http/pagination";
 import type { Locale } from "@/locales/locale";
 import { treatments } from "@/modules/catalog/tables";
 import type { DiaryFeedQuery, DiarySummary } from "./schemas";
-import { selectDiarySummaries, toDiarySummary, type DiarySummaryRow } from "./summaries";
+import { selectDiarySummaries, toDiarySummary } from "./summaries";
 import { diaries } from "./tables";
 import { isDiaryCase, isDiaryPublished, isNotBlockedBy } from "./visibility";
 
@@ -24,28 +24,15 @@ const FEED_CONDITIONS = {
 
 type ConditionName = keyof typeof FEED_CONDITIONS;
 
-interface FeedStatement {
-    execute(parameters: Record<string, unknown>): Promise<DiarySummaryRow[]>;
-}
-
 const CONDITION_NAMES = Object.keys(FEED_CONDITIONS) as ConditionName[];
 
-const getFeedStatements = prepareQuery(() => new Map<string, FeedStatement>());
-
-/** Each combination of conditions is its own prepared statement, so that each is planned with its own index. */
-function getFeedStatement(database: Database, conditionNames: ConditionName[]): FeedStatement {
-    const statements = getFeedStatements(database);
-    const statementName = `diary_feed_${conditionNames.map((name) => CONDITION_NAMES.indexOf(name)).join("_")}`;
-    const statement =
-        statements.get(statementName) ??
-        selectDiarySummaries(database)
-            .where(and(isDiaryPublished, ...conditionNames.map((name) => FEED_CONDITIONS[name])))
-            .orderBy(desc(diaries.publishedAt), desc(diaries.id))
-            .limit(sql.placeholder("rowLimit"))
-            .prepare(statementName);
-    statements.set(statementName, statement);
-    return statement;
-}
+const getFeedStatement = prepareVariants("diary_feed", (database, conditionNames: ConditionName[], statementName) =>
+    selectDiarySummaries(database)
+        .where(and(isDiaryPublished, ...conditionNames.map((name) => FEED_CONDITIONS[name])))
+        .orderBy(desc(diaries.publishedAt), desc(diaries.id))
+        .limit(sql.placeholder("rowLimit"))
+        .prepare(statementName),
+);
 
 /** Lists published diaries, most recently updated first, without those of authors whom `viewerId` has blocked. */
 export async function listDiaries(
