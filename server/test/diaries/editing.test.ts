@@ -1,6 +1,13 @@
 import { describe, expect, it } from "vitest";
 import { createUser } from "../factories/accounts";
-import { approveDiary, buildEntry, createPendingDiary, createPublishedDiary, decideDiary, listDiaryIds } from "../factories/diaries";
+import {
+    approveDiary,
+    buildEntry,
+    createPendingDiary,
+    createPublishedDiary,
+    decideDiary,
+    listDiaryIds,
+} from "../factories/diaries";
 import { createPhoto } from "../factories/photos";
 import { guestClient } from "../support/api-client";
 import { dependencies } from "../support/test-server";

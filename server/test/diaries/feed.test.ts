@@ -3,7 +3,15 @@ import { describe, expect, it } from "vitest";
 import { clinics, doctors } from "@/modules/catalog/tables";
 import { createUser } from "../factories/accounts";
 import { createTreatment } from "../factories/catalog";
-import { approveDiary, buildEntry, createPendingDiary, createPublishedDiary, createVerifiedDiary, decideDiary, listDiaryIds } from "../factories/diaries";
+import {
+    approveDiary,
+    buildEntry,
+    createPendingDiary,
+    createPublishedDiary,
+    createVerifiedDiary,
+    decideDiary,
+    listDiaryIds,
+} from "../factories/diaries";
 import { createPhoto } from "../factories/photos";
 import { guestClient, IN_CHINESE } from "../support/api-client";
 import { database } from "../support/test-server";
@@ -52,7 +60,11 @@ describe("GET /diaries", () => {
         const [beforePhotoKey, coverPhotoKey] = [await createPhoto(author.user.id), await createPhoto(author.user.id)];
         await createPublishedDiary({
             author,
-            entries: [{ dayNumber: 7, photoKeys: [coverPhotoKey] }, { dayNumber: 9 }, { dayNumber: 0, photoKeys: [beforePhotoKey] }],
+            entries: [
+                { dayNumber: 7, photoKeys: [coverPhotoKey] },
+                { dayNumber: 9 },
+                { dayNumber: 0, photoKeys: [beforePhotoKey] },
+            ],
         });
 
         const [summary] = (await guestClient.get("/diaries")).body.items;
@@ -82,11 +94,14 @@ describe("cases", () => {
         [[0, 7, 14], 1],
         [[0, 7, 13], 0],
         [[0, 14], 0],
-    ])("counts a verified diary with days %j as %i case at a recovery time of 14 days", async (dayNumbers, caseCount) => {
-        await createVerifiedDiary(buildEntries(dayNumbers));
+    ])(
+        "counts a verified diary with days %j as %i case at a recovery time of 14 days",
+        async (dayNumbers, caseCount) => {
+            await createVerifiedDiary(buildEntries(dayNumbers));
 
-        expect(await listDiaryIds(guestClient, "isCase=true")).toHaveLength(caseCount);
-    });
+            expect(await listDiaryIds(guestClient, "isCase=true")).toHaveLength(caseCount);
+        },
+    );
 
     it("excludes an unverified diary", async () => {
         await createPublishedDiary({ entries: buildEntries([0, 7, 30]) });
@@ -123,7 +138,11 @@ describe("GET /diaries/:id", () => {
 
         const response = await guestClient.get(`/diaries/${diary.id}`);
 
-        expect(response.body).toMatchObject({ verified: true, clinic: { isListed: false }, doctor: { isListed: false } });
+        expect(response.body).toMatchObject({
+            verified: true,
+            clinic: { isListed: false },
+            doctor: { isListed: false },
+        });
     });
 });
 

@@ -22,7 +22,10 @@ async function submitSecretDiary({ buyerClient, order, secretEntry }: Fixture): 
     return (await submitDiary(buyerClient, { orderId: order.id, entries: [secretEntry] })).body.id;
 }
 
-async function submitSecretChange({ buyerClient, order, secretEntry }: Fixture, change: "edit" | "addition"): Promise<string> {
+async function submitSecretChange(
+    { buyerClient, order, secretEntry }: Fixture,
+    change: "edit" | "addition",
+): Promise<string> {
     const { body: diary } = await submitDiary(buyerClient, { orderId: order.id });
     await approveDiary(diary.id);
     const id = change === "edit" ? diary.entries[0].id : undefined;

@@ -104,7 +104,8 @@ describe("personal data", () => {
     it("subtracts a deleted user's likes and comments from other diaries", async () => {
         const { reader, readerClient, authorClient, path } = await createReader();
         await readerClient.put(`${path}/like`);
-        for (const client of [readerClient, readerClient, authorClient]) await client.post(`${path}/comments`, { text: "Hi" });
+        for (const client of [readerClient, readerClient, authorClient])
+            await client.post(`${path}/comments`, { text: "Hi" });
 
         await database.transaction((transaction) => deleteDiaryData(transaction, reader.id));
 

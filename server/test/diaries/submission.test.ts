@@ -62,7 +62,9 @@ describe("POST /diaries", () => {
     it("creates one diary for concurrent submissions with one idempotency key", async () => {
         const { order, buyerClient } = await createRedeemedOrder();
 
-        const responses = await Promise.all([1, 2, 3].map(() => submitDiary(buyerClient, { orderId: order.id }, "key")));
+        const responses = await Promise.all(
+            [1, 2, 3].map(() => submitDiary(buyerClient, { orderId: order.id }, "key")),
+        );
 
         const storedDiaries = await database.select().from(diaries);
         expect(storedDiaries).toHaveLength(1);

@@ -17,7 +17,11 @@ export function buildEntry(overrides: EntryFields = {}) {
 }
 
 export function submitDiary(client: ApiClient, body: object, idempotencyKey: string = crypto.randomUUID()) {
-    return client.post("/diaries", { entries: [buildEntry()], ...body }, { headers: { "idempotency-key": idempotencyKey } });
+    return client.post(
+        "/diaries",
+        { entries: [buildEntry()], ...body },
+        { headers: { "idempotency-key": idempotencyKey } },
+    );
 }
 
 export async function decideDiary(diaryId: string, body: object) {
@@ -41,7 +45,10 @@ interface DiaryOptions {
 export async function createPendingDiary(options: DiaryOptions = {}) {
     const author = options.author ?? (await createUser());
     const treatmentId = options.treatmentId ?? (await createTreatment()).id;
-    const response = await submitDiary(author.client, { treatmentId, entries: (options.entries ?? [{}]).map(buildEntry) });
+    const response = await submitDiary(author.client, {
+        treatmentId,
+        entries: (options.entries ?? [{}]).map(buildEntry),
+    });
     expect(response.status).toBe(200);
     return { diary: response.body, author: author.user, authorClient: author.client };
 }
@@ -54,7 +61,10 @@ export async function createPublishedDiary(options: DiaryOptions = {}) {
 /** Publishes a diary for a new redeemed order, whose treatment has a recovery time of 14 days. */
 export async function createVerifiedDiary(entries: EntryFields[] = [{}]) {
     const fixture = await createRedeemedOrder();
-    const response = await submitDiary(fixture.buyerClient, { orderId: fixture.order.id, entries: entries.map(buildEntry) });
+    const response = await submitDiary(fixture.buyerClient, {
+        orderId: fixture.order.id,
+        entries: entries.map(buildEntry),
+    });
     return { ...fixture, diary: await approveDiary(response.body.id) };
 }
 

@@ -72,7 +72,9 @@ describe("POST /review/diaries/:id/decision", () => {
     it("logs the decision", async () => {
         const { diary } = await createPublishedDiary();
 
-        expect(await database.select().from(reviewDecisions)).toMatchObject([{ subjectId: diary.id, action: "approve" }]);
+        expect(await database.select().from(reviewDecisions)).toMatchObject([
+            { subjectId: diary.id, action: "approve" },
+        ]);
     });
 
     it("notifies the author", async () => {
@@ -80,6 +82,8 @@ describe("POST /review/diaries/:id/decision", () => {
 
         await approveDiary(diary.id);
 
-        expect(await database.select().from(notifications)).toMatchObject([{ userId: author.id, kind: "diary_approved" }]);
+        expect(await database.select().from(notifications)).toMatchObject([
+            { userId: author.id, kind: "diary_approved" },
+        ]);
     });
 });
