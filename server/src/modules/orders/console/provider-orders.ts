@@ -1,0 +1,97 @@
+import { and, asc, desc, eq, sql, type SQL } from "drizzle-orm";
+import type { Database } from "@/database/client";
+import { localizeColumn } from "@/database/localized-column";
+import { prepareVariants } from "@/database/prepare-variants";
+import { requireRow } from "@/database/rows";
+import { decodeCursor, mapPage, timeSortKeySchema, toPage, type Page, type PageQuery } from "@/http/pagination";
+import type { Locale } from "@/locales/locale";
+import { users } from "@/modules/accounts/tables";
+import { clinics, doctors } from "@/modules/catalog/tables";
+import { orders } from "../tables";
+import type { ProviderOrder } from "./schemas";
+
+interface ListDefinition {
+    name: string;
+    /** May hold placeholders, whose values are passed with each call. */
+    condition: SQL | undefined;
+    sortField: "bookingAt" | "paidAt";
+    direction: "oldest_first" | "newest_first";
+}
+
+type ListProviderOrders<Values> = (
+    database: Database,
+    values: Values,
+    page: PageQuery,
+    locale: Locale,
+) => Promise<Page<ProviderOrder>>;
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle derives the row type from the inferred builder type.
+function selectProviderOrders(database: Database, locale: Locale) {
+    return database
+        .select({
+            id: orders.id,
+            listingId: orders.listingId,
+            state: orders.state,
+            title: localizeColumn(locale, orders.title, orders.titleEn),
+            clinicName: localizeColumn(locale, clinics.name, clinics.nameEn),
+            doctorName: sql<string | null>`${localizeColumn(locale, doctors.name, doctors.nameEn)}`,
+            buyerNickname: users.nickname,
+            bookingAt: orders.bookingAt,
+            bookingStatus: orders.bookingStatus,
+            durationMinutes: orders.durationMinutes,
+            insured: orders.insured,
+            amount: orders.amount,
+            paid: orders.paid,
+            refunded: orders.refunded,
+            compensated: orders.compensated,
+            paidAt: orders.paidAt,
+            redeemedAt: orders.redeemedAt,
+        })
+        .from(orders)
+        .innerJoin(clinics, eq(clinics.id, orders.clinicId))
+        .leftJoin(doctors, eq(doctors.id, orders.doctorId))
+        .leftJoin(users, eq(users.id, orders.userId));
+}
+
+type ProviderOrderRow = Awaited<ReturnType<typeof selectProviderOrders>>[number];
+
+function toProviderOrder(row: ProviderOrderRow): ProviderOrder {
+    return {
+        ...row,
+        bookingAt: row.bookingAt?.toISOString() ?? null,
+        paidAt: row.paidAt?.toISOString() ?? null,
+        redeemedAt: row.redeemedAt?.toISOString() ?? null,
+    };
+}
+
+export async function getProviderOrder(database: Database, orderId: string, locale: Locale): Promise<ProviderOrder> {
+    return toProviderOrder(requireRow(await selectProviderOrders(database, locale).where(eq(orders.id, orderId))));
+}
+
+/** Returns a function that reads one keyset page of the defined list with a prepared statement. */
+export function defineProviderOrderList<Values extends object>({
+    name,
+    condition,
+    sortField,
+    direction,
+}: ListDefinition): ListProviderOrders<Values> {
+    const [sortBy, operator] = direction === "oldest_first" ? [asc, sql`>`] : [desc, sql`<`];
+    const isAfterCursor = sql`(${orders[sortField]}, ${orders.id}) ${operator} (${sql.placeholder("cursorTime")}, ${sql.placeholder("cursorId")})`;
+    const getQuery = prepareVariants(name, (database, variant: { locale: Locale; hasCursor: boolean }, statementName) =>
+        selectProviderOrders(database, variant.locale)
+            .where(and(condition, variant.hasCursor ? isAfterCursor : undefined))
+            .orderBy(sortBy(orders[sortField]), sortBy(orders.id))
+            .limit(sql.placeholder("limit"))
+            .prepare(statementName),
+    );
+
+    return async (database, values, { cursor, limit }, locale) => {
+        const [cursorTime, cursorId] = cursor ? decodeCursor(cursor, timeSortKeySchema) : [];
+        const query = getQuery(database, { locale, hasCursor: Boolean(cursor) });
+        const rows = await query.execute({ ...values, cursorTime, cursorId, limit: limit + 1 });
+        return mapPage(
+            toPage(rows, limit, (row) => [row[sortField], row.id]),
+            toProviderOrder,
+        );
+    };
+}
