@@ -32,17 +32,19 @@ export interface PositionedResult {
 interface Tier {
     matchMode: MatchMode;
     tsquery?: string;
+    isCityNull?: boolean;
 }
 
-function listTiers(source: SearchSource, query: SearchQuery | undefined): Tier[] {
+function listTiers(source: SearchSource, { query, cityCode }: SearchCriteria): Tier[] {
     if (!query) return [{ matchMode: "all" }];
     const tiersByName = {
         name: { matchMode: "vector", tsquery: query.nameOnly },
         other_field: { matchMode: "vector", tsquery: `${query.anyField} & !(${query.nameOnly})` },
         any_field: { matchMode: "vector", tsquery: query.anyField },
+        null_city: { matchMode: "vector", tsquery: query.anyField, isCityNull: true },
         offer: { matchMode: "offer", tsquery: query.anyField },
     } as const;
-    return source.tiers.map((name) => tiersByName[name]);
+    return source.tiers.filter((name) => name !== "null_city" || cityCode).map((name) => tiersByName[name]);
 }
 
 /** Returns up to `count` results of `source` that follow `after`, reading a tier only when the earlier ones ran out. */
@@ -54,7 +56,7 @@ export async function searchSource(
 ): Promise<PositionedResult[]> {
     const { locale, viewerId, cityCode, category, minPrice = 0, maxPrice = MAX_AMOUNT_FEN } = criteria;
     const results: PositionedResult[] = [];
-    for (const [tierIndex, { matchMode, tsquery }] of listTiers(source, criteria.query).entries()) {
+    for (const [tierIndex, { matchMode, tsquery, isCityNull = false }] of listTiers(source, criteria).entries()) {
         if (after && tierIndex < after[0]) continue;
         const [, cursorValue, cursorId] = after?.[0] === tierIndex ? after : [];
         const variant = {
@@ -62,6 +64,7 @@ export async function searchSource(
             matchMode,
             rowLimit: ROW_LIMITS.find((rowLimit) => rowLimit >= count - results.length) ?? MAX_ROW_LIMIT,
             hasCity: cityCode !== undefined,
+            isCityNull,
             hasCategory: category !== undefined,
             hasPriceRange: minPrice > 0 || maxPrice < MAX_AMOUNT_FEN,
             hasCursor: cursorId !== undefined,

@@ -16,6 +16,8 @@ export interface SearchVariant {
     matchMode: MatchMode;
     rowLimit: number;
     hasCity: boolean;
+    /** Selects the records that belong to no city instead of those in the filtered city. */
+    isCityNull: boolean;
     hasCategory: boolean;
     hasPriceRange: boolean;
     hasCursor: boolean;
@@ -52,7 +54,10 @@ export interface SearchMatch {
 
 /** One searchable type of record. */
 export interface SearchSource {
-    /** Successive result tiers. `name` and `other_field` split the vector matches; `any_field` does not. */
-    tiers: ("name" | "other_field" | "any_field" | "offer")[];
+    /**
+     * Successive result tiers. `name` and `other_field` split the vector matches; `any_field` does not.
+     * `null_city` applies only under a city filter.
+     */
+    tiers: ("name" | "other_field" | "any_field" | "null_city" | "offer")[];
     findMatches(database: Database, variant: SearchVariant, values: SearchValues): Promise<SearchMatch[]>;
 }
