@@ -157,7 +157,13 @@ describe("GET /treatments/:id/paid-prices", () => {
     it("discloses only the count of four reports", async () => {
         const { treatment } = await submitPrices([6000, 6800, 7000, 9000]);
 
-        const expectedFigures = { sampleCount: 4, median: null, lowerQuartile: null, upperQuartile: null, histogram: [] };
+        const expectedFigures = {
+            sampleCount: 4,
+            median: null,
+            lowerQuartile: null,
+            upperQuartile: null,
+            histogram: [],
+        };
         expect(await getPaidPrices(treatment.id)).toMatchObject(expectedFigures);
     });
 

@@ -57,7 +57,7 @@ describe("GET /treatments/:id/recovery-entries", () => {
     it("omits the entries of a blocked author", async () => {
         const { path, authorIds } = await publishVerifiedDiaries([7], [8]);
         const { client } = await createUser();
-        await client.put(`/blocks/${authorIds[0]}`);
+        await client.put(`/me/blocks/${authorIds[0]}`);
 
         expect(listDayNumbers((await client.get(`${path}?dayNumber=7`)).body)).toEqual([8]);
     });

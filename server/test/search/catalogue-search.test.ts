@@ -104,7 +104,9 @@ describe("GET /search: filters", () => {
     ])("returns $expectedCount results for $filters", async ({ filters, expectedCount }) => {
         await createListing({ priceCny: 680_000 });
 
-        expect(await searchIds({ query: "双眼皮", cityCode: SHANGHAI, ...(filters as object) })).toHaveLength(expectedCount);
+        expect(await searchIds({ query: "双眼皮", cityCode: SHANGHAI, ...(filters as object) })).toHaveLength(
+            expectedCount,
+        );
     });
 
     it("applies the filters alone when there is no query", async () => {

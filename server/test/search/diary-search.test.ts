@@ -46,7 +46,7 @@ describe("GET /search: diaries", () => {
     it("omits the diaries of a blocked author", async () => {
         const { author } = await createUnverifiedDiary();
         const { client } = await createUser();
-        await client.put(`/blocks/${author.id}`);
+        await client.put(`/me/blocks/${author.id}`);
 
         expect(await searchIds({ query: "双眼皮", type: "diary" }, client)).toEqual([]);
     });

@@ -7,11 +7,11 @@ import { clinics } from "@/modules/catalog/tables";
 import { createNotification, type NotificationInput } from "@/modules/notifications/create-notification";
 import { notifications } from "@/modules/notifications/tables";
 import { addMilliseconds, DAY_MS, formatBeijingDate, parseBeijingTime, toBeijingCalendar } from "@/utils/time";
+import { getCompensationDeadline } from "../rules";
 import { orders } from "../tables";
 
 const CHECK_IN_DAYS = [1, 3, 7, 30];
 const CLAIM_NOTICE_DAY = 75;
-const COMPENSATION_WINDOW_MS = 90 * DAY_MS;
 
 interface DueOrder {
     orderId: string;
@@ -56,7 +56,7 @@ function toCheckInReminder({ orderId, userId, deduplicationKey }: DueOrder, day:
 }
 
 function toClaimNotice({ orderId, userId, deduplicationKey, redeemedAt, clinicName }: DueOrder): NotificationInput {
-    const deadline = toBeijingCalendar(addMilliseconds(redeemedAt, COMPENSATION_WINDOW_MS));
+    const deadline = toBeijingCalendar(getCompensationDeadline(redeemedAt));
     const parameters = {
         clinic: clinicName,
         deadline: { en: deadline.format("D MMM, HH:mm"), zh: deadline.format("M月D日 HH:mm") },

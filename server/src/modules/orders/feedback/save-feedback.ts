@@ -1,12 +1,12 @@
 import { and, eq, isNotNull, or } from "drizzle-orm";
 import type { Database } from "@/database/client";
-import { requireRow } from "@/database/rows";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { listOperatorUserIds } from "@/modules/catalog/staff";
 import { clinicDoctors, doctors } from "@/modules/catalog/tables";
 import { formatYuan } from "@/utils/money";
-import { orders, type OrderRow } from "../tables";
+import type { OrderRow } from "../tables";
+import { lockOrder } from "../transitions";
 import type { FeedbackInput } from "./schemas";
 import { orderFeedback } from "./tables";
 import { applyFeedbackToTotals } from "./totals";
@@ -47,13 +47,7 @@ export function saveFeedback(
     { rating, finalPrice = null, doctorMatched = null }: FeedbackInput,
 ): Promise<void> {
     return database.transaction(async (transaction) => {
-        const order = requireRow(
-            await transaction
-                .select()
-                .from(orders)
-                .where(and(eq(orders.id, orderId), eq(orders.userId, userId)))
-                .for("no key update"),
-        );
+        const order = await lockOrder(transaction, orderId, { userId });
         if (!order.redeemedAt) throw new ApiError("feedback_before_visit");
         if (await isClinicStaff(transaction, userId, order)) throw new ApiError("feedback_own_clinic");
         if (finalPrice !== null) assertPlausiblePrice(finalPrice, order.amount);
