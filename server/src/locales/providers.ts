@@ -58,7 +58,7 @@ export const providerErrors = {
         en: "Please choose a treatment from the list.",
         zh: "请从列表中选择项目。",
     },
-    listing_doctor_unavailable: {
+    listing_doctor_not_in_team: {
         status: 409,
         en: "A doctor on this listing is not a verified member of your team. Edit the listing’s doctors first.",
         zh: "该服务中有医生不是您团队的已认证成员，请先修改服务的医生。",

@@ -34,7 +34,7 @@ describe("POST /clinic/listings", () => {
     it("refuses a doctor outside the team", async () => {
         const { doctor } = await createDoctor();
 
-        expect((await postListing({ doctorIds: [doctor.id] })).body.code).toBe("listing_doctor_unavailable");
+        expect((await postListing({ doctorIds: [doctor.id] })).body.code).toBe("listing_doctor_not_in_team");
     });
 
     it("refuses an unknown treatment", async () => {
@@ -82,7 +82,7 @@ describe("PATCH /clinic/listings/:id", () => {
 
         const response = await operatorClient.patch(`/clinic/listings/${listing.id}`, { active: true });
 
-        expect(response.body.code).toBe("listing_doctor_unavailable");
+        expect(response.body.code).toBe("listing_doctor_not_in_team");
     });
 
     it("answers 404 for another clinic's listing", async () => {

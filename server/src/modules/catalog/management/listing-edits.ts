@@ -26,7 +26,7 @@ function assertDepositWithinPrice({ priceCny, depositCny }: Pick<ListingRow, "pr
 }
 
 function assertDoctorsInTeam(doctorIds: string[], teamDoctorIds: string[]): void {
-    if (!doctorIds.every((id) => teamDoctorIds.includes(id))) throw new ApiError("listing_doctor_unavailable");
+    if (!doctorIds.every((id) => teamDoctorIds.includes(id))) throw new ApiError("listing_doctor_not_in_team");
 }
 
 export function createListing(
