@@ -566,6 +566,7 @@ ALTER TABLE "conversations" ADD CONSTRAINT "conversations_doctor_id_doctors_id_f
 ALTER TABLE "design_requests" ADD CONSTRAINT "design_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "design_requests" ADD CONSTRAINT "design_requests_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "design_requests" ADD CONSTRAINT "design_requests_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "design_requests" ADD CONSTRAINT "design_requests_face_analysis_id_face_analyses_id_fk" FOREIGN KEY ("face_analysis_id") REFERENCES "public"."face_analyses"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_treatment_id_treatments_id_fk" FOREIGN KEY ("treatment_id") REFERENCES "public"."treatments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -638,6 +639,7 @@ CREATE INDEX "conversations_unread_by_doctor" ON "conversations" USING btree ("d
 CREATE UNIQUE INDEX "design_requests_user_id_idempotency_key_index" ON "design_requests" USING btree ("user_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "design_requests_doctor_id_state_created_at_id_index" ON "design_requests" USING btree ("doctor_id","state","created_at","id");--> statement-breakpoint
 CREATE INDEX "design_requests_conversation_id_index" ON "design_requests" USING btree ("conversation_id");--> statement-breakpoint
+CREATE INDEX "design_requests_face_analysis_id_index" ON "design_requests" USING btree ("face_analysis_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_conversation_id_sent_at_index" ON "messages" USING btree ("conversation_id","sent_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_client_message_id" ON "messages" USING btree ("sender_id","conversation_id","client_message_id");--> statement-breakpoint
 CREATE INDEX "messages_design_request" ON "messages" USING btree ("design_request_id") WHERE "messages"."design_request_id" is not null;--> statement-breakpoint

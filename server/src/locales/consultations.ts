@@ -17,6 +17,11 @@ export const consultationErrors = {
         en: "No verified doctor in your city covers these areas yet. Try other areas or another city.",
         zh: "你所在的城市暂无擅长这些部位的认证医生，请更换部位或城市。",
     },
+    too_many_design_requests: {
+        status: 409,
+        en: "You have {limit} requests waiting for a reply. Close one to send another.",
+        zh: "你已有 {limit} 条需求在等待回复，请先关闭一条。",
+    },
     article_contains_link: {
         status: 400,
         en: "Articles can’t contain links or web addresses. Please remove them.",

@@ -1,3 +1,4 @@
 import type { ServerModule } from "@/server-module";
+import { articleRoutes } from "./routes";
 
-export const articlesModule: ServerModule = { routers: [] };
+export const articlesModule: ServerModule = { routers: [articleRoutes] };

@@ -1,6 +1,7 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, isNotNull } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { doctors } from "@/modules/catalog/tables";
+import { unshareFaceAnalysis } from "@/modules/face-analyses/sharing";
 import { setPhotoAccess } from "@/modules/media/attachments";
 import { photos } from "@/modules/media/tables";
 import { createNotification } from "@/modules/notifications/create-notification";
@@ -24,9 +25,18 @@ async function setPatientPhotoReaders(database: Database, doctorId: string, read
     }
 }
 
-/** Ends the doctor's access to patients' photos, and closes the design requests that they have not answered. */
+async function unshareAnalyses(database: Database, doctorId: string): Promise<void> {
+    const isSharing = and(eq(designRequests.doctorId, doctorId), isNotNull(designRequests.faceAnalysisId));
+    for (const { faceAnalysisId } of await database.select().from(designRequests).where(isSharing)) {
+        if (faceAnalysisId) await unshareFaceAnalysis(database, { analysisId: faceAnalysisId, doctorId });
+    }
+    await database.update(designRequests).set({ faceAnalysisId: null }).where(isSharing);
+}
+
+/** Ends the doctor's access to patients' photos and analyses, and closes the design requests that they have not answered. */
 export async function endDoctorConversationAccess(database: Database, doctorId: string, now: Date): Promise<void> {
     await setPatientPhotoReaders(database, doctorId, []);
+    await unshareAnalyses(database, doctorId);
     const closedRequests = await database
         .update(designRequests)
         .set({ state: "closed" })

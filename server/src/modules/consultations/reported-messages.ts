@@ -42,9 +42,6 @@ export async function removeMessage(database: Database, messageId: string, now: 
         .where(eq(messages.id, messageId));
     if (message.photoKey) await deletePhotos(database, [message.photoKey]);
     if (message.designRequestId) {
-        await database
-            .update(designRequests)
-            .set({ goals: "", state: "closed" })
-            .where(eq(designRequests.id, message.designRequestId));
+        await database.update(designRequests).set({ goals: "" }).where(eq(designRequests.id, message.designRequestId));
     }
 }

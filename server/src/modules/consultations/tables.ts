@@ -3,6 +3,7 @@ import { check, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle
 import { defineId, defineInstant, isOneOf } from "@/database/columns";
 import { users } from "@/modules/accounts/tables";
 import { CATEGORIES, doctors, treatments } from "@/modules/catalog/tables";
+import { faceAnalyses } from "@/modules/face-analyses/tables";
 
 export const CHANNELS = ["consultation", "design"] as const;
 export const DESIGN_REQUEST_STATES = ["open", "answered", "closed"] as const;
@@ -60,7 +61,8 @@ export const designRequests = pgTable(
         /** Fen. */
         budget: integer().notNull(),
         areas: text({ enum: CATEGORIES }).array().notNull(),
-        faceAnalysisId: uuid(),
+        /** The analysis that is currently shared with the doctor. */
+        faceAnalysisId: uuid().references(() => faceAnalyses.id, { onDelete: "set null" }),
         state: text({ enum: DESIGN_REQUEST_STATES }).notNull().default("open"),
         idempotencyKey: text(),
         createdAt: defineInstant().notNull(),
@@ -70,6 +72,7 @@ export const designRequests = pgTable(
         uniqueIndex().on(table.userId, table.idempotencyKey),
         index().on(table.doctorId, table.state, table.createdAt, table.id),
         index().on(table.conversationId),
+        index().on(table.faceAnalysisId),
     ],
 );
 

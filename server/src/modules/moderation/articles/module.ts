@@ -1,3 +1,4 @@
 import type { ServerModule } from "@/server-module";
+import { articleEditingRoutes } from "./routes";
 
-export const articleEditingModule: ServerModule = { routers: [] };
+export const articleEditingModule: ServerModule = { routers: [articleEditingRoutes] };

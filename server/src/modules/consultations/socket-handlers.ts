@@ -1,0 +1,62 @@
+import { z } from "zod";
+import type { Dependencies } from "@/dependencies";
+import { toApiError } from "@/http/error-handler";
+import { consumeRateLimit, type RateLimitPolicy } from "@/http/rate-limit";
+import { idSchema } from "@/http/schemas";
+import { getUserRoom, type UserSocket } from "@/http/socket-server";
+import { toValidationError } from "@/http/validation-error";
+import { getParticipants, getReachableCounterpartId } from "./messages";
+import { messageInputSchema } from "./schemas";
+import { sendMessage } from "./send-message";
+
+/** Shared by all chat events of one account. It stops runaway clients; blocking and reporting handle abuse. */
+export const CHAT_EVENT_LIMIT: RateLimitPolicy = { name: "chat_events", maxCount: 3000, windowSeconds: 60 };
+
+const typingInputSchema = z.object({ conversationId: idSchema });
+
+export function handleChatSocket(dependencies: Dependencies, socket: UserSocket): void {
+    const { database, socketServer, logger } = dependencies;
+    const { userId, locale } = socket.data;
+
+    // One socket's events run in arrival order, so messages sent without awaiting an acknowledgement keep their order.
+    let previousEvent = Promise.resolve();
+
+    /** Like an HTTP response, the acknowledgement is either the result of `handleInput` or `{ code, message }`. */
+    function registerEvent<Input>(
+        name: string,
+        schema: z.ZodType<Input>,
+        handleInput: (input: Input) => Promise<object>,
+    ): void {
+        async function createReply(payload: unknown): Promise<object> {
+            try {
+                const result = schema.safeParse(payload);
+                if (!result.success) throw toValidationError(result.error);
+                await consumeRateLimit(database, CHAT_EVENT_LIMIT, userId);
+                return await handleInput(result.data);
+            } catch (error) {
+                return toApiError(error, logger).toBody(locale);
+            }
+        }
+
+        socket.on(name, (...eventArguments: unknown[]) => {
+            const acknowledge = eventArguments.at(-1);
+            previousEvent = previousEvent.then(async () => {
+                const reply = await createReply(eventArguments[0]);
+                if (typeof acknowledge === "function") acknowledge(reply);
+            });
+        });
+    }
+
+    registerEvent("message:send", messageInputSchema, (input) =>
+        sendMessage(dependencies, { ...input, senderId: userId }),
+    );
+
+    registerEvent("conversation:typing", typingInputSchema, async ({ conversationId }) => {
+        const counterpartId = getReachableCounterpartId(
+            await getParticipants(database, conversationId, userId),
+            userId,
+        );
+        if (counterpartId) socketServer.to(getUserRoom(counterpartId)).emit("conversation:typing", { conversationId });
+        return { conversationId };
+    });
+}
