@@ -667,6 +667,7 @@ CREATE INDEX "reports_queue" ON "reports" USING btree ("created_at","id") WHERE 
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_target_author_id_index" ON "reports" USING btree ("target_author_id");--> statement-breakpoint
 CREATE INDEX "review_decisions_created_at_id_index" ON "review_decisions" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "review_decisions_subject_type_created_at_id_index" ON "review_decisions" USING btree ("subject_type","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "order_feedback_clinic_id_index" ON "order_feedback" USING btree ("clinic_id");--> statement-breakpoint

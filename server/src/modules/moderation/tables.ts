@@ -38,5 +38,5 @@ export const reviewDecisions = pgTable(
         amount: integer(),
         createdAt: defineInstant().notNull(),
     },
-    (table) => [index().on(table.createdAt, table.id)],
+    (table) => [index().on(table.createdAt, table.id), index().on(table.subjectType, table.createdAt, table.id)],
 );

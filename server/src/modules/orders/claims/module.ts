@@ -1,3 +1,4 @@
 import type { ServerModule } from "@/server-module";
+import { claimRoutes } from "./routes";
 
-export const claimsModule: ServerModule = { routers: [] };
+export const claimsModule: ServerModule = { routers: [claimRoutes] };
