@@ -683,6 +683,8 @@ CREATE INDEX "orders_doctor_bookings" ON "orders" USING btree ("doctor_id","book
 CREATE INDEX "orders_clinic_payments" ON "orders" USING btree ("clinic_id","paid_at","id") WHERE "orders"."paid_at" is not null;--> statement-breakpoint
 CREATE INDEX "orders_clinic_redemptions" ON "orders" USING btree ("clinic_id","redeemed_at") WHERE "orders"."redeemed_at" is not null;--> statement-breakpoint
 CREATE INDEX "orders_clinic_requested_bookings" ON "orders" USING btree ("clinic_id","booking_at","id") WHERE "orders"."state" = 'booked' and "orders"."booking_status" = 'requested';--> statement-breakpoint
+CREATE INDEX "orders_clinic_open" ON "orders" USING btree ("clinic_id") WHERE "orders"."state" in ('pending_payment', 'paid', 'booked', 'refund_requested');--> statement-breakpoint
+CREATE INDEX "orders_doctor_open" ON "orders" USING btree ("doctor_id") WHERE "orders"."state" in ('pending_payment', 'paid', 'booked', 'refund_requested');--> statement-breakpoint
 CREATE INDEX "orders_redemptions" ON "orders" USING btree ("redeemed_at") WHERE "orders"."redeemed_at" is not null;--> statement-breakpoint
 CREATE INDEX "orders_unanswered_bookings" ON "orders" USING btree ("booking_at") WHERE "orders"."booking_status" = 'requested' and "orders"."redeemed_at" is null;--> statement-breakpoint
 CREATE INDEX "orders_due_reminders" ON "orders" USING btree ("booking_at") WHERE "orders"."is_reminder_due" and "orders"."state" = 'booked';--> statement-breakpoint

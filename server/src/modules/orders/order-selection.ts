@@ -1,29 +1,25 @@
-import { eq, getTableColumns, sql, type SQL } from "drizzle-orm";
+import { eq, getTableColumns, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { AnyPgColumn, PgTable } from "drizzle-orm/pg-core";
+import { buildJsonArray } from "@/database/json-array";
 import { isClinicVisible, isDoctorVisible } from "@/modules/catalog/visibility";
 import { clinics, doctors, treatments } from "@/modules/catalog/tables";
 import { orderFeedback } from "./feedback/tables";
 import type { Order } from "./schemas";
 import { claims, insurancePolicies, orderEvents, orders, payments, transfers } from "./tables";
 
-type Columns = Record<string, AnyPgColumn>;
-type OrderChildTable = PgTable & { id: AnyPgColumn; orderId: AnyPgColumn };
+type OrderChildTable = PgTable & { id: AnyPgColumn; orderId: AnyPgColumn; createdAt: AnyPgColumn };
 
-/** Builds a JSON object from `columns`, with timestamps in the format of `Date.toISOString`. */
-function buildJsonObject(columns: Columns): SQL {
-    const entries = Object.entries(columns).map(([key, column]) => {
-        const isoTimestamp = sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-        return sql`${sql.raw(`'${key}'`)}, ${column.dataType === "date" ? isoTimestamp : column}`;
-    });
-    return sql`json_build_object(${sql.join(entries, sql`, `)})`;
+/** Renders a timestamp column in the format of `Date.toISOString`, and any other column unchanged. */
+function toJsonValue(column: AnyPgColumn): SQLWrapper {
+    if (column.dataType !== "date") return column;
+    return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
 /** Subquery for the order's rows of `table`, oldest first. */
-function selectChildren<Items>(table: OrderChildTable & { createdAt: AnyPgColumn }, columns: Columns): SQL<Items> {
-    return sql`(
-        select coalesce(json_agg(${buildJsonObject(columns)} order by ${table.createdAt}, ${table.id}), '[]')
-        from ${table} where ${eq(table.orderId, orders.id)}
-    )`;
+function selectChildren<Items>(table: OrderChildTable, columns: Record<string, AnyPgColumn>): SQL<Items> {
+    const values = Object.fromEntries(Object.entries(columns).map(([key, column]) => [key, toJsonValue(column)]));
+    const items = buildJsonArray(values, sql`${table.createdAt}, ${table.id}`);
+    return sql`(select ${items} from ${table} where ${eq(table.orderId, orders.id)})`;
 }
 
 /** Requires `clinics` and `treatments` to be joined. */
@@ -54,7 +50,7 @@ export const orderSummarySelection = {
     redeemedAt: orders.redeemedAt,
     createdAt: orders.createdAt,
     insurancePolicy: sql<Order["insurancePolicy"]>`(
-        select ${buildJsonObject(getTableColumns(insurancePolicies))}
+        select json_build_object('id', id, 'orderId', order_id, 'policyNo', policy_no, 'state', state)
         from ${insurancePolicies} where ${eq(insurancePolicies.orderId, orders.id)}
     )`,
     claims: selectChildren<Order["claims"]>(claims, getTableColumns(claims)),

@@ -13,6 +13,7 @@ export const ORDER_STATES = [
     "refunded",
     "cancelled",
 ] as const;
+export const OPEN_ORDER_STATES = ["pending_payment", "paid", "booked", "refund_requested"] as const;
 export const CLAIM_TYPES = ["refund", "compensation"] as const;
 export const CLAIM_STATES = ["submitted", "reviewing", "approved", "rejected", "paid"] as const;
 export const ORDER_EVENT_TYPES = [
@@ -107,6 +108,8 @@ export const orders = pgTable(
         index("orders_clinic_requested_bookings")
             .on(table.clinicId, table.bookingAt, table.id)
             .where(sql`${table.state} = 'booked' and ${table.bookingStatus} = 'requested'`),
+        index("orders_clinic_open").on(table.clinicId).where(isOneOf(table.state, OPEN_ORDER_STATES)),
+        index("orders_doctor_open").on(table.doctorId).where(isOneOf(table.state, OPEN_ORDER_STATES)),
         index("orders_redemptions")
             .on(table.redeemedAt)
             .where(sql`${table.redeemedAt} is not null`),
