@@ -103,6 +103,7 @@ CREATE TABLE "cities" (
 CREATE TABLE "clinic_doctors" (
 	"clinic_id" uuid NOT NULL,
 	"doctor_id" uuid NOT NULL,
+	"city_code" text,
 	CONSTRAINT "clinic_doctors_clinic_id_doctor_id_pk" PRIMARY KEY("clinic_id","doctor_id")
 );
 --> statement-breakpoint
@@ -617,6 +618,7 @@ CREATE INDEX "articles_published_at_id_index" ON "articles" USING btree ("publis
 CREATE INDEX "favourites_user_id_type_created_at_target_id_index" ON "favourites" USING btree ("user_id","type","created_at","target_id");--> statement-breakpoint
 CREATE INDEX "clinic_invitations_doctor_id_index" ON "clinic_invitations" USING btree ("doctor_id");--> statement-breakpoint
 CREATE INDEX "clinic_doctors_doctor_id_index" ON "clinic_doctors" USING btree ("doctor_id");--> statement-breakpoint
+CREATE INDEX "clinic_doctors_city_code_doctor_id_index" ON "clinic_doctors" USING btree ("city_code","doctor_id");--> statement-breakpoint
 CREATE INDEX "clinic_operators_clinic_id_index" ON "clinic_operators" USING btree ("clinic_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "clinics_verified_licence" ON "clinics" USING btree ("licence_no") WHERE "clinics"."verification" = 'verified';--> statement-breakpoint
 CREATE INDEX "clinics_city_code_rating_id_index" ON "clinics" USING btree ("city_code","rating","id");--> statement-breakpoint

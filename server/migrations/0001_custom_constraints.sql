@@ -25,3 +25,13 @@ ALTER TABLE orders ADD CONSTRAINT orders_confirmed_bookings_disjoint EXCLUDE USI
     doctor_id WITH =,
     tsrange(booking_at AT TIME ZONE 'UTC', (booking_at AT TIME ZONE 'UTC') + duration_minutes * interval '1 minute') WITH &&
 ) WHERE (booking_status = 'confirmed' AND booking_at IS NOT NULL AND state IN ('booked', 'refund_requested') AND redeemed_at IS NULL);
+--> statement-breakpoint
+CREATE FUNCTION set_membership_city() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    SELECT city_code INTO NEW.city_code FROM clinics WHERE id = NEW.clinic_id;
+    RETURN NEW;
+END;
+$$;
+--> statement-breakpoint
+CREATE TRIGGER clinic_doctors_set_city BEFORE INSERT ON clinic_doctors
+FOR EACH ROW EXECUTE FUNCTION set_membership_city();

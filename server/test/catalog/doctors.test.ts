@@ -1,8 +1,9 @@
 import { expect, it } from "vitest";
+import { clinicDoctors } from "@/modules/catalog/tables";
 import { createClinic, createDoctor, createListing } from "../factories/catalog";
 import { guestClient } from "../support/api-client";
 import { listAllIds } from "../support/list-ids";
-import { BEIJING, SHANGHAI } from "../support/test-server";
+import { BEIJING, database, SHANGHAI } from "../support/test-server";
 
 it("lists the eye specialists of a city", async () => {
     const clinicId = (await createClinic()).clinic.id;
@@ -24,6 +25,14 @@ it("pages through doctors in the order in which they joined", async () => {
     const [first, second] = [await createDoctor(), await createDoctor()];
 
     expect(await listAllIds("/doctors?limit=1")).toEqual([first.doctor.id, second.doctor.id]);
+});
+
+it("lists a doctor of two clinics in a city once across pages", async () => {
+    const first = await createListing();
+    const second = await createListing();
+    await database.insert(clinicDoctors).values({ clinicId: second.clinic.id, doctorId: first.doctor.id });
+
+    expect(await listAllIds(`/doctors?cityCode=${SHANGHAI}&limit=1`)).toEqual([first.doctor.id, second.doctor.id]);
 });
 
 it("gives a doctor's licence and clinics", async () => {

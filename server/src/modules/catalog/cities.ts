@@ -1,5 +1,6 @@
 import { and, eq, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { buildExists } from "@/database/exists";
 import { prepareQuery } from "@/database/prepare-query";
 import { selectText, type Locale } from "@/locales/locale";
 import type { City, ClinicLocation } from "./schemas";
@@ -15,9 +16,9 @@ const cityListQuery = prepareQuery((database) =>
             pinyin: cities.pinyin,
             lat: cities.lat,
             lng: cities.lng,
-            // A scalar subquery stops at the first clinic; EXISTS may be planned as a hash of every clinic.
-            hasClinics: sql<boolean>`(select true from ${clinics}
-                where ${and(eq(clinics.cityCode, cities.code), isClinicVisible)} limit 1) is not null`,
+            hasClinics: buildExists(
+                sql`from ${clinics} where ${clinics.cityCode} = ${cities.code} and ${isClinicVisible}`,
+            ),
         })
         .from(cities)
         .orderBy(cities.pinyin)

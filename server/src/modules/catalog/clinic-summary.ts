@@ -1,5 +1,6 @@
 import { eq, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { buildExists } from "@/database/exists";
 import { localizeColumn } from "@/database/localized-column";
 import type { Locale } from "@/locales/locale";
 import { clinicDiaryTotals } from "@/modules/diaries/tables";
@@ -44,7 +45,7 @@ export function getClinicSummaryColumns(locale: Locale) {
     return {
         ...getClinicOverviewColumns(locale),
         minPrice: sql<number | null>`(select min(${listings.priceCny}) ${clinicListingClauses})`,
-        insured: sql<boolean>`exists (select ${clinicListingClauses} and ${listings.insured})`,
+        insured: buildExists(sql`${clinicListingClauses} and ${listings.insured}`),
     };
 }
 

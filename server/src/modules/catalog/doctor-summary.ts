@@ -4,7 +4,7 @@ import { buildJsonArray } from "@/database/json-array";
 import { localizeColumn } from "@/database/localized-column";
 import type { Locale } from "@/locales/locale";
 import type { DoctorSummary } from "./schemas";
-import { clinicDoctors, clinics, doctors } from "./tables";
+import { clinicDoctors, clinics, doctors, type Category } from "./tables";
 import { isClinicVisible, isDoctorVisible } from "./visibility";
 
 /* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle derives row types from these inferred builder types. */
@@ -13,16 +13,16 @@ import { isClinicVisible, isDoctorVisible } from "./visibility";
 export const doctorClinicClauses = sql`from ${clinicDoctors} join ${clinics} on ${clinics.id} = ${clinicDoctors.clinicId}
     where ${clinicDoctors.doctorId} = ${doctors.id} and ${isClinicVisible}`;
 
-/** These columns form a `DoctorSummary` without further mapping. */
+/** These columns form a `DoctorSummary`. They are SQL expressions, so a subquery aliased `doctors` can supply them. */
 export function getDoctorSummaryColumns(locale: Locale) {
     const clinicNames = sql`select ${localizeColumn(locale, clinics.name, clinics.nameEn)} ${doctorClinicClauses} order by ${clinics.id}`;
     return {
-        id: doctors.id,
+        id: sql<string>`${doctors.id}`,
         name: localizeColumn(locale, doctors.name, doctors.nameEn),
         title: localizeColumn(locale, doctors.title, doctors.titleEn),
-        specialties: doctors.specialties,
-        practiceStartYear: doctors.practiceStartYear,
-        photoKey: doctors.photoKey,
+        specialties: sql<Category[]>`${doctors.specialties}`,
+        practiceStartYear: sql<number | null>`${doctors.practiceStartYear}`,
+        photoKey: sql<string | null>`${doctors.photoKey}`,
         clinicName: sql<string | null>`(${clinicNames} limit 1)`,
     };
 }

@@ -1,6 +1,7 @@
 import { and, eq, gt, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import type { Database } from "@/database/client";
+import { buildExists } from "@/database/exists";
 import { buildJsonArray } from "@/database/json-array";
 import { localizeColumn } from "@/database/localized-column";
 import { prepareVariants } from "@/database/prepare-variants";
@@ -29,7 +30,6 @@ const sortKeySchema = z.tuple([idSchema]);
 const filterConditions = {
     ids: sql`${doctors.id} = any(${sql.placeholder("ids")})`,
     specialty: sql`${sql.placeholder("specialty")} = any(${doctors.specialties})`,
-    cityCode: sql`exists (select ${doctorClinicClauses} and ${clinics.cityCode} = ${sql.placeholder("cityCode")})`,
     clinicId: sql`exists (select ${doctorClinicClauses} and ${clinics.id} = ${sql.placeholder("clinicId")})`,
     treatmentId: sql`exists (select ${doctorClinicClauses} and exists (select ${clinicListingClauses}
         and ${listings.treatmentId} = ${sql.placeholder("treatmentId")} and ${doctors.id} = any(${listings.doctorIds})))`,
@@ -55,6 +55,39 @@ const listQuery = prepareVariants("list_doctors", (database, variant: ListVarian
         .prepare(statementName),
 );
 
+/** Reads the city's memberships in index order and looks up each doctor, so that a small city scans no other doctors. */
+const cityListQuery = prepareVariants("list_city_doctors", (database, variant: ListVariant, statementName) => {
+    const members = database
+        .selectDistinct({ doctorId: clinicDoctors.doctorId })
+        .from(clinicDoctors)
+        .where(
+            and(
+                eq(clinicDoctors.cityCode, sql.placeholder("cityCode")),
+                buildExists(
+                    sql`from ${clinics} where ${clinics.id} = ${clinicDoctors.clinicId} and ${isClinicVisible}`,
+                ),
+                variant.filterNames.includes("cursorId")
+                    ? gt(clinicDoctors.doctorId, sql.placeholder("cursorId"))
+                    : undefined,
+            ),
+        )
+        .as("members");
+    const isMatchingMember = and(
+        eq(doctors.id, members.doctorId),
+        isDoctorVisible,
+        combineFilters(filterConditions, variant),
+    );
+    // LIMIT keeps PostgreSQL from flattening the lateral subquery into a merge join over every doctor.
+    const memberDoctor = sql`(select * from ${doctors} where ${isMatchingMember} limit 1) ${doctors}`;
+    return database
+        .select(getDoctorSummaryColumns(variant.locale))
+        .from(members)
+        .crossJoinLateral(memberDoctor)
+        .orderBy(members.doctorId)
+        .limit(sql.placeholder("limit"))
+        .prepare(statementName);
+});
+
 const detailQuery = prepareVariants("get_doctor", (database, locale: Locale, statementName) =>
     database
         .select({
@@ -78,7 +111,8 @@ export async function listDoctors(
 ): Promise<Page<DoctorSummary>> {
     const [cursorId] = query.cursor ? decodeCursor(query.cursor, sortKeySchema) : [];
     const values = { ...query, specialty: query.specialty ?? query.category, cursorId, limit: query.limit + 1 };
-    const rows = await listQuery(database, getListVariant(locale, filterConditions, values)).execute(values);
+    const getStatement = query.cityCode ? cityListQuery : listQuery;
+    const rows = await getStatement(database, getListVariant(locale, filterConditions, values)).execute(values);
     return toPage(rows, query.limit, (row) => [row.id]);
 }
 

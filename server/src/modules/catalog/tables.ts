@@ -170,8 +170,14 @@ export const clinicDoctors = pgTable(
         doctorId: uuid()
             .notNull()
             .references(() => doctors.id),
+        /** Copy of the clinic's city, set by a trigger on insert. It lets one index serve a city's doctor list. */
+        cityCode: text(),
     },
-    (table) => [primaryKey({ columns: [table.clinicId, table.doctorId] }), index().on(table.doctorId)],
+    (table) => [
+        primaryKey({ columns: [table.clinicId, table.doctorId] }),
+        index().on(table.doctorId),
+        index().on(table.cityCode, table.doctorId),
+    ],
 );
 
 export const listings = pgTable(

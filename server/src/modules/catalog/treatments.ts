@@ -1,6 +1,7 @@
 import { and, asc, desc, eq, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Database } from "@/database/client";
+import { buildExists } from "@/database/exists";
 import { localizeColumn } from "@/database/localized-column";
 import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
@@ -52,13 +53,12 @@ const detailQuery = prepareVariants(
     "get_treatment",
     (database, { locale, hasCity }: { locale: Locale } & CityVariant, statementName) => {
         const cityCode = hasCity ? cityPlaceholder : undefined;
-        const insuredOffers = sql`select ${buildOfferClauses(cityCode)} and ${listings.insured}`;
         return database
             .select({
                 summary: getTreatmentSummaryColumns(locale, cityCode),
                 description: localizeColumn(locale, treatments.description, treatments.descriptionEn),
                 risks: localizeColumn(locale, treatments.risks, treatments.risksEn),
-                insured: sql<boolean>`exists (${insuredOffers})`,
+                insured: buildExists(sql`${buildOfferClauses(cityCode)} and ${listings.insured}`),
             })
             .from(treatments)
             .where(eq(treatments.id, sql.placeholder("id")))
