@@ -40,7 +40,10 @@ export const EYE_STORIES: Story[] = [
             30: "Still about 2 mm apart. I asked for the surgeon and got a message from the front desk.",
             90: "It has not evened out. Another surgeon says I must wait six months before a revision. Meet the person who will operate before you pay.",
         },
-        comments: [["I’m so sorry. Did you make a claim?", "I’m collecting my photos and records for it now."], ["This made me book a second consultation. Thank you."]],
+        comments: [
+            ["I’m so sorry. Did you make a claim?", "I’m collecting my photos and records for it now."],
+            ["This made me book a second consultation. Thank you."],
+        ],
     },
     {
         treatmentSlug: "double-eyelid",
@@ -146,14 +149,18 @@ export const EYE_STORIES: Story[] = [
         treatmentSlug: "double-eyelid",
         title: "五年前的埋线，现在松了",
         isUnverified: true,
-        entries: { 1825: "大学时在老家做的埋线，前三年很好，现在右眼几乎看不见了。眼皮厚的朋友要有心理准备，它不一定是永久的。" },
+        entries: {
+            1825: "大学时在老家做的埋线，前三年很好，现在右眼几乎看不见了。眼皮厚的朋友要有心理准备，它不一定是永久的。",
+        },
     },
     {
         treatmentSlug: "eye-bag-removal",
         title: "What helped in my first week",
         artwork: "lifestyle-recovery",
         isUnverified: true,
-        entries: { 3: "A gel mask that stays soft when cold, a wedge pillow, a straw, and meals cooked in advance. Nothing else I bought was needed." },
+        entries: {
+            3: "A gel mask that stays soft when cold, a wedge pillow, a straw, and meals cooked in advance. Nothing else I bought was needed.",
+        },
         comments: [["The wedge pillow is such a good tip."]],
     },
     {

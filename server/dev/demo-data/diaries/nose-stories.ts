@@ -11,7 +11,10 @@ export const NOSE_STORIES: Story[] = [
             7: "Splint off. It looks wide and turned up, and my smile is stiff.",
             30: "The bridge has slimmed down, while the tip is firm and numb. My surgeon says to judge it at a year.",
         },
-        comments: [["When could you wear glasses again?", "Not yet! I was told six weeks at the least."], ["The profile looks very natural."]],
+        comments: [
+            ["When could you wear glasses again?", "Not yet! I was told six weeks at the least."],
+            ["The profile looks very natural."],
+        ],
     },
     {
         treatmentSlug: "rhinoplasty",
@@ -47,7 +50,12 @@ export const NOSE_STORIES: Story[] = [
             8: "Cast off. I don’t recognise my profile yet, but sleeping properly has helped a lot.",
             35: "I like it now. Tell a friend before you go, and have someone check on you every day.",
         },
-        comments: [["Day 4 here and I needed to read this.", "Be gentle with yourself, and tell your doctor if it doesn’t lift."]],
+        comments: [
+            [
+                "Day 4 here and I needed to read this.",
+                "Be gentle with yourself, and tell your doctor if it doesn’t lift.",
+            ],
+        ],
     },
     {
         treatmentSlug: "rhinoplasty",
@@ -94,6 +102,8 @@ export const NOSE_STORIES: Story[] = [
         title: "A small change with a visible scar",
         artwork: "treatment-nose",
         isUnverified: true,
-        entries: { 60: "My nostrils flare less when I smile. The lines in the creases still show without make-up, and this one cannot be undone." },
+        entries: {
+            60: "My nostrils flare less when I smile. The lines in the creases still show without make-up, and this one cannot be undone.",
+        },
     },
 ];

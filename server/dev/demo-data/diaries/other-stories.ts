@@ -94,21 +94,25 @@ export const OTHER_STORIES: Story[] = [
         title: "Twelve weeks later, the same jeans",
         artwork: "treatment-body-contour",
         isUnverified: true,
-        entries: { 84: "I was numb for three weeks and measured myself every Sunday. The difference is under a centimetre. It works for some people, but it did not for me." },
+        entries: {
+            84: "I was numb for three weeks and measured myself every Sunday. The difference is under a centimetre. It works for some people, but it did not for me.",
+        },
     },
     {
         treatmentSlug: "chin-augmentation",
         title: "面诊前我问了这六个问题",
         artwork: "article-safety-checklist",
         isUnverified: true,
-        entries: { 0: "谁主刀，做过多少例，假体是什么品牌，总价包含什么，最坏的情况是什么，出了问题找谁。有一家答不上来，直接排除了。" },
+        entries: {
+            0: "谁主刀，做过多少例，假体是什么品牌，总价包含什么，最坏的情况是什么，出了问题找谁。有一家答不上来，直接排除了。",
+        },
         comments: [["太实用了，已截图。"]],
     },
     {
         treatmentSlug: "skin-booster",
         title: "内部渠道价，私信我",
         isUnverified: true,
-reviewState: "pending",
+        reviewState: "pending",
         artwork: "treatment-injectable",
         entries: { 1: "工作室上门注射，比机构便宜一半，名额有限，想要的姐妹私信我拿内部价。" },
     },

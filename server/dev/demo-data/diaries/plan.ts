@@ -36,7 +36,9 @@ export function listDemoConsumers({ database }: Dependencies): Promise<UserRow[]
 export async function planDiaries(dependencies: Dependencies, stories: Story[]): Promise<DiaryPlan[]> {
     const { database, clock } = dependencies;
     const consumers = await listDemoConsumers(dependencies);
-    const testConsumer = getSingleRow(await database.select().from(users).where(eq(users.phone, TEST_ACCOUNTS.consumer.phone)));
+    const testConsumer = getSingleRow(
+        await database.select().from(users).where(eq(users.phone, TEST_ACCOUNTS.consumer.phone)),
+    );
     const treatmentRows = await database.select({ id: treatments.id, slug: treatments.slug }).from(treatments);
     const unusedOrders = new Set(
         await database
@@ -62,7 +64,10 @@ export async function planDiaries(dependencies: Dependencies, stories: Story[]):
         const fittingClinicCandidates = candidates.filter(
             ({ clinicName }) => (clinicName === BADLY_RATED_CLINIC_NAME) === Boolean(story.isComplaint),
         );
-        const match = fittingClinicCandidates.find(({ buyer }) => matchesLanguage(buyer)) ?? fittingClinicCandidates[0] ?? candidates[0];
+        const match =
+            fittingClinicCandidates.find(({ buyer }) => matchesLanguage(buyer)) ??
+            fittingClinicCandidates[0] ??
+            candidates[0];
         // Earlier stories are newer, so the order of `stories` is the order of the feed.
         const submittedAt = addMilliseconds(clock.now(), -(storyIndex * 7 + 3) * HOUR_MS);
 
@@ -71,6 +76,11 @@ export async function planDiaries(dependencies: Dependencies, stories: Story[]):
             return { story, treatmentId, submittedAt, authorId: match.buyer.id, orderId: match.order.id };
         }
         const authors = story.isByTestConsumer ? possibleAuthors : possibleAuthors.filter(matchesLanguage);
-        return { story, treatmentId, submittedAt, authorId: getSingleRow(authors.slice(storyIndex % authors.length)).id };
+        return {
+            story,
+            treatmentId,
+            submittedAt,
+            authorId: getSingleRow(authors.slice(storyIndex % authors.length)).id,
+        };
     });
 }

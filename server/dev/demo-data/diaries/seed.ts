@@ -47,7 +47,8 @@ async function seedDiary(dependencies: Dependencies, plan: DiaryPlan): Promise<S
             .update(diaryEntries)
             .set({ createdAt: sql`${diaryEntries.createdAt} - make_interval(days => ${daysBeforeLastEntry})` })
             .where(eq(diaryEntries.diaryId, diaryId));
-        if (story.reviewState === "rejected") await rejectPendingEntries(transaction, diary, REJECTION_REASON, submittedAt);
+        if (story.reviewState === "rejected")
+            await rejectPendingEntries(transaction, diary, REJECTION_REASON, submittedAt);
         else if (story.reviewState !== "pending") await approvePendingEntries(transaction, diary, submittedAt);
     });
     return { ...plan, diaryId };

@@ -11,7 +11,10 @@ export const SKIN_STORIES: Story[] = [
             7: "The tiny crusts came off by themselves when I washed my face. The skin beneath is pink.",
             30: "About two thirds have gone. I wear a hat and sunscreen daily, and I’ll decide on a second session in spring.",
         },
-        comments: [["Could you go to work the next day?", "Yes, in a mask. No make-up until the crusts were gone."], ["Did they open the tip in front of you?"]],
+        comments: [
+            ["Could you go to work the next day?", "Yes, in a mask. No make-up until the crusts were gone."],
+            ["Did they open the tip in front of you?"],
+        ],
     },
     {
         treatmentSlug: "picosecond-laser",
@@ -73,7 +76,7 @@ export const SKIN_STORIES: Story[] = [
         title: "Laser, the morning after",
         faces: ["skin-a", "square"],
         isUnverified: true,
-reviewState: "rejected",
+        reviewState: "rejected",
         isByTestConsumer: true,
         entries: { 1: "Red and warm, like sunburn. If you have questions, add me on WeChat, my ID is in my nickname." },
     },
@@ -113,7 +116,9 @@ reviewState: "rejected",
         title: "My very plain routine after a peel",
         artwork: "lifestyle-skincare",
         isUnverified: true,
-        entries: { 5: "Gentle cleanser, plain moisturiser, sunscreen, and nothing else. I flaked around the mouth on days three and four, then it was over." },
+        entries: {
+            5: "Gentle cleanser, plain moisturiser, sunscreen, and nothing else. I flaked around the mouth on days three and four, then it was over.",
+        },
     },
     {
         treatmentSlug: "skin-booster",
