@@ -2,15 +2,15 @@ import { and, desc, eq, sql } from "drizzle-orm";
 import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
 import { MAX as MAX_UUID } from "uuid";
 import type { Database } from "@/database/client";
-import { prepareQuery } from "@/database/prepare-query";
+import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { decodeCursor, mapPage, timeSortKeySchema, toPage, type Page } from "@/http/pagination";
-import { selectText, type Locale } from "@/locales/locale";
-import { clinics, doctors, treatments } from "@/modules/catalog/tables";
+import type { Locale } from "@/locales/locale";
+import { clinics, treatments } from "@/modules/catalog/tables";
 import { orderFeedback } from "./feedback/tables";
-import { orderDetailSelection, orderSummarySelection } from "./order-selection";
+import { createDetailSelection, createSummarySelection } from "./order-selection";
 import {
     canChangeBooking,
     canClaimCompensation,
@@ -25,7 +25,7 @@ import {
 import type { Order, OrderGroup, OrderListQuery, OrderSummary } from "./schemas";
 import { ORDER_STATES, orders, type OrderState } from "./tables";
 
-type SummaryRow = SelectResultFields<typeof orderSummarySelection>;
+type SummaryRow = SelectResultFields<ReturnType<typeof createSummarySelection>>;
 
 const GROUP_BY_STATE: Record<OrderState, OrderGroup> = {
     pending_payment: "unpaid",
@@ -37,11 +37,9 @@ const GROUP_BY_STATE: Record<OrderState, OrderGroup> = {
     cancelled: "cancelled",
 };
 
-function toOrderSummary({ titleEn, clinicNameEn, ...row }: SummaryRow, locale: Locale): OrderSummary {
+function toOrderSummary(row: SummaryRow): OrderSummary {
     return {
         ...row,
-        title: selectText(locale, row.title, titleEn),
-        clinicName: selectText(locale, row.clinicName, clinicNameEn),
         group: GROUP_BY_STATE[row.state],
         onlineAmount: getOnlineAmount(row),
         paymentDeadline: row.state === "pending_payment" ? getPaymentDeadline(row).toISOString() : null,
@@ -51,9 +49,9 @@ function toOrderSummary({ titleEn, clinicNameEn, ...row }: SummaryRow, locale: L
     };
 }
 
-const getOrderListQuery = prepareQuery((database) =>
+const getOrderListQuery = prepareVariants("list_orders", (database, locale: Locale, statementName) =>
     database
-        .select(orderSummarySelection)
+        .select(createSummarySelection(locale))
         .from(orders)
         .innerJoin(clinics, eq(clinics.id, orders.clinicId))
         .innerJoin(treatments, eq(treatments.id, orders.treatmentId))
@@ -66,7 +64,7 @@ const getOrderListQuery = prepareQuery((database) =>
         )
         .orderBy(desc(orders.createdAt), desc(orders.id))
         .limit(sql.placeholder("rowLimit"))
-        .prepare("list_orders"),
+        .prepare(statementName),
 );
 
 export async function listOrders(
@@ -79,7 +77,7 @@ export async function listOrders(
         (candidate) => (!group || GROUP_BY_STATE[candidate] === group) && (!state || candidate === state),
     );
     const [beforeTime, beforeId] = cursor ? decodeCursor(cursor, timeSortKeySchema) : ["infinity", MAX_UUID];
-    const rows = await getOrderListQuery(database).execute({
+    const rows = await getOrderListQuery(database, locale).execute({
         userId,
         states,
         beforeTime,
@@ -88,20 +86,19 @@ export async function listOrders(
     });
     return mapPage(
         toPage(rows, limit, (row) => [row.createdAt, row.id]),
-        (row) => toOrderSummary(row, locale),
+        toOrderSummary,
     );
 }
 
-const getOrderQuery = prepareQuery((database) =>
+const getOrderQuery = prepareVariants("get_order", (database, locale: Locale, statementName) =>
     database
-        .select({ order: orderSummarySelection, detail: orderDetailSelection })
+        .select(createDetailSelection(locale))
         .from(orders)
         .innerJoin(clinics, eq(clinics.id, orders.clinicId))
         .innerJoin(treatments, eq(treatments.id, orders.treatmentId))
-        .leftJoin(doctors, eq(doctors.id, orders.doctorId))
         .leftJoin(orderFeedback, eq(orderFeedback.orderId, orders.id))
         .where(eq(orders.id, sql.placeholder("orderId")))
-        .prepare("get_order"),
+        .prepare(statementName),
 );
 
 /** Returns the buyer's view of an order, with its redemption code. With `userId`, another user's order is `not_found`. */
@@ -110,47 +107,20 @@ export async function getOrder(
     { orderId, userId }: { orderId: string; userId?: string },
     locale: Locale,
 ): Promise<Order> {
-    const { order, detail } = requireRow(await getOrderQuery(database).execute({ orderId }));
+    const { payments, ...order } = requireRow(await getOrderQuery(database, locale).execute({ orderId }));
     if (userId && order.userId !== userId) throw new ApiError("not_found");
     const now = clock.now();
-    const summary = toOrderSummary(order, locale);
     const hasOpenClaim = order.claims.some(isClaimOpen);
-    const { rating, finalPrice, doctorMatched } = detail;
     return {
-        ...summary,
-        inclusions: selectText(locale, detail.inclusions, detail.inclusionsEn),
-        durationMinutes: detail.durationMinutes,
-        paidAt: detail.paidAt?.toISOString() ?? null,
-        clinic: {
-            id: order.clinicId,
-            name: summary.clinicName,
-            address: selectText(locale, detail.clinicAddress, detail.clinicAddressEn),
-            isListed: detail.isClinicListed,
-        },
-        doctor:
-            order.doctorId && detail.doctorName
-                ? {
-                      id: order.doctorId,
-                      name: selectText(locale, detail.doctorName, detail.doctorNameEn),
-                      photoKey: detail.doctorPhotoKey,
-                      isListed: detail.isDoctorListed,
-                  }
-                : null,
-        treatment: {
-            id: order.treatmentId,
-            name: selectText(locale, detail.treatmentName, detail.treatmentNameEn),
-            category: detail.category,
-            recoveryDays: detail.recoveryDays,
-        },
-        payment: detail.payments.at(-1) ?? null,
-        timeline: detail.timeline,
-        transfers: detail.transfers,
+        ...order,
+        ...toOrderSummary(order),
+        paidAt: order.paidAt?.toISOString() ?? null,
+        payment: payments.at(-1) ?? null,
         canChangeBooking: canChangeBooking(order, now),
         bookingChangeDeadline: order.bookingAt && getBookingChangeDeadline(order.bookingAt).toISOString(),
         refundMode: getRefundMode(order, hasOpenClaim, now),
         returnableAmount: getReturnableAmount(order),
         canClaimCompensation: canClaimCompensation(order, hasOpenClaim, now),
         compensationDeadline: order.redeemedAt && getCompensationDeadline(order.redeemedAt).toISOString(),
-        feedback: rating === null ? null : { rating, finalPrice, doctorMatched },
     };
 }
