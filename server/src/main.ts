@@ -6,7 +6,7 @@ import { createApp } from "@/app";
 import { parseEnvironment, productionEnvironmentSchema } from "@/config";
 import { createDependencies } from "@/create-dependencies";
 import { startServer } from "@/start-server";
-import { runCommand } from "@/utils/run-command";
+import { runCommand, stopOnSignal } from "@/utils/run-command";
 
 await runCommand(async () => {
     const environment = parseEnvironment(productionEnvironmentSchema);
@@ -16,5 +16,6 @@ await runCommand(async () => {
         faceAnalyzer: createFaceAnalyzer(),
         photoStore: createDiskPhotoStore(environment.MEDIA_DIRECTORY),
     });
-    await startServer(dependencies, createApp(dependencies), environment.PORT);
+    const server = await startServer(dependencies, createApp(dependencies), environment.PORT);
+    stopOnSignal(server.stop);
 });

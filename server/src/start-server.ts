@@ -33,7 +33,7 @@ export async function startHttpServer(
     return { port: (httpServer.address() as AddressInfo).port, stop: () => socketServer.close() };
 }
 
-/** Starts the HTTP server and the job worker, and shuts both down gracefully on SIGINT or SIGTERM. */
+/** Starts the HTTP server and the job worker. Stopping waits for the requests and jobs in progress. */
 export async function startServer(dependencies: Dependencies, app: FetchHandler, port: number): Promise<RunningServer> {
     const httpServer = await startHttpServer(dependencies, app, port);
     const worker = await startWorker(dependencies, serverJobs);
@@ -45,7 +45,6 @@ export async function startServer(dependencies: Dependencies, app: FetchHandler,
         dependencies.logger.info("Server stopped");
     }
 
-    for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void stopServer());
     dependencies.logger.info({ port: httpServer.port }, "Server listening");
     return { port: httpServer.port, stop: stopServer };
 }

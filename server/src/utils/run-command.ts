@@ -8,3 +8,15 @@ export async function runCommand(command: () => Promise<void>): Promise<void> {
         process.exit(1);
     }
 }
+
+/** Runs `stop` once on SIGINT or SIGTERM, then exits. */
+export function stopOnSignal(stop: () => Promise<void>): void {
+    let isStopping = false;
+    for (const signal of ["SIGINT", "SIGTERM"]) {
+        process.on(signal, () => {
+            if (isStopping) return;
+            isStopping = true;
+            void runCommand(stop).then(() => process.exit(0));
+        });
+    }
+}

@@ -1,0 +1,15 @@
+/* Makes the browser draw text and inputs as a phone does. */
+body {
+    font-synthesis: none;
+    -webkit-locale: "zh-CN";
+    -webkit-font-smoothing: antialiased;
+}
+
+input,
+textarea {
+    outline: none;
+}
+
+* {
+    scrollbar-width: none;
+}

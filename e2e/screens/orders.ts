@@ -1,0 +1,3 @@
+import type { ScreenCase } from "../support/screens";
+
+export const orderScreens: ScreenCase[] = [];

@@ -1,0 +1,27 @@
+import type { Route } from "@playwright/test";
+import { screenCases } from "./screens";
+import { expect, test } from "./support/fixtures";
+import { resolveScreenCase, waitUntilSettled } from "./support/screens";
+
+const SERVER_ERROR = { code: "internal_error", message: "Something went wrong on our side. Please try again." };
+
+const isHealthCheck = (route: Route) => route.request().url().endsWith("/health");
+
+/** How the API behaves in each state. */
+const API_BEHAVIOURS = {
+    loading: (route: Route) => (isHealthCheck(route) ? route.continue() : undefined),
+    error: (route: Route) =>
+        isHealthCheck(route) ? route.continue() : route.fulfill({ status: 500, json: SERVER_ERROR, headers: { "access-control-allow-origin": "*" } }),
+    offline: (route: Route) => route.abort("internetdisconnected"),
+};
+
+for (const screenCase of screenCases.filter(({ prepare, login }) => !prepare && login !== "new")) {
+    for (const [state, handleRoute] of Object.entries(API_BEHAVIOURS)) {
+        test(`${screenCase.name} ${state}`, async ({ api, openApp }) => {
+            const { account, path } = await resolveScreenCase(screenCase, api);
+            const page = await openApp(path, { account, beforeLoad: (page) => page.route(`${api.url}/**`, handleRoute) });
+            await (state === "loading" ? expect(page.getByRole("main").first()).toBeVisible() : waitUntilSettled(page));
+            await page.screenshot({ path: `screenshots/${state}/${screenCase.name}.png`, scale: "css" });
+        });
+    }
+}

@@ -1,0 +1,40 @@
+import type { Page } from "@playwright/test";
+import type { Account, Api, TestLogin } from "./api";
+import { expect } from "./fixtures";
+
+/** A screen, or one state of it, that is captured and scanned for accessibility. */
+export interface ScreenCase {
+    name: string;
+    /** A test login, or "new" for a consumer without data. Omit for a guest. */
+    login?: TestLogin | "new";
+    path: string | ((context: { api: Api; account: Account }) => Promise<string>);
+    /** Reaches the state through the UI. `text` selects the label in the current language. */
+    prepare?: (page: Page, text: (english: string, chinese: string) => string) => Promise<void>;
+}
+
+export async function resolveScreenCase({ login, path }: ScreenCase, api: Api) {
+    let account: Account | undefined;
+    if (login) account = await (login === "new" ? api.createConsumer() : api.signIn(login));
+    return { account, path: typeof path === "string" ? path : await path({ api, account: account as Account }) };
+}
+
+/** Waits until the app has rendered, no skeleton or spinner remains, images have loaded and nothing moves. */
+export async function waitUntilSettled(page: Page) {
+    await expect(page.getByRole("main").first()).toBeVisible();
+    await expect(page.getByRole("progressbar")).toHaveCount(0);
+    let previousMarkup = "";
+    await expect
+        .poll(
+            async () => {
+                const markup = await page.evaluate(() => {
+                    const isLoading = [...document.images].some((image) => image.loading !== "lazy" && !image.complete);
+                    return isLoading ? "" : document.body.innerHTML;
+                });
+                const isStable = markup !== "" && markup === previousMarkup;
+                previousMarkup = markup;
+                return isStable;
+            },
+            { intervals: [400] },
+        )
+        .toBe(true);
+}

@@ -1,0 +1,60 @@
+import { clsx } from "clsx";
+import { useEffect, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Animated, { cancelAnimation, useAnimatedStyle, useSharedValue, withRepeat, withTiming } from "react-native-reanimated";
+
+const PULSE_PERIOD_MS = 1200;
+
+/** One placeholder shape. `className` sets its size and radius. */
+export function SkeletonBlock({ className }: { className: string }): ReactNode {
+    return <View className={clsx("bg-fillStrong", className)} />;
+}
+
+/** Pulses the SkeletonBlocks inside it and announces loading. */
+export function Skeleton({ children, className }: { children: ReactNode; className?: string }): ReactNode {
+    const { t } = useTranslation();
+    const opacity = useSharedValue(1);
+    const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+    useEffect(() => {
+        opacity.set(withRepeat(withTiming(0.55, { duration: PULSE_PERIOD_MS / 2 }), -1, true));
+        return () => cancelAnimation(opacity);
+    }, [opacity]);
+
+    return (
+        <Animated.View accessible role="progressbar" accessibilityLabel={t("loading")} style={animatedStyle}>
+            <View className={className}>{children}</View>
+        </Animated.View>
+    );
+}
+
+export function RowsSkeleton({ rowCount = 4, className }: { rowCount?: number; className?: string }): ReactNode {
+    return (
+        <Skeleton className={clsx("rounded-card bg-surface px-3.5 py-1", className)}>
+            {Array.from({ length: rowCount }, (_, index) => (
+                <View key={index} className="flex-row items-center gap-3 py-2.5">
+                    <SkeletonBlock className="h-16 w-16 rounded-image" />
+                    <View className="flex-1 gap-2.5">
+                        <SkeletonBlock className="h-3.5 w-3/4 rounded-full" />
+                        <SkeletonBlock className="h-2.5 w-1/2 rounded-full" />
+                        <SkeletonBlock className="h-3.5 w-1/4 rounded-full" />
+                    </View>
+                </View>
+            ))}
+        </Skeleton>
+    );
+}
+
+/** For a screen that shows one record or a form. It brings its own gutter. */
+export function DetailSkeleton(): ReactNode {
+    return (
+        <Skeleton className="gap-2.5 px-4">
+            <SkeletonBlock className="h-44 rounded-card" />
+            <SkeletonBlock className="mt-2 h-5 w-2/3 rounded-full" />
+            <SkeletonBlock className="mb-2 h-3.5 w-1/2 rounded-full" />
+            <SkeletonBlock className="h-20 rounded-card" />
+            <SkeletonBlock className="h-36 rounded-card" />
+        </Skeleton>
+    );
+}

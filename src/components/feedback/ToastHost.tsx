@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+import { Toaster } from "sonner-native";
+import { radii, shadows } from "@/theme/tokens";
+import { getTextStyle } from "@/theme/typography";
+import { useColors } from "@/theme/useColors";
+
+export function ToastHost(): ReactNode {
+    const colors = useColors();
+    return (
+        <Toaster
+            position="top-center"
+            visibleToasts={1}
+            toastOptions={{
+                style: { backgroundColor: colors.surfaceRaised, borderRadius: radii.card, ...shadows.floating },
+                titleStyle: { ...getTextStyle("subhead", 500), color: colors.label },
+            }}
+        />
+    );
+}

@@ -1,0 +1,78 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { clsx } from "clsx";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, View } from "react-native";
+import { Button } from "@/components/button/Button";
+import { QueryBoundary } from "@/components/feedback/QueryBoundary";
+import { useBottomInset } from "@/hooks/useBottomInset";
+import type { PagedQuery } from "@/hooks/usePagedQuery";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { GUTTER } from "@/theme/tokens";
+import { isClientError } from "@/utils/apiError";
+import { Separator } from "./Separator";
+
+interface PagedListProps<Item> extends Pick<FlashListProps<Item>, "masonry" | "numColumns" | "getItemType" | "extraData"> {
+    query: PagedQuery<Item>;
+    renderItem(item: Item, index: number): ReactElement;
+    /** Defaults to the item's `id`. */
+    getKey?: (item: Item) => string;
+    empty: ReactElement;
+    skeleton?: ReactElement;
+    header?: ReactElement;
+    /** `grouped` draws the rows as one card, `separated` divides them with hairlines, `spaced` leaves a gap between cards. */
+    layout?: "grouped" | "separated" | "spaced";
+    paddingHorizontal?: number;
+    /** Room for a floating bar. */
+    extraBottomInset?: number;
+}
+
+function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }): ReactNode {
+    const { t } = useTranslation();
+    if (query.isFetchingNextPage) return <ActivityIndicator accessibilityLabel={t("loading")} className="py-4" />;
+    if (query.isFetchNextPageError) return <Button variant="plain" label={t("actions.retry")} onPress={query.fetchNextPage} />;
+    return null;
+}
+
+/** An infinite list with pull to refresh and the loading, empty, error and offline states. */
+export function PagedList<Item extends object>(props: PagedListProps<Item>): ReactNode {
+    const { query, renderItem, getKey, empty, skeleton, header, layout = "spaced", paddingHorizontal = GUTTER, extraBottomInset = 0, ...listProps } = props;
+    const paddingBottom = useBottomInset() + extraBottomInset;
+    const refreshProps = usePullToRefresh(query.refetch);
+    const items = isClientError(query.error) && !query.isFetchNextPageError ? [] : (query.data ?? []);
+
+    function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
+        if (layout === "spaced") return <View className="pb-2.5">{renderItem(item, index)}</View>;
+        const cardClassName = clsx("overflow-hidden bg-surface", index === 0 && "rounded-t-card", index === items.length - 1 && "rounded-b-card");
+        return (
+            <View className={layout === "grouped" ? cardClassName : undefined}>
+                {index > 0 && <Separator inset={layout === "grouped" ? 14 : 0} />}
+                {renderItem(item, index)}
+            </View>
+        );
+    }
+
+    return (
+        <FlashList
+            {...listProps}
+            {...refreshProps}
+            data={items}
+            renderItem={renderRow}
+            keyExtractor={getKey ?? ((item, index) => String("id" in item ? item.id : index))}
+            onEndReached={() => {
+                if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+            }}
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={{ paddingHorizontal, paddingBottom }}
+            ListHeaderComponent={header}
+            ListEmptyComponent={
+                <QueryBoundary query={query} skeleton={skeleton}>
+                    {() => empty}
+                </QueryBoundary>
+            }
+            ListFooterComponent={<NextPageStatus query={query} />}
+        />
+    );
+}

@@ -1,0 +1,52 @@
+import { useMutation, useQuery, type UseMutationResult } from "@tanstack/react-query";
+import { createSession, deleteSession, getAccount, requestSignInCode, updateAccount } from "@/services/account";
+import { useSessionStore } from "@/stores/session";
+import type { Schemas, User } from "@/types/api";
+import { useServices } from "./useServices";
+
+export const accountKeys = { current: ["account"] as const };
+
+/** The signed-in user, or undefined for a guest. */
+export function useUser(): User | undefined {
+    return useSessionStore((state) => state.session?.user);
+}
+
+/** Keeps the stored user current, so that an approved application changes the role without signing in again. */
+export function useAccountRefresh(): void {
+    const { api, sessionService } = useServices();
+    useQuery({
+        queryKey: accountKeys.current,
+        enabled: useUser() !== undefined,
+        meta: { isPersisted: false },
+        async queryFn() {
+            const user = await getAccount(api);
+            await sessionService.updateUser(user);
+            return user;
+        },
+    });
+}
+
+export function useRequestSignInCode(): UseMutationResult<void, Error, string> {
+    const { api } = useServices();
+    return useMutation({ mutationFn: (phone) => requestSignInCode(api, phone), meta: { showsOwnError: true } });
+}
+
+export function useCreateSession(): UseMutationResult<Schemas["Session"], Error, { phone: string; code: string }> {
+    const { api } = useServices();
+    return useMutation({ mutationFn: (credentials) => createSession(api, credentials), meta: { showsOwnError: true } });
+}
+
+export function useUpdateAccount(): UseMutationResult<User, Error, Schemas["UserChanges"]> {
+    const { api, sessionService } = useServices();
+    return useMutation({ mutationFn: (changes) => updateAccount(api, changes), onSuccess: sessionService.updateUser });
+}
+
+/** Clears the phone even when the server is unreachable. */
+export function useSignOut(): UseMutationResult<void, Error, void> {
+    const { api, sessionService } = useServices();
+    return useMutation({
+        mutationFn: () => deleteSession(api),
+        onSettled: () => sessionService.clearSession({ keepsDrafts: false }),
+        meta: { showsOwnError: true },
+    });
+}

@@ -1,0 +1,3 @@
+import type { clinic as english } from "../en/clinic";
+
+export const clinic: typeof english = {};

@@ -1,0 +1,3 @@
+import type { consultations as english } from "../en/consultations";
+
+export const consultations: typeof english = {};

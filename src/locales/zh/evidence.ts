@@ -1,0 +1,3 @@
+import type { evidence as english } from "../en/evidence";
+
+export const evidence: typeof english = {};

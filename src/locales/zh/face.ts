@@ -1,0 +1,3 @@
+import type { face as english } from "../en/face";
+
+export const face: typeof english = {};

@@ -1,0 +1,83 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { useTranslation } from "react-i18next";
+import { useColorScheme } from "react-native";
+import { CrashFallback } from "@/components/feedback/CrashFallback";
+import { SignedOutState } from "@/components/feedback/SignedOutState";
+import { Screen } from "@/components/layout/Screen";
+import { useAccountRefresh, useUser } from "@/hooks/useAccount";
+import { useLanguageSync } from "@/hooks/useLanguageSync";
+import { useSocketConnection } from "@/hooks/useSocket";
+import { useSessionStore } from "@/stores/session";
+import { useColors } from "@/theme/useColors";
+import { features, screenDefinitions } from "./features";
+import { linking } from "./linking";
+import { TabNavigator } from "./TabNavigator";
+import type { RootStackParams } from "./types";
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+function useNavigationTheme(): Theme {
+    const baseTheme = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: useColors().grouped } };
+}
+
+function BackgroundTask({ useTask }: { useTask(): void }): ReactNode {
+    useTask();
+    return null;
+}
+
+/** A crash stays within its screen, and a guest sees the signed-out state where an account is required. */
+function ScreenGuard({ requiresAccount, children }: { requiresAccount?: boolean; children: ReactNode }): ReactNode {
+    const isGuest = useUser() === undefined;
+    if (requiresAccount && isGuest) {
+        return (
+            <Screen>
+                <SignedOutState />
+            </Screen>
+        );
+    }
+    return <ErrorBoundary FallbackComponent={CrashFallback}>{children}</ErrorBoundary>;
+}
+
+export function RootNavigator({ onReady }: { onReady(): void }): ReactNode {
+    const { t } = useTranslation();
+    const theme = useNavigationTheme();
+    const userId = useUser()?.id;
+    const signOutCount = useSessionStore((state) => state.signOutCount);
+    useLanguageSync();
+    useAccountRefresh();
+    useSocketConnection();
+
+    return (
+        <NavigationContainer
+            key={signOutCount}
+            theme={theme}
+            // The link that launched the app is not opened again after a sign-out.
+            linking={signOutCount === 0 ? linking : { ...linking, getInitialURL: () => null }}
+            documentTitle={{ formatter: () => t("appName") }}
+            onReady={onReady}
+        >
+            <BottomSheetModalProvider>
+                <Stack.Navigator screenOptions={{ headerShown: false }}>
+                    <Stack.Screen name="Tabs" component={TabNavigator} />
+                    {screenDefinitions.map(({ name, component, requiresAccount, isModal }) => (
+                        <Stack.Screen
+                            key={name}
+                            name={name}
+                            component={component}
+                            // A native modal presentation would cover bottom sheets on iOS.
+                            options={isModal ? { animation: "slide_from_bottom", gestureEnabled: false } : undefined}
+                            layout={({ children }) => <ScreenGuard requiresAccount={requiresAccount}>{children}</ScreenGuard>}
+                        />
+                    ))}
+                </Stack.Navigator>
+            </BottomSheetModalProvider>
+            {userId &&
+                features.map(({ useBackgroundTask }, index) => useBackgroundTask && <BackgroundTask key={index} useTask={useBackgroundTask} />)}
+        </NavigationContainer>
+    );
+}

@@ -1,0 +1,23 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { useUser } from "@/hooks/useAccount";
+import { useSettingsStore } from "@/stores/settings";
+import { tabDefinitions } from "./features";
+import { FloatingTabBar } from "./FloatingTabBar";
+import { TABS_BY_ROLE } from "./tabs";
+import type { TabParams } from "./types";
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator(): ReactNode {
+    const userRole = useUser()?.role ?? "consumer";
+    const role = useSettingsStore((state) => (state.isMarketplaceMode ? "consumer" : userRole));
+    return (
+        <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabBar {...props} />}>
+            {TABS_BY_ROLE[role].map((name) => {
+                const definition = tabDefinitions[name];
+                return definition && <Tab.Screen key={name} navigationKey={role} name={name} component={definition.component} />;
+            })}
+        </Tab.Navigator>
+    );
+}

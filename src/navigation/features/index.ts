@@ -1,0 +1,29 @@
+import type { ComponentType } from "react";
+import type { Feature } from "../feature";
+import type { RootStackParams } from "../types";
+import { accountFeature } from "./account";
+import { catalogFeature } from "./catalog";
+import { claimFeature } from "./claims";
+import { clinicFeature } from "./clinic";
+import { consultationFeature } from "./consultations";
+import { diaryFeature } from "./diaries";
+import { discoveryFeature } from "./discovery";
+import { evidenceFeature } from "./evidence";
+import { faceFeature } from "./face";
+import { orderFeature } from "./orders";
+import { photoFeature } from "./photos";
+import { providerFeature } from "./providers";
+import { reviewFeature } from "./review";
+
+export const features: Feature[] = [accountFeature, catalogFeature, claimFeature, clinicFeature, consultationFeature, diaryFeature, discoveryFeature, evidenceFeature, faceFeature, orderFeature, photoFeature, providerFeature, reviewFeature];
+
+/** Each `component` is checked against its route's parameters in its feature, which `Object.entries` cannot carry over. */
+export const screenDefinitions = features.flatMap(({ screens }) =>
+    Object.entries(screens).map(([name, definition]) => ({
+        ...definition,
+        name: name as keyof RootStackParams,
+        component: definition.component as ComponentType,
+    })),
+);
+
+export const tabDefinitions: NonNullable<Feature["tabs"]> = Object.assign({}, ...features.map(({ tabs }) => tabs));

@@ -1,0 +1,6 @@
+export type ClinicParams = {
+    ClinicBookings: { date?: string } | undefined;
+    ClinicProfileEditor: undefined;
+    ClinicDoctors: undefined;
+    ClinicStatement: undefined;
+};

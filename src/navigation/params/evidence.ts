@@ -1,0 +1,5 @@
+export type EvidenceParams = {
+    Feedback: { orderId: string };
+    RecoveryByDay: { treatmentId?: string; dayNumber?: number } | undefined;
+    Aftercare: { orderId: string };
+};

@@ -1,0 +1,5 @@
+export type FaceParams = {
+    FaceAnalysis: undefined;
+    FaceAnalysisResult: { analysisId: string };
+    SavedAnalyses: undefined;
+};

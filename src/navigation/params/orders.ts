@@ -1,0 +1,4 @@
+export type OrderParams = {
+    Checkout: { listingId: string; doctorId?: string };
+    OrderDetail: { orderId: string };
+};

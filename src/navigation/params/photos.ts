@@ -1,0 +1,1 @@
+export type PhotoParams = Record<never, never>;

@@ -1,0 +1,5 @@
+export type ProviderParams = {
+    ProviderApplication: undefined;
+    DoctorProfileEditor: undefined;
+    DoctorClinics: undefined;
+};

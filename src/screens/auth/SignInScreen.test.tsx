@@ -1,0 +1,35 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import { buildUser } from "../../../test/fixtures/accounts";
+import { mockApi, renderApp } from "../../../test/support/renderApp";
+
+async function requestCode() {
+    mockApi.onPost("/auth/codes").reply(204);
+    await renderApp({ path: "sign-in" });
+    await userEvent.type(await screen.findByLabelText("Mobile number"), "13800130426");
+    await userEvent.press(screen.getByRole("button", { name: "Send code" }));
+}
+
+it("shows the server's message beside a rejected number", async () => {
+    mockApi.onPost("/auth/codes").reply(400, { code: "invalid_phone", message: "Please enter a mobile number." });
+    await renderApp({ path: "sign-in" });
+
+    await userEvent.type(await screen.findByLabelText("Mobile number"), "123");
+    await userEvent.press(screen.getByRole("button", { name: "Send code" }));
+
+    expect(await screen.findByRole("alert")).toHaveTextContent("Please enter a mobile number.");
+});
+
+it("masks the number on the code step", async () => {
+    await requestCode();
+
+    expect(await screen.findByText(/138 •••• 0426/)).toBeOnTheScreen();
+});
+
+it("submits a pasted code without a further tap", async () => {
+    mockApi.onPost("/auth/sessions").reply(200, { token: "token", user: buildUser() });
+    await requestCode();
+
+    await userEvent.paste(await screen.findByLabelText("Sign-in code"), "４８２ ７１３");
+
+    expect(JSON.parse(mockApi.history.post[1].data)).toEqual({ phone: "13800130426", code: "482713" });
+});

@@ -1,0 +1,67 @@
+import type { QueryClient } from "@tanstack/react-query";
+import type { ComponentType } from "react";
+import { io, type Socket } from "socket.io-client";
+import { toast } from "sonner-native";
+import type { Adapters } from "@/adapters/types";
+import { getLanguage, i18n } from "@/locales/i18n";
+import { openLocalDatabase, type LocalDatabase } from "@/storage/database";
+import { persistQueryCache, restoreQueryCache } from "@/storage/queryCache";
+import { useSessionStore } from "@/stores/session";
+import type { Schemas } from "@/types/api";
+import { createApi, type Api } from "./api";
+import { recheckConnectivity } from "./connectivity";
+import { createHttpClient } from "./httpClient";
+import { createQueryClient } from "./queryClient";
+import { createSessionService, type SessionService } from "./sessionService";
+
+export interface SignInFooterProps {
+    onSession(session: Schemas["Session"]): void;
+}
+
+/** What an entry point hands to the app. */
+export interface AppOptions {
+    adapters: Adapters;
+    apiUrl: string;
+    /** Rendered below the sign-in form. */
+    SignInFooter?: ComponentType<SignInFooterProps>;
+}
+
+export interface Services extends AppOptions {
+    api: Api;
+    socket: Socket;
+    database: LocalDatabase;
+    queryClient: QueryClient;
+    sessionService: SessionService;
+}
+
+const getSession = (): Schemas["Session"] | undefined => useSessionStore.getState().session;
+
+/** Builds the services and restores the stored session and query cache. */
+export async function createServices(options: AppOptions): Promise<Services> {
+    const { adapters, apiUrl } = options;
+    const database = await openLocalDatabase();
+    const queryClient = createQueryClient();
+    const sessionService = createSessionService(adapters, database, queryClient);
+
+    const httpClient = createHttpClient({
+        apiUrl,
+        getToken: () => getSession()?.token,
+        onUnreachable: recheckConnectivity,
+        onUnauthorized(error) {
+            toast.info(i18n.t("signedOut.sessionEnded"));
+            void sessionService.clearSession({ keepsDrafts: error.code !== "account_deleted" });
+        },
+    });
+    const socket = io(apiUrl, {
+        autoConnect: false,
+        forceNew: true,
+        transports: ["websocket"],
+        auth: (sendAuth) => sendAuth({ token: getSession()?.token, language: getLanguage() }),
+    });
+
+    await sessionService.restoreSession();
+    await restoreQueryCache(database, queryClient, getSession()?.user.id);
+    persistQueryCache(database, queryClient, () => getSession()?.user.id);
+
+    return { ...options, api: createApi(httpClient), socket, database, queryClient, sessionService };
+}

@@ -1,0 +1,34 @@
+import { MutationCache, QueryClient } from "@tanstack/react-query";
+import { toast } from "sonner-native";
+import { i18n } from "@/locales/i18n";
+import { ApiError, isClientError } from "@/utils/apiError";
+
+declare module "@tanstack/react-query" {
+    interface Register {
+        queryMeta: { isPersisted?: boolean };
+        mutationMeta: { showsOwnError?: boolean };
+    }
+}
+
+const STALE_TIME_MS = 30_000;
+
+export function createQueryClient(): QueryClient {
+    return new QueryClient({
+        mutationCache: new MutationCache({
+            onError(error, _variables, _context, mutation) {
+                if (mutation.meta?.showsOwnError) return;
+                toast.error(error instanceof ApiError ? error.message : i18n.t("errors.unexpected"));
+            },
+        }),
+        defaultOptions: {
+            queries: {
+                staleTime: STALE_TIME_MS,
+                // Visited screens stay readable offline. The stored cache is bounded at each start.
+                gcTime: Infinity,
+                retry: (failureCount, error) => failureCount < 1 && !isClientError(error),
+            },
+            // Offline, a mutation fails at once with a message; the default would run it unannounced later.
+            mutations: { networkMode: "always", gcTime: 0 },
+        },
+    });
+}

@@ -1,0 +1,3 @@
+export const CATEGORIES = ["eye", "nose", "skin", "injectable", "body", "other"] as const;
+
+export type Category = (typeof CATEGORIES)[number];

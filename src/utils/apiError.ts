@@ -1,0 +1,19 @@
+/** A failed API call. `message` is ready to show; `code` is the server's, or `network_error` when no response arrived. */
+export class ApiError extends Error {
+    constructor(
+        message: string,
+        readonly code: string,
+        readonly status?: number,
+    ) {
+        super(message);
+    }
+}
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+    return error instanceof ApiError && error.code === code;
+}
+
+/** True when the server answered and repeating the same request would give the same result. */
+export function isClientError(error: unknown): boolean {
+    return error instanceof ApiError && error.status !== undefined && error.status < 500;
+}

@@ -1,0 +1,9 @@
+/** Counts Unicode code points after trimming, as the server does. */
+export function countCharacters(text: string): number {
+    return [...text.trim()].length;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+    return parts.filter(Boolean).join(" · ");
+}
