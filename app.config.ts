@@ -5,9 +5,11 @@ const resolveAsset = (fileName: string): string => path.join(__dirname, "assets"
 
 const permissionTexts = {
     en: {
-        NSCameraUsageDescription: "Mingyan uses the camera for your face analysis, diary and claim photos, and to scan redemption codes.",
+        NSCameraUsageDescription:
+            "Mingyan uses the camera for your face analysis, diary and claim photos, and to scan redemption codes.",
         NSPhotoLibraryUsageDescription: "Mingyan uses only the photos that you pick.",
-        NSLocationWhenInUseUsageDescription: "Mingyan uses your location to find your city and show distances. It never leaves your phone.",
+        NSLocationWhenInUseUsageDescription:
+            "Mingyan uses your location to find your city and show distances. It never leaves your phone.",
     },
     zh: {
         NSCameraUsageDescription: "明颜使用相机拍摄面部分析、日记和理赔照片，以及扫描核销码。",
@@ -49,7 +51,14 @@ const config: ExpoConfig = {
         "@react-native-community/datetimepicker",
         ["expo-localization", { supportedLocales: ["en", "zh-Hans"] }],
         ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
-        ["expo-camera", { cameraPermission: permissionTexts.en.NSCameraUsageDescription, microphonePermission: false, recordAudioAndroid: false }],
+        [
+            "expo-camera",
+            {
+                cameraPermission: permissionTexts.en.NSCameraUsageDescription,
+                microphonePermission: false,
+                recordAudioAndroid: false,
+            },
+        ],
         [
             "expo-image-picker",
             {
@@ -70,7 +79,12 @@ const config: ExpoConfig = {
         ["react-native-maps", { androidGoogleMapsApiKey: androidMapsKey }],
         [
             "expo-splash-screen",
-            { image: resolveAsset("splash-icon.png"), imageWidth: 120, backgroundColor: "#FFFFFF", dark: { backgroundColor: "#000000" } },
+            {
+                image: resolveAsset("splash-icon.png"),
+                imageWidth: 120,
+                backgroundColor: "#FFFFFF",
+                dark: { backgroundColor: "#000000" },
+            },
         ],
     ],
     extra: { apiUrl: process.env.API_URL, hasAndroidMapsKey: Boolean(androidMapsKey) },

@@ -7,7 +7,10 @@ const inSource = (...directories) => directories.map((directory) => `./src/${dir
 const importZones = [
     { target: ["./src", "./index.ts"], from: ["./dev", "./server", "./e2e", "./test"] },
     { target: inSource("screens", "components"), from: inSource("services", "storage") },
-    { target: inSource("components", "hooks", "services", "storage", "stores", "utils", "adapters"), from: inSource("screens") },
+    {
+        target: inSource("components", "hooks", "services", "storage", "stores", "utils", "adapters"),
+        from: inSource("screens"),
+    },
     { target: inSource("hooks", "services", "storage", "stores", "utils"), from: inSource("components") },
     { target: inSource("services", "storage", "stores", "utils"), from: inSource("hooks") },
     { target: inSource("stores", "utils"), from: inSource("services", "storage") },
@@ -19,7 +22,11 @@ module.exports = defineConfig([
     {
         settings: { "import/resolver": { typescript: true } },
         // TypeScript reports these faster.
-        rules: { "import/namespace": "off", "import/no-named-as-default": "off", "import/no-named-as-default-member": "off" },
+        rules: {
+            "import/namespace": "off",
+            "import/no-named-as-default": "off",
+            "import/no-named-as-default-member": "off",
+        },
     },
     { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
     {
@@ -38,7 +45,14 @@ module.exports = defineConfig([
         rules: {
             "no-restricted-imports": [
                 "error",
-                { patterns: [{ regex: "^@/screens/|^\\..*Screen$", message: "Screens do not import each other; share code through components/." }] },
+                {
+                    patterns: [
+                        {
+                            regex: "^@/screens/|^\\..*Screen$",
+                            message: "Screens do not import each other; share code through components/.",
+                        },
+                    ],
+                },
             ],
         },
     },

@@ -21,7 +21,8 @@ export function TestLoginPanel({ onSession }: SignInFooterProps): ReactNode {
         queryFn: async () => (await axios.get<{ items: TestAccount[] }>(`${apiUrl}/dev/accounts`)).data.items,
     });
     const signIn = useMutation({
-        mutationFn: async (phone: string) => (await axios.post<Schemas["Session"]>(`${apiUrl}/dev/sessions`, { phone })).data,
+        mutationFn: async (phone: string) =>
+            (await axios.post<Schemas["Session"]>(`${apiUrl}/dev/sessions`, { phone })).data,
         onSuccess: onSession,
     });
     if (!accounts.data?.length) return null;

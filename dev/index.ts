@@ -8,7 +8,9 @@ import { TestLoginPanel } from "./TestLoginPanel";
 
 /* eslint-disable @typescript-eslint/no-require-imports -- Each adapter set throws on import on the other platform. */
 const adapters: Adapters =
-    Platform.OS === "web" ? require("./browser/browserAdapters").browserAdapters : require("@/adapters/nativeAdapters").nativeAdapters;
+    Platform.OS === "web"
+        ? require("./browser/browserAdapters").browserAdapters
+        : require("@/adapters/nativeAdapters").nativeAdapters;
 /* eslint-enable @typescript-eslint/no-require-imports */
 
 /** The development server runs on the machine that serves the bundle. End-to-end tests name theirs in localStorage. */

@@ -11,7 +11,9 @@ const isHealthCheck = (route: Route) => route.request().url().endsWith("/health"
 const API_BEHAVIOURS = {
     loading: (route: Route) => (isHealthCheck(route) ? route.continue() : undefined),
     error: (route: Route) =>
-        isHealthCheck(route) ? route.continue() : route.fulfill({ status: 500, json: SERVER_ERROR, headers: { "access-control-allow-origin": "*" } }),
+        isHealthCheck(route)
+            ? route.continue()
+            : route.fulfill({ status: 500, json: SERVER_ERROR, headers: { "access-control-allow-origin": "*" } }),
     offline: (route: Route) => route.abort("internetdisconnected"),
 };
 
@@ -19,7 +21,10 @@ for (const screenCase of screenCases.filter(({ prepare, login }) => !prepare && 
     for (const [state, handleRoute] of Object.entries(API_BEHAVIOURS)) {
         test(`${screenCase.name} ${state}`, async ({ api, openApp }) => {
             const { account, path } = await resolveScreenCase(screenCase, api);
-            const page = await openApp(path, { account, beforeLoad: (page) => page.route(`${api.url}/**`, handleRoute) });
+            const page = await openApp(path, {
+                account,
+                beforeLoad: (page) => page.route(`${api.url}/**`, handleRoute),
+            });
             await (state === "loading" ? expect(page.getByRole("main").first()).toBeVisible() : waitUntilSettled(page));
             await page.screenshot({ path: `screenshots/${state}/${screenCase.name}.png`, scale: "css" });
         });

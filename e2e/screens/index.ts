@@ -12,4 +12,18 @@ import { photoScreens } from "./photos";
 import { providerScreens } from "./providers";
 import { reviewScreens } from "./review";
 
-export const screenCases = [...accountScreens, ...catalogScreens, ...claimScreens, ...clinicScreens, ...consultationScreens, ...diaryScreens, ...discoveryScreens, ...evidenceScreens, ...faceScreens, ...orderScreens, ...photoScreens, ...providerScreens, ...reviewScreens];
+export const screenCases = [
+    ...accountScreens,
+    ...catalogScreens,
+    ...claimScreens,
+    ...clinicScreens,
+    ...consultationScreens,
+    ...diaryScreens,
+    ...discoveryScreens,
+    ...evidenceScreens,
+    ...faceScreens,
+    ...orderScreens,
+    ...photoScreens,
+    ...providerScreens,
+    ...reviewScreens,
+];

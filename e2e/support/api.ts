@@ -35,7 +35,8 @@ function createClient(apiUrl: string, token?: string) {
                 ...(token && { authorization: `Bearer ${token}` }),
             },
         });
-        if (!response.ok) throw new Error(`${method} ${requestPath} answered ${response.status}: ${await response.text()}`);
+        if (!response.ok)
+            throw new Error(`${method} ${requestPath} answered ${response.status}: ${await response.text()}`);
         return response.status === 204 ? undefined : response.json();
     }
 

@@ -51,14 +51,18 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         await use(async (path, { account, beforeLoad } = {}) => {
             const localStorage = [{ name: "apiUrl", value: api.url }];
             if (account) localStorage.push({ name: "session", value: JSON.stringify(account.session) });
-            const context = await browser.newContext({ baseURL: previewUrl, storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] } });
+            const context = await browser.newContext({
+                baseURL: previewUrl,
+                storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
+            });
             contexts.push(context);
 
             const page = await context.newPage();
             page.on("dialog", (dialog) => dialog.accept());
             page.on("pageerror", (error) => consoleProblems.push(error.stack ?? error.message));
             page.on("console", (message) => {
-                const isProblem = ["error", "warning"].includes(message.type()) && !NETWORK_LOG_PATTERN.test(message.text());
+                const isProblem =
+                    ["error", "warning"].includes(message.type()) && !NETWORK_LOG_PATTERN.test(message.text());
                 if (isProblem) consoleProblems.push(message.text());
             });
             const devTools = await context.newCDPSession(page);

@@ -34,5 +34,8 @@ export async function startApiServer({ hasDemoData }: { hasDemoData: boolean }) 
 export async function startPreviewServer() {
     const server = createServer(sirv("dev/dist", { single: true }));
     await once(server.listen(0, "127.0.0.1"), "listening");
-    return { url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, stop: () => server.close().closeAllConnections() };
+    return {
+        url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+        stop: () => server.close().closeAllConnections(),
+    };
 }

@@ -1,6 +1,5 @@
 import { Hono } from "hono";
 import { cors } from "hono/cors";
-import { createFaceAnalyzer } from "@/adapters/face-analyzer";
 import { createDiskPhotoStore } from "@/adapters/photo-store";
 import { createApp } from "@/app";
 import { createDependencies } from "@/create-dependencies";
@@ -15,6 +14,7 @@ import type { DevelopmentEnvironment } from "./environment";
 import { createFakeFaceAnalyzer } from "./fake-face-analyzer";
 import { createFakeSmsSender } from "./fake-sms-sender";
 import { createDevRoutes } from "./routes";
+import { createSourceFaceAnalyzer } from "./source-face-analyzer";
 
 /** Creates and migrates the database, seeds it if it is empty, and starts the server with the stand-ins and /dev routes. */
 export async function startDevelopmentServer(environment: DevelopmentEnvironment): Promise<RunningServer> {
@@ -26,7 +26,7 @@ export async function startDevelopmentServer(environment: DevelopmentEnvironment
     const dependencies = createDependencies(environment, {
         smsSender,
         paymentGateway,
-        faceAnalyzer: environment.FACE_ANALYZER === "fake" ? createFakeFaceAnalyzer() : createFaceAnalyzer(),
+        faceAnalyzer: environment.FACE_ANALYZER === "fake" ? createFakeFaceAnalyzer() : createSourceFaceAnalyzer(),
         photoStore: createDiskPhotoStore(environment.MEDIA_DIRECTORY),
     });
 

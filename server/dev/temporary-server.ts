@@ -11,7 +11,12 @@ await runCommand(async () => {
     const environment = loadDevelopmentEnvironment();
     const databaseUrl = replaceDatabaseName(environment.DATABASE_URL, `mingyan_e2e_${crypto.randomUUID().slice(0, 8)}`);
     const mediaDirectory = await mkdtemp(path.join(tmpdir(), "mingyan-e2e-"));
-    const server = await startDevelopmentServer({ ...environment, DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory, PORT: 0 });
+    const server = await startDevelopmentServer({
+        ...environment,
+        DATABASE_URL: databaseUrl,
+        MEDIA_DIRECTORY: mediaDirectory,
+        PORT: 0,
+    });
 
     stopOnSignal(async () => {
         await server.stop();

@@ -18,7 +18,8 @@ function openAndroidDialog(props: DateTimeInputProps): void {
         maximumDate,
         is24Hour: true,
         timeZoneName: TIME_ZONE,
-        onValueChange: (_event, date) => (mode === "datetime" ? openAndroidDialog({ ...props, mode: "time", value: date }) : onChange(date)),
+        onValueChange: (_event, date) =>
+            mode === "datetime" ? openAndroidDialog({ ...props, mode: "time", value: date }) : onChange(date),
     });
 }
 
@@ -29,7 +30,12 @@ export function NativeDateTimeInput(props: DateTimeInputProps): ReactNode {
     if (Platform.OS === "android") {
         const valueText = formatDate(value, mode === "datetime" ? "dateTime" : mode);
         return (
-            <Button variant="gray" label={valueText} accessibilityLabel={`${label}, ${valueText}`} onPress={() => openAndroidDialog(props)} />
+            <Button
+                variant="gray"
+                label={valueText}
+                accessibilityLabel={`${label}, ${valueText}`}
+                onPress={() => openAndroidDialog(props)}
+            />
         );
     }
     return (

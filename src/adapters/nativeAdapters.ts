@@ -6,7 +6,13 @@ import { nativeFiles } from "./nativeFiles";
 import { isMapAvailable, NativePinMap } from "./NativePinMap";
 import type { Adapters, ConfirmationOptions } from "./types";
 
-function showConfirmation({ title, message, confirmLabel, cancelLabel, isDestructive }: ConfirmationOptions): Promise<boolean> {
+function showConfirmation({
+    title,
+    message,
+    confirmLabel,
+    cancelLabel,
+    isDestructive,
+}: ConfirmationOptions): Promise<boolean> {
     return new Promise((resolve) => {
         Alert.alert(
             title,
@@ -23,7 +29,8 @@ function showConfirmation({ title, message, confirmLabel, cancelLabel, isDestruc
 export const nativeAdapters: Adapters = {
     secureStore: {
         getItem: (key) => SecureStore.getItemAsync(key),
-        setItem: (key, value) => SecureStore.setItemAsync(key, value, { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY }),
+        setItem: (key, value) =>
+            SecureStore.setItemAsync(key, value, { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY }),
         deleteItem: (key) => SecureStore.deleteItemAsync(key),
     },
     files: nativeFiles,

@@ -14,10 +14,10 @@ export function useAppStartup({ adapters, apiUrl, SignInFooter }: AppOptions): S
     useEffect(() => watchConnectivity(apiUrl), [apiUrl]);
 
     useEffect(() => {
-        Promise.all([createServices({ adapters, apiUrl, SignInFooter }), loadFonts({ ...fontFiles, ...Ionicons.font })]).then(
-            ([createdServices]) => setServices(createdServices),
-            showBoundary,
-        );
+        Promise.all([
+            createServices({ adapters, apiUrl, SignInFooter }),
+            loadFonts({ ...fontFiles, ...Ionicons.font }),
+        ]).then(([createdServices]) => setServices(createdServices), showBoundary);
     }, [adapters, apiUrl, SignInFooter, showBoundary]);
 
     return services;

@@ -13,7 +13,10 @@ export function useDateFormat(): DateFormatters {
     const { t, i18n } = useTranslation();
     const dayjsLocale = i18n.language === "zh" ? "zh-cn" : "en";
     return {
-        formatDate: (instant, format) => toBeijingCalendar(instant).locale(dayjsLocale).format(t(`dateFormats.${format}`)),
+        formatDate: (instant, format) =>
+            toBeijingCalendar(instant)
+                .locale(dayjsLocale)
+                .format(t(`dateFormats.${format}`)),
         formatElapsed(instant) {
             const elapsedMs = Date.now() - new Date(instant).getTime();
             if (elapsedMs < MINUTE_MS) return t("elapsed.now");

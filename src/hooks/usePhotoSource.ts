@@ -15,7 +15,8 @@ export function usePhotoSource(): (photoKey: string, options?: { width?: number;
     const { apiUrl } = useServices();
     const token = useSessionStore((state) => state.session?.token);
     return (photoKey, { width, isPrivate } = {}) => {
-        const requestWidth = width && REQUEST_WIDTHS.find((candidate) => candidate >= width * Math.min(PixelRatio.get(), 2.5));
+        const requestWidth =
+            width && REQUEST_WIDTHS.find((candidate) => candidate >= width * Math.min(PixelRatio.get(), 2.5));
         return {
             uri: `${apiUrl}/media/${photoKey}${requestWidth ? `?width=${requestWidth}` : ""}`,
             headers: isPrivate && token ? { Authorization: `Bearer ${token}` } : undefined,

@@ -2,7 +2,10 @@ import { useState } from "react";
 import { useIsOnline } from "./useIsOnline";
 
 /** Props for a RefreshControl that spins during a pull only, and not during background refetches. */
-export function usePullToRefresh(refetch: (() => Promise<unknown>) | undefined): { refreshing: boolean; onRefresh(): void } {
+export function usePullToRefresh(refetch: (() => Promise<unknown>) | undefined): {
+    refreshing: boolean;
+    onRefresh(): void;
+} {
     const [isRefreshing, setIsRefreshing] = useState(false);
     const isOnline = useIsOnline();
     return {

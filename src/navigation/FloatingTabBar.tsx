@@ -20,10 +20,19 @@ function TabItem({ name, isSelected, onPress }: { name: TabName; isSelected: boo
             role="tab"
             aria-selected={isSelected}
             onPress={onPress}
-            className={clsx("h-full flex-1 items-center justify-center gap-0.5 rounded-full", isSelected && "bg-tintSoft")}
+            className={clsx(
+                "h-full flex-1 items-center justify-center gap-0.5 rounded-full",
+                isSelected && "bg-tintSoft",
+            )}
         >
             <Icon name={isSelected ? TABS[name].selectedIcon : TABS[name].icon} size={23} color={color} />
-            <AppText variant="caption2" weight={isSelected ? 600 : 500} color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <AppText
+                variant="caption2"
+                weight={isSelected ? 600 : 500}
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+            >
                 {t(`tabs.${name}`)}
             </AppText>
             {Badge && (
@@ -45,7 +54,11 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactN
                         name={route.name as TabName}
                         isSelected={index === state.index}
                         onPress={() => {
-                            const event = navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+                            const event = navigation.emit({
+                                type: "tabPress",
+                                target: route.key,
+                                canPreventDefault: true,
+                            });
                             if (!event.defaultPrevented) navigation.navigate(route.name);
                         }}
                     />

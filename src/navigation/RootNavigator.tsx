@@ -71,13 +71,18 @@ export function RootNavigator({ onReady }: { onReady(): void }): ReactNode {
                             component={component}
                             // A native modal presentation would cover bottom sheets on iOS.
                             options={isModal ? { animation: "slide_from_bottom", gestureEnabled: false } : undefined}
-                            layout={({ children }) => <ScreenGuard requiresAccount={requiresAccount}>{children}</ScreenGuard>}
+                            layout={({ children }) => (
+                                <ScreenGuard requiresAccount={requiresAccount}>{children}</ScreenGuard>
+                            )}
                         />
                     ))}
                 </Stack.Navigator>
             </BottomSheetModalProvider>
             {userId &&
-                features.map(({ useBackgroundTask }, index) => useBackgroundTask && <BackgroundTask key={index} useTask={useBackgroundTask} />)}
+                features.map(
+                    ({ useBackgroundTask }, index) =>
+                        useBackgroundTask && <BackgroundTask key={index} useTask={useBackgroundTask} />,
+                )}
         </NavigationContainer>
     );
 }

@@ -16,7 +16,11 @@ export function TabNavigator(): ReactNode {
         <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabBar {...props} />}>
             {TABS_BY_ROLE[role].map((name) => {
                 const definition = tabDefinitions[name];
-                return definition && <Tab.Screen key={name} navigationKey={role} name={name} component={definition.component} />;
+                return (
+                    definition && (
+                        <Tab.Screen key={name} navigationKey={role} name={name} component={definition.component} />
+                    )
+                );
             })}
         </Tab.Navigator>
     );

@@ -19,7 +19,19 @@ export type TabName = keyof typeof common.tabs;
 
 export type TabParams = Record<TabName, undefined>;
 
-export type RootStackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AccountParams & CatalogParams & ClaimParams & ClinicParams & ConsultationParams & DiaryParams & DiscoveryParams & EvidenceParams & FaceParams & OrderParams & PhotoParams & ProviderParams & ReviewParams;
+export type RootStackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AccountParams &
+    CatalogParams &
+    ClaimParams &
+    ClinicParams &
+    ConsultationParams &
+    DiaryParams &
+    DiscoveryParams &
+    EvidenceParams &
+    FaceParams &
+    OrderParams &
+    PhotoParams &
+    ProviderParams &
+    ReviewParams;
 
 export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;
 

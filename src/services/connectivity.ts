@@ -16,7 +16,9 @@ export function watchConnectivity(apiUrl: string): () => void {
         // Null means that a probe is in progress.
         if (isInternetReachable !== null) onlineManager.setOnline(isInternetReachable);
     });
-    const appStateSubscription = AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
+    const appStateSubscription = AppState.addEventListener("change", (state) =>
+        focusManager.setFocused(state === "active"),
+    );
     return () => {
         unsubscribeNetInfo();
         appStateSubscription.remove();

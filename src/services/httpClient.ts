@@ -17,10 +17,19 @@ function toApiError({ response, code }: AxiosError<Partial<Schemas["Error"]> | u
         const isTimeout = code === AxiosError.ECONNABORTED || code === AxiosError.ETIMEDOUT;
         return new ApiError(i18n.t(isTimeout ? "errors.timeout" : "errors.network"), "network_error");
     }
-    return new ApiError(response.data?.message ?? i18n.t("errors.unexpected"), response.data?.code ?? "unexpected", response.status);
+    return new ApiError(
+        response.data?.message ?? i18n.t("errors.unexpected"),
+        response.data?.code ?? "unexpected",
+        response.status,
+    );
 }
 
-export function createHttpClient({ apiUrl, getToken, onUnauthorized, onUnreachable }: HttpClientOptions): AxiosInstance {
+export function createHttpClient({
+    apiUrl,
+    getToken,
+    onUnauthorized,
+    onUnreachable,
+}: HttpClientOptions): AxiosInstance {
     const client = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
 
     client.interceptors.request.use((config) => {

@@ -16,7 +16,11 @@ export interface SessionService {
     clearSession(options: { keepsDrafts: boolean }): Promise<void>;
 }
 
-export function createSessionService(adapters: Adapters, database: LocalDatabase, queryClient: QueryClient): SessionService {
+export function createSessionService(
+    adapters: Adapters,
+    database: LocalDatabase,
+    queryClient: QueryClient,
+): SessionService {
     const { secureStore, files } = adapters;
 
     async function saveSession(session: Schemas["Session"]): Promise<void> {

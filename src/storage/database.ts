@@ -14,7 +14,9 @@ export async function openLocalDatabase(): Promise<LocalDatabase> {
     const version = await database.getFirstAsync<{ user_version: number }>("PRAGMA user_version");
     for (const [index, migration] of MIGRATIONS.entries()) {
         if (index < (version?.user_version ?? 0)) continue;
-        await database.withTransactionAsync(() => database.execAsync(`${migration} PRAGMA user_version = ${index + 1};`));
+        await database.withTransactionAsync(() =>
+            database.execAsync(`${migration} PRAGMA user_version = ${index + 1};`),
+        );
     }
     return database;
 }

@@ -4,7 +4,11 @@ import type { LocalDatabase } from "./database";
 const MAX_CACHED_QUERY_COUNT = 300;
 
 /** Loads the stored queries of guests and of `userId` into `queryClient`, and drops the oldest above the limit. */
-export async function restoreQueryCache(database: LocalDatabase, queryClient: QueryClient, userId: string | undefined): Promise<void> {
+export async function restoreQueryCache(
+    database: LocalDatabase,
+    queryClient: QueryClient,
+    userId: string | undefined,
+): Promise<void> {
     await database.runAsync(
         `DELETE FROM cached_queries WHERE (user_id IS NOT NULL AND user_id IS NOT ?)
             OR query_hash NOT IN (SELECT query_hash FROM cached_queries ORDER BY updated_at DESC LIMIT ?)`,
@@ -17,7 +21,11 @@ export async function restoreQueryCache(database: LocalDatabase, queryClient: Qu
 }
 
 /** Writes one row for each successful query, unless its `meta.isPersisted` is false. Returns the unsubscribe function. */
-export function persistQueryCache(database: LocalDatabase, queryClient: QueryClient, getUserId: () => string | undefined): () => void {
+export function persistQueryCache(
+    database: LocalDatabase,
+    queryClient: QueryClient,
+    getUserId: () => string | undefined,
+): () => void {
     return queryClient.getQueryCache().subscribe((event) => {
         const { queryHash, queryKey, state, meta } = event.query;
         if (event.type === "removed") {

@@ -9,4 +9,8 @@ interface SessionState {
     pendingAction: (() => void) | undefined;
 }
 
-export const useSessionStore = create<SessionState>(() => ({ session: undefined, signOutCount: 0, pendingAction: undefined }));
+export const useSessionStore = create<SessionState>(() => ({
+    session: undefined,
+    signOutCount: 0,
+    pendingAction: undefined,
+}));

@@ -6,7 +6,12 @@ import { Platform, type TextStyle } from "react-native";
 
 export const fontFiles = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 
-const FONT_FAMILIES = { 400: "Inter_400Regular", 500: "Inter_500Medium", 600: "Inter_600SemiBold", 700: "Inter_700Bold" };
+const FONT_FAMILIES = {
+    400: "Inter_400Regular",
+    500: "Inter_500Medium",
+    600: "Inter_600SemiBold",
+    700: "Inter_700Bold",
+};
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
 

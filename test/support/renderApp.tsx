@@ -20,7 +20,12 @@ interface RenderOptions {
 }
 
 /** Renders the whole app on `mockApi`, and resolves once its navigator is ready. */
-export async function renderApp({ path = "", user, isOnline = true, adapters = createTestAdapters() }: RenderOptions = {}) {
+export async function renderApp({
+    path = "",
+    user,
+    isOnline = true,
+    adapters = createTestAdapters(),
+}: RenderOptions = {}) {
     if (user) {
         adapters.secureItems.set("session", JSON.stringify({ token: `token-${user.id}`, user }));
         if (!mockApi.handlers.get?.some(({ url }) => url === "/me")) mockApi.onGet("/me").reply(200, user);

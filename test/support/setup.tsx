@@ -8,18 +8,26 @@ import { mockApi } from "./mockApi";
 import { resetSqlite } from "./sqlite";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
-jest.mock("react-native-reanimated", () => ({ ...require("react-native-reanimated/mock"), useReducedMotion: () => false }));
+jest.mock("react-native-reanimated", () => ({
+    ...require("react-native-reanimated/mock"),
+    useReducedMotion: () => false,
+}));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
-jest.mock("@react-native-async-storage/async-storage", () => require("@react-native-async-storage/async-storage/jest/async-storage-mock"));
+jest.mock("@react-native-async-storage/async-storage", () =>
+    require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
 jest.mock("@gorhom/bottom-sheet", () => require("./bottomSheetMock"));
 jest.mock("expo-sqlite", () => require("./sqlite"));
 jest.mock("socket.io-client", () => ({ io: () => require("./fakeSocket").fakeSocket }));
 jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock("expo-font", () => ({ loadAsync: async () => undefined, isLoaded: () => true }));
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
-jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), createURL: (path: string) => `mingyan://${path.replace(/^\//, "")}` }));
+jest.mock("expo-linking", () => ({
+    ...jest.requireActual("expo-linking"),
+    createURL: (path: string) => `mingyan://${path.replace(/^\//, "")}`,
+}));
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     const listLayout = { x: 0, y: 0, width: 390, height: 5000 };
     return {

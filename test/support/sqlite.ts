@@ -21,7 +21,8 @@ export async function openDatabaseAsync() {
 
     return {
         getAllAsync,
-        getFirstAsync: async (source: string, ...parameters: unknown[]) => (await getAllAsync(source, ...parameters))[0] ?? null,
+        getFirstAsync: async (source: string, ...parameters: unknown[]) =>
+            (await getAllAsync(source, ...parameters))[0] ?? null,
         async runAsync(source: string, ...parameters: unknown[]) {
             await getAllAsync(source, ...parameters);
             return { changes: connection.getRowsModified() };

@@ -2,7 +2,13 @@ import { TextInput, View } from "react-native";
 import type { DateTimeInputProps } from "@/adapters/types";
 
 function TestDateTimeInput({ label, value, onChange }: DateTimeInputProps) {
-    return <TextInput accessibilityLabel={label} value={value.toISOString()} onChangeText={(text) => onChange(new Date(text))} />;
+    return (
+        <TextInput
+            accessibilityLabel={label}
+            value={value.toISOString()}
+            onChangeText={(text) => onChange(new Date(text))}
+        />
+    );
 }
 
 /** In-memory adapters. `storedFiles` maps each stored path to the URI that it was copied from. */
@@ -35,7 +41,9 @@ export function createTestAdapters() {
                     if (storedPath.startsWith(directoryPath)) storedFiles.delete(storedPath);
                 }
             },
-            appendUploadPart: jest.fn(async (formData: FormData, fieldName: string, { uri }: { uri: string }) => formData.append(fieldName, uri)),
+            appendUploadPart: jest.fn(async (formData: FormData, fieldName: string, { uri }: { uri: string }) =>
+                formData.append(fieldName, uri),
+            ),
             shareJsonFile: jest.fn(),
         },
         showConfirmation: jest.fn(async () => true),

@@ -46,11 +46,26 @@ export function Button(props: ButtonProps): ReactNode {
             disabled={disabled || isLoading}
             onPress={() => onPress()}
             hitSlop={Math.max(0, (MIN_TOUCH_SIZE - height) / 2)}
-            className={clsx("flex-row items-center justify-center gap-1.5 rounded-full py-1", padding, background, props.className)}
+            className={clsx(
+                "flex-row items-center justify-center gap-1.5 rounded-full py-1",
+                padding,
+                background,
+                props.className,
+            )}
             style={{ minHeight: height }}
         >
-            {isLoading ? <ActivityIndicator aria-hidden color={colors[color]} /> : icon && <Icon name={icon} size={iconSize} color={color} />}
-            <AppText variant={text} weight={600} color={color} className="shrink text-center" maxFontSizeMultiplier={1.5}>
+            {isLoading ? (
+                <ActivityIndicator aria-hidden color={colors[color]} />
+            ) : (
+                icon && <Icon name={icon} size={iconSize} color={color} />
+            )}
+            <AppText
+                variant={text}
+                weight={600}
+                color={color}
+                className="shrink text-center"
+                maxFontSizeMultiplier={1.5}
+            >
                 {label}
             </AppText>
         </Touchable>

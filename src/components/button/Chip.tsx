@@ -29,7 +29,13 @@ export function Chip({ label, onPress, isSelected, icon, trailingIcon, accessibi
             )}
         >
             {icon && <Icon name={icon} size={15} color={color} />}
-            <AppText variant="footnote" weight={isSelected ? 600 : 500} color={color} numberOfLines={1} className="shrink">
+            <AppText
+                variant="footnote"
+                weight={isSelected ? 600 : 500}
+                color={color}
+                numberOfLines={1}
+                className="shrink"
+            >
                 {label}
             </AppText>
             {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}

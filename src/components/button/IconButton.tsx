@@ -26,7 +26,15 @@ export interface IconButtonProps {
     disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, variant = "surface", color, size = 40, disabled }: IconButtonProps): ReactNode {
+export function IconButton({
+    icon,
+    label,
+    onPress,
+    variant = "surface",
+    color,
+    size = 40,
+    disabled,
+}: IconButtonProps): ReactNode {
     return (
         <Touchable
             accessibilityLabel={label}
@@ -34,7 +42,10 @@ export function IconButton({ icon, label, onPress, variant = "surface", color, s
             onPress={() => onPress()}
             className={clsx("min-h-11 min-w-11 items-center justify-center", disabled && "opacity-40")}
         >
-            <View className={clsx("items-center justify-center rounded-full", VARIANTS[variant].background)} style={{ width: size, height: size }}>
+            <View
+                className={clsx("items-center justify-center rounded-full", VARIANTS[variant].background)}
+                style={{ width: size, height: size }}
+            >
                 <Icon name={icon} size={Math.max(18, size * 0.52)} color={color ?? VARIANTS[variant].color} />
             </View>
         </Touchable>

@@ -11,8 +11,14 @@ export function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactNode 
     const navigation = useContext(NavigationContext);
     return (
         <View className="flex-1 justify-center bg-background">
-            <EmptyState title={t("errors.crashTitle")} text={t("errors.crashText")} action={{ label: t("actions.retry"), onPress: resetErrorBoundary }} />
-            {navigation?.canGoBack() && <Button variant="plain" label={t("actions.back")} onPress={navigation.goBack} />}
+            <EmptyState
+                title={t("errors.crashTitle")}
+                text={t("errors.crashText")}
+                action={{ label: t("actions.retry"), onPress: resetErrorBoundary }}
+            />
+            {navigation?.canGoBack() && (
+                <Button variant="plain" label={t("actions.back")} onPress={navigation.goBack} />
+            )}
         </View>
     );
 }

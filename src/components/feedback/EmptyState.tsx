@@ -24,7 +24,11 @@ export function EmptyState({ title, text, artworkName = "recovery", icon, action
                     <Icon name={icon} size={32} color="labelSecondary" />
                 </View>
             ) : (
-                <Image source={artwork[artworkName]} alt="" style={{ width: 168, height: 104, borderRadius: radii.card }} />
+                <Image
+                    source={artwork[artworkName]}
+                    alt=""
+                    style={{ width: 168, height: 104, borderRadius: radii.card }}
+                />
             )}
             <AppText variant="title3" role="heading" className="mt-4 text-center">
                 {title}

@@ -24,7 +24,11 @@ export function Notice({ tone = "info", icon, lead, text, isCompact, className }
     return (
         <View
             role={tone === "danger" ? "alert" : undefined}
-            className={clsx("flex-row gap-2.5 rounded-notice px-3", isCompact ? "items-center py-[7px]" : "py-2.5", className)}
+            className={clsx(
+                "flex-row gap-2.5 rounded-notice px-3",
+                isCompact ? "items-center py-[7px]" : "py-2.5",
+                className,
+            )}
             style={{ backgroundColor }}
         >
             <Icon name={icon ?? (isAlert ? "alert-circle" : "information-circle")} size={18} color={foreground} />

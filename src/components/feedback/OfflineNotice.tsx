@@ -12,7 +12,10 @@ export function OfflineNotice({ className }: { className?: string }): ReactNode 
     const { t } = useTranslation();
     if (useIsOnline()) return null;
     return (
-        <View role="alert" className={clsx("flex-row items-center gap-2.5 rounded-notice bg-label px-3 py-2.5", className)}>
+        <View
+            role="alert"
+            className={clsx("flex-row items-center gap-2.5 rounded-notice bg-label px-3 py-2.5", className)}
+        >
             <Icon name="cloud-offline" color="background" />
             <View className="flex-1">
                 <AppText variant="footnote" weight={600} color="background">

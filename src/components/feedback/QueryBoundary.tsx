@@ -12,7 +12,11 @@ interface QueryBoundaryProps<Data> {
 }
 
 /** Renders the query's data, cached or fresh, or else its loading, offline or error state. */
-export function QueryBoundary<Data>({ query, skeleton = <RowsSkeleton />, children }: QueryBoundaryProps<Data>): ReactNode {
+export function QueryBoundary<Data>({
+    query,
+    skeleton = <RowsSkeleton />,
+    children,
+}: QueryBoundaryProps<Data>): ReactNode {
     const { t } = useTranslation();
     const { data, error, fetchStatus, refetch } = query;
 
@@ -22,7 +26,13 @@ export function QueryBoundary<Data>({ query, skeleton = <RowsSkeleton />, childr
         return <EmptyState icon="search-outline" title={t("errors.notFoundTitle")} text={error.message} />;
     }
     if (fetchStatus === "paused") {
-        return <EmptyState icon="cloud-offline-outline" title={t("offline.notSavedTitle")} text={t("offline.notSavedText")} />;
+        return (
+            <EmptyState
+                icon="cloud-offline-outline"
+                title={t("offline.notSavedTitle")}
+                text={t("offline.notSavedText")}
+            />
+        );
     }
     if (!error || fetchStatus === "fetching") return skeleton;
     return (

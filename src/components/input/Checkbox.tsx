@@ -3,7 +3,15 @@ import { Touchable } from "@/components/button/Touchable";
 import { Icon } from "@/components/icon/Icon";
 import { AppText } from "@/components/text/AppText";
 
-export function Checkbox({ label, isChecked, onChange }: { label: string; isChecked: boolean; onChange(isChecked: boolean): void }): ReactNode {
+export function Checkbox({
+    label,
+    isChecked,
+    onChange,
+}: {
+    label: string;
+    isChecked: boolean;
+    onChange(isChecked: boolean): void;
+}): ReactNode {
     return (
         <Touchable
             role="checkbox"

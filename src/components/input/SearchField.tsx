@@ -29,10 +29,25 @@ export function SearchField(props: SearchFieldProps): ReactNode {
                 placeholderTextColor={colors.labelSecondary}
                 selectionColor={colors.tint}
                 {...props}
-                style={{ ...inputTextStyle, fontSize: 16, flex: 1, minWidth: 0, minHeight: 44, padding: 0, color: colors.label }}
+                style={{
+                    ...inputTextStyle,
+                    fontSize: 16,
+                    flex: 1,
+                    minWidth: 0,
+                    minHeight: 44,
+                    padding: 0,
+                    color: colors.label,
+                }}
             />
             {props.value !== "" && (
-                <IconButton icon="close-circle" label={t("actions.clear")} variant="plain" color="gray" size={34} onPress={() => props.onChangeText("")} />
+                <IconButton
+                    icon="close-circle"
+                    label={t("actions.clear")}
+                    variant="plain"
+                    color="gray"
+                    size={34}
+                    onPress={() => props.onChangeText("")}
+                />
             )}
         </View>
     );

@@ -10,7 +10,11 @@ export interface OptionGroupProps<Value extends string> {
     onChange(value: Value): void;
 }
 
-export function SegmentedControl<Value extends string>({ options, value, onChange }: OptionGroupProps<Value>): ReactNode {
+export function SegmentedControl<Value extends string>({
+    options,
+    value,
+    onChange,
+}: OptionGroupProps<Value>): ReactNode {
     return (
         <View role="tablist" className="flex-row rounded-full bg-fillStrong p-[3px]">
             {options.map((option) => (
@@ -20,9 +24,17 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
                     aria-selected={option.value === value}
                     onPress={() => onChange(option.value)}
                     hitSlop={{ top: 6, bottom: 6 }}
-                    className={clsx("min-h-8 flex-auto items-center justify-center rounded-full px-2", option.value === value && "bg-surfaceRaised")}
+                    className={clsx(
+                        "min-h-8 flex-auto items-center justify-center rounded-full px-2",
+                        option.value === value && "bg-surfaceRaised",
+                    )}
                 >
-                    <AppText variant="footnote" weight={option.value === value ? 600 : 500} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                    <AppText
+                        variant="footnote"
+                        weight={option.value === value ? 600 : 500}
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={1.3}
+                    >
                         {option.label}
                     </AppText>
                 </Touchable>

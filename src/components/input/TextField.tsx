@@ -17,7 +17,15 @@ export interface TextFieldProps extends Omit<TextInputProps, "style"> {
     ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, error, hint, prefix, className, InputComponent = TextInput, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({
+    label,
+    error,
+    hint,
+    prefix,
+    className,
+    InputComponent = TextInput,
+    ...inputProps
+}: TextFieldProps): ReactNode {
     const colors = useColors();
     const [isFocused, setIsFocused] = useState(false);
     const focusBorder = isFocused ? "border-tint" : "border-separator";
@@ -29,7 +37,12 @@ export function TextField({ label, error, hint, prefix, className, InputComponen
             <AppText variant="footnote" weight={500} color="labelSecondary" className="px-3.5" aria-hidden>
                 {label}
             </AppText>
-            <View className={clsx("flex-row items-center gap-2 rounded-notice border-[1.5px] bg-surface px-3.5", error ? "border-danger" : focusBorder)}>
+            <View
+                className={clsx(
+                    "flex-row items-center gap-2 rounded-notice border-[1.5px] bg-surface px-3.5",
+                    error ? "border-danger" : focusBorder,
+                )}
+            >
                 {prefix ? <AppText color="labelSecondary">{prefix}</AppText> : null}
                 <InputComponent
                     accessibilityLabel={label}

@@ -22,10 +22,19 @@ export function UnderlineTabs<Value extends string>({ options, value, onChange }
                                 onPress={() => onChange(option.value)}
                                 className="min-h-11 min-w-11 justify-center px-3"
                             >
-                                <AppText variant="subhead" weight={isSelected ? 600 : 500} color={isSelected ? "label" : "labelSecondary"}>
+                                <AppText
+                                    variant="subhead"
+                                    weight={isSelected ? 600 : 500}
+                                    color={isSelected ? "label" : "labelSecondary"}
+                                >
                                     {option.label}
                                 </AppText>
-                                <View className={clsx("absolute inset-x-3 bottom-0 h-[3px] rounded-full", isSelected && "bg-tint")} />
+                                <View
+                                    className={clsx(
+                                        "absolute inset-x-3 bottom-0 h-[3px] rounded-full",
+                                        isSelected && "bg-tint",
+                                    )}
+                                />
                             </Touchable>
                         );
                     })}

@@ -7,7 +7,9 @@ export function ActionBar({ children }: { children: ReactNode }): ReactNode {
     const insets = useSafeAreaInsets();
     return (
         <View className="border-t-hairline border-separator bg-surface" style={{ paddingBottom: insets.bottom }}>
-            <View className="w-full max-w-content flex-row items-center gap-2.5 self-center px-4 py-2.5">{children}</View>
+            <View className="w-full max-w-content flex-row items-center gap-2.5 self-center px-4 py-2.5">
+                {children}
+            </View>
         </View>
     );
 }

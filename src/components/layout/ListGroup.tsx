@@ -6,7 +6,13 @@ import { Separator } from "./Separator";
 export const ICON_ROW_INSET = 56;
 
 /** A card of rows divided by hairlines. */
-export function ListGroup({ children, separatorInset = 14 }: { children: ReactNode; separatorInset?: number }): ReactNode {
+export function ListGroup({
+    children,
+    separatorInset = 14,
+}: {
+    children: ReactNode;
+    separatorInset?: number;
+}): ReactNode {
     return (
         <View className="overflow-hidden rounded-card bg-surface">
             {Children.toArray(children)

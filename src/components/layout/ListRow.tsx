@@ -23,7 +23,16 @@ interface RowContentProps {
     trailing?: ReactNode;
 }
 
-function RowContent({ label, detail, value, icon, iconColor, labelColor, leading, trailing }: RowContentProps): ReactNode {
+function RowContent({
+    label,
+    detail,
+    value,
+    icon,
+    iconColor,
+    labelColor,
+    leading,
+    trailing,
+}: RowContentProps): ReactNode {
     return (
         <>
             {leading ?? (icon && <IconTile name={icon} color={iconColor} />)}
@@ -47,7 +56,11 @@ function RowContent({ label, detail, value, icon, iconColor, labelColor, leading
     );
 }
 
-export function ListRow({ onPress, hasChevron = true, ...content }: RowContentProps & { onPress?: () => void; hasChevron?: boolean }): ReactNode {
+export function ListRow({
+    onPress,
+    hasChevron = true,
+    ...content
+}: RowContentProps & { onPress?: () => void; hasChevron?: boolean }): ReactNode {
     if (!onPress) {
         return (
             <View className={ROW_CLASS_NAME}>
@@ -63,16 +76,30 @@ export function ListRow({ onPress, hasChevron = true, ...content }: RowContentPr
     );
 }
 
-export function RadioRow({ isSelected, onPress, ...content }: RowContentProps & { isSelected: boolean; onPress(): void }): ReactNode {
+export function RadioRow({
+    isSelected,
+    onPress,
+    ...content
+}: RowContentProps & { isSelected: boolean; onPress(): void }): ReactNode {
     return (
-        <Touchable role="radio" aria-checked={isSelected} feedback="fade" onPress={() => onPress()} className={ROW_CLASS_NAME}>
+        <Touchable
+            role="radio"
+            aria-checked={isSelected}
+            feedback="fade"
+            onPress={() => onPress()}
+            className={ROW_CLASS_NAME}
+        >
             <RowContent {...content} />
             <SelectionMark isSelected={isSelected} />
         </Touchable>
     );
 }
 
-export function SwitchRow({ isOn, onChange, ...content }: RowContentProps & { isOn: boolean; onChange(isOn: boolean): void }): ReactNode {
+export function SwitchRow({
+    isOn,
+    onChange,
+    ...content
+}: RowContentProps & { isOn: boolean; onChange(isOn: boolean): void }): ReactNode {
     const colors = useColors();
     return (
         <View className={ROW_CLASS_NAME}>

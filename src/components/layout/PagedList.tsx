@@ -12,7 +12,10 @@ import { GUTTER } from "@/theme/tokens";
 import { isClientError } from "@/utils/apiError";
 import { Separator } from "./Separator";
 
-interface PagedListProps<Item> extends Pick<FlashListProps<Item>, "masonry" | "numColumns" | "getItemType" | "extraData"> {
+interface PagedListProps<Item> extends Pick<
+    FlashListProps<Item>,
+    "masonry" | "numColumns" | "getItemType" | "extraData"
+> {
     query: PagedQuery<Item>;
     renderItem(item: Item, index: number): ReactElement;
     /** Defaults to the item's `id`. */
@@ -30,20 +33,36 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, "masonry" | "n
 function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }): ReactNode {
     const { t } = useTranslation();
     if (query.isFetchingNextPage) return <ActivityIndicator accessibilityLabel={t("loading")} className="py-4" />;
-    if (query.isFetchNextPageError) return <Button variant="plain" label={t("actions.retry")} onPress={query.fetchNextPage} />;
+    if (query.isFetchNextPageError)
+        return <Button variant="plain" label={t("actions.retry")} onPress={query.fetchNextPage} />;
     return null;
 }
 
 /** An infinite list with pull to refresh and the loading, empty, error and offline states. */
 export function PagedList<Item extends object>(props: PagedListProps<Item>): ReactNode {
-    const { query, renderItem, getKey, empty, skeleton, header, layout = "spaced", paddingHorizontal = GUTTER, extraBottomInset = 0, ...listProps } = props;
+    const {
+        query,
+        renderItem,
+        getKey,
+        empty,
+        skeleton,
+        header,
+        layout = "spaced",
+        paddingHorizontal = GUTTER,
+        extraBottomInset = 0,
+        ...listProps
+    } = props;
     const paddingBottom = useBottomInset() + extraBottomInset;
     const refreshProps = usePullToRefresh(query.refetch);
     const items = isClientError(query.error) && !query.isFetchNextPageError ? [] : (query.data ?? []);
 
     function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
         if (layout === "spaced") return <View className="pb-2.5">{renderItem(item, index)}</View>;
-        const cardClassName = clsx("overflow-hidden bg-surface", index === 0 && "rounded-t-card", index === items.length - 1 && "rounded-b-card");
+        const cardClassName = clsx(
+            "overflow-hidden bg-surface",
+            index === 0 && "rounded-t-card",
+            index === items.length - 1 && "rounded-b-card",
+        );
         return (
             <View className={layout === "grouped" ? cardClassName : undefined}>
                 {index > 0 && <Separator inset={layout === "grouped" ? 14 : 0} />}

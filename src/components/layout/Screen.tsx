@@ -22,7 +22,10 @@ export function Screen({ header, footer, children, ...headerProps }: ScreenProps
     const isTab = useContext(BottomTabBarHeightContext) !== undefined;
     const DefaultHeader = isTab ? LargeTitleHeader : StackHeader;
     return (
-        <View role="main" className={clsx("flex-1", headerProps.background === "plain" ? "bg-background" : "bg-grouped")}>
+        <View
+            role="main"
+            className={clsx("flex-1", headerProps.background === "plain" ? "bg-background" : "bg-grouped")}
+        >
             <View className="w-full max-w-content flex-1 self-center">
                 {header !== null && (
                     <View style={{ paddingTop: Math.max(insets.top, 8) }}>

@@ -20,12 +20,24 @@ export function StackHeader({ title, subtitle, headerRight, background, isModal 
             </View>
             <View className="max-w-[56%] items-center">
                 {title ? (
-                    <AppText variant="headline" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} className="max-w-full">
+                    <AppText
+                        variant="headline"
+                        role="heading"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={1.3}
+                        className="max-w-full"
+                    >
                         {title}
                     </AppText>
                 ) : null}
                 {subtitle ? (
-                    <AppText variant="caption1" color="labelSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3} className="max-w-full">
+                    <AppText
+                        variant="caption1"
+                        color="labelSecondary"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={1.3}
+                        className="max-w-full"
+                    >
                         {subtitle}
                     </AppText>
                 ) : null}

@@ -35,7 +35,12 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNo
     const insets = useSafeAreaInsets();
     const navigation = useContext(NavigationContext);
     const sideMargin = Math.max(0, (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2);
-    const animationConfigs = useBottomSheetSpringConfigs({ damping: 28, stiffness: 280, mass: 1, overshootClamping: true });
+    const animationConfigs = useBottomSheetSpringConfigs({
+        damping: 28,
+        stiffness: 280,
+        mass: 1,
+        overshootClamping: true,
+    });
     const modalRef = useRef<BottomSheetModal>(null);
     const isPresented = useRef(false);
 
@@ -70,13 +75,24 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNo
             animationConfigs={animationConfigs}
             backdropComponent={renderBackdrop}
             style={{ marginHorizontal: sideMargin }}
-            backgroundStyle={{ backgroundColor: colors.grouped, borderRadius: radii.sheet, borderWidth: 1, borderColor: colors.separator }}
+            backgroundStyle={{
+                backgroundColor: colors.grouped,
+                borderRadius: radii.sheet,
+                borderWidth: 1,
+                borderColor: colors.separator,
+            }}
             handleIndicatorStyle={{ backgroundColor: colors.separator }}
         >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
                 {/* The sheet renders in a portal, outside its screen's navigation context. */}
                 <NavigationContext value={navigation}>
-                    <View role="dialog" aria-modal aria-label={title} className="gap-2.5 px-4" style={{ paddingBottom: insets.bottom + GUTTER }}>
+                    <View
+                        role="dialog"
+                        aria-modal
+                        aria-label={title}
+                        className="gap-2.5 px-4"
+                        style={{ paddingBottom: insets.bottom + GUTTER }}
+                    >
                         <View className="flex-row items-center gap-2">
                             <AppText variant="title3" role="heading" className="flex-1">
                                 {title}

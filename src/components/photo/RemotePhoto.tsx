@@ -20,7 +20,16 @@ interface RemotePhotoProps extends Pick<ImageProps, "contentFit" | "contentPosit
 
 /** A server photo over a placeholder. `className` or `style` sets its size and radius. */
 export function RemotePhoto(props: RemotePhotoProps): ReactNode {
-    const { photoKey, displayWidth, isPrivate, alt = "", placeholderIcon = "image-outline", className, style, ...imageProps } = props;
+    const {
+        photoKey,
+        displayWidth,
+        isPrivate,
+        alt = "",
+        placeholderIcon = "image-outline",
+        className,
+        style,
+        ...imageProps
+    } = props;
     const getPhotoSource = usePhotoSource();
     return (
         <View className={clsx("items-center justify-center overflow-hidden bg-fillStrong", className)} style={style}>

@@ -12,5 +12,11 @@ export interface AppTextProps extends TextProps {
 
 export function AppText({ variant = "body", color = "label", weight, style, ...textProps }: AppTextProps): ReactNode {
     const colors = useColors();
-    return <Text maxFontSizeMultiplier={2} {...textProps} style={[getTextStyle(variant, weight), { color: colors[color] }, style]} />;
+    return (
+        <Text
+            maxFontSizeMultiplier={2}
+            {...textProps}
+            style={[getTextStyle(variant, weight), { color: colors[color] }, style]}
+        />
+    );
 }

@@ -15,4 +15,21 @@ import { profile } from "./profile";
 import { providers } from "./providers";
 import { review } from "./review";
 
-export const zh = { auth, catalog, claims, clinic, common, consultations, diaries, discovery, evidence, face, notifications, orders, photos, profile, providers, review };
+export const zh = {
+    auth,
+    catalog,
+    claims,
+    clinic,
+    common,
+    consultations,
+    diaries,
+    discovery,
+    evidence,
+    face,
+    notifications,
+    orders,
+    photos,
+    profile,
+    providers,
+    review,
+};

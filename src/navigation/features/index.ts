@@ -15,7 +15,21 @@ import { photoFeature } from "./photos";
 import { providerFeature } from "./providers";
 import { reviewFeature } from "./review";
 
-export const features: Feature[] = [accountFeature, catalogFeature, claimFeature, clinicFeature, consultationFeature, diaryFeature, discoveryFeature, evidenceFeature, faceFeature, orderFeature, photoFeature, providerFeature, reviewFeature];
+export const features: Feature[] = [
+    accountFeature,
+    catalogFeature,
+    claimFeature,
+    clinicFeature,
+    consultationFeature,
+    diaryFeature,
+    discoveryFeature,
+    evidenceFeature,
+    faceFeature,
+    orderFeature,
+    photoFeature,
+    providerFeature,
+    reviewFeature,
+];
 
 /** Each `component` is checked against its route's parameters in its feature, which `Object.entries` cannot carry over. */
 export const screenDefinitions = features.flatMap(({ screens }) =>

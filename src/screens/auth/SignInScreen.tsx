@@ -32,7 +32,11 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
     return (
         <Screen background="plain" isModal>
             <ScrollContent className="px-6">
-                <Image source={artwork.appIcon} alt="" style={{ width: 76, height: 76, alignSelf: "center", marginBottom: 20 }} />
+                <Image
+                    source={artwork.appIcon}
+                    alt=""
+                    style={{ width: 76, height: 76, alignSelf: "center", marginBottom: 20 }}
+                />
                 {isCodeSent ? (
                     <CodeStep phone={phone} onChangeNumber={() => setIsCodeSent(false)} onSession={finishSignIn} />
                 ) : (

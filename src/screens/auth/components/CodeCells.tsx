@@ -23,7 +23,13 @@ export function CodeCells({ label, value, onChange, hasError }: CodeCellsProps):
         <View>
             <View aria-hidden className="flex-row gap-2">
                 {Array.from({ length: CODE_LENGTH }, (_, index) => (
-                    <View key={index} className={clsx("h-[58px] flex-1 items-center justify-center rounded-notice border-2", getCellClassName(index))}>
+                    <View
+                        key={index}
+                        className={clsx(
+                            "h-[58px] flex-1 items-center justify-center rounded-notice border-2",
+                            getCellClassName(index),
+                        )}
+                    >
                         <AppText variant="title1" weight={600} maxFontSizeMultiplier={1.2}>
                             {value[index]}
                         </AppText>

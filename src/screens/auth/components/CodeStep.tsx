@@ -26,7 +26,10 @@ function useResendCountdown(): { remainingSeconds: number; restart(): void } {
         return () => clearInterval(timer);
     }, []);
     const elapsedMs = Math.max(0, now - sentAt);
-    return { remainingSeconds: Math.max(0, Math.ceil((RESEND_INTERVAL_MS - elapsedMs) / 1000)), restart: () => setSentAt(Date.now()) };
+    return {
+        remainingSeconds: Math.max(0, Math.ceil((RESEND_INTERVAL_MS - elapsedMs) / 1000)),
+        restart: () => setSentAt(Date.now()),
+    };
 }
 
 export function CodeStep({ phone, onChangeNumber, onSession }: CodeStepProps): ReactNode {
@@ -57,7 +60,12 @@ export function CodeStep({ phone, onChangeNumber, onSession }: CodeStepProps): R
     return (
         <>
             <StepHeading title={t("code.title")} text={t("code.text", { phone: maskPhone(phone) })} />
-            <CodeCells label={t("code.label")} value={code} onChange={changeCode} hasError={errorMessage !== undefined} />
+            <CodeCells
+                label={t("code.label")}
+                value={code}
+                onChange={changeCode}
+                hasError={errorMessage !== undefined}
+            />
             <View className="mt-1.5">
                 <FieldMessage error={errorMessage} />
             </View>

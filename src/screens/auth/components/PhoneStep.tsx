@@ -14,17 +14,29 @@ import { StepHeading } from "./StepHeading";
 
 const phoneFormSchema = z.object({ phone: createTextSchema({ max: 40 }) });
 
-export function PhoneStep({ initialPhone, onCodeSent }: { initialPhone: string; onCodeSent(phone: string): void }): ReactNode {
+export function PhoneStep({
+    initialPhone,
+    onCodeSent,
+}: {
+    initialPhone: string;
+    onCodeSent(phone: string): void;
+}): ReactNode {
     const { t } = useTranslation("auth");
     const navigation = useNavigation();
     const requestCode = useRequestSignInCode();
-    const { control, handleSubmit, setError } = useForm({ resolver: zodResolver(phoneFormSchema), defaultValues: { phone: initialPhone } });
+    const { control, handleSubmit, setError } = useForm({
+        resolver: zodResolver(phoneFormSchema),
+        defaultValues: { phone: initialPhone },
+    });
 
     const submitPhone = handleSubmit(({ phone }) =>
         requestCode.mutate(phone, {
             onSuccess: () => onCodeSent(phone),
             // A code sent within the last minute is still valid, so the user can enter that one.
-            onError: (error) => (hasErrorCode(error, "code_recently_sent") ? onCodeSent(phone) : setError("phone", { message: error.message })),
+            onError: (error) =>
+                hasErrorCode(error, "code_recently_sent")
+                    ? onCodeSent(phone)
+                    : setError("phone", { message: error.message }),
         }),
     );
 
@@ -41,7 +53,12 @@ export function PhoneStep({ initialPhone, onCodeSent }: { initialPhone: string; 
                 autoFocus
                 onSubmitEditing={submitPhone}
             />
-            <Button label={t("phone.submit")} onPress={submitPhone} isLoading={requestCode.isPending} className="mt-3" />
+            <Button
+                label={t("phone.submit")}
+                onPress={submitPhone}
+                isLoading={requestCode.isPending}
+                className="mt-3"
+            />
             <AppText variant="caption1" color="labelSecondary" className="mt-4 text-center">
                 {t("phone.agreement")}
             </AppText>
