@@ -9,6 +9,7 @@ interface PagedQueryOptions<Item> {
     fetchPage(cursor: string | undefined, signal: AbortSignal): Promise<Page<Item>>;
     enabled?: boolean;
     staleTime?: number;
+    refetchInterval?: number;
     meta?: { isPersisted?: boolean };
 }
 

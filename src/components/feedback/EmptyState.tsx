@@ -36,7 +36,7 @@ export function EmptyState({ title, text, artworkName = "recovery", icon, action
             <AppText variant="subhead" color="labelSecondary" className="mt-1 max-w-[290px] text-center">
                 {text}
             </AppText>
-            {action && <Button variant="tinted" label={action.label} onPress={action.onPress} className="mt-4" />}
+            {action && <Button label={action.label} onPress={action.onPress} className="mt-5 min-w-36" />}
         </View>
     );
 }

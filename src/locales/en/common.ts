@@ -79,6 +79,7 @@ export const common = {
         day: "D MMM",
         date: "D MMM YYYY",
         month: "MMM",
+        monthYear: "MMMM YYYY",
         weekday: "ddd",
         weekdayDate: "ddd D MMM",
         dateTime: "ddd D MMM, HH:mm",

@@ -73,6 +73,7 @@ export const common: typeof english = {
         day: "M月D日",
         date: "YYYY年M月D日",
         month: "M月",
+        monthYear: "YYYY年M月",
         weekday: "ddd",
         weekdayDate: "M月D日 ddd",
         dateTime: "M月D日 ddd HH:mm",
