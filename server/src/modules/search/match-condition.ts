@@ -24,7 +24,7 @@ function combineConditions(conditions: (SQL | undefined)[]): SQL {
 }
 
 /**
- * Condition that a row of `table` is among the first `variant.rowLimit` matches.
+ * Condition that a row of `table` is among the first `rowLimit` matches.
  *
  * The GIN index must read and sort every match, which is slow for a common term; a scan in sort order is slow for
  * a rare one. So a bounded scan runs first, and the index is used only if that did not fill the page.
@@ -35,9 +35,9 @@ export function buildMatchCondition(specification: MatchSpecification, variant: 
     const scope = combineConditions([...(specification.scope ?? []), variant.hasCursor ? isAfterCursor : undefined]);
     const filters = combineConditions(specification.filters);
     const isMatch = matchSearchVector(table.searchVector, placeholders.tsquery);
-    // Limits are literals: with a parameter, PostgreSQL plans the statement again on each call.
-    const rowLimit = sql.raw(String(variant.rowLimit));
-    const probeLimit = sql.raw(String(variant.rowLimit * PROBE_ROWS_PER_RESULT));
+    // For an unknown limit the planner prefers an index scan in sort order, which can stop early.
+    const { rowLimit } = placeholders;
+    const probeLimit = sql`${rowLimit} * ${sql.raw(String(PROBE_ROWS_PER_RESULT))}`;
 
     if (variant.matchMode !== "vector") {
         const offerConditions = variant.matchMode === "offer" ? [offersMatchingTreatment, not(isMatch)] : [];

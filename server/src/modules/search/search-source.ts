@@ -7,9 +7,6 @@ import { MAX_AMOUNT_FEN } from "@/utils/money";
 import type { SearchRequest, SearchResult } from "./schemas";
 import type { MatchMode, SearchSource } from "./source";
 
-/** A statement fetches the smallest of these row counts that suffices, which bounds the number of statements. */
-const ROW_LIMITS = [5, 11, 21, 51];
-const MAX_ROW_LIMIT = 101;
 const MAX_SORT_VALUE = 1e13;
 
 /** The tier index, sort value and id of the last returned result. */
@@ -62,18 +59,18 @@ export async function searchSource(
         const variant = {
             locale,
             matchMode,
-            rowLimit: ROW_LIMITS.find((rowLimit) => rowLimit >= count - results.length) ?? MAX_ROW_LIMIT,
             hasCity: cityCode !== undefined,
             isCityNull,
             hasCategory: category !== undefined,
             hasPriceRange: minPrice > 0 || maxPrice < MAX_AMOUNT_FEN,
             hasCursor: cursorId !== undefined,
         };
-        const values = { tsquery, viewerId, cityCode, category, minPrice, maxPrice, cursorValue, cursorId };
+        const rowLimit = count - results.length;
+        const values = { tsquery, viewerId, cityCode, category, minPrice, maxPrice, cursorValue, cursorId, rowLimit };
         for (const { result, sortValue } of await source.findMatches(database, variant, values)) {
             results.push({ result, position: [tierIndex, sortValue, result.id] });
         }
         if (results.length >= count) break;
     }
-    return results.slice(0, count);
+    return results;
 }

@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import type { Locale } from "@/locales/locale";
 import type { Category } from "@/modules/catalog/tables";
@@ -14,7 +14,6 @@ export type MatchMode = "vector" | "offer" | "all";
 export interface SearchVariant {
     locale: Locale;
     matchMode: MatchMode;
-    rowLimit: number;
     hasCity: boolean;
     /** Selects the records that belong to no city instead of those in the filtered city. */
     isCityNull: boolean;
@@ -32,19 +31,25 @@ export type SearchValues = {
     maxPrice: number;
     cursorValue: number | undefined;
     cursorId: string | undefined;
+    rowLimit: number;
 };
 
-export const placeholders = {
-    // The subquery hides the value from the planner, so that one cached plan serves common and rare terms.
-    tsquery: sql`(select ${sql.placeholder("tsquery")}::tsquery)`,
-    viewerId: sql.placeholder("viewerId"),
-    cityCode: sql.placeholder("cityCode"),
-    category: sql.placeholder("category"),
-    minPrice: sql.placeholder("minPrice"),
-    maxPrice: sql.placeholder("maxPrice"),
-    cursorValue: sql.placeholder("cursorValue"),
-    cursorId: sql.placeholder("cursorId"),
-} satisfies Record<keyof SearchValues, unknown>;
+/** The subquery hides the value from the planner, so that one cached plan serves common and rare values. */
+function createOpaquePlaceholder(name: keyof SearchValues, sqlType: string): SQL {
+    return sql`(select ${sql.placeholder(name)}::${sql.raw(sqlType)})`;
+}
+
+export const placeholders: Record<keyof SearchValues, SQL> = {
+    tsquery: createOpaquePlaceholder("tsquery", "tsquery"),
+    viewerId: createOpaquePlaceholder("viewerId", "uuid"),
+    cityCode: createOpaquePlaceholder("cityCode", "text"),
+    category: createOpaquePlaceholder("category", "text"),
+    minPrice: createOpaquePlaceholder("minPrice", "integer"),
+    maxPrice: createOpaquePlaceholder("maxPrice", "integer"),
+    cursorValue: createOpaquePlaceholder("cursorValue", "double precision"),
+    cursorId: createOpaquePlaceholder("cursorId", "uuid"),
+    rowLimit: createOpaquePlaceholder("rowLimit", "integer"),
+};
 
 export interface SearchMatch {
     result: SearchResult;

@@ -3,18 +3,13 @@ import { prepareVariants } from "@/database/prepare-variants";
 import { selectDiarySummaries, toDiarySummary } from "@/modules/diaries/summaries";
 import { diaries } from "@/modules/diaries/tables";
 import { isDiaryPublished, isNotBlockedBy } from "@/modules/diaries/visibility";
-import { orders } from "@/modules/orders/tables";
 import { buildMatchCondition } from "../match-condition";
-import { hasAnyRow, isInCategory, isInPriceRange } from "../offer-conditions";
+import { isInCategory } from "../offer-conditions";
 import { placeholders, type SearchSource, type SearchVariant } from "../source";
 
 const newestFirst = sql`${diaries.publishedAt} desc, ${diaries.id} desc`;
 
-const cursorTime = sql`to_timestamp(${placeholders.cursorValue}::double precision / 1000)`;
-
-const isOrderInPriceRange = hasAnyRow(
-    sql`from ${orders} where ${orders.id} = ${diaries.orderId} and ${isInPriceRange(orders.amount)}`,
-);
+const cursorTime = sql`to_timestamp(${placeholders.cursorValue} / 1000)`;
 
 const getQuery = prepareVariants("search_diaries", (database, variant: SearchVariant, statementName) => {
     const cityCondition = variant.isCityNull ? isNull(diaries.cityCode) : eq(diaries.cityCode, placeholders.cityCode);
@@ -27,7 +22,6 @@ const getQuery = prepareVariants("search_diaries", (database, variant: SearchVar
         scope: [isDiaryPublished, variant.hasCity ? cityCondition : undefined],
         filters: [
             variant.hasCategory ? isInCategory(diaries.treatmentId) : undefined,
-            variant.hasPriceRange ? isOrderInPriceRange : undefined,
             isNotBlockedBy(placeholders.viewerId, diaries.authorId),
         ],
     };
@@ -38,8 +32,8 @@ const getQuery = prepareVariants("search_diaries", (database, variant: SearchVar
 });
 
 /**
- * Most recently updated first. An unverified diary has no order, and so neither city nor price:
- * it follows the diaries of the filtered city, and a price filter excludes it.
+ * Most recently updated first. Diaries are not for sale, so the price filter does not apply.
+ * An unverified diary has no city and follows the diaries of the filtered city.
  */
 export const diarySource: SearchSource = {
     tiers: ["any_field", "null_city"],

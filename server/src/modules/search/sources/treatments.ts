@@ -9,7 +9,7 @@ import { placeholders, type SearchSource, type SearchVariant } from "../source";
 const orderBy = asc(treatments.id);
 
 const getQuery = prepareVariants("search_treatments", (database, variant: SearchVariant, statementName) => {
-    const offerCity = variant.hasCity ? placeholders.cityCode : undefined;
+    const offerCity = variant.hasCity ? sql.placeholder("cityCode") : undefined;
     const hasOfferInRange = hasAnyRow(sql`${buildOfferClauses(offerCity)} and ${isInPriceRange(listings.priceCny)}`);
     const specification = {
         table: treatments,
