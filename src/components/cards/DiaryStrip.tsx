@@ -1,0 +1,61 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { QueryBoundary } from "@/components/feedback/QueryBoundary";
+import { Skeleton, SkeletonBlock } from "@/components/feedback/Skeleton";
+import { HorizontalScroller } from "@/components/layout/HorizontalScroller";
+import { SectionHeader } from "@/components/text/SectionHeader";
+import { useDiaries } from "@/hooks/useDiaries";
+import type { DiaryParams } from "@/navigation/params/diaries";
+import { CaseCard } from "./CaseCard";
+import { DiaryCard } from "./DiaryCard";
+import type { DiaryCardProps } from "./DiaryCardParts";
+
+const STRIP_LENGTH = 8;
+
+interface DiaryStripProps extends Pick<DiaryCardProps, "background"> {
+    title: string;
+    filter: DiaryParams["DiaryList"];
+}
+
+/** A titled, scrolling row of the diaries or cases that match `filter`. It renders nothing when none does. */
+export function DiaryStrip({ title, filter, background }: DiaryStripProps): ReactNode {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const query = useDiaries({ ...filter, limit: STRIP_LENGTH });
+    if (query.data?.length === 0) return null;
+
+    const skeleton = (
+        <Skeleton className="flex-row gap-2.5">
+            <SkeletonBlock className="h-52 flex-1 rounded-card" />
+            <SkeletonBlock className="h-52 flex-1 rounded-card" />
+        </Skeleton>
+    );
+
+    return (
+        <View className="gap-2.5">
+            <SectionHeader
+                title={title}
+                action={{ label: t("actions.seeAll"), onPress: () => navigation.navigate("DiaryList", filter) }}
+            />
+            <QueryBoundary query={query} skeleton={skeleton}>
+                {(diaries) => (
+                    <HorizontalScroller>
+                        {diaries.map((diary) =>
+                            filter.isCase ? (
+                                <View key={diary.id} className="w-[274px]">
+                                    <CaseCard diary={diary} background={background} />
+                                </View>
+                            ) : (
+                                <View key={diary.id} className="w-[168px]">
+                                    <DiaryCard diary={diary} background={background} aspectRatio={1} />
+                                </View>
+                            ),
+                        )}
+                    </HorizontalScroller>
+                )}
+            </QueryBoundary>
+        </View>
+    );
+}
