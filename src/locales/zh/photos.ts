@@ -1,3 +1,53 @@
 import type { photos as english } from "../en/photos";
 
-export const photos: typeof english = {};
+export const photos: typeof english = {
+    photoNumber: "第 {{number}} 张照片",
+    slider: "对比{{before}}与{{after}}",
+    picker: {
+        title: "添加照片",
+        takePhoto: "拍照",
+        chooseFromLibrary: "从相册选择",
+        cameraRefused: "相机权限未开启，已为你打开相册。",
+        cameraBlocked: "相机权限未开启",
+        libraryFailed: "无法从相册读取，请重试或换一张照片。",
+        unreadable: "“{{fileName}}”已损坏或不是图片，请换一张。",
+        limitReached_one: "只能再添加 1 张，已添加第一张。",
+        limitReached_other: "只能再添加 {{count}} 张，已添加前 {{count}} 张。",
+        recovered_one: "使用之前选好的照片",
+        recovered_other: "使用之前选好的 {{count}} 张照片",
+    },
+    camera: {
+        title: "相机",
+        hint: "保持光线均匀，拿稳手机。",
+        overlay: "上一张照片",
+        overlayHint: "与上一张照片对齐，前后对比更准确。",
+        showOverlay: "显示上一张照片",
+        hideOverlay: "隐藏上一张照片",
+        shutter: "拍摄",
+        switch: "切换摄像头",
+        failed: "相机暂时无法使用，请重试或从相册选择。",
+    },
+    cropper: {
+        title: "裁剪",
+        hint: "拖动或缩放，只保留想展示的部位。",
+        failed: "裁剪失败，请重试。",
+        zoomIn: "放大",
+        zoomOut: "缩小",
+        shapes: { original: "原比例", square: "方形", wide: "横向", strip: "仅眼部" },
+    },
+    grid: {
+        add: "添加照片",
+        view: "查看第 {{number}} 张照片",
+        remove: "移除第 {{number}} 张照片",
+        crop: "裁剪第 {{number}} 张照片",
+        retry: "重新上传第 {{number}} 张照片",
+        uploading: "正在上传第 {{number}} 张照片",
+        failed: "有照片上传失败，请重试或移除。",
+    },
+    viewer: {
+        position: "{{number}} / {{total}}",
+        previous: "上一张",
+        next: "下一张",
+        failed: "照片加载失败。",
+    },
+};

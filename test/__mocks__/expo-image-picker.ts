@@ -1,0 +1,3 @@
+export const getPendingResultAsync = jest.fn(async () => null);
+
+export const launchImageLibraryAsync = jest.fn(async () => ({ canceled: true, assets: null }));
