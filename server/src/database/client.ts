@@ -19,6 +19,8 @@ export function createDatabase(databaseUrl: string, options: { logger: Logger; p
         max: options.poolSize,
         statement_timeout: STATEMENT_TIMEOUT_MS,
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+        // JIT compilation takes longer than any query of this server.
+        options: "-c jit=off",
     });
     // Without listeners on both the pool and its clients, a dropped connection terminates the process.
     const logConnectionError = (error: Error): void => options.logger.warn({ error }, "Database connection failed");

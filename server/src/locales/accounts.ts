@@ -44,6 +44,7 @@ export const accountErrors = {
     },
     invalid_birth_date: { status: 400, en: "Please enter your real date of birth.", zh: "请输入真实的出生日期。" },
     unknown_city: { status: 400, en: "Please choose a city from the list.", zh: "请从列表中选择城市。" },
+    account_deleted: { status: 401, en: "This account has been deleted.", zh: "该账号已注销。" },
     cannot_block_self: { status: 400, en: "You can’t block yourself.", zh: "不能屏蔽自己。" },
 } satisfies ErrorDefinitions;
 

@@ -1,7 +1,7 @@
 import type { Context, MiddlewareHandler } from "hono";
 import { ApiError } from "@/http/api-error";
 import type { AppEnvironment, Role, Viewer } from "@/http/router";
-import { findViewer } from "./sessions";
+import { findViewer, isTokenOfDeletedAccount } from "./sessions";
 
 /**
  * `public` ignores the token. `optional` serves guests and identifies a signed-in user.
@@ -19,8 +19,10 @@ function createAccessCheck(rule: AccessRule): MiddlewareHandler<AppEnvironment> 
     return async (context, next) => {
         const token = context.req.header("authorization")?.replace(/^Bearer\s+/i, "");
         if (!token && rule === "optional") return next();
-        const viewer = token ? await findViewer(context.var.dependencies, token) : undefined;
-        if (!viewer) throw new ApiError("unauthorized");
+        if (!token) throw new ApiError("unauthorized");
+        const { dependencies } = context.var;
+        const viewer = await findViewer(dependencies, token);
+        if (!viewer) throw new ApiError((await isTokenOfDeletedAccount(dependencies, token)) ? "account_deleted" : "unauthorized");
         if (rule !== "optional" && rule !== "user" && viewer.role !== rule) throw new ApiError("forbidden");
         context.set("viewer", viewer);
         return next();

@@ -1,7 +1,7 @@
 import type { ServerModule } from "@/server-module";
 import { authRoutes } from "./auth-routes";
 import { blockRoutes } from "./block-routes";
-import { endExpiredSessions } from "./sessions";
+import { endExpiredSessions, purgeDeletedAccountTokens } from "./sessions";
 import { purgeSignInCodes } from "./sign-in-codes";
 import { userRoutes } from "./user-routes";
 
@@ -9,6 +9,7 @@ export const accountsModule: ServerModule = {
     routers: [authRoutes, userRoutes, blockRoutes],
     jobs: [
         { name: "end_expired_sessions", schedule: "* * * * *", run: endExpiredSessions },
+        { name: "purge_deleted_account_tokens", schedule: "27 19 * * *", run: purgeDeletedAccountTokens },
         { name: "purge_sign_in_codes", schedule: "7 * * * *", run: purgeSignInCodes },
     ],
 };

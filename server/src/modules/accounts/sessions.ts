@@ -5,7 +5,7 @@ import type { Dependencies } from "@/dependencies";
 import type { Viewer } from "@/http/router";
 import { getSessionRoom } from "@/http/socket-server";
 import { addMilliseconds, DAY_MS } from "@/utils/time";
-import { sessions, users } from "./tables";
+import { deletedAccountTokens, sessions, users } from "./tables";
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
 
@@ -37,6 +37,14 @@ const getViewerQuery = prepareQuery((database) =>
 export async function findViewer({ database, clock }: SessionDependencies, token: string): Promise<Viewer | undefined> {
     const [viewer] = await getViewerQuery(database).execute({ tokenHash: hashToken(token), now: clock.now() });
     return viewer;
+}
+
+export async function isTokenOfDeletedAccount({ database }: SessionDependencies, token: string): Promise<boolean> {
+    return (await database.$count(deletedAccountTokens, eq(deletedAccountTokens.tokenHash, hashToken(token)))) > 0;
+}
+
+export async function purgeDeletedAccountTokens({ database, clock }: SessionDependencies): Promise<void> {
+    await database.delete(deletedAccountTokens).where(lte(deletedAccountTokens.expiresAt, clock.now()));
 }
 
 async function deleteSessions({ database, socketServer }: Dependencies, condition: SQL): Promise<void> {

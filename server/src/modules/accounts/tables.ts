@@ -37,6 +37,12 @@ export const sessions = pgTable(
     (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );
 
+/** Session tokens of deleted accounts, so that a phone that still holds one learns to delete its drafts. */
+export const deletedAccountTokens = pgTable("deleted_account_tokens", {
+    tokenHash: text().primaryKey(),
+    expiresAt: defineInstant().notNull(),
+});
+
 export const signInCodes = pgTable(
     "sign_in_codes",
     {

@@ -1,4 +1,5 @@
 import type { ServerModule } from "@/server-module";
 import { deliverNotificationJob } from "./create-notification";
+import { notificationRoutes } from "./routes";
 
-export const notificationsModule: ServerModule = { routers: [], jobs: [deliverNotificationJob] };
+export const notificationsModule: ServerModule = { routers: [notificationRoutes], jobs: [deliverNotificationJob] };

@@ -1,3 +1,4 @@
 import type { ServerModule } from "@/server-module";
+import { profileRoutes } from "./routes";
 
-export const profileModule: ServerModule = { routers: [] };
+export const profileModule: ServerModule = { routers: [profileRoutes] };
