@@ -13,7 +13,11 @@ await runCommand(async () => {
     await migrateDatabase(environment.DATABASE_URL);
 
     const database = createDatabase(environment.DATABASE_URL, { logger, poolSize: 1 });
-    await loadReferenceData({ database, clock: systemClock, photoStore: createDiskPhotoStore(environment.MEDIA_DIRECTORY) });
+    await loadReferenceData({
+        database,
+        clock: systemClock,
+        photoStore: createDiskPhotoStore(environment.MEDIA_DIRECTORY),
+    });
     await database.$client.end();
     logger.info("Database is up to date");
 });

@@ -3,7 +3,15 @@ import type { LocalizedText } from "./locale";
 
 export type ErrorDefinitions = Record<string, LocalizedText & { status: ContentfulStatusCode }>;
 
-export const NOTIFICATION_CATEGORIES = ["booking", "order", "claim", "moderation", "verification", "consultation", "aftercare"] as const;
+export const NOTIFICATION_CATEGORIES = [
+    "booking",
+    "order",
+    "claim",
+    "moderation",
+    "verification",
+    "consultation",
+    "aftercare",
+] as const;
 
 export type NotificationDefinitions = Record<
     string,

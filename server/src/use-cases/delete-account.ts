@@ -29,7 +29,10 @@ export async function deleteAccount({ database, clock, socketServer }: Dependenc
         await deleteProviderData(transaction, userId);
         await deletePhotosWhere(
             transaction,
-            and(eq(photos.uploaderId, userId), or(isNull(photos.ownerType), notInArray(photos.ownerType, RETAINED_OWNER_TYPES))),
+            and(
+                eq(photos.uploaderId, userId),
+                or(isNull(photos.ownerType), notInArray(photos.ownerType, RETAINED_OWNER_TYPES)),
+            ),
         );
         await deleteAccountData(transaction, user);
     });

@@ -13,7 +13,11 @@ import { exportOrderData } from "@/modules/orders/personal-data";
 import { exportSearchData } from "@/modules/search/personal-data";
 
 /** Collects everything that is stored about the user. Photos are listed by key. */
-export async function exportAccount({ database, clock }: Dependencies, userId: string, locale: Locale): Promise<Record<string, unknown>> {
+export async function exportAccount(
+    { database, clock }: Dependencies,
+    userId: string,
+    locale: Locale,
+): Promise<Record<string, unknown>> {
     return {
         exportedAt: clock.now(),
         ...(await exportAccountData(database, userId)),

@@ -63,7 +63,9 @@ it("lists a blocked user without their phone number", async () => {
 
     await client.put(`/me/blocks/${blockedUser.id}`);
 
-    expect((await client.get("/me/blocks")).body.items).toEqual([{ id: blockedUser.id, nickname: "Momo", avatarKey: null }]);
+    expect((await client.get("/me/blocks")).body.items).toEqual([
+        { id: blockedUser.id, nickname: "Momo", avatarKey: null },
+    ]);
 });
 
 it("removes an unblocked user from the list", async () => {

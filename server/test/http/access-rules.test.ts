@@ -6,7 +6,11 @@ import { createClinic, createDoctor } from "../factories/catalog";
 import { guestClient, type ApiClient } from "../support/api-client";
 
 const operations = Object.entries(openApiDocument.paths).flatMap(([path, pathItem]) =>
-    Object.entries(pathItem).map(([method, operation]) => ({ path, method: method.toUpperCase(), access: operation["x-access"] })),
+    Object.entries(pathItem).map(([method, operation]) => ({
+        path,
+        method: method.toUpperCase(),
+        access: operation["x-access"],
+    })),
 );
 
 type Operation = (typeof operations)[number];
@@ -22,7 +26,11 @@ const createClientByRole = {
 async function listUnexpectedResponses(client: ApiClient, checkedOperations: Operation[], expectedStatus: number) {
     const unexpectedResponses = [];
     for (const { method, path } of checkedOperations) {
-        const { status } = await client.sendRequest(method, path.replace(/\{\w+\}/g, "invalid"), method === "GET" ? undefined : "{");
+        const { status } = await client.sendRequest(
+            method,
+            path.replace(/\{\w+\}/g, "invalid"),
+            method === "GET" ? undefined : "{",
+        );
         if (status !== expectedStatus) unexpectedResponses.push(`${method} ${path}: ${status}`);
     }
     return unexpectedResponses;
@@ -44,7 +52,9 @@ describe("every operation of the OpenAPI file", () => {
     });
 
     it("is closed to guests if it writes, except for signing in", () => {
-        const guestWrites = operations.filter(({ method, access }) => method !== "GET" && ["public", "optional"].includes(access));
+        const guestWrites = operations.filter(
+            ({ method, access }) => method !== "GET" && ["public", "optional"].includes(access),
+        );
 
         expect(guestWrites.map(({ path }) => path)).toEqual(["/auth/codes", "/auth/sessions"]);
     });

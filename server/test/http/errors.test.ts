@@ -52,7 +52,9 @@ describe("logs", () => {
     it("omit the parameters of a failed query", async () => {
         const lines = captureLogLines();
 
-        await database.execute(sql`select ${"+8613800138000x"}::int`).catch((error) => dependencies.logger.error({ error }));
+        await database
+            .execute(sql`select ${"+8613800138000x"}::int`)
+            .catch((error) => dependencies.logger.error({ error }));
 
         expect(lines).toHaveLength(1);
         expect(lines.join()).not.toContain("13800138000");

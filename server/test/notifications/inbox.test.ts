@@ -7,14 +7,20 @@ import { database, dependencies, listenOnFreePort, runQueuedJobs } from "../supp
 
 function notifyUser(userId: string, deduplicationKey?: string) {
     const parameters = { clinic: "Lanting", time: "14:30", title: "Rhinoplasty" };
-    return createNotification(database, { userId, kind: "booking_confirmed", parameters, deduplicationKey }, dependencies.clock.now());
+    return createNotification(
+        database,
+        { userId, kind: "booking_confirmed", parameters, deduplicationKey },
+        dependencies.clock.now(),
+    );
 }
 
 it("renders a notification in the request's language", async () => {
     const { user, client } = await createUser();
     await notifyUser(user.id);
 
-    expect((await client.get("/notifications", IN_CHINESE)).body.items).toMatchObject([{ title: "预约已确认", isRead: false }]);
+    expect((await client.get("/notifications", IN_CHINESE)).body.items).toMatchObject([
+        { title: "预约已确认", isRead: false },
+    ]);
 });
 
 it("creates one notification for a repeated deduplication key", async () => {

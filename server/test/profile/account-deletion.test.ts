@@ -7,7 +7,13 @@ import { createDoctor } from "../factories/catalog";
 import { connectSocket } from "../factories/consultations";
 import { approveDiary, buildEntry, createPublishedDiary, submitDiary } from "../factories/diaries";
 import { createFaceAnalysis } from "../factories/face-analyses";
-import { createBookedOrder, createPaidOrder, createRedeemedOrder, createUnpaidOrder, reloadOrder } from "../factories/orders";
+import {
+    createBookedOrder,
+    createPaidOrder,
+    createRedeemedOrder,
+    createUnpaidOrder,
+    reloadOrder,
+} from "../factories/orders";
 import { createPhoto } from "../factories/photos";
 import { guestClient } from "../support/api-client";
 import { database, dependencies, listenOnFreePort, runQueuedJobs } from "../support/test-server";
@@ -35,19 +41,35 @@ async function createActiveAccount() {
     await expectSuccess(client.patch("/me", { avatarKey: await createPhoto(user.id) }));
     await expectSuccess(client.post("/search/history", { query: MARKER }));
     await expectSuccess(client.post(`/diaries/${foreignDiary.id}/comments`, { text }));
-    await expectSuccess(client.post("/reports", { targetType: "diary", targetId: foreignDiary.id, reason: "other", description: text }));
-    await expectSuccess(client.post("/design-requests", { goals: text, budget: 500_000, areas: ["eye"], doctorId: doctor.id }));
+    await expectSuccess(
+        client.post("/reports", { targetType: "diary", targetId: foreignDiary.id, reason: "other", description: text }),
+    );
+    await expectSuccess(
+        client.post("/design-requests", { goals: text, budget: 500_000, areas: ["eye"], doctorId: doctor.id }),
+    );
 
     const entries = [buildEntry({ text, photoKeys: [await createPhoto(user.id)] })];
     await approveDiary((await expectSuccess(submitDiary(client, { orderId: order.id, entries }))).id);
 
-    const claimInput = { orderId: order.id, reason: "other", description: text, amount: 50_000, photos: [await createPhoto(user.id)] };
+    const claimInput = {
+        orderId: order.id,
+        reason: "other",
+        description: text,
+        amount: 50_000,
+        photos: [await createPhoto(user.id)],
+    };
     const claim = await expectSuccess(client.post("/claims", claimInput));
-    await expectSuccess((await createReviewer()).client.post(`/review/claims/${claim.id}/decision`, { decision: "approve" }));
+    await expectSuccess(
+        (await createReviewer()).client.post(`/review/claims/${claim.id}/decision`, { decision: "approve" }),
+    );
 
     const conversation = await expectSuccess(client.post("/conversations", { doctorId: doctor.id }));
     const socket = await connectSocket(await listenOnFreePort(), { token: account.token });
-    await socket.emitWithAck("message:send", { conversationId: conversation.id, text, photoKey: await createPhoto(user.id) });
+    await socket.emitWithAck("message:send", {
+        conversationId: conversation.id,
+        text,
+        photoKey: await createPhoto(user.id),
+    });
     return account;
 }
 
@@ -57,7 +79,9 @@ async function listTablesContaining(pattern: string) {
     );
     const matchingNames = [];
     for (const { name } of tables) {
-        const { rowCount } = await database.$client.query(`select from ${name} as record where record::text ~* $1`, [pattern]);
+        const { rowCount } = await database.$client.query(`select from ${name} as record where record::text ~* $1`, [
+            pattern,
+        ]);
         if (rowCount) matchingNames.push(name);
     }
     return matchingNames;
@@ -72,7 +96,9 @@ describe("DELETE /me", () => {
     it("leaves the phone number, nickname and texts in no table", async () => {
         const { client } = await createActiveAccount();
         const pattern = `${MARKER}|${PHONE.slice(3)}`;
-        expect(await listTablesContaining(pattern)).toEqual(expect.arrayContaining(["users", "claims", "messages", "diary_comments"]));
+        expect(await listTablesContaining(pattern)).toEqual(
+            expect.arrayContaining(["users", "claims", "messages", "diary_comments"]),
+        );
 
         await client.delete("/me");
         await runQueuedJobs();
@@ -151,9 +177,20 @@ describe("GET /me/export", () => {
 
         const { body } = await client.get("/me/export");
 
-        const sectionsWithMarker = Object.keys(body).filter((section) => JSON.stringify(body[section]).includes(MARKER));
+        const sectionsWithMarker = Object.keys(body).filter((section) =>
+            JSON.stringify(body[section]).includes(MARKER),
+        );
         expect(sectionsWithMarker).toEqual(
-            expect.arrayContaining(["account", "claims", "diaries", "comments", "messages", "designRequests", "searchHistory", "reports"]),
+            expect.arrayContaining([
+                "account",
+                "claims",
+                "diaries",
+                "comments",
+                "messages",
+                "designRequests",
+                "searchHistory",
+                "reports",
+            ]),
         );
     });
 });

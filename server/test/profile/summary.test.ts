@@ -5,7 +5,12 @@ import { createBookedOrder, createPaidOrder } from "../factories/orders";
 it("is empty for a new account", async () => {
     const { client } = await createUser();
 
-    expect((await client.get("/me/summary")).body).toEqual({ orderCount: 0, diaryCount: 0, activePolicyCount: 0, nextVisit: null });
+    expect((await client.get("/me/summary")).body).toEqual({
+        orderCount: 0,
+        diaryCount: 0,
+        activePolicyCount: 0,
+        nextVisit: null,
+    });
 });
 
 it("counts a refunded order but not its voided policy", async () => {
@@ -22,5 +27,8 @@ it("names the earliest booking as the next visit", async () => {
     await createBookedOrder({ buyerFixture, hoursAhead: 96 });
     const { order } = await createBookedOrder({ buyerFixture, hoursAhead: 48 });
 
-    expect((await buyerFixture.client.get("/me/summary")).body.nextVisit).toMatchObject({ orderId: order.id, bookingAt: order.bookingAt });
+    expect((await buyerFixture.client.get("/me/summary")).body.nextVisit).toMatchObject({
+        orderId: order.id,
+        bookingAt: order.bookingAt,
+    });
 });

@@ -22,7 +22,10 @@ function createAccessCheck(rule: AccessRule): MiddlewareHandler<AppEnvironment> 
         if (!token) throw new ApiError("unauthorized");
         const { dependencies } = context.var;
         const viewer = await findViewer(dependencies, token);
-        if (!viewer) throw new ApiError((await isTokenOfDeletedAccount(dependencies, token)) ? "account_deleted" : "unauthorized");
+        if (!viewer)
+            throw new ApiError(
+                (await isTokenOfDeletedAccount(dependencies, token)) ? "account_deleted" : "unauthorized",
+            );
         if (rule !== "optional" && rule !== "user" && viewer.role !== rule) throw new ApiError("forbidden");
         context.set("viewer", viewer);
         return next();

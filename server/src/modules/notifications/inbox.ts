@@ -38,7 +38,12 @@ function toNotification(row: typeof notifications.$inferSelect, locale: Locale):
     };
 }
 
-export async function listNotifications(database: Database, userId: string, query: PageQuery, locale: Locale): Promise<Page<Notification>> {
+export async function listNotifications(
+    database: Database,
+    userId: string,
+    query: PageQuery,
+    locale: Locale,
+): Promise<Page<Notification>> {
     const keyset = createTimeKeyset([notifications.createdAt, notifications.id], "newest_first", query.cursor);
     const rows = await database
         .select()
@@ -55,16 +60,32 @@ export function countUnreadNotifications(database: Database, userId: string): Pr
 }
 
 /** Marks the notification `notificationId` as read, or all of the user's when it is omitted. */
-export async function markNotificationsRead({ database, clock }: Dependencies, userId: string, notificationId?: string): Promise<void> {
+export async function markNotificationsRead(
+    { database, clock }: Dependencies,
+    userId: string,
+    notificationId?: string,
+): Promise<void> {
     await database
         .update(notifications)
         .set({ readAt: clock.now() })
         .where(
-            and(eq(notifications.userId, userId), isNull(notifications.readAt), notificationId ? eq(notifications.id, notificationId) : undefined),
+            and(
+                eq(notifications.userId, userId),
+                isNull(notifications.readAt),
+                notificationId ? eq(notifications.id, notificationId) : undefined,
+            ),
         );
 }
 
-export async function exportNotificationData(database: Database, userId: string, locale: Locale): Promise<{ notifications: Notification[] }> {
-    const rows = await database.select().from(notifications).where(eq(notifications.userId, userId)).orderBy(notifications.createdAt);
+export async function exportNotificationData(
+    database: Database,
+    userId: string,
+    locale: Locale,
+): Promise<{ notifications: Notification[] }> {
+    const rows = await database
+        .select()
+        .from(notifications)
+        .where(eq(notifications.userId, userId))
+        .orderBy(notifications.createdAt);
     return { notifications: rows.map((row) => toNotification(row, locale)) };
 }

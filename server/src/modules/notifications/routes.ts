@@ -18,7 +18,10 @@ notificationRoutes.openapi(
     }),
     async (context) => {
         const { dependencies, locale } = context.var;
-        return context.json(await listNotifications(dependencies.database, getViewer(context).id, context.req.valid("query"), locale), 200);
+        return context.json(
+            await listNotifications(dependencies.database, getViewer(context).id, context.req.valid("query"), locale),
+            200,
+        );
     },
 );
 
@@ -31,7 +34,10 @@ notificationRoutes.openapi(
         responses: describeJsonResponse(z.object({ count: z.int() })),
     }),
     async (context) => {
-        return context.json({ count: await countUnreadNotifications(context.var.dependencies.database, getViewer(context).id) }, 200);
+        return context.json(
+            { count: await countUnreadNotifications(context.var.dependencies.database, getViewer(context).id) },
+            200,
+        );
     },
 );
 

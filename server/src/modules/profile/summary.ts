@@ -15,7 +15,9 @@ export const profileSummarySchema = z
         orderCount: z.int(),
         diaryCount: z.int(),
         activePolicyCount: z.int(),
-        nextVisit: z.object({ orderId: idSchema, bookingAt: instantSchema, title: z.string(), clinicName: z.string() }).nullable(),
+        nextVisit: z
+            .object({ orderId: idSchema, bookingAt: instantSchema, title: z.string(), clinicName: z.string() })
+            .nullable(),
     })
     .openapi("ProfileSummary");
 
@@ -33,7 +35,13 @@ const getSummaryQuery = prepareQuery((database) => {
         })
         .from(orders)
         .innerJoin(clinics, eq(clinics.id, orders.clinicId))
-        .where(and(eq(orders.userId, userIdParameter), eq(orders.state, "booked"), gt(orders.bookingAt, sql.placeholder("now"))))
+        .where(
+            and(
+                eq(orders.userId, userIdParameter),
+                eq(orders.state, "booked"),
+                gt(orders.bookingAt, sql.placeholder("now")),
+            ),
+        )
         .orderBy(orders.bookingAt)
         .limit(1)
         .as("next_visit");
@@ -63,7 +71,11 @@ const getSummaryQuery = prepareQuery((database) => {
         .prepare("get_profile_summary");
 });
 
-export async function getProfileSummary({ database, clock }: Dependencies, userId: string, locale: Locale): Promise<z.infer<typeof profileSummarySchema>> {
+export async function getProfileSummary(
+    { database, clock }: Dependencies,
+    userId: string,
+    locale: Locale,
+): Promise<z.infer<typeof profileSummarySchema>> {
     const { visit, ...counts } = requireRow(await getSummaryQuery(database).execute({ userId, now: clock.now() }));
     if (!visit?.bookingAt) return { ...counts, nextVisit: null };
     return {
