@@ -1,3 +1,57 @@
+import type { Page } from "@playwright/test";
+import type { Api } from "../support/api";
 import type { ScreenCase } from "../support/screens";
 
-export const catalogScreens: ScreenCase[] = [];
+/** Returns the id of the Shanghai record in `resource` whose English name or title starts with `name`. */
+async function findRecordId(api: Api, resource: string, name: string): Promise<string> {
+    const { items } = await api.get(`/${resource}?cityCode=310000&limit=100`);
+    return items.find((item: { name?: string; title?: string }) => (item.name ?? item.title)?.startsWith(name)).id;
+}
+
+function createDetailPath(resource: string, name: string): ScreenCase["path"] {
+    return async ({ api }) => `/${resource}/${await findRecordId(api, resource, name)}`;
+}
+
+/** Stores a city without clinics as the phone's choice. */
+async function moveToEmptyCity(page: Page) {
+    const city = { code: "540100", nameZh: "拉萨", nameEn: "Lhasa" };
+    await page.evaluate(
+        (value) => localStorage.setItem("city", value),
+        JSON.stringify({ state: { city }, version: 0 }),
+    );
+    await page.reload();
+}
+
+const treatmentPath = createDetailPath("treatments", "Double eyelid");
+const clinicPath = createDetailPath("clinics", "Lanting");
+
+export const catalogScreens: ScreenCase[] = [
+    { name: "home", path: "/home" },
+    { name: "home-empty-city", path: "/home", prepare: moveToEmptyCity },
+    { name: "treatment-list", path: "/treatments" },
+    { name: "treatment-detail", path: treatmentPath },
+    { name: "treatment-detail-empty-city", path: treatmentPath, prepare: moveToEmptyCity },
+    {
+        name: "offer-list",
+        path: async ({ api }) => `/listings?treatmentId=${await findRecordId(api, "treatments", "Double eyelid")}`,
+    },
+    {
+        name: "listing-detail",
+        async path({ api }) {
+            const clinicId = await findRecordId(api, "clinics", "Lanting");
+            const { items } = await api.get(`/listings?clinicId=${clinicId}&category=eye`);
+            return `/listings/${items.find(({ title }: { title: string }) => title.includes("incisional")).id}`;
+        },
+    },
+    { name: "clinic-list", path: "/clinics" },
+    { name: "clinic-list-empty-city", path: "/clinics", prepare: moveToEmptyCity },
+    { name: "clinic-detail", path: clinicPath },
+    { name: "clinic-detail-low-match-rates", path: createDetailPath("clinics", "Xinglan") },
+    {
+        name: "clinic-detail-consult",
+        path: clinicPath,
+        prepare: (page, text) => page.getByRole("button", { name: text("Consult", "咨询"), exact: true }).click(),
+    },
+    { name: "doctor-detail", path: createDetailPath("doctors", "Shen") },
+    { name: "eye-specialists", path: "/eye-specialists" },
+];

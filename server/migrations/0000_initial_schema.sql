@@ -636,6 +636,7 @@ CREATE INDEX "listings_clinic_id_price_cny_id_index" ON "listings" USING btree (
 CREATE INDEX "listings_by_price" ON "listings" USING btree ("price_cny","id") WHERE "listings"."active";--> statement-breakpoint
 CREATE INDEX "listings_by_city" ON "listings" USING btree ("city_code","price_cny","id") WHERE "listings"."active";--> statement-breakpoint
 CREATE INDEX "listings_by_treatment" ON "listings" USING btree ("treatment_id","price_cny","id") WHERE "listings"."active";--> statement-breakpoint
+CREATE INDEX "listings_city_search" ON "listings" USING btree ("city_code","id") WHERE "listings"."active";--> statement-breakpoint
 CREATE INDEX "listings_offers" ON "listings" USING btree ("treatment_id","city_code","price_cny","id") WHERE "listings"."active";--> statement-breakpoint
 CREATE INDEX "listings_doctor_ids_index" ON "listings" USING gin ("doctor_ids");--> statement-breakpoint
 CREATE INDEX "listings_search_vector_index" ON "listings" USING gin ("search_vector");--> statement-breakpoint

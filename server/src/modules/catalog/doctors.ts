@@ -9,7 +9,7 @@ import { requireRow } from "@/database/rows";
 import { decodeCursor, toPage, type Page } from "@/http/pagination";
 import { idSchema } from "@/http/schemas";
 import type { Locale } from "@/locales/locale";
-import { clinicDiaryTotals } from "@/modules/diaries/tables";
+import { clinicDiaryTotals, diaries } from "@/modules/diaries/tables";
 import { clinicFeedbackTotals } from "@/modules/orders/feedback/tables";
 import {
     clinicListingClauses,
@@ -35,6 +35,9 @@ const filterConditions = {
         and ${listings.treatmentId} = ${sql.placeholder("treatmentId")} and ${doctors.id} = any(${listings.doctorIds})))`,
     cursorId: gt(doctors.id, sql.placeholder("cursorId")),
 };
+
+const verifiedDiaryCount = sql`select count(*)::integer from ${diaries}
+    where ${diaries.doctorId} = ${doctors.id} and ${diaries.status} = 'published' and ${diaries.verified}`;
 
 function aggregateDoctorClinics(locale: Locale): SQL<ClinicOverviewRow[]> {
     const subquery = sql`select ${buildJsonArray(getClinicOverviewColumns(locale), clinics.id)}
@@ -96,6 +99,7 @@ const detailQuery = prepareVariants("get_doctor", (database, locale: Locale, sta
             verification: doctors.verification,
             verifiedAt: doctors.verifiedAt,
             biography: localizeColumn(locale, doctors.biography, doctors.biographyEn),
+            diaryCount: sql<number>`(${verifiedDiaryCount})`,
             clinics: aggregateDoctorClinics(locale),
         })
         .from(doctors)

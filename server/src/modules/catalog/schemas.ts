@@ -120,6 +120,7 @@ export const doctorSchema = z
         ...doctorSummarySchema.shape,
         ...licenceFields,
         biography: z.string(),
+        diaryCount: z.int().openapi({ description: "Published, verified diaries" }),
         clinicIds: z.array(idSchema),
         clinics: z.array(clinicOverviewSchema),
     })

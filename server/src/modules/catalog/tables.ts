@@ -219,6 +219,9 @@ export const listings = pgTable(
         index("listings_by_treatment")
             .on(table.treatmentId, table.priceCny, table.id)
             .where(sql`${table.active}`),
+        index("listings_city_search")
+            .on(table.cityCode, table.id)
+            .where(sql`${table.active}`),
         index("listings_offers")
             .on(table.treatmentId, table.cityCode, table.priceCny, table.id)
             .where(sql`${table.active}`),

@@ -1,0 +1,18 @@
+import { useTranslation } from "react-i18next";
+import type { DoctorSummary } from "@/types/catalog";
+import { toBeijingCalendar } from "@/utils/time";
+
+interface DoctorLabels {
+    specialties: string;
+    /** Undefined when the doctor gave no start year or started this year. */
+    practiceYears: string | undefined;
+}
+
+export function useDoctorLabels(doctor: Pick<DoctorSummary, "specialties" | "practiceStartYear">): DoctorLabels {
+    const { t } = useTranslation(["catalog", "common"]);
+    const yearCount = doctor.practiceStartYear ? toBeijingCalendar(new Date()).year() - doctor.practiceStartYear : 0;
+    return {
+        specialties: doctor.specialties.map((category) => t(`common:categories.${category}`)).join(t("listSeparator")),
+        practiceYears: yearCount > 0 ? t("doctor.years", { count: yearCount }) : undefined,
+    };
+}

@@ -1,0 +1,81 @@
+import { Image } from "expo-image";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/components/button/Button";
+import { DiaryStrip } from "@/components/cards/DiaryStrip";
+import { DoctorRow } from "@/components/cards/DoctorRow";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { Card } from "@/components/layout/Card";
+import { PagedList } from "@/components/layout/PagedList";
+import { Screen } from "@/components/layout/Screen";
+import { AppText } from "@/components/text/AppText";
+import { SectionHeader } from "@/components/text/SectionHeader";
+import { useCity } from "@/hooks/useCity";
+import { useDoctors } from "@/hooks/useDoctors";
+import { useRequireAccount } from "@/hooks/useRequireAccount";
+import type { ScreenProps } from "@/navigation/types";
+import { categoryArtwork } from "@/theme/homeArtwork";
+import { CityChip } from "./components/CityChip";
+
+function ChannelIntroduction({ cityName }: { cityName: string }): ReactNode {
+    const { t } = useTranslation("catalog", { keyPrefix: "eyeSpecialists" });
+    return (
+        <View className="gap-2.5 pb-2.5">
+            <Card className="flex-row items-center gap-3.5">
+                <Image source={categoryArtwork.eye} alt="" style={{ width: 64, height: 64, borderRadius: 32 }} />
+                <View className="flex-1 gap-0.5">
+                    <AppText variant="headline">{t("lead")}</AppText>
+                    <AppText variant="footnote" color="labelSecondary">
+                        {t("text")}
+                    </AppText>
+                </View>
+            </Card>
+            <DiaryStrip title={t("diaries")} filter={{ category: "eye" }} />
+            <SectionHeader title={t("doctors", { city: cityName })} />
+        </View>
+    );
+}
+
+export function EyeSpecialistsScreen({ navigation }: ScreenProps<"EyeSpecialists">): ReactNode {
+    const { t } = useTranslation("catalog");
+    const requireAccount = useRequireAccount();
+    const city = useCity();
+    const doctorsQuery = useDoctors({ specialty: "eye", cityCode: city.code });
+
+    return (
+        <Screen title={t("eyeSpecialists.title")} headerRight={<CityChip />}>
+            <PagedList
+                query={doctorsQuery}
+                layout="grouped"
+                header={<ChannelIntroduction cityName={city.name} />}
+                renderItem={(doctor) => (
+                    <View className="px-3.5">
+                        <DoctorRow
+                            doctor={doctor}
+                            trailing={
+                                <Button
+                                    variant="tinted"
+                                    size="small"
+                                    label={t("consult")}
+                                    accessibilityLabel={t("doctor.consult", { name: doctor.name })}
+                                    onPress={() =>
+                                        requireAccount(() => navigation.navigate("Chat", { doctorId: doctor.id }))
+                                    }
+                                />
+                            }
+                        />
+                    </View>
+                )}
+                empty={
+                    <EmptyState
+                        artworkName="consultation"
+                        title={t("eyeSpecialists.emptyTitle", { city: city.name })}
+                        text={t("eyeSpecialists.emptyText")}
+                        action={{ label: t("changeCity"), onPress: () => navigation.navigate("CityPicker") }}
+                    />
+                }
+            />
+        </Screen>
+    );
+}

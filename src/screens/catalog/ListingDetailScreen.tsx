@@ -1,0 +1,118 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { DiaryStrip } from "@/components/cards/DiaryStrip";
+import { DoctorRow } from "@/components/cards/DoctorRow";
+import { InsuredBadge } from "@/components/cards/InsuredBadge";
+import { Notice } from "@/components/feedback/Notice";
+import { Icon } from "@/components/icon/Icon";
+import { Card } from "@/components/layout/Card";
+import { ICON_ROW_INSET, ListGroup } from "@/components/layout/ListGroup";
+import { ListRow } from "@/components/layout/ListRow";
+import { AppText } from "@/components/text/AppText";
+import { SectionHeader } from "@/components/text/SectionHeader";
+import { useListing } from "@/hooks/useListings";
+import type { ScreenProps } from "@/navigation/types";
+import { formatYuan } from "@/utils/money";
+import { ClinicLinkRow } from "./components/ClinicLinkRow";
+import { DetailBoundary } from "./components/DetailBoundary";
+import { DetailTitle } from "./components/DetailTitle";
+import { HeroLayout } from "./components/HeroLayout";
+import { MatchRatesCard } from "./components/MatchRatesCard";
+import { ProtectionSection } from "./components/ProtectionSection";
+import { PurchaseBar } from "./components/PurchaseBar";
+import { ShareButton } from "./components/ShareButton";
+import { TreatmentFigures } from "./components/TreatmentFigures";
+
+function InclusionsCard({ inclusions }: { inclusions: string }): ReactNode {
+    const lines = inclusions.split("\n").filter((line) => line.trim() !== "");
+    return (
+        <Card className="gap-2">
+            {lines.map((line, index) => (
+                <View key={index} className="flex-row gap-2">
+                    <Icon name="checkmark" size={18} color="success" />
+                    <AppText variant="subhead" className="flex-1">
+                        {line}
+                    </AppText>
+                </View>
+            ))}
+        </Card>
+    );
+}
+
+export function ListingDetailScreen({ route, navigation }: ScreenProps<"ListingDetail">): ReactNode {
+    const { t } = useTranslation("catalog");
+    const listingQuery = useListing(route.params.listingId);
+
+    return (
+        <DetailBoundary query={listingQuery}>
+            {(listing) => (
+                <HeroLayout
+                    title={listing.title}
+                    photoKeys={[listing.treatment.photoKey, listing.clinic.photoKey].filter(
+                        (photoKey) => photoKey !== null,
+                    )}
+                    headerRight={<ShareButton title={listing.title} path={`listings/${listing.id}`} />}
+                    footer={<PurchaseBar listing={listing} />}
+                >
+                    <DetailTitle title={listing.title} badge={listing.insured && <InsuredBadge />}>
+                        {listing.lowestRecentPrice !== null && (
+                            <View className="flex-row items-center gap-1.5">
+                                <Icon name="time-outline" size={15} color="labelSecondary" />
+                                <AppText variant="footnote" color="labelSecondary" className="flex-1">
+                                    {t("price.lowestRecent", { amount: formatYuan(listing.lowestRecentPrice) })}
+                                </AppText>
+                            </View>
+                        )}
+                    </DetailTitle>
+                    <ListGroup separatorInset={ICON_ROW_INSET}>
+                        <ClinicLinkRow clinic={listing.clinic} />
+                        <ListRow
+                            icon="book"
+                            iconColor="violet"
+                            label={listing.treatment.name}
+                            detail={t("listing.aboutTreatment")}
+                            onPress={() => navigation.navigate("TreatmentDetail", { treatmentId: listing.treatmentId })}
+                        />
+                    </ListGroup>
+                    <TreatmentFigures
+                        treatment={listing}
+                        leadingFigure={{
+                            value: t("treatment.minutes", { count: listing.durationMinutes }),
+                            label: t("treatment.procedure"),
+                        }}
+                    />
+                    <Notice tone="warning" lead={t("treatment.risks")} text={listing.risks} />
+
+                    <SectionHeader title={t("listing.included")} />
+                    <InclusionsCard inclusions={listing.inclusions} />
+
+                    {listing.doctors.length > 0 && (
+                        <>
+                            <SectionHeader title={t("listing.doctors")} />
+                            <ListGroup>
+                                {listing.doctors.map((doctor) => (
+                                    <View key={doctor.id} className="px-3.5">
+                                        <DoctorRow
+                                            doctor={doctor}
+                                            showsClinic={false}
+                                            trailing={<Icon name="chevron-forward" size={17} color="gray" />}
+                                        />
+                                    </View>
+                                ))}
+                            </ListGroup>
+                        </>
+                    )}
+
+                    <SectionHeader title={t("matchRates.title")} />
+                    <MatchRatesCard clinic={listing.clinic} />
+                    <ProtectionSection isInsured={listing.insured} />
+                    <DiaryStrip
+                        title={t("diariesTitle")}
+                        filter={{ treatmentId: listing.treatmentId, clinicId: listing.clinicId }}
+                    />
+                </HeroLayout>
+            )}
+        </DetailBoundary>
+    );
+}

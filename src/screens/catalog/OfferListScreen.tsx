@@ -1,0 +1,63 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ListingRow } from "@/components/cards/ListingRow";
+import { CompareBar } from "@/components/compare/CompareBar";
+import { CompareToggle } from "@/components/compare/CompareToggle";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { PagedList } from "@/components/layout/PagedList";
+import { Screen } from "@/components/layout/Screen";
+import { useCity } from "@/hooks/useCity";
+import { useCompareBarInset } from "@/hooks/useCompare";
+import { useListings } from "@/hooks/useListings";
+import type { ScreenProps } from "@/navigation/types";
+import { CityChip } from "./components/CityChip";
+import { NoOffersState } from "./components/NoOffersState";
+
+/** Every offer of a treatment in the current city, or every offer of one clinic or doctor. */
+export function OfferListScreen({ route }: ScreenProps<"OfferList">): ReactNode {
+    const { treatmentId, clinicId, doctorId } = route.params ?? {};
+    const { t } = useTranslation("catalog");
+    const city = useCity();
+    const compareBarInset = useCompareBarInset();
+    const isCityList = !clinicId && !doctorId;
+    const listingsQuery = useListings({
+        treatmentId,
+        clinicId,
+        doctorId,
+        cityCode: isCityList ? city.code : undefined,
+    });
+
+    return (
+        <Screen
+            background="plain"
+            title={t("offers.listTitle")}
+            subtitle={t("offers.order")}
+            headerRight={isCityList && <CityChip />}
+        >
+            <PagedList
+                query={listingsQuery}
+                layout="separated"
+                extraBottomInset={compareBarInset}
+                renderItem={(listing) => (
+                    <ListingRow
+                        listing={listing}
+                        photoSubject={treatmentId ? "clinic" : "treatment"}
+                        trailing={<CompareToggle listing={listing} />}
+                    />
+                )}
+                empty={
+                    isCityList ? (
+                        <NoOffersState />
+                    ) : (
+                        <EmptyState
+                            icon="pricetags-outline"
+                            title={t("offers.noneTitle")}
+                            text={t("offers.noneText")}
+                        />
+                    )
+                }
+            />
+            <CompareBar />
+        </Screen>
+    );
+}

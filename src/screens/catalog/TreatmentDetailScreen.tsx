@@ -1,0 +1,115 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FavouriteButton } from "@/components/button/FavouriteButton";
+import { DiaryStrip } from "@/components/cards/DiaryStrip";
+import { InsuredBadge } from "@/components/cards/InsuredBadge";
+import { PaidPricesCard } from "@/components/evidence/PaidPricesCard";
+import { Notice } from "@/components/feedback/Notice";
+import { QueryBoundary } from "@/components/feedback/QueryBoundary";
+import { ListGroup } from "@/components/layout/ListGroup";
+import { ListRow } from "@/components/layout/ListRow";
+import { AppText } from "@/components/text/AppText";
+import { SectionHeader } from "@/components/text/SectionHeader";
+import { useCity } from "@/hooks/useCity";
+import { useListings } from "@/hooks/useListings";
+import { useTreatment } from "@/hooks/useTreatments";
+import type { ScreenProps } from "@/navigation/types";
+import type { Listing } from "@/types/catalog";
+import { formatYuanRange } from "@/utils/money";
+import { AboutSection } from "./components/AboutSection";
+import { DetailBoundary } from "./components/DetailBoundary";
+import { DetailTitle } from "./components/DetailTitle";
+import { HeroLayout } from "./components/HeroLayout";
+import { NoOffersState } from "./components/NoOffersState";
+import { OfferOption } from "./components/OfferOption";
+import { PurchaseBar } from "./components/PurchaseBar";
+import { ShareButton } from "./components/ShareButton";
+import { TreatmentFigures } from "./components/TreatmentFigures";
+
+const OFFER_PREVIEW_COUNT = 5;
+const OFFER_SEPARATOR_INSET = 72;
+
+/** The default selection. The cheapest offer is first in the list, but price alone should not choose a clinic. */
+function findBestRatedOffer(offers: Listing[]): Listing | undefined {
+    return [...offers].sort((first, second) => (second.clinic.rating ?? 0) - (first.clinic.rating ?? 0))[0];
+}
+
+export function TreatmentDetailScreen({ route, navigation }: ScreenProps<"TreatmentDetail">): ReactNode {
+    const { treatmentId } = route.params;
+    const { t } = useTranslation(["catalog", "common"]);
+    const city = useCity();
+    const treatmentQuery = useTreatment(treatmentId, city.code);
+    const offersQuery = useListings({ treatmentId, cityCode: city.code, limit: OFFER_PREVIEW_COUNT });
+    const [selectedId, setSelectedId] = useState<string>();
+    const offers = offersQuery.data ?? [];
+    const selectedOffer = offers.find(({ id }) => id === selectedId) ?? findBestRatedOffer(offers);
+    const seeAllOffers = {
+        label: t("common:actions.seeAll"),
+        onPress: () => navigation.navigate("OfferList", { treatmentId }),
+    };
+
+    return (
+        <DetailBoundary query={treatmentQuery}>
+            {({ priceRange, ...treatment }) => (
+                <HeroLayout
+                    title={treatment.name}
+                    photoKeys={treatment.photoKey ? [treatment.photoKey] : []}
+                    headerRight={
+                        <>
+                            <ShareButton title={treatment.name} path={`treatments/${treatmentId}`} />
+                            <FavouriteButton type="treatment" id={treatmentId} />
+                        </>
+                    }
+                    footer={selectedOffer && <PurchaseBar listing={selectedOffer} />}
+                >
+                    <DetailTitle title={treatment.name} badge={treatment.insured && <InsuredBadge />}>
+                        <AppText variant="footnote" color="labelSecondary">
+                            {treatment.summary}
+                        </AppText>
+                    </DetailTitle>
+                    <PaidPricesCard treatmentId={treatmentId} />
+                    <TreatmentFigures
+                        treatment={treatment}
+                        leadingFigure={{
+                            value: priceRange ? formatYuanRange(priceRange.min, priceRange.max) : "–",
+                            label: t("treatment.listedPrices", { city: city.name }),
+                        }}
+                    />
+                    <Notice tone="warning" lead={t("treatment.risks")} text={treatment.risks} />
+
+                    <SectionHeader title={t("offers.title")} action={offers.length > 0 ? seeAllOffers : undefined} />
+                    <QueryBoundary query={offersQuery}>
+                        {() =>
+                            offers.length === 0 ? (
+                                <NoOffersState />
+                            ) : (
+                                <ListGroup separatorInset={OFFER_SEPARATOR_INSET}>
+                                    {offers.map((listing) => (
+                                        <OfferOption
+                                            key={listing.id}
+                                            listing={listing}
+                                            isSelected={listing === selectedOffer}
+                                            onSelect={() => setSelectedId(listing.id)}
+                                        />
+                                    ))}
+                                </ListGroup>
+                            )
+                        }
+                    </QueryBoundary>
+
+                    <AboutSection text={treatment.description} footnote={t("treatment.disclaimer")} />
+                    <ListGroup>
+                        <ListRow
+                            icon="calendar"
+                            iconColor="teal"
+                            label={t("treatment.recoveryByDay")}
+                            detail={t("treatment.recoveryByDayText")}
+                            onPress={() => navigation.navigate("RecoveryByDay", { treatmentId })}
+                        />
+                    </ListGroup>
+                    <DiaryStrip title={t("diariesTitle")} filter={{ treatmentId }} />
+                </HeroLayout>
+            )}
+        </DetailBoundary>
+    );
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/components/button/Button";
+import { Touchable } from "@/components/button/Touchable";
+import { InsuredBadge } from "@/components/cards/InsuredBadge";
+import { RatingLine } from "@/components/cards/RatingLine";
+import { Badge } from "@/components/feedback/Badge";
+import { SelectionMark } from "@/components/input/SelectionMark";
+import { RemotePhoto } from "@/components/photo/RemotePhoto";
+import { AppText } from "@/components/text/AppText";
+import { useDistance } from "@/hooks/usePosition";
+import type { Listing } from "@/types/catalog";
+import { isMatchRateLow } from "@/utils/matchRate";
+import { formatYuan } from "@/utils/money";
+
+/** One clinic's offer of a treatment, as a radio option. The selected one links to its details. */
+export function OfferOption({
+    listing,
+    isSelected,
+    onSelect,
+}: {
+    listing: Listing;
+    isSelected: boolean;
+    onSelect(): void;
+}): ReactNode {
+    const { t } = useTranslation("catalog");
+    const navigation = useNavigation();
+    const { clinic } = listing;
+    const distance = useDistance(clinic);
+    return (
+        <View className="px-3.5">
+            <Touchable
+                role="radio"
+                aria-checked={isSelected}
+                feedback="fade"
+                onPress={onSelect}
+                className="flex-row items-center gap-2.5 py-2.5"
+            >
+                <RemotePhoto
+                    photoKey={clinic.photoKey}
+                    displayWidth={64}
+                    placeholderIcon="business-outline"
+                    className="h-12 w-12 rounded-thumbnail"
+                />
+                <View className="flex-1 gap-px">
+                    <AppText variant="subhead" weight={600} numberOfLines={2}>
+                        {clinic.name}
+                    </AppText>
+                    <AppText variant="footnote" color="labelSecondary" numberOfLines={2}>
+                        {listing.title}
+                    </AppText>
+                    <RatingLine clinic={clinic} details={distance ?? clinic.district} />
+                    {clinic.priceMatchRate && isMatchRateLow(clinic.priceMatchRate) && (
+                        <AppText variant="caption1" weight={500} color="warning">
+                            {t("offers.lowPriceMatch", clinic.priceMatchRate)}
+                        </AppText>
+                    )}
+                </View>
+                <AppText variant="subhead" weight={600}>
+                    {formatYuan(listing.priceCny)}
+                </AppText>
+                <SelectionMark isSelected={isSelected} />
+            </Touchable>
+            {isSelected && (
+                <View className="-mt-1 flex-row flex-wrap items-center justify-between gap-2 pb-2.5 pl-[58px]">
+                    {listing.insured ? <InsuredBadge /> : <Badge tone="neutral" label={t("promises.noInsurance")} />}
+                    <Button
+                        variant="tinted"
+                        size="small"
+                        label={t("offers.details")}
+                        onPress={() => navigation.navigate("ListingDetail", { listingId: listing.id })}
+                    />
+                </View>
+            )}
+        </View>
+    );
+}
