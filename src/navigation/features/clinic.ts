@@ -1,3 +1,36 @@
+import { ClinicBookingsScreen } from "@/screens/clinic/ClinicBookingsScreen";
+import { ClinicDoctorsScreen } from "@/screens/clinic/ClinicDoctorsScreen";
+import { ClinicListingsScreen } from "@/screens/clinic/ClinicListingsScreen";
+import { ClinicProfileEditorScreen } from "@/screens/clinic/ClinicProfileEditorScreen";
+import { ClinicRedeemScreen } from "@/screens/clinic/ClinicRedeemScreen";
+import { ClinicStatementScreen } from "@/screens/clinic/ClinicStatementScreen";
+import { ClinicTodayScreen } from "@/screens/clinic/ClinicTodayScreen";
+import { ListingEditorScreen } from "@/screens/clinic/ListingEditorScreen";
+import { NewListingScreen } from "@/screens/clinic/NewListingScreen";
 import type { Feature } from "../feature";
 
-export const clinicFeature: Feature = { screens: {} };
+export const clinicFeature: Feature = {
+    screens: {
+        ClinicBookings: { component: ClinicBookingsScreen, path: "clinic/bookings", requiresAccount: true },
+        ClinicDoctors: { component: ClinicDoctorsScreen, path: "clinic/doctors", requiresAccount: true },
+        ClinicStatement: { component: ClinicStatementScreen, path: "clinic/statement", requiresAccount: true },
+        ClinicProfileEditor: {
+            component: ClinicProfileEditorScreen,
+            path: "clinic/profile",
+            requiresAccount: true,
+            isModal: true,
+        },
+        NewListing: { component: NewListingScreen, path: "clinic/new-listing", requiresAccount: true, isModal: true },
+        ListingEditor: {
+            component: ListingEditorScreen,
+            path: "clinic/listings/:listingId",
+            requiresAccount: true,
+            isModal: true,
+        },
+    },
+    tabs: {
+        ClinicToday: { component: ClinicTodayScreen },
+        ClinicListings: { component: ClinicListingsScreen },
+        ClinicRedeem: { component: ClinicRedeemScreen },
+    },
+};

@@ -3,4 +3,6 @@ export type ClinicParams = {
     ClinicProfileEditor: undefined;
     ClinicDoctors: undefined;
     ClinicStatement: undefined;
+    NewListing: undefined;
+    ListingEditor: { listingId: string };
 };

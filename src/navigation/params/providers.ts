@@ -1,5 +1,8 @@
 export type ProviderParams = {
     ProviderApplication: undefined;
+    ClinicApplication: undefined;
+    DoctorApplication: undefined;
     DoctorProfileEditor: undefined;
+    DoctorIdentityEditor: undefined;
     DoctorClinics: undefined;
 };

@@ -1,0 +1,162 @@
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { useCameraPermissions } from "expo-camera";
+import type { ProviderOrder } from "@/types/providers";
+import { buildPage, buildUser } from "../../../test/fixtures/accounts";
+import { buildOwnClinic, buildProviderOrder } from "../../../test/fixtures/providers";
+import { mockApi, renderApp } from "../../../test/support/renderApp";
+
+const operator = buildUser({ role: "clinic" });
+
+function listRequestBodies(url: string) {
+    return mockApi.history.post.filter((request) => request.url === url).map(({ data }) => JSON.parse(data));
+}
+
+async function renderToday({ unconfirmed = [], scheduled = [] }: Record<string, ProviderOrder[]>) {
+    mockApi.onGet("/clinic/profile").reply(200, buildOwnClinic());
+    mockApi
+        .onGet("/clinic/today")
+        .reply(200, { date: "2027-01-16", bookingCount: 8, unconfirmedCount: 2, redeemedCount: 1 });
+    mockApi.onGet("/clinic/unconfirmed-bookings").reply(200, buildPage(unconfirmed));
+    mockApi.onGet("/clinic/bookings").reply(200, buildPage(scheduled));
+    mockApi.onPost("/clinic/bookings/order-1/answer").reply(200, buildProviderOrder());
+    await renderApp({ path: "clinic/today", user: operator });
+}
+
+async function checkCode(text: string) {
+    await renderApp({ path: "clinic/redeem", user: operator });
+    await userEvent.paste(await screen.findByLabelText("Redemption code"), text);
+    await userEvent.press(screen.getByRole("button", { name: "Check code" }));
+}
+
+function mockPreview() {
+    mockApi.onPost("/clinic/redemptions/preview").reply(200, { ...buildProviderOrder(), inclusions: "Anaesthesia" });
+}
+
+describe("Today", () => {
+    it("shows a booking in Beijing time", async () => {
+        await renderToday({ unconfirmed: [buildProviderOrder()] });
+
+        expect(await screen.findByText("14:30")).toBeOnTheScreen();
+    });
+
+    it("confirms the time that the row shows", async () => {
+        const booking = buildProviderOrder();
+        await renderToday({ unconfirmed: [booking] });
+
+        await userEvent.press(await screen.findByRole("button", { name: "Confirm Wenwen’s booking" }));
+
+        expect(listRequestBodies("/clinic/bookings/order-1/answer")).toEqual([
+            { answer: "confirm", bookingAt: booking.bookingAt },
+        ]);
+    });
+
+    it("sends the operator's message with a decline", async () => {
+        await renderToday({ unconfirmed: [buildProviderOrder()] });
+        await userEvent.press(await screen.findByText("Wenwen"));
+        await userEvent.press(await screen.findByRole("button", { name: "Decline" }));
+
+        await userEvent.paste(screen.getByLabelText("Message to the patient (optional)"), "Try 16:00");
+        await userEvent.press(screen.getByRole("button", { name: "Decline booking" }));
+
+        expect(listRequestBodies("/clinic/bookings/order-1/answer")).toMatchObject([
+            { answer: "decline", reason: "Try 16:00" },
+        ]);
+    });
+
+    it("warns that a release refunds an order with an open refund request", async () => {
+        await renderToday({
+            scheduled: [buildProviderOrder({ state: "refund_requested", bookingStatus: "confirmed" })],
+        });
+        await userEvent.press(await screen.findByText("Wenwen"));
+
+        await userEvent.press(await screen.findByRole("button", { name: "Release this time" }));
+
+        expect(screen.getByText(/refunds the order in full/)).toBeOnTheScreen();
+    });
+});
+
+describe("Bookings", () => {
+    it("loads the selected day", async () => {
+        mockApi
+            .onGet("/clinic/bookings")
+            .reply(({ params }) => [200, buildPage(params.date === "2027-01-16" ? [buildProviderOrder()] : [])]);
+        await renderApp({ path: "clinic/bookings?date=2027-01-11", user: operator });
+
+        await userEvent.press(await screen.findByRole("tab", { name: "Sat 16 Jan" }));
+
+        expect(await screen.findByText("Wenwen")).toBeOnTheScreen();
+    });
+});
+
+describe("Redeem", () => {
+    beforeEach(() => jest.mocked(useCameraPermissions).mockReturnValue([{ granted: true }, jest.fn()] as never));
+
+    it("shows the balance before anything is redeemed", async () => {
+        mockPreview();
+
+        await checkCode("K7M2 9XQ4");
+
+        expect(await screen.findByText(/^Collect ¥5,800\.\s*$/)).toBeOnTheScreen();
+        expect(listRequestBodies("/clinic/redemptions")).toEqual([]);
+    });
+
+    it("redeems the normalized code", async () => {
+        mockPreview();
+        mockApi.onPost("/clinic/redemptions").reply(200, buildProviderOrder({ state: "redeemed" }));
+        await checkCode("ｋ７m2 9xq4");
+
+        await userEvent.press(await screen.findByRole("button", { name: "Redeem order" }));
+
+        expect(await screen.findByText("Order redeemed")).toBeOnTheScreen();
+        expect(listRequestBodies("/clinic/redemptions")).toEqual([{ redeemCode: "K7M29XQ4" }]);
+    });
+
+    it("spends no lookup on a code of the wrong length", async () => {
+        await checkCode("K7M2");
+
+        expect(screen.getByRole("alert")).toHaveTextContent("A code has 8 letters and digits.");
+        expect(mockApi.history.post).toEqual([]);
+    });
+
+    it("looks up a refused code once while it stays in front of the camera", async () => {
+        mockApi
+            .onPost("/clinic/redemptions/preview")
+            .reply(409, { code: "redeem_code_used", message: "Already used." });
+        await renderApp({ path: "clinic/redeem", user: operator });
+        const scanCode = () =>
+            act(async () => screen.getByTestId("camera").props.onBarcodeScanned({ data: "K7M29XQ4" }));
+        await screen.findByTestId("camera");
+
+        await scanCode();
+        await screen.findByText("Already used.");
+        await scanCode();
+
+        expect(listRequestBodies("/clinic/redemptions/preview")).toHaveLength(1);
+    });
+
+    it("offers Settings after the camera permission was refused", async () => {
+        jest.mocked(useCameraPermissions).mockReturnValue([{ granted: false, canAskAgain: false }, jest.fn()] as never);
+
+        await renderApp({ path: "clinic/redeem", user: operator });
+
+        expect(await screen.findByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
+    });
+
+    it("is disabled offline", async () => {
+        await renderApp({ path: "clinic/redeem", user: operator, isOnline: false });
+
+        await waitFor(() => expect(screen.getByRole("button", { name: "Check code" })).toBeDisabled());
+    });
+});
+
+describe("Statement", () => {
+    it("shows a refund beside its payment", async () => {
+        mockApi
+            .onGet("/clinic/statement/orders")
+            .reply(200, buildPage([buildProviderOrder({ state: "refunded", refunded: 100_000 })]));
+
+        await renderApp({ path: "clinic/statement", user: operator });
+
+        expect(await screen.findByText("Refunded −¥1,000")).toBeOnTheScreen();
+    });
+});

@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/button/Button";
+import { QueryBoundary } from "@/components/feedback/QueryBoundary";
+import { RowsSkeleton } from "@/components/feedback/Skeleton";
+import { ListGroup } from "@/components/layout/ListGroup";
+import { Sheet } from "@/components/layout/Sheet";
+import { useLastDefined } from "@/hooks/useLastDefined";
+import type { PagedQuery } from "@/hooks/usePagedQuery";
+import type { ProviderOrder } from "@/types/providers";
+import { BookingActions } from "./BookingActions";
+import { BookingBadge } from "./BookingBadge";
+import { BookingRow } from "./BookingRow";
+import { OrderDetails } from "./OrderDetails";
+
+const TIME_COLUMN_INSET = 72;
+
+interface BookingListProps {
+    query: PagedQuery<ProviderOrder>;
+    listDate: string;
+    empty: ReactNode;
+}
+
+/** A card of bookings. A row opens a sheet with the details and the possible answers. */
+export function BookingList({ query, listDate, empty }: BookingListProps): ReactNode {
+    const { t } = useTranslation("clinic");
+    const [selectedBooking, setSelectedBooking] = useState<ProviderOrder>();
+    const shownBooking = useLastDefined(selectedBooking);
+    const closeSheet = (): void => setSelectedBooking(undefined);
+
+    function renderRow(booking: ProviderOrder): ReactNode {
+        return (
+            <BookingRow
+                key={booking.id}
+                booking={booking}
+                listDate={listDate}
+                onPress={() => setSelectedBooking(booking)}
+            />
+        );
+    }
+
+    return (
+        <>
+            <QueryBoundary query={query} skeleton={<RowsSkeleton rowCount={2} />}>
+                {(bookings) =>
+                    bookings.length === 0 ? (
+                        empty
+                    ) : (
+                        <ListGroup separatorInset={TIME_COLUMN_INSET}>{bookings.map(renderRow)}</ListGroup>
+                    )
+                }
+            </QueryBoundary>
+            {query.hasNextPage && (
+                <Button
+                    variant="plain"
+                    label={t("showMore")}
+                    isLoading={query.isFetchingNextPage}
+                    onPress={query.fetchNextPage}
+                />
+            )}
+            <Sheet title={t("booking.title")} isOpen={selectedBooking !== undefined} onClose={closeSheet}>
+                {shownBooking && (
+                    <>
+                        <BookingBadge booking={shownBooking} />
+                        <OrderDetails order={shownBooking} />
+                        <BookingActions key={shownBooking.id} booking={shownBooking} onAnswered={closeSheet} />
+                    </>
+                )}
+            </Sheet>
+        </>
+    );
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/components/button/Button";
+import { Touchable } from "@/components/button/Touchable";
+import { AppText } from "@/components/text/AppText";
+import { useAnswerBooking } from "@/hooks/useClinicConsole";
+import { useDateFormat } from "@/hooks/useDateFormat";
+import type { ProviderOrder } from "@/types/providers";
+import { joinDetails } from "@/utils/text";
+import { formatBeijingDate } from "@/utils/time";
+import { getBookingStatus } from "../bookingStatus";
+import { BookingBadge } from "./BookingBadge";
+
+interface BookingRowProps {
+    booking: ProviderOrder;
+    /** The Beijing date that the list is about. A booking on another date also shows its own. */
+    listDate: string;
+    onPress(): void;
+}
+
+export function BookingRow({ booking, listDate, onPress }: BookingRowProps): ReactNode {
+    const { t } = useTranslation("clinic");
+    const { formatDate } = useDateFormat();
+    const answerBooking = useAnswerBooking();
+    const { id: orderId, bookingAt } = booking;
+    if (!bookingAt) return null;
+
+    const isRequested = getBookingStatus(booking) === "requested";
+    const buyerName = booking.buyerNickname ?? t("deletedBuyer");
+    return (
+        <View className="flex-row items-center">
+            <Touchable
+                feedback="fade"
+                onPress={onPress}
+                className="min-h-[58px] flex-1 flex-row items-center gap-2 py-2.5 pl-3.5 pr-3"
+            >
+                <View className="min-w-[50px]">
+                    <AppText
+                        variant="subhead"
+                        weight={isRequested ? 600 : 500}
+                        color={isRequested ? "label" : "labelSecondary"}
+                    >
+                        {formatDate(bookingAt, "time")}
+                    </AppText>
+                    {formatBeijingDate(bookingAt) !== listDate && (
+                        <AppText variant="caption2" color="labelSecondary">
+                            {formatDate(bookingAt, "day")}
+                        </AppText>
+                    )}
+                </View>
+                <View className="flex-1">
+                    <AppText variant="subhead" weight={600} numberOfLines={1}>
+                        {buyerName}
+                    </AppText>
+                    <AppText variant="caption1" color="labelSecondary" numberOfLines={2}>
+                        {joinDetails(booking.title, booking.doctorName)}
+                    </AppText>
+                </View>
+                {!isRequested && <BookingBadge booking={booking} />}
+            </Touchable>
+            {isRequested && (
+                <Button
+                    variant="tinted"
+                    size="medium"
+                    label={t("booking.confirm")}
+                    accessibilityLabel={t("booking.confirmFor", { name: buyerName })}
+                    isLoading={answerBooking.isPending}
+                    onPress={() => answerBooking.mutate({ orderId, bookingAt, answer: "confirm" })}
+                    className="mr-3.5"
+                />
+            )}
+        </View>
+    );
+}

@@ -1,0 +1,86 @@
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/components/button/Button";
+import { Notice } from "@/components/feedback/Notice";
+import { Icon } from "@/components/icon/Icon";
+import { Card } from "@/components/layout/Card";
+import { AppText } from "@/components/text/AppText";
+import { useRedeemOrder } from "@/hooks/useClinicConsole";
+import type { Schemas } from "@/types/api";
+import { formatYuan } from "@/utils/money";
+import { formatBeijingDate } from "@/utils/time";
+import { getCurrentDate } from "../calendar";
+import { OrderDetails } from "./OrderDetails";
+
+interface RedemptionReviewProps {
+    code: string;
+    order: Schemas["Redemption"];
+    onClose(): void;
+}
+
+/** Shows what a code would redeem, redeems it on request, and then shows the result. */
+export function RedemptionReview({ code, order, onClose }: RedemptionReviewProps): ReactNode {
+    const { t } = useTranslation(["clinic", "common"]);
+    const redeemOrder = useRedeemOrder();
+    const balance = order.amount - order.paid;
+    const isBookedForAnotherDay = order.bookingAt !== null && formatBeijingDate(order.bookingAt) !== getCurrentDate();
+    const balanceNotice =
+        balance > 0 ? (
+            <Notice
+                icon="wallet"
+                lead={t("redeem.balanceLead", { amount: formatYuan(balance) })}
+                text={t("redeem.balanceText")}
+            />
+        ) : (
+            <Notice tone="success" icon="checkmark-circle" lead={t("redeem.paidLead")} text={t("redeem.paidText")} />
+        );
+
+    if (redeemOrder.isSuccess) {
+        return (
+            <>
+                <View role="alert" className="items-center gap-1 py-4">
+                    <Icon name="checkmark-circle" size={72} color="green" />
+                    <AppText variant="title2" role="heading">
+                        {t("redeem.doneTitle")}
+                    </AppText>
+                </View>
+                <OrderDetails order={order} />
+                {balanceNotice}
+                <Button label={t("redeem.next")} onPress={onClose} />
+            </>
+        );
+    }
+    return (
+        <>
+            <OrderDetails order={order} />
+            <Card className="gap-0.5">
+                <AppText variant="footnote" color="labelSecondary">
+                    {t("redeem.inclusions")}
+                </AppText>
+                <AppText variant="subhead">{order.inclusions}</AppText>
+            </Card>
+            {balanceNotice}
+            {isBookedForAnotherDay && (
+                <Notice tone="warning" lead={t("redeem.otherDayLead")} text={t("redeem.otherDayText")} />
+            )}
+            {redeemOrder.error && <Notice tone="danger" text={redeemOrder.error.message} />}
+            <Button
+                label={t("redeem.submit")}
+                isLoading={redeemOrder.isPending}
+                onPress={() =>
+                    redeemOrder.mutate(code, {
+                        onSuccess: () => void notificationAsync(NotificationFeedbackType.Success),
+                    })
+                }
+            />
+            <Button
+                variant="plain"
+                label={t("common:actions.cancel")}
+                disabled={redeemOrder.isPending}
+                onPress={onClose}
+            />
+        </>
+    );
+}

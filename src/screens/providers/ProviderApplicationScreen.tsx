@@ -1,0 +1,105 @@
+import { useNavigation } from "@react-navigation/native";
+import { Image } from "expo-image";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { QueryBoundary } from "@/components/feedback/QueryBoundary";
+import { ICON_ROW_INSET, ListGroup } from "@/components/layout/ListGroup";
+import { ListRow } from "@/components/layout/ListRow";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { Avatar } from "@/components/photo/Avatar";
+import { AppText } from "@/components/text/AppText";
+import { GroupLabel } from "@/components/text/GroupLabel";
+import { useApplications } from "@/hooks/useProviders";
+import { artwork } from "@/theme/artwork";
+import type { Schemas } from "@/types/api";
+import { APPLICATION_ROUTES, ApplicationStatusCard } from "./components/ApplicationStatusCard";
+
+const KINDS = ["doctor", "clinic"] as const;
+const KIND_ICONS = {
+    doctor: { icon: "medkit", iconColor: "teal" },
+    clinic: { icon: "business", iconColor: "tintFill" },
+} as const;
+const STEPS = ["apply", "review", "start"] as const;
+
+function KindChoices({ kinds }: { kinds: readonly (typeof KINDS)[number][] }): ReactNode {
+    const { t } = useTranslation("providers");
+    const navigation = useNavigation();
+    return (
+        <ListGroup separatorInset={ICON_ROW_INSET}>
+            {kinds.map((kind) => (
+                <ListRow
+                    key={kind}
+                    {...KIND_ICONS[kind]}
+                    label={t(`kinds.${kind}.apply`)}
+                    detail={t(`kinds.${kind}.requirement`)}
+                    onPress={() => navigation.navigate(APPLICATION_ROUTES[kind])}
+                />
+            ))}
+        </ListGroup>
+    );
+}
+
+function Introduction(): ReactNode {
+    const { t } = useTranslation("providers");
+    return (
+        <>
+            <View className="overflow-hidden rounded-card bg-surface">
+                <Image source={artwork.consultation} alt="" style={{ height: 150 }} />
+                <View className="gap-1 p-3.5">
+                    <AppText variant="title3" role="heading">
+                        {t("join.headline")}
+                    </AppText>
+                    <AppText variant="subhead" color="labelSecondary">
+                        {t("join.text")}
+                    </AppText>
+                </View>
+            </View>
+            <KindChoices kinds={KINDS} />
+            <GroupLabel>{t("join.stepsTitle")}</GroupLabel>
+            <ListGroup separatorInset={ICON_ROW_INSET}>
+                {STEPS.map((step, index) => (
+                    <ListRow
+                        key={step}
+                        leading={<Avatar name={String(index + 1)} size={30} />}
+                        label={t(`join.steps.${step}.title`)}
+                        detail={t(`join.steps.${step}.text`)}
+                    />
+                ))}
+            </ListGroup>
+        </>
+    );
+}
+
+function ApplicationOverview({ applications }: { applications: Schemas["Applications"] }): ReactNode {
+    const submitted = KINDS.flatMap((kind) => (applications[kind] ? [{ kind, application: applications[kind] }] : []));
+    if (submitted.length === 0) return <Introduction />;
+
+    // An account may apply for the other kind only while it has no open, verified or revoked application.
+    const binding = submitted.filter(
+        ({ application }) => application.verification !== "rejected" || application.verifiedAt,
+    );
+    return (
+        <>
+            {(binding.length > 0 ? binding : submitted).map((entry) => (
+                <ApplicationStatusCard key={entry.kind} {...entry} />
+            ))}
+            {binding.length === 0 && <KindChoices kinds={KINDS.filter((kind) => !applications[kind])} />}
+        </>
+    );
+}
+
+export function ProviderApplicationScreen(): ReactNode {
+    const { t } = useTranslation("providers");
+    const applications = useApplications();
+    return (
+        <Screen title={t("join.title")}>
+            <ScrollContent onRefresh={applications.refetch}>
+                <QueryBoundary query={applications}>
+                    {(data) => <ApplicationOverview applications={data} />}
+                </QueryBoundary>
+            </ScrollContent>
+        </Screen>
+    );
+}
