@@ -12,6 +12,11 @@ export const consultationErrors = {
         en: "This doctor is no longer listed and can’t receive messages.",
         zh: "该医生已不在平台展示，无法接收消息。",
     },
+    conversation_changed: {
+        status: 409,
+        en: "A new message has arrived. Please read it first.",
+        zh: "有新消息，请先查看。",
+    },
     no_matching_doctor: {
         status: 409,
         en: "No verified doctor in your city covers these areas yet. Try other areas or another city.",

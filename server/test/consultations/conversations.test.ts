@@ -117,6 +117,29 @@ describe("GET /doctor/conversations", () => {
     });
 });
 
+describe("PUT /doctor/conversations/:id/answered-mark", () => {
+    it("removes the conversation from the unanswered list", async () => {
+        const { conversationId, doctorClient, sendAsPatient } = await createConversation();
+        const { sentAt } = await sendAsPatient("Thank you");
+
+        await doctorClient.put(`/doctor/conversations/${conversationId}/answered-mark`, { lastMessageAt: sentAt });
+
+        expect((await doctorClient.get("/doctor/conversations")).body.items).toHaveLength(0);
+    });
+
+    it("is refused after a message that the doctor has not seen", async () => {
+        const { conversationId, doctorClient, sendAsPatient } = await createConversation();
+        const { sentAt } = await sendAsPatient("Thank you");
+        await sendAsPatient("The swelling is getting worse");
+
+        const response = await doctorClient.put(`/doctor/conversations/${conversationId}/answered-mark`, {
+            lastMessageAt: sentAt,
+        });
+
+        expect(response.body.code).toBe("conversation_changed");
+    });
+});
+
 describe("blocking", () => {
     it("stops messages in both directions", async () => {
         const { patientClient, doctorUser, sendAsPatient, sendAsDoctor } = await createConversation();

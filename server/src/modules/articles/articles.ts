@@ -1,7 +1,10 @@
-import { and, eq, isNotNull } from "drizzle-orm";
+import { and, eq, isNotNull, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { prepareQuery } from "@/database/prepare-query";
+import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
-import { createTimeKeyset, mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { createPreparedKeyset, getKeysetParameters } from "@/http/prepared-keyset";
 import { selectText, type Locale } from "@/locales/locale";
 import type { Article, ArticleSummary } from "./schemas";
 import { articles, type ArticleRow } from "./tables";
@@ -29,30 +32,40 @@ function toArticleSummary(row: Pick<ArticleRow, keyof typeof summaryColumns>, lo
     };
 }
 
+const getTimeColumnName = (includeDrafts: boolean): "updatedAt" | "publishedAt" =>
+    includeDrafts ? "updatedAt" : "publishedAt";
+
+const getListQuery = prepareVariants("list_articles", (database, includeDrafts: boolean, statementName) => {
+    const keyset = createPreparedKeyset([articles[getTimeColumnName(includeDrafts)], articles.id], "newest_first");
+    return database
+        .select(summaryColumns)
+        .from(articles)
+        .where(and(includeDrafts ? undefined : isPublished, keyset.condition))
+        .orderBy(...keyset.orderBy)
+        .limit(keyset.limit)
+        .prepare(statementName);
+});
+
 /** Lists published articles by publication time, or with `includeDrafts` all articles by the latest edit. */
 export async function listArticles(
     database: Database,
     { locale, includeDrafts }: { locale: Locale; includeDrafts: boolean },
     query: PageQuery,
 ): Promise<Page<ArticleSummary>> {
-    const timeColumnName = includeDrafts ? "updatedAt" : "publishedAt";
-    const keyset = createTimeKeyset([articles[timeColumnName], articles.id], "newest_first", query.cursor);
-    const rows = await database
-        .select(summaryColumns)
-        .from(articles)
-        .where(and(includeDrafts ? undefined : isPublished, keyset.condition))
-        .orderBy(...keyset.orderBy)
-        .limit(query.limit + 1);
-    const page = toPage(rows, query.limit, (row) => [row[timeColumnName], row.id]);
+    const rows = await getListQuery(database, includeDrafts).execute(getKeysetParameters("newest_first", query));
+    const page = toPage(rows, query.limit, (row) => [row[getTimeColumnName(includeDrafts)], row.id]);
     return mapPage(page, (row) => toArticleSummary(row, locale));
 }
 
+const getDetailQuery = prepareQuery((database) =>
+    database
+        .select()
+        .from(articles)
+        .where(and(eq(articles.id, sql.placeholder("articleId")), isPublished))
+        .prepare("get_article"),
+);
+
 export async function getPublishedArticle(database: Database, articleId: string, locale: Locale): Promise<Article> {
-    const row = requireRow(
-        await database
-            .select()
-            .from(articles)
-            .where(and(eq(articles.id, articleId), isPublished)),
-    );
+    const row = requireRow(await getDetailQuery(database).execute({ articleId }));
     return { ...toArticleSummary(row, locale), body: selectText(locale, row.body, row.bodyEn) };
 }

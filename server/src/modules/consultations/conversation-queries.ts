@@ -1,10 +1,11 @@
-import { and, asc, desc, eq, getTableColumns, isNotNull, sql, type SQL } from "drizzle-orm";
+import { and, eq, getTableColumns, isNotNull, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import { MAX as MAX_UUID, NIL as MIN_UUID } from "uuid";
 import type { Database } from "@/database/client";
 import { prepareQuery } from "@/database/prepare-query";
+import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
-import { decodeCursor, mapPage, timeSortKeySchema, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { createPreparedKeyset, getKeysetParameters } from "@/http/prepared-keyset";
 import { users } from "@/modules/accounts/tables";
 import { doctors } from "@/modules/catalog/tables";
 import { toMessage } from "./messages";
@@ -98,56 +99,38 @@ export async function getConversation(
     return toConversation(requireRow(rows), reader);
 }
 
-const cursorKey = sql`(${sql.placeholder("cursorTime")}::timestamptz, ${sql.placeholder("cursorId")}::uuid)`;
-const isBeforeCursor = sql`(${conversations.lastMessageAt}, ${conversations.id}) < ${cursorKey}`;
-const ownerId = sql.placeholder("ownerId");
+const LIST_SORTS = {
+    patient: { columnName: "lastMessageAt", direction: "newest_first" },
+    all: { columnName: "lastMessageAt", direction: "newest_first" },
+    unanswered: { columnName: "unansweredSince", direction: "oldest_first" },
+} as const;
 
-const listQueries = {
-    patient: prepareQuery((database) =>
-        selectConversations(database, and(eq(conversations.userId, ownerId), isBeforeCursor))
-            .orderBy(desc(conversations.lastMessageAt), desc(conversations.id))
-            .limit(sql.placeholder("limit"))
-            .prepare("list_patient_conversations"),
-    ),
-    all: prepareQuery((database) =>
-        selectConversations(database, and(eq(conversations.doctorId, ownerId), isBeforeCursor))
-            .orderBy(desc(conversations.lastMessageAt), desc(conversations.id))
-            .limit(sql.placeholder("limit"))
-            .prepare("list_doctor_conversations"),
-    ),
-    unanswered: prepareQuery((database) =>
-        selectConversations(
-            database,
-            and(
-                eq(conversations.doctorId, ownerId),
-                isNotNull(conversations.unansweredSince),
-                sql`(${conversations.unansweredSince}, ${conversations.id}) > ${cursorKey}`,
-                isUnblocked,
-            ),
-        )
-            .orderBy(asc(conversations.unansweredSince), asc(conversations.id))
-            .limit(sql.placeholder("limit"))
-            .prepare("list_unanswered_conversations"),
-    ),
-};
+type ListName = keyof typeof LIST_SORTS;
 
-/**
- * Lists conversations that have a message. `ownerId` is a user id for `patient`, and a doctor id for `all` and `unanswered`.
- * `unanswered` is sorted by the longest wait, and the others by the newest message.
- */
+const getListQuery = prepareVariants("list_conversations", (database, list: ListName, statementName) => {
+    const { columnName, direction } = LIST_SORTS[list];
+    const keyset = createPreparedKeyset([conversations[columnName], conversations.id], direction);
+    const condition = and(
+        eq(list === "patient" ? conversations.userId : conversations.doctorId, sql.placeholder("ownerId")),
+        list === "unanswered" ? and(isNotNull(conversations.unansweredSince), isUnblocked) : undefined,
+        keyset.condition,
+    );
+    return selectConversations(database, condition)
+        .orderBy(...keyset.orderBy)
+        .limit(keyset.limit)
+        .prepare(statementName);
+});
+
+/** Lists conversations that have a message. `ownerId` is a user id for `patient`, and a doctor id for `all` and `unanswered`. */
 export async function listConversations(
     database: Database,
-    { list, ownerId }: { list: keyof typeof listQueries; ownerId: string },
+    { list, ownerId }: { list: ListName; ownerId: string },
     reader: Reader,
-    { cursor, limit }: PageQuery,
+    query: PageQuery,
 ): Promise<Page<Conversation>> {
-    const isOldestFirst = list === "unanswered";
-    const firstPageKey = isOldestFirst ? ["-infinity", MIN_UUID] : ["infinity", MAX_UUID];
-    const [cursorTime, cursorId] = cursor ? decodeCursor(cursor, timeSortKeySchema) : firstPageKey;
-    const parameters = { ownerId, viewerId: reader.viewerId, cursorTime, cursorId, limit: limit + 1 };
-    const page = toPage(await listQueries[list](database).execute(parameters), limit, ({ conversation }) => [
-        isOldestFirst ? conversation.unansweredSince : conversation.lastMessageAt,
-        conversation.id,
-    ]);
+    const { columnName, direction } = LIST_SORTS[list];
+    const parameters = { ownerId, viewerId: reader.viewerId, ...getKeysetParameters(direction, query) };
+    const rows = await getListQuery(database, list).execute(parameters);
+    const page = toPage(rows, query.limit, ({ conversation }) => [conversation[columnName], conversation.id]);
     return mapPage(page, (row) => toConversation(row, reader));
 }

@@ -5,6 +5,7 @@ import { idParameters, idSchema, instantInputSchema } from "@/http/schemas";
 import { declareAccess, getViewer } from "@/modules/accounts/access";
 import { getOwnDoctorId } from "@/modules/catalog/staff";
 import { getConversation, listConversations } from "./conversation-queries";
+import { markConversationAnswered } from "./mark-answered";
 import { listMessages } from "./messages";
 import { openConversation } from "./open-conversation";
 import { getReader } from "./reader";
@@ -129,6 +130,26 @@ conversationRoutes.openapi(
             conversationId: context.req.valid("param").id,
             viewerId: getViewer(context).id,
             sentAt: context.req.valid("json").sentAt,
+        });
+        return context.body(null, 204);
+    },
+);
+
+conversationRoutes.openapi(
+    createRoute({
+        method: "put",
+        path: "/doctor/conversations/{id}/answered-mark",
+        summary: "Remove a conversation from the unanswered list without a reply",
+        ...declareAccess("doctor"),
+        request: { params: idParameters, body: describeJsonBody(z.object({ lastMessageAt: instantInputSchema })) },
+        responses: emptyResponse,
+    }),
+    async (context) => {
+        const { database } = context.var.dependencies;
+        await markConversationAnswered(database, {
+            conversationId: context.req.valid("param").id,
+            doctorId: await getOwnDoctorId(database, getViewer(context).id),
+            lastMessageAt: context.req.valid("json").lastMessageAt,
         });
         return context.body(null, 204);
     },

@@ -1,7 +1,10 @@
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { prepareQuery } from "@/database/prepare-query";
+import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
-import { createTimeKeyset, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { createPreparedKeyset, getKeysetParameters, type SortDirection } from "@/http/prepared-keyset";
 import type { Locale } from "@/locales/locale";
 import { users } from "@/modules/accounts/tables";
 import { doctors } from "@/modules/catalog/tables";
@@ -11,65 +14,65 @@ import type { Reader } from "../reader";
 import type { DesignRequest } from "../schemas";
 import { conversations, designRequests } from "../tables";
 
-async function selectDesignRequests(
-    database: Database,
-    locale: Locale,
-    { condition, orderBy = [], limit }: { condition: SQL | undefined; orderBy?: SQL[]; limit: number },
-): Promise<DesignRequest[]> {
-    const rows = await database
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle derives the row type from the inferred builder type.
+function selectDesignRequests(database: Database, condition: SQL | undefined) {
+    return database
         .select({ request: designRequests, patient: patientColumns, doctor: consultingDoctorColumns })
         .from(designRequests)
         .innerJoin(conversations, eq(conversations.id, designRequests.conversationId))
         .innerJoin(users, eq(users.id, designRequests.userId))
         .innerJoin(doctors, eq(doctors.id, designRequests.doctorId))
-        .where(condition)
-        .orderBy(...orderBy)
-        .limit(limit);
-    return rows.map(({ request: { idempotencyKey, createdAt, ...columns }, patient, doctor }) => ({
-        ...columns,
-        patient,
-        doctor: toConsultingDoctor(doctor, locale),
-        createdAt: createdAt.toISOString(),
-    }));
+        .where(condition);
 }
+
+type DesignRequestResult = Awaited<ReturnType<typeof selectDesignRequests>>[number];
+
+function toDesignRequest({ request, patient, doctor }: DesignRequestResult, locale: Locale): DesignRequest {
+    const { idempotencyKey, createdAt, ...columns } = request;
+    return { ...columns, patient, doctor: toConsultingDoctor(doctor, locale), createdAt: createdAt.toISOString() };
+}
+
+const getDetailQuery = prepareQuery((database) => {
+    const condition = and(
+        eq(designRequests.id, sql.placeholder("requestId")),
+        isParticipant(sql.placeholder("viewerId")),
+    );
+    return selectDesignRequests(database, condition).prepare("get_design_request");
+});
 
 export async function getDesignRequest(database: Database, requestId: string, reader: Reader): Promise<DesignRequest> {
-    const condition = and(eq(designRequests.id, requestId), isParticipant(reader.viewerId));
-    return requireRow(await selectDesignRequests(database, reader.locale, { condition, limit: 1 }));
+    const rows = await getDetailQuery(database).execute({ requestId, viewerId: reader.viewerId });
+    return toDesignRequest(requireRow(rows), reader.locale);
 }
 
-async function listDesignRequests(
+const getListQuery = prepareVariants(
+    "list_design_requests",
+    (database, { isForDoctor, direction }: { isForDoctor: boolean; direction: SortDirection }, statementName) => {
+        const keyset = createPreparedKeyset([designRequests.createdAt, designRequests.id], direction);
+        const isInScope = isForDoctor
+            ? and(
+                  eq(designRequests.doctorId, sql.placeholder("doctorId")),
+                  eq(designRequests.state, sql.placeholder("state")),
+              )
+            : eq(designRequests.userId, sql.placeholder("userId"));
+        return selectDesignRequests(database, and(isInScope, keyset.condition))
+            .orderBy(...keyset.orderBy)
+            .limit(keyset.limit)
+            .prepare(statementName);
+    },
+);
+
+/** Lists a patient's requests, or a doctor's in one state. A doctor's open requests are oldest first, and all others newest first. */
+export async function listDesignRequests(
     database: Database,
-    { condition, direction }: { condition: SQL | undefined; direction: "newest_first" | "oldest_first" },
+    scope: Pick<DesignRequest, "userId"> | Pick<DesignRequest, "doctorId" | "state">,
     locale: Locale,
     query: PageQuery,
 ): Promise<Page<DesignRequest>> {
-    const keyset = createTimeKeyset([designRequests.createdAt, designRequests.id], direction, query.cursor);
-    const requests = await selectDesignRequests(database, locale, {
-        condition: and(condition, keyset.condition),
-        orderBy: keyset.orderBy,
-        limit: query.limit + 1,
-    });
-    return toPage(requests, query.limit, (request) => [request.createdAt, request.id]);
-}
-
-export function listPatientDesignRequests(
-    database: Database,
-    reader: Reader,
-    query: PageQuery,
-): Promise<Page<DesignRequest>> {
-    const condition = eq(designRequests.userId, reader.viewerId);
-    return listDesignRequests(database, { condition, direction: "newest_first" }, reader.locale, query);
-}
-
-/** Open requests are sorted by the longest wait, and the other states newest first. */
-export function listDoctorDesignRequests(
-    database: Database,
-    doctorId: string,
-    locale: Locale,
-    query: PageQuery & Pick<DesignRequest, "state">,
-): Promise<Page<DesignRequest>> {
-    const condition = and(eq(designRequests.doctorId, doctorId), eq(designRequests.state, query.state));
-    const direction = query.state === "open" ? "oldest_first" : "newest_first";
-    return listDesignRequests(database, { condition, direction }, locale, query);
+    const isForDoctor = "doctorId" in scope;
+    const direction = isForDoctor && scope.state === "open" ? "oldest_first" : "newest_first";
+    const parameters = { ...scope, ...getKeysetParameters(direction, query) };
+    const rows = await getListQuery(database, { isForDoctor, direction }).execute(parameters);
+    const page = toPage(rows, query.limit, ({ request }) => [request.createdAt, request.id]);
+    return mapPage(page, (row) => toDesignRequest(row, locale));
 }

@@ -8,7 +8,7 @@ import { getReader } from "../reader";
 import { designRequestInputSchema, designRequestSchema } from "../schemas";
 import { DESIGN_REQUEST_STATES } from "../tables";
 import { closeDesignRequest, createDesignRequest } from "./commands";
-import { getDesignRequest, listDoctorDesignRequests, listPatientDesignRequests } from "./queries";
+import { getDesignRequest, listDesignRequests } from "./queries";
 
 export const designRequestRoutes = createRouter();
 
@@ -43,8 +43,9 @@ designRequestRoutes.openapi(
     }),
     async (context) => {
         const { database } = context.var.dependencies;
+        const { viewerId, locale } = getReader(context);
         return context.json(
-            await listPatientDesignRequests(database, getReader(context), context.req.valid("query")),
+            await listDesignRequests(database, { userId: viewerId }, locale, context.req.valid("query")),
             200,
         );
     },
@@ -96,9 +97,7 @@ designRequestRoutes.openapi(
         const { database } = context.var.dependencies;
         const { viewerId, locale } = getReader(context);
         const doctorId = await getOwnDoctorId(database, viewerId);
-        return context.json(
-            await listDoctorDesignRequests(database, doctorId, locale, context.req.valid("query")),
-            200,
-        );
+        const query = context.req.valid("query");
+        return context.json(await listDesignRequests(database, { doctorId, state: query.state }, locale, query), 200);
     },
 );
