@@ -86,7 +86,7 @@ orderRoutes.openapi(
         path: "/orders/{id}/refund",
         summary: "Refund an order at once, or open a refund claim for review",
         ...declareAccess("user"),
-        request: { params: idParameters, body: { ...describeJsonBody(refundInputSchema), required: false } },
+        request: { params: idParameters, body: describeJsonBody(refundInputSchema) },
         responses: describeJsonResponse(orderSchema),
     }),
     async (context) => {

@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Notice } from "@/components/feedback/Notice";
+import { QueryBoundary } from "@/components/feedback/QueryBoundary";
+import { DetailSkeleton } from "@/components/feedback/Skeleton";
+import { Screen } from "@/components/layout/Screen";
+import { useListing } from "@/hooks/useListings";
+import { useCheckout } from "@/hooks/usePayment";
+import type { ScreenProps } from "@/navigation/types";
+import type { OrderInput } from "@/types/orders";
+import { isClientError } from "@/utils/apiError";
+import { CheckoutForm } from "./components/CheckoutForm";
+
+export function CheckoutScreen({ route, navigation }: ScreenProps<"Checkout">): ReactNode {
+    const { t } = useTranslation("orders");
+    const listingQuery = useListing(route.params.listingId);
+    const checkout = useCheckout();
+    const errorNotice = checkout.error && <Notice tone="danger" text={checkout.error.message} className="mx-4 mb-2.5" />;
+
+    function submitOrder(input: OrderInput): void {
+        checkout.mutate(input, {
+            onSuccess: (order) => navigation.replace("OrderDetail", { orderId: order.id }),
+            // A refusal can mean that the price, the doctors or the availability changed.
+            onError: () => void listingQuery.refetch(),
+        });
+    }
+
+    if (!listingQuery.data || isClientError(listingQuery.error)) {
+        return (
+            <Screen title={t("checkout.title")}>
+                {errorNotice}
+                <QueryBoundary query={listingQuery} skeleton={<DetailSkeleton />}>
+                    {() => null}
+                </QueryBoundary>
+            </Screen>
+        );
+    }
+    return (
+        <CheckoutForm
+            listing={listingQuery.data}
+            initialDoctorId={route.params.doctorId}
+            errorNotice={errorNotice}
+            isSubmitting={checkout.isPending}
+            onSubmit={submitOrder}
+        />
+    );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/button/Button";
+import { ActionBar } from "@/components/layout/ActionBar";
+import { useConfirm } from "@/hooks/useConfirm";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { useCancelOrder } from "@/hooks/useOrders";
+import { usePayOrder } from "@/hooks/usePayment";
+import type { Order } from "@/types/orders";
+import { formatYuan } from "@/utils/money";
+
+export function PaymentActions({ order }: { order: Order }): ReactNode {
+    const { t } = useTranslation("orders");
+    const isOnline = useIsOnline();
+    const confirm = useConfirm();
+    const payOrder = usePayOrder(order.id);
+    const cancelOrder = useCancelOrder(order.id);
+
+    async function confirmCancellation(): Promise<void> {
+        const isConfirmed = await confirm({
+            title: t("payment.cancelTitle"),
+            message: t("payment.cancelText"),
+            confirmLabel: t("payment.cancel"),
+            cancelLabel: t("actions.keepOrder"),
+            isDestructive: true,
+        });
+        if (isConfirmed) cancelOrder.mutate();
+    }
+
+    return (
+        <ActionBar>
+            <Button
+                variant="gray"
+                label={t("payment.cancel")}
+                disabled={!isOnline || payOrder.isPending}
+                isLoading={cancelOrder.isPending}
+                onPress={confirmCancellation}
+            />
+            <Button
+                icon="lock-closed"
+                label={t("payment.pay", { amount: formatYuan(order.onlineAmount) })}
+                disabled={!isOnline || cancelOrder.isPending}
+                isLoading={payOrder.isPending}
+                onPress={payOrder.mutate}
+                className="flex-1"
+            />
+        </ActionBar>
+    );
+}
