@@ -15,7 +15,10 @@ function formatBeijingInput(hourCount: number) {
     return new Date(Date.now() + (hourCount + 8) * HOUR_MS).toISOString().slice(0, 16);
 }
 
-test("acceptance check 4: buying an insured listing yields a paid order, a code and an active policy", async ({ api, openApp }) => {
+test("acceptance check 4: buying an insured listing yields a paid order, a code and an active policy", async ({
+    api,
+    openApp,
+}) => {
     const account = await api.signInByPhone(createPhoneNumber());
     const page = await openApp(`/checkout/${(await findInsuredListing(api)).id}`, { account });
 
@@ -28,7 +31,9 @@ test("acceptance check 4: buying an insured listing yields a paid order, a code 
 
     await expect(page.getByText(CODE_PATTERN)).toBeVisible();
     await expect(page.getByText("Active", { exact: true })).toBeVisible();
-    expect((await account.get("/orders")).items).toMatchObject([{ state: "paid", insurancePolicy: { state: "active" } }]);
+    expect((await account.get("/orders")).items).toMatchObject([
+        { state: "paid", insurancePolicy: { state: "active" } },
+    ]);
 });
 
 test("acceptance check 5: a refund before booking is immediate and voids the policy", async ({ api, openApp }) => {

@@ -5,7 +5,8 @@ type PathResolver = Exclude<ScreenCase["path"], string>;
 
 const getCheckoutPath: PathResolver = async ({ api }) => `/checkout/${(await findInsuredListing(api)).id}`;
 
-const getBookingPath: PathResolver = async ({ api, account }) => `/orders/${(await createPaidOrder(api, account)).id}/booking`;
+const getBookingPath: PathResolver = async ({ api, account }) =>
+    `/orders/${(await createPaidOrder(api, account)).id}/booking`;
 
 function createOrderCase(name: string, state: string): ScreenCase {
     return {
@@ -42,7 +43,12 @@ export const orderScreens: ScreenCase[] = [
         login: "new",
         path: getBookingPath,
         async prepare(page) {
-            await page.getByRole("tablist").last().getByRole("tab", { name: /free|余/ }).nth(3).click();
+            await page
+                .getByRole("tablist")
+                .last()
+                .getByRole("tab", { name: /free|余/ })
+                .nth(3)
+                .click();
             await page.getByRole("radio", { disabled: false }).nth(4).click();
         },
     },

@@ -8,7 +8,13 @@ const TAKEN_TIME = "2099-01-17T01:00:00.000Z";
 
 const days = [
     { date: "2099-01-16", slots: [] },
-    { date: "2099-01-17", slots: [{ startsAt: TAKEN_TIME, isFree: false }, { startsAt: FREE_TIME, isFree: true }] },
+    {
+        date: "2099-01-17",
+        slots: [
+            { startsAt: TAKEN_TIME, isFree: false },
+            { startsAt: FREE_TIME, isFree: true },
+        ],
+    },
 ];
 
 async function openPicker() {
@@ -25,7 +31,9 @@ async function enterOtherTime(time: string) {
 }
 
 it("books the selected time and returns to the order", async () => {
-    mockApi.onPut("/orders/order-1/booking", { bookingAt: FREE_TIME }).reply(200, buildOrder({ state: "booked", bookingAt: FREE_TIME, bookingStatus: "requested" }));
+    mockApi
+        .onPut("/orders/order-1/booking", { bookingAt: FREE_TIME })
+        .reply(200, buildOrder({ state: "booked", bookingAt: FREE_TIME, bookingStatus: "requested" }));
     await openPicker();
 
     await userEvent.press(screen.getByRole("radio", { name: "14:30" }));

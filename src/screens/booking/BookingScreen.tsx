@@ -51,7 +51,9 @@ export function BookingScreen({ route, navigation }: ScreenProps<"Booking">): Re
                 <EmptyState
                     icon="calendar-outline"
                     title={t("booking.closedTitle")}
-                    text={t(order.state === "booked" ? "refund.lastDayText" : "booking.closedText", { state: t(`states.${order.state}`) })}
+                    text={t(order.state === "booked" ? "refund.lastDayText" : "booking.closedText", {
+                        state: t(`states.${order.state}`),
+                    })}
                     action={{ label: t("booking.backToOrder"), onPress: navigation.goBack }}
                 />
             </Screen>
@@ -63,7 +65,11 @@ export function BookingScreen({ route, navigation }: ScreenProps<"Booking">): Re
             <View className="flex-1 gap-2.5">
                 {bookingAt && <RefundWindowNotice bookingAt={bookingAt} />}
                 <Button
-                    label={bookingAt ? t("booking.submit", { time: formatDate(bookingAt, "dateTime") }) : t("booking.selectTime")}
+                    label={
+                        bookingAt
+                            ? t("booking.submit", { time: formatDate(bookingAt, "dateTime") })
+                            : t("booking.selectTime")
+                    }
                     disabled={!bookingAt || !isOnline}
                     isLoading={bookOrder.isPending}
                     onPress={submitBooking}
@@ -92,7 +98,11 @@ export function BookingScreen({ route, navigation }: ScreenProps<"Booking">): Re
                     </ScrollContent>
                 )}
             </QueryBoundary>
-            <OtherTimeSheet isOpen={isOtherTimeOpen} onSelect={setBookingAt} onClose={() => setIsOtherTimeOpen(false)} />
+            <OtherTimeSheet
+                isOpen={isOtherTimeOpen}
+                onSelect={setBookingAt}
+                onClose={() => setIsOtherTimeOpen(false)}
+            />
         </Screen>
     );
 }

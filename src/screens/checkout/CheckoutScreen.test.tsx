@@ -41,7 +41,9 @@ it("shows the order with its code after a successful payment", async () => {
 
 it("sends the displayed amounts with the chosen option and doctor", async () => {
     mockPaymentResult(buildOrder());
-    await openCheckout({ listing: buildListing({ doctors: [buildDoctor(), buildDoctor({ id: "doctor-2", name: "Lu Wen" })] }) });
+    await openCheckout({
+        listing: buildListing({ doctors: [buildDoctor(), buildDoctor({ id: "doctor-2", name: "Lu Wen" })] }),
+    });
 
     await userEvent.press(screen.getByRole("radio", { name: /Full price/ }));
     await userEvent.press(screen.getByRole("radio", { name: /Lu Wen/ }));

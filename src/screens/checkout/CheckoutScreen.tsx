@@ -15,7 +15,9 @@ export function CheckoutScreen({ route, navigation }: ScreenProps<"Checkout">): 
     const { t } = useTranslation("orders");
     const listingQuery = useListing(route.params.listingId);
     const checkout = useCheckout();
-    const errorNotice = checkout.error && <Notice tone="danger" text={checkout.error.message} className="mx-4 mb-2.5" />;
+    const errorNotice = checkout.error && (
+        <Notice tone="danger" text={checkout.error.message} className="mx-4 mb-2.5" />
+    );
 
     function submitOrder(input: OrderInput): void {
         checkout.mutate(input, {

@@ -30,7 +30,11 @@ export function OrderDetailScreen({ route, navigation }: ScreenProps<"OrderDetai
     );
 
     return (
-        <Screen title={t("detail.title")} headerRight={chatButton} footer={query.data && <OrderActions order={query.data} />}>
+        <Screen
+            title={t("detail.title")}
+            headerRight={chatButton}
+            footer={query.data && <OrderActions order={query.data} />}
+        >
             <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
                 {(order) => (
                     <ScrollContent onRefresh={query.refetch}>

@@ -55,7 +55,9 @@ describe("the order screen", () => {
     });
 
     it("shows the appointment in Beijing time", async () => {
-        await openOrder(buildOrder({ state: "booked", bookingAt: "2099-01-16T22:30:00-08:00", bookingStatus: "confirmed" }));
+        await openOrder(
+            buildOrder({ state: "booked", bookingAt: "2099-01-16T22:30:00-08:00", bookingStatus: "confirmed" }),
+        );
 
         expect(screen.getByText("Sat 17 Jan, 14:30")).toBeOnTheScreen();
     });
@@ -93,7 +95,14 @@ describe("the order screen", () => {
     });
 
     it("says when a refund's transfer has failed", async () => {
-        const transfer = { id: "transfer-1", claimId: null, type: "refund", state: "failed", amount: 100_000, completedAt: null } as const;
+        const transfer = {
+            id: "transfer-1",
+            claimId: null,
+            type: "refund",
+            state: "failed",
+            amount: 100_000,
+            completedAt: null,
+        } as const;
         await openOrder(buildOrder({ state: "refunded", refundMode: "unavailable", transfers: [transfer] }));
 
         expect(screen.getByText(/The transfer didn’t go through/)).toBeOnTheScreen();
@@ -106,7 +115,9 @@ describe("the order screen", () => {
     });
 
     it("shows the outcome of a pending payment on return to the app", async () => {
-        const pendingOrder = buildUnpaidOrder({ payment: { state: "pending", paymentUrl: "https://pay.example.test/1" } });
+        const pendingOrder = buildUnpaidOrder({
+            payment: { state: "pending", paymentUrl: "https://pay.example.test/1" },
+        });
         mockApi.onPost("/orders/order-1/reconciliation").reply(200, pendingOrder);
         await openOrder(pendingOrder);
         await act(async () => focusManager.setFocused(false));
@@ -118,7 +129,9 @@ describe("the order screen", () => {
     });
 
     it("cancels an unpaid order", async () => {
-        mockApi.onPost("/orders/order-1/cancellation").reply(200, buildUnpaidOrder({ state: "cancelled", paymentDeadline: null }));
+        mockApi
+            .onPost("/orders/order-1/cancellation")
+            .reply(200, buildUnpaidOrder({ state: "cancelled", paymentDeadline: null }));
         await openOrder(buildUnpaidOrder());
 
         await userEvent.press(screen.getByRole("button", { name: "Cancel order" }));

@@ -31,7 +31,13 @@ export function OtherTimeSheet({ isOpen, onSelect, onClose }: OtherTimeSheetProp
             <AppText variant="subhead" color="labelSecondary">
                 {t("booking.otherTimeText")}
             </AppText>
-            <DateTimeInput mode="datetime" label={t("booking.otherTimeInput")} value={time} minimumDate={new Date(currentTime)} onChange={setTime} />
+            <DateTimeInput
+                mode="datetime"
+                label={t("booking.otherTimeInput")}
+                value={time}
+                minimumDate={new Date(currentTime)}
+                onChange={setTime}
+            />
             <FieldMessage error={isFuture ? undefined : t("booking.pastTime")} hint={t("beijingTime")} />
             <Button label={t("booking.useTime")} disabled={!isFuture} onPress={selectTime} />
         </Sheet>

@@ -36,7 +36,13 @@ function SlotButton({ slot, isSelected, onPress }: { slot: Slot; isSelected: boo
                 onPress={onPress}
                 className={clsx("min-h-11 items-center justify-center rounded-notice", className)}
             >
-                <AppText variant="subhead" color={color} weight={weight} style={{ textDecorationLine }} maxFontSizeMultiplier={1.4}>
+                <AppText
+                    variant="subhead"
+                    color={color}
+                    weight={weight}
+                    style={{ textDecorationLine }}
+                    maxFontSizeMultiplier={1.4}
+                >
                     {formatDate(slot.startsAt, "time")}
                 </AppText>
             </Touchable>
@@ -63,7 +69,12 @@ export function SlotGrid({ slots, value, onChange }: SlotGridProps): ReactNode {
                 <GroupLabel>{t(`booking.${name}`)}</GroupLabel>
                 <View role="radiogroup" aria-label={t(`booking.${name}`)} className="-m-1 flex-row flex-wrap">
                     {periodSlots.map((slot) => (
-                        <SlotButton key={slot.startsAt} slot={slot} isSelected={slot.startsAt === value} onPress={() => onChange(slot.startsAt)} />
+                        <SlotButton
+                            key={slot.startsAt}
+                            slot={slot}
+                            isSelected={slot.startsAt === value}
+                            onPress={() => onChange(slot.startsAt)}
+                        />
                     ))}
                 </View>
             </Fragment>

@@ -16,7 +16,10 @@ export function SlotPicker({ days, value, onChange }: SlotPickerProps): ReactNod
     const { t } = useTranslation("orders");
     // Opens on the first free day after today, because a booking for today forgoes the automatic refund.
     const [dayIndex, setDayIndex] = useState(() =>
-        Math.max(0, days.findIndex((day, index) => index > 0 && day.slots.some(({ isFree }) => isFree))),
+        Math.max(
+            0,
+            days.findIndex((day, index) => index > 0 && day.slots.some(({ isFree }) => isFree)),
+        ),
     );
     const slots = days[dayIndex]?.slots ?? [];
 

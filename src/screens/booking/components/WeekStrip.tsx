@@ -65,12 +65,31 @@ export function WeekStrip({ days, selectedIndex, onSelect }: WeekStripProps): Re
                 <AppText variant="headline" role="heading" className="flex-1">
                     {selectedDay && formatDate(parseBeijingTime(selectedDay.date), "monthYear")}
                 </AppText>
-                <IconButton icon="chevron-back" label={t("booking.previousWeek")} variant="plain" color="tint" disabled={startIndex === 0} onPress={() => onSelect(startIndex - DAYS_PER_WEEK)} />
-                <IconButton icon="chevron-forward" label={t("booking.nextWeek")} variant="plain" color="tint" disabled={endIndex >= days.length} onPress={() => onSelect(endIndex)} />
+                <IconButton
+                    icon="chevron-back"
+                    label={t("booking.previousWeek")}
+                    variant="plain"
+                    color="tint"
+                    disabled={startIndex === 0}
+                    onPress={() => onSelect(startIndex - DAYS_PER_WEEK)}
+                />
+                <IconButton
+                    icon="chevron-forward"
+                    label={t("booking.nextWeek")}
+                    variant="plain"
+                    color="tint"
+                    disabled={endIndex >= days.length}
+                    onPress={() => onSelect(endIndex)}
+                />
             </View>
             <View role="tablist" className="flex-row">
                 {days.slice(startIndex, endIndex).map((day, offset) => (
-                    <DayButton key={day.date} day={day} isSelected={day === selectedDay} onPress={() => onSelect(startIndex + offset)} />
+                    <DayButton
+                        key={day.date}
+                        day={day}
+                        isSelected={day === selectedDay}
+                        onPress={() => onSelect(startIndex + offset)}
+                    />
                 ))}
             </View>
         </View>

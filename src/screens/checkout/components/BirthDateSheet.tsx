@@ -45,7 +45,12 @@ export function BirthDateSheet({ isOpen, onClose }: { isOpen: boolean; onClose()
                 maximumDate={latestDate}
                 onChange={setBirthDate}
             />
-            <Button label={t("birthDate.save")} disabled={!birthDate} isLoading={updateAccount.isPending} onPress={saveBirthDate} />
+            <Button
+                label={t("birthDate.save")}
+                disabled={!birthDate}
+                isLoading={updateAccount.isPending}
+                onPress={saveBirthDate}
+            />
         </Sheet>
     );
 }

@@ -4,11 +4,11 @@ import { View } from "react-native";
 import { Card } from "@/components/layout/Card";
 import { RemotePhoto } from "@/components/photo/RemotePhoto";
 import { AppText } from "@/components/text/AppText";
-import type { Schemas } from "@/types/api";
+import type { Listing } from "@/types/catalog";
 import { formatYuan } from "@/utils/money";
 import { joinDetails } from "@/utils/text";
 
-export function ListingCard({ listing, doctorName }: { listing: Schemas["Listing"]; doctorName?: string }): ReactNode {
+export function ListingCard({ listing, doctorName }: { listing: Listing; doctorName?: string }): ReactNode {
     const { t } = useTranslation("orders");
     return (
         <Card className="flex-row items-center gap-3">

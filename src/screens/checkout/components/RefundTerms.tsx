@@ -20,7 +20,13 @@ export function RefundTerms({ deposit }: { deposit?: number }): ReactNode {
             <GroupLabel>{t("terms.title")}</GroupLabel>
             <ListGroup separatorInset={ICON_ROW_INSET}>
                 {TERMS.map(({ name, icon, iconColor }) => (
-                    <ListRow key={name} icon={icon} iconColor={iconColor} label={t(`terms.${name}.when`)} value={t(`terms.${name}.result`)} />
+                    <ListRow
+                        key={name}
+                        icon={icon}
+                        iconColor={iconColor}
+                        label={t(`terms.${name}.when`)}
+                        value={t(`terms.${name}.result`)}
+                    />
                 ))}
             </ListGroup>
             {deposit !== undefined && (

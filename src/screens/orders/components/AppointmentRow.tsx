@@ -21,7 +21,9 @@ export function AppointmentRow({ order }: { order: Order }): ReactNode {
                 <AppText variant="caption1" color="labelSecondary">
                     {joinDetails(t("detail.appointment"), bookingAt && t("beijingTime"))}
                 </AppText>
-                <AppText variant="headline">{bookingAt ? formatDate(bookingAt, "dateTime") : t("detail.notBooked")}</AppText>
+                <AppText variant="headline">
+                    {bookingAt ? formatDate(bookingAt, "dateTime") : t("detail.notBooked")}
+                </AppText>
                 {bookingStatus && (
                     <Badge
                         label={t(`detail.bookingStatus.${bookingStatus}`)}

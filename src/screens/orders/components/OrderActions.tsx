@@ -15,18 +15,36 @@ function MainAction({ order }: { order: Order }): ReactNode {
 
     function selectAction(): ButtonProps {
         if (order.state === "paid") {
-            return { variant: "filled", icon: "calendar", label: t("actions.book"), onPress: () => navigation.navigate("Booking", { orderId }) };
+            return {
+                variant: "filled",
+                icon: "calendar",
+                label: t("actions.book"),
+                onPress: () => navigation.navigate("Booking", { orderId }),
+            };
         }
         if (openClaim) {
-            return { label: t("actions.viewClaim"), onPress: () => navigation.navigate("ClaimDetail", { claimId: openClaim.id }) };
+            return {
+                label: t("actions.viewClaim"),
+                onPress: () => navigation.navigate("ClaimDetail", { claimId: openClaim.id }),
+            };
         }
         if (order.canClaimCompensation) {
-            return { label: t("actions.claim"), onPress: () => navigation.navigate("ClaimForm", { orderId, type: "compensation" }) };
+            return {
+                label: t("actions.claim"),
+                onPress: () => navigation.navigate("ClaimForm", { orderId, type: "compensation" }),
+            };
         }
         if (order.state === "booked") {
-            return { icon: "location", label: t("actions.viewClinic"), onPress: () => navigation.navigate("ClinicDetail", { clinicId: order.clinicId }) };
+            return {
+                icon: "location",
+                label: t("actions.viewClinic"),
+                onPress: () => navigation.navigate("ClinicDetail", { clinicId: order.clinicId }),
+            };
         }
-        return { label: t("actions.viewOffers"), onPress: () => navigation.navigate("TreatmentDetail", { treatmentId: order.treatmentId }) };
+        return {
+            label: t("actions.viewOffers"),
+            onPress: () => navigation.navigate("TreatmentDetail", { treatmentId: order.treatmentId }),
+        };
     }
 
     return <Button variant="tinted" className="flex-auto" {...selectAction()} />;

@@ -13,8 +13,12 @@ export function OrderAmounts({ order }: { order: Order }): ReactNode {
     const isBalanceDue = balance > 0 && !order.redeemedAt && state !== "refunded" && state !== "cancelled";
     return (
         <ListGroup>
-            {!isBalanceDue && paid !== order.amount && <KeyValueRow label={t("amounts.price")} value={formatYuan(order.amount)} />}
-            {state === "pending_payment" && balance > 0 && <KeyValueRow label={t("checkout.dueNow")} value={formatYuan(order.onlineAmount)} />}
+            {!isBalanceDue && paid !== order.amount && (
+                <KeyValueRow label={t("amounts.price")} value={formatYuan(order.amount)} />
+            )}
+            {state === "pending_payment" && balance > 0 && (
+                <KeyValueRow label={t("checkout.dueNow")} value={formatYuan(order.onlineAmount)} />
+            )}
             {paid > 0 && <KeyValueRow label={t(`amounts.paid.${order.paymentOption}`)} value={formatYuan(paid)} />}
             {isBalanceDue && <KeyValueRow label={t("amounts.balance")} value={formatYuan(balance)} />}
             {refunded > 0 && <KeyValueRow label={t("amounts.refunded")} value={formatYuan(refunded)} />}
@@ -23,7 +27,12 @@ export function OrderAmounts({ order }: { order: Order }): ReactNode {
                 <KeyValueRow
                     label={t("amounts.policy")}
                     value={policy.policyNo}
-                    trailing={<Badge label={t(`amounts.policyStates.${policy.state}`)} tone={policy.state === "active" ? "success" : "neutral"} />}
+                    trailing={
+                        <Badge
+                            label={t(`amounts.policyStates.${policy.state}`)}
+                            tone={policy.state === "active" ? "success" : "neutral"}
+                        />
+                    }
                 />
             )}
             {!order.insured && <KeyValueRow label={t("amounts.policy")} value={t("amounts.noPolicy")} />}

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ClaimStateBadge } from "@/components/feedback/ClaimStateBadge";
 import { ICON_ROW_INSET, ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
 import { GroupLabel } from "@/components/text/GroupLabel";
@@ -33,12 +32,16 @@ export function OrderClaims({ order }: { order: Order }): ReactNode {
                         icon="document-text"
                         iconColor="gray"
                         label={t(`claims.types.${claim.type}`)}
-                        detail={joinDetails(formatYuan(claim.amount ?? claim.requestedAmount), formatDate(claim.createdAt, "day"))}
-                        trailing={<ClaimStateBadge state={claim.state} />}
+                        detail={joinDetails(
+                            formatYuan(claim.amount ?? claim.requestedAmount),
+                            formatDate(claim.createdAt, "day"),
+                        )}
                         onPress={() => navigation.navigate("ClaimDetail", { claimId: claim.id })}
                     />
                 ))}
-                {isCovered && <ListRow icon="shield-checkmark" iconColor="green" label={t("claims.covered")} detail={coverage} />}
+                {isCovered && (
+                    <ListRow icon="shield-checkmark" iconColor="green" label={t("claims.covered")} detail={coverage} />
+                )}
             </ListGroup>
         </>
     );

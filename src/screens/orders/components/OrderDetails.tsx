@@ -28,14 +28,20 @@ export function OrderDetails({ order }: { order: Order }): ReactNode {
                     icon="location"
                     label={clinic.name}
                     detail={clinic.isListed ? clinic.address : t("detail.unlisted")}
-                    onPress={clinic.isListed ? () => navigation.navigate("ClinicDetail", { clinicId: clinic.id }) : undefined}
+                    onPress={
+                        clinic.isListed ? () => navigation.navigate("ClinicDetail", { clinicId: clinic.id }) : undefined
+                    }
                 />
                 {doctor && (
                     <ListRow
                         leading={<Avatar name={doctor.name} photoKey={doctor.photoKey} size={30} />}
                         label={t("doctorName", { name: doctor.name })}
                         detail={doctor.isListed ? undefined : t("detail.unlisted")}
-                        onPress={doctor.isListed ? () => navigation.navigate("DoctorDetail", { doctorId: doctor.id }) : undefined}
+                        onPress={
+                            doctor.isListed
+                                ? () => navigation.navigate("DoctorDetail", { doctorId: doctor.id })
+                                : undefined
+                        }
                     />
                 )}
                 <ListRow icon="list" iconColor="teal" label={t("detail.inclusions")} detail={order.inclusions} />

@@ -18,8 +18,18 @@ export function OrderFollowUp({ order: { id: orderId, feedback } }: { order: Ord
                 value={feedback ? t("followUp.rating", { rating: feedback.rating }) : undefined}
                 onPress={() => navigation.navigate("Feedback", { orderId })}
             />
-            <ListRow icon="medkit" iconColor="teal" label={t("followUp.aftercare")} onPress={() => navigation.navigate("Aftercare", { orderId })} />
-            <ListRow icon="book" iconColor="violet" label={t("followUp.diary")} onPress={() => navigation.navigate("DiaryEditor", { orderId })} />
+            <ListRow
+                icon="medkit"
+                iconColor="teal"
+                label={t("followUp.aftercare")}
+                onPress={() => navigation.navigate("Aftercare", { orderId })}
+            />
+            <ListRow
+                icon="book"
+                iconColor="violet"
+                label={t("followUp.diary")}
+                onPress={() => navigation.navigate("DiaryEditor", { orderId })}
+            />
         </ListGroup>
     );
 }

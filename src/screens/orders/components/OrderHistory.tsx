@@ -22,7 +22,12 @@ export function OrderHistory({ events }: { events: Order["timeline"] }): ReactNo
                     return (
                         <View key={id} accessible className="flex-row gap-3">
                             <View className="items-center">
-                                <View className={clsx("mt-[5px] h-2.5 w-2.5 rounded-full", index === 0 ? "bg-tint" : "bg-gray")} />
+                                <View
+                                    className={clsx(
+                                        "mt-[5px] h-2.5 w-2.5 rounded-full",
+                                        index === 0 ? "bg-tint" : "bg-gray",
+                                    )}
+                                />
                                 {!isOldest && <View className="mt-1 w-px flex-1 bg-separator" />}
                             </View>
                             <View className={clsx("flex-1", !isOldest && "pb-3")}>

@@ -22,7 +22,9 @@ function EndedBookingNotice({ order }: { order: Order }): ReactNode {
     const { t } = useTranslation("orders");
     const { type, reason } = order.timeline.at(-1) ?? {};
     if (type !== "booking_declined" && type !== "booking_released" && type !== "booking_expired") return null;
-    return <Notice tone="warning" lead={t(`detail.endedBooking.${type}`)} text={reason || t("detail.endedBooking.text")} />;
+    return (
+        <Notice tone="warning" lead={t(`detail.endedBooking.${type}`)} text={reason || t("detail.endedBooking.text")} />
+    );
 }
 
 export function OrderNotices({ order }: { order: Order }): ReactNode {

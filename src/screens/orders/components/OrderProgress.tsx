@@ -14,7 +14,9 @@ interface Step {
 
 /** Returns the four regular steps, or, for an order that left that path, the steps it reached and its current state. */
 function listSteps({ state, timeline, createdAt, paidAt, bookingAt, redeemedAt }: Order): Step[] {
-    const bookingEvent = timeline.filter(({ type }) => type === "booking_requested" || type === "booking_rescheduled").at(-1);
+    const bookingEvent = timeline
+        .filter(({ type }) => type === "booking_requested" || type === "booking_rescheduled")
+        .at(-1);
     const steps: Step[] = [
         { name: "ordered", reachedAt: createdAt },
         { name: "paid", reachedAt: paidAt },
@@ -61,11 +63,18 @@ export function OrderProgress({ order }: { order: Order }): ReactNode {
                             </View>
                             <Connector step={nextStep} />
                         </View>
-                        <AppText variant="caption1" weight={isCurrent ? 600 : 500} color={isCurrent ? "tint" : "label"} maxFontSizeMultiplier={1.2}>
+                        <AppText
+                            variant="caption1"
+                            weight={isCurrent ? 600 : 500}
+                            color={isCurrent ? "tint" : "label"}
+                            maxFontSizeMultiplier={1.2}
+                        >
                             {t(`steps.${name}`)}
                         </AppText>
                         <AppText variant="caption2" color="labelSecondary" maxFontSizeMultiplier={1.2}>
-                            {reachedAt ? formatDate(reachedAt, "day") : t(name === "redeemed" ? "steps.atVisit" : "steps.notYet")}
+                            {reachedAt
+                                ? formatDate(reachedAt, "day")
+                                : t(name === "redeemed" ? "steps.atVisit" : "steps.notYet")}
                         </AppText>
                     </View>
                 );

@@ -63,7 +63,11 @@ export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
                         label={t(isUnconfirmed ? "list.unconfirmed" : `states.${order.state}`)}
                         tone={isUnconfirmed ? "info" : STATE_TONES[order.state]}
                     />
-                    <AppText variant="footnote" weight={500} color={order.group === "upcoming" ? "label" : "labelSecondary"}>
+                    <AppText
+                        variant="footnote"
+                        weight={500}
+                        color={order.group === "upcoming" ? "label" : "labelSecondary"}
+                    >
                         {describeNextStep()}
                     </AppText>
                 </View>

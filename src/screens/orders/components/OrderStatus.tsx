@@ -30,7 +30,12 @@ function StatusBlock({ icon, tone, title, text }: StatusBlockProps): ReactNode {
             <AppText variant="title3" role="heading" className="text-center">
                 {title}
             </AppText>
-            <AppText variant="footnote" color="labelSecondary" className="text-center" style={{ fontVariant: ["tabular-nums"] }}>
+            <AppText
+                variant="footnote"
+                color="labelSecondary"
+                className="text-center"
+                style={{ fontVariant: ["tabular-nums"] }}
+            >
                 {text}
             </AppText>
         </View>
@@ -46,13 +51,27 @@ function UnpaidStatus({ payment, deadline }: { payment: Order["payment"]; deadli
     const { t } = useTranslation("orders");
     const countdown = formatCountdown(new Date(deadline).getTime() - useCurrentTime(SECOND_MS));
     if (payment?.state === "failed") {
-        return <StatusBlock icon="alert-circle" tone="danger" title={t("status.declinedTitle")} text={t("status.declinedText", { countdown })} />;
+        return (
+            <StatusBlock
+                icon="alert-circle"
+                tone="danger"
+                title={t("status.declinedTitle")}
+                text={t("status.declinedText", { countdown })}
+            />
+        );
     }
     if (payment?.state === "pending") {
         const text = t(payment.paymentUrl ? "status.onPaymentPageText" : "status.checkingText", { countdown });
         return <StatusBlock icon="hourglass" tone="info" title={t("status.checkingTitle")} text={text} />;
     }
-    return <StatusBlock icon="time" tone="warning" title={t("status.unpaidTitle")} text={t("status.unpaidText", { countdown })} />;
+    return (
+        <StatusBlock
+            icon="time"
+            tone="warning"
+            title={t("status.unpaidTitle")}
+            text={t("status.unpaidText", { countdown })}
+        />
+    );
 }
 
 /** Describes an order whose code cannot be used. */

@@ -17,7 +17,8 @@ export function RefundButton({ order }: { order: Order }): ReactNode {
     const requestRefund = useRequestRefund(order.id);
 
     async function startRefund(): Promise<void> {
-        if (order.refundMode === "reviewed") return navigation.navigate("ClaimForm", { orderId: order.id, type: "refund" });
+        if (order.refundMode === "reviewed")
+            return navigation.navigate("ClaimForm", { orderId: order.id, type: "refund" });
         const isConfirmed = await confirm({
             title: t("refund.confirmTitle", { amount: formatYuan(order.returnableAmount) }),
             message: t("refund.confirmText"),
