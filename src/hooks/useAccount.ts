@@ -11,6 +11,13 @@ export function useUser(): User | undefined {
     return useSessionStore((state) => state.session?.user);
 }
 
+/** The user of a screen that is registered with `requiresAccount`. */
+export function useSignedInUser(): User {
+    const user = useUser();
+    if (!user) throw new Error("useSignedInUser requires a screen with requiresAccount");
+    return user;
+}
+
 /** Keeps the stored user current, so that an approved application changes the role without signing in again. */
 export function useAccountRefresh(): void {
     const { api, sessionService } = useServices();
@@ -41,12 +48,15 @@ export function useUpdateAccount(): UseMutationResult<User, Error, Schemas["User
     return useMutation({ mutationFn: (changes) => updateAccount(api, changes), onSuccess: sessionService.updateUser });
 }
 
-/** Clears the phone even when the server is unreachable. */
+/** Clears the phone first, so that signing out does not depend on the network. */
 export function useSignOut(): UseMutationResult<void, Error, void> {
     const { api, sessionService } = useServices();
     return useMutation({
-        mutationFn: () => deleteSession(api),
-        onSettled: () => sessionService.clearSession({ keepsDrafts: false }),
+        async mutationFn() {
+            const token = useSessionStore.getState().session?.token;
+            await sessionService.clearSession({ keepsDrafts: false });
+            if (token) await deleteSession(api, token);
+        },
         meta: { showsOwnError: true },
     });
 }

@@ -9,8 +9,8 @@ export function createSession(api: Api, credentials: { phone: string; code: stri
     return api.post("/auth/sessions", { body: credentials });
 }
 
-export function deleteSession(api: Api): Promise<void> {
-    return api.delete("/auth/sessions/current");
+export function deleteSession(api: Api, token: string): Promise<void> {
+    return api.delete("/auth/sessions/current", { headers: { Authorization: `Bearer ${token}` } });
 }
 
 export function getAccount(api: Api): Promise<User> {
@@ -19,4 +19,16 @@ export function getAccount(api: Api): Promise<User> {
 
 export function updateAccount(api: Api, changes: Schemas["UserChanges"]): Promise<User> {
     return api.patch("/me", { body: changes });
+}
+
+export function getProfileSummary(api: Api): Promise<Schemas["ProfileSummary"]> {
+    return api.get("/me/summary");
+}
+
+export function exportAccount(api: Api): Promise<object> {
+    return api.get("/me/export");
+}
+
+export function deleteAccount(api: Api): Promise<void> {
+    return api.delete("/me");
 }

@@ -34,7 +34,7 @@ export function createHttpClient({
 
     client.interceptors.request.use((config) => {
         const token = getToken();
-        if (token) config.headers.Authorization = `Bearer ${token}`;
+        if (token) config.headers.Authorization ??= `Bearer ${token}`;
         config.headers["Accept-Language"] = getLanguage();
         return config;
     });

@@ -2,6 +2,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { notifyManager } from "@tanstack/react-query";
 import { act, configure } from "@testing-library/react-native";
+import { i18n } from "@/locales/i18n";
 import { useSessionStore } from "@/stores/session";
 import { useSettingsStore } from "@/stores/settings";
 import { mockApi } from "./mockApi";
@@ -49,5 +50,6 @@ beforeEach(async () => {
     resetSqlite();
     useSessionStore.setState(useSessionStore.getInitialState());
     useSettingsStore.setState(useSettingsStore.getInitialState());
+    await i18n.changeLanguage("en");
     await AsyncStorage.clear();
 });

@@ -1,3 +1,9 @@
 import type { notifications as english } from "../en/notifications";
 
-export const notifications: typeof english = {};
+export const notifications: typeof english = {
+    title: "通知",
+    markAllRead: "全部标为已读",
+    unread: "未读",
+    emptyTitle: "暂无通知",
+    emptyText: "预约、退款、理赔和日记的最新进展会显示在这里。",
+};

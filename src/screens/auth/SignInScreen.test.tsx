@@ -1,12 +1,13 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { buildUser } from "../../../test/fixtures/accounts";
 import { mockApi, renderApp } from "../../../test/support/renderApp";
 
 async function requestCode() {
     mockApi.onPost("/auth/codes").reply(204);
-    await renderApp({ path: "sign-in" });
+    const { adapters } = await renderApp({ path: "sign-in" });
     await userEvent.type(await screen.findByLabelText("Mobile number"), "13800130426");
     await userEvent.press(screen.getByRole("button", { name: "Send code" }));
+    return adapters;
 }
 
 it("shows the server's message beside a rejected number", async () => {
@@ -27,9 +28,10 @@ it("masks the number on the code step", async () => {
 
 it("submits a pasted code without a further tap", async () => {
     mockApi.onPost("/auth/sessions").reply(200, { token: "token", user: buildUser() });
-    await requestCode();
+    const adapters = await requestCode();
 
-    await userEvent.paste(await screen.findByLabelText("Sign-in code"), "４８２ ７１３");
+    fireEvent.changeText(await screen.findByLabelText("Sign-in code"), "４８２ ７１３");
 
+    await waitFor(() => expect(adapters.secureItems.has("session")).toBe(true));
     expect(JSON.parse(mockApi.history.post[1].data)).toEqual({ phone: "13800130426", code: "482713" });
 });

@@ -1,13 +1,42 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { SignedOutState } from "@/components/feedback/SignedOutState";
 import { Screen } from "@/components/layout/Screen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { useUser } from "@/hooks/useAccount";
+import { useSettingsStore } from "@/stores/settings";
+import { AccountCard, GuestCard } from "./components/AccountCard";
+import { NotificationsButton } from "./components/NotificationsButton";
+import { PatientOverview } from "./components/PatientOverview";
+import { PatientRows } from "./components/PatientRows";
+import { RoleRows } from "./components/RoleRows";
+import { SessionRows } from "./components/SessionRows";
+import { SettingsRows } from "./components/SettingsRows";
 
 export function ProfileScreen(): ReactNode {
     const { t } = useTranslation();
+    const user = useUser();
+    const isMarketplaceMode = useSettingsStore((state) => state.isMarketplaceMode);
+    const isPatientView = user?.role === "consumer" || isMarketplaceMode;
+
+    if (!user) {
+        return (
+            <Screen title={t("tabs.Profile")}>
+                <ScrollContent>
+                    <GuestCard />
+                    <SettingsRows />
+                </ScrollContent>
+            </Screen>
+        );
+    }
     return (
-        <Screen title={t("tabs.Profile")}>
-            <SignedOutState />
+        <Screen title={t("tabs.Profile")} headerRight={<NotificationsButton />}>
+            <ScrollContent>
+                {isPatientView ? <PatientOverview user={user} /> : <AccountCard user={user} />}
+                {isPatientView && <PatientRows />}
+                <RoleRows role={user.role} />
+                <SettingsRows />
+                <SessionRows />
+            </ScrollContent>
         </Screen>
     );
 }

@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Touchable } from "@/components/button/Touchable";
+import type { IconName } from "@/components/icon/Icon";
+import { IconTile } from "@/components/icon/IconTile";
+import { AppText } from "@/components/text/AppText";
+import { useDateFormat } from "@/hooks/useDateFormat";
+import type { ColorName } from "@/theme/tokens";
+import type { Schemas } from "@/types/api";
+
+type Notification = Schemas["Notification"];
+
+const CATEGORY_TILES: Record<Notification["category"], { name: IconName; color: ColorName }> = {
+    booking: { name: "calendar", color: "tintFill" },
+    order: { name: "receipt", color: "teal" },
+    claim: { name: "shield-checkmark", color: "green" },
+    moderation: { name: "book", color: "coral" },
+    verification: { name: "ribbon", color: "tintFill" },
+    consultation: { name: "chatbubble", color: "violet" },
+    aftercare: { name: "heart", color: "coral" },
+};
+
+export function NotificationRow({ notification, onPress }: { notification: Notification; onPress(): void }): ReactNode {
+    const { t } = useTranslation("notifications");
+    const { formatElapsed } = useDateFormat();
+    return (
+        <Touchable feedback="fade" onPress={onPress} className="flex-row gap-3 p-3.5">
+            <IconTile {...CATEGORY_TILES[notification.category]} size={36} />
+            <View className="flex-1 gap-0.5">
+                <View className="flex-row items-center gap-2">
+                    <AppText variant="subhead" weight={notification.isRead ? 500 : 700} className="flex-1">
+                        {notification.title}
+                    </AppText>
+                    <AppText variant="caption1" color="labelSecondary">
+                        {formatElapsed(notification.createdAt)}
+                    </AppText>
+                    {!notification.isRead && <View role="img" accessibilityLabel={t("unread")} className="h-2 w-2 rounded-full bg-tint" />}
+                </View>
+                <AppText variant="footnote" color="labelSecondary">
+                    {notification.body}
+                </AppText>
+            </View>
+        </Touchable>
+    );
+}

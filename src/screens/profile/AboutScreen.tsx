@@ -1,0 +1,41 @@
+import Constants from "expo-constants";
+import { Image } from "expo-image";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { RiskBanner } from "@/components/feedback/RiskBanner";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { AppText } from "@/components/text/AppText";
+import { artwork } from "@/theme/artwork";
+import { TopicList } from "./components/TopicList";
+
+export function AboutScreen(): ReactNode {
+    const { t } = useTranslation("profile");
+    const promises = t("about.promises", { returnObjects: true });
+    return (
+        <Screen title={t("about.title")}>
+            <ScrollContent>
+                <View className="items-center gap-1 py-3">
+                    <Image source={artwork.appIcon} alt="" style={{ width: 76, height: 76, marginBottom: 8 }} />
+                    <AppText variant="title2">{t("about.name")}</AppText>
+                    <AppText variant="footnote" color="labelSecondary">
+                        {t("about.version", { version: Constants.expoConfig?.version })}
+                    </AppText>
+                </View>
+                <TopicList
+                    topics={[
+                        { icon: "ribbon", color: "tintFill", ...promises.licences },
+                        { icon: "pricetag", color: "teal", ...promises.prices },
+                        { icon: "book", color: "coral", ...promises.diaries },
+                        { icon: "shield-checkmark", color: "green", ...promises.refunds },
+                    ]}
+                />
+                <RiskBanner />
+                <AppText variant="caption1" color="labelSecondary" className="px-3.5 text-center">
+                    {t("about.credits")}
+                </AppText>
+            </ScrollContent>
+        </Screen>
+    );
+}

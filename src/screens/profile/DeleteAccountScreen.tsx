@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/button/Button";
+import { Notice } from "@/components/feedback/Notice";
+import { Checkbox } from "@/components/input/Checkbox";
+import { ActionBar } from "@/components/layout/ActionBar";
+import { ListGroup } from "@/components/layout/ListGroup";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { useSignedInUser } from "@/hooks/useAccount";
+import { useDeleteAccount } from "@/hooks/useProfile";
+import { ExportRow } from "./components/DataControls";
+import { TopicList, type Topic } from "./components/TopicList";
+
+export function DeleteAccountScreen(): ReactNode {
+    const { t } = useTranslation("profile");
+    const { role } = useSignedInUser();
+    const [isAcknowledged, setIsAcknowledged] = useState(false);
+    const deleteAccount = useDeleteAccount();
+
+    const consequences = t("deletion.consequences", { returnObjects: true });
+    const topics: Topic[] = [
+        { icon: "trash", color: "coral", ...consequences.content },
+        { icon: "card", color: "green", ...consequences.orders },
+        { icon: "archive", color: "gray", ...consequences.records },
+    ];
+    if (role === "doctor" || role === "clinic") topics.unshift({ icon: "business", color: "teal", ...consequences.provider });
+
+    return (
+        <Screen
+            title={t("deletion.title")}
+            footer={
+                <ActionBar>
+                    <Button
+                        variant="destructive"
+                        label={t("deletion.action")}
+                        disabled={!isAcknowledged}
+                        isLoading={deleteAccount.isPending}
+                        onPress={deleteAccount.mutate}
+                        className="flex-1"
+                    />
+                </ActionBar>
+            }
+        >
+            <ScrollContent>
+                <Notice tone="warning" lead={t("deletion.lead")} text={t("deletion.text")} />
+                <TopicList topics={topics} />
+                <ListGroup>
+                    <ExportRow />
+                </ListGroup>
+                <Checkbox label={t("deletion.acknowledgement")} isChecked={isAcknowledged} onChange={setIsAcknowledged} />
+            </ScrollContent>
+        </Screen>
+    );
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { toast } from "sonner-native";
+import { ICON_ROW_INSET, ListGroup } from "@/components/layout/ListGroup";
+import { ListRow, SwitchRow } from "@/components/layout/ListRow";
+import { useUpdateAccount, useUser } from "@/hooks/useAccount";
+import { useClearSearchHistory } from "@/hooks/useSearch";
+import { getLanguage } from "@/locales/i18n";
+
+function AftercareRow({ isEnabled }: { isEnabled: boolean }): ReactNode {
+    const { t } = useTranslation("profile");
+    const updateAccount = useUpdateAccount();
+    return (
+        <SwitchRow
+            icon="alarm"
+            iconColor="coral"
+            label={t("rows.aftercareReminders")}
+            isOn={updateAccount.isPending ? !isEnabled : isEnabled}
+            onChange={(aftercareRemindersEnabled) => updateAccount.mutate({ aftercareRemindersEnabled })}
+        />
+    );
+}
+
+export function SettingsRows(): ReactNode {
+    const { t } = useTranslation("profile");
+    const navigation = useNavigation();
+    const user = useUser();
+    const clearSearchHistory = useClearSearchHistory();
+    return (
+        <ListGroup separatorInset={ICON_ROW_INSET}>
+            <ListRow
+                icon="language"
+                iconColor="violet"
+                label={t("language.title")}
+                value={t(`language.${getLanguage()}`)}
+                onPress={() => navigation.navigate("Language")}
+            />
+            {user && <AftercareRow isEnabled={user.aftercareRemindersEnabled} />}
+            {user && <ListRow icon="ban" iconColor="gray" label={t("blocked.title")} onPress={() => navigation.navigate("BlockedUsers")} />}
+            <ListRow
+                icon="time"
+                iconColor="gray"
+                label={t("rows.clearSearchHistory")}
+                hasChevron={false}
+                onPress={() => clearSearchHistory.mutate(undefined, { onSuccess: () => toast.success(t("searchHistoryCleared")) })}
+            />
+            <ListRow icon="lock-closed" label={t("privacy.title")} onPress={() => navigation.navigate("Privacy")} />
+            <ListRow icon="information-circle" iconColor="teal" label={t("about.title")} onPress={() => navigation.navigate("About")} />
+        </ListGroup>
+    );
+}
