@@ -9,7 +9,10 @@ const user = buildUser();
 
 async function storeDraft() {
     const database = await openLocalDatabase();
-    await database.runAsync("INSERT INTO diary_drafts VALUES ('draft-1', ?, ?, 0)", [user.id, JSON.stringify({ id: "draft-1", entries: [] })]);
+    await database.runAsync("INSERT INTO diary_drafts VALUES ('draft-1', ?, ?, 0)", [
+        user.id,
+        JSON.stringify({ id: "draft-1", entries: [] }),
+    ]);
 }
 
 async function countRows(tableName: string) {
@@ -28,7 +31,10 @@ describe("requests", () => {
     it("carry the session token, the language and a 15-second timeout", async () => {
         await visitBlockedUsers();
 
-        expect(mockApi.history.get[0]).toMatchObject({ timeout: 15_000, headers: { Authorization: "Bearer token-user-1", "Accept-Language": "en" } });
+        expect(mockApi.history.get[0]).toMatchObject({
+            timeout: 15_000,
+            headers: { Authorization: "Bearer token-user-1", "Accept-Language": "en" },
+        });
     });
 
     it("show the server's message after a refusal", async () => {
@@ -102,5 +108,7 @@ describe("the stored cache", () => {
 it("probes our own server for reachability, and ignores the system's validation", async () => {
     await renderApp({ path: "about" });
 
-    expect(NetInfo.configure).toHaveBeenCalledWith(expect.objectContaining({ reachabilityUrl: "http://api.test/health", useNativeReachability: false }));
+    expect(NetInfo.configure).toHaveBeenCalledWith(
+        expect.objectContaining({ reachabilityUrl: "http://api.test/health", useNativeReachability: false }),
+    );
 });

@@ -17,6 +17,7 @@ export const browserFiles: FileAdapter = {
     download: (url, headers) => fetchDataUrl(url, headers),
     getUri: (storedPath) => storedPath,
     deleteFile: async () => undefined,
+    deleteCacheFile: async () => undefined,
     deleteDirectory: async () => undefined,
     async appendUploadPart(formData, fieldName, { uri, name }) {
         formData.append(fieldName, await (await fetch(uri)).blob(), name);

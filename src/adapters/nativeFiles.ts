@@ -32,6 +32,7 @@ export const nativeFiles: FileAdapter = {
     },
     getUri: (storedPath) => new File(Paths.document, storedPath).uri,
     deleteFile: async (storedPath) => deleteIfExists(new File(Paths.document, storedPath)),
+    deleteCacheFile: async (uri) => deleteIfExists(new File(uri)),
     deleteDirectory: async (directoryPath) => deleteIfExists(new Directory(Paths.document, directoryPath)),
     appendUploadPart: async (formData, fieldName, file) => formData.append(fieldName, file),
     async shareJsonFile(fileName, json) {

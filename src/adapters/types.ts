@@ -18,6 +18,8 @@ export interface FileAdapter {
     download(url: string, headers: Record<string, string>, directoryPath: string): Promise<string>;
     getUri(storedPath: string): string;
     deleteFile(storedPath: string): Promise<void>;
+    /** Deletes a file that the camera, picker or image manipulator wrote. */
+    deleteCacheFile(uri: string): Promise<void>;
     deleteDirectory(directoryPath: string): Promise<void>;
     appendUploadPart(formData: FormData, fieldName: string, file: UploadFile): Promise<void>;
     shareJsonFile(fileName: string, json: string): Promise<void>;

@@ -21,7 +21,10 @@ export function useNotifications(): PagedQuery<Schemas["Notification"]> {
 export function useUnreadNotificationCount(): number {
     const { api } = useServices();
     const enabled = useUser() !== undefined;
-    return useQuery({ queryKey: notificationKeys.unreadCount, queryFn: () => countUnreadNotifications(api), enabled }).data ?? 0;
+    return (
+        useQuery({ queryKey: notificationKeys.unreadCount, queryFn: () => countUnreadNotifications(api), enabled })
+            .data ?? 0
+    );
 }
 
 /** Marks one notification as read, or all of them when `id` is omitted. */

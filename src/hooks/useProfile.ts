@@ -19,13 +19,17 @@ export function useProfileSummary(): UseQueryResult<Schemas["ProfileSummary"]> {
 export function useExportAccount(): UseMutationResult<void, Error, void> {
     const { api, adapters } = useServices();
     return useMutation({
-        mutationFn: async () => adapters.files.shareJsonFile("mingyan-data.json", JSON.stringify(await exportAccount(api), null, 2)),
+        mutationFn: async () =>
+            adapters.files.shareJsonFile("mingyan-data.json", JSON.stringify(await exportAccount(api), null, 2)),
     });
 }
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
     const { api, sessionService } = useServices();
-    return useMutation({ mutationFn: () => deleteAccount(api), onSuccess: () => sessionService.clearSession({ keepsDrafts: false }) });
+    return useMutation({
+        mutationFn: () => deleteAccount(api),
+        onSuccess: () => sessionService.clearSession({ keepsDrafts: false }),
+    });
 }
 
 /** Copies the app's language to the account, which selects the language of SMS messages. */

@@ -1,5 +1,5 @@
 import type { AxiosInstance, AxiosRequestConfig } from "axios";
-import type { PathsWithMethod, RequestBodyJSON, SuccessResponseJSON } from "openapi-typescript-helpers";
+import type { PathsWithMethod, SuccessResponseJSON } from "openapi-typescript-helpers";
 import type { Paths } from "@/types/api";
 
 type Method = "get" | "post" | "put" | "patch" | "delete";
@@ -7,7 +7,7 @@ type Method = "get" | "post" | "put" | "patch" | "delete";
 type RequestOptions<Operation> = Pick<AxiosRequestConfig, "signal" | "headers"> & {
     path?: Operation extends { parameters: { path: infer Path } } ? Path : never;
     query?: Operation extends { parameters: { query?: infer Query } } ? Query : never;
-    body?: RequestBodyJSON<Operation>;
+    body?: Operation extends { requestBody?: { content: { "application/json": infer Body } } } ? Body : never;
 };
 
 type ResponseBody<Operation> = Operation extends { responses: { 204: unknown } }

@@ -36,6 +36,7 @@ export function createTestAdapters() {
             download: (url: string, _headers: object, directoryPath: string) => saveCopy(url, directoryPath),
             getUri: (storedPath: string) => `file:///documents/${storedPath}`,
             deleteFile: async (storedPath: string) => void storedFiles.delete(storedPath),
+            deleteCacheFile: jest.fn(),
             async deleteDirectory(directoryPath: string) {
                 for (const storedPath of storedFiles.keys()) {
                     if (storedPath.startsWith(directoryPath)) storedFiles.delete(storedPath);

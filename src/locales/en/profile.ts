@@ -112,10 +112,19 @@ export const profile = {
         name: "Mingyan 明颜",
         version: "Version {{version}}",
         promises: {
-            licences: { title: "Checked licences", text: "A reviewer checks every clinic and doctor before they appear." },
+            licences: {
+                title: "Checked licences",
+                text: "A reviewer checks every clinic and doctor before they appear.",
+            },
             prices: { title: "Open prices", text: "Listed prices stand beside what patients say they really paid." },
-            diaries: { title: "Real diaries", text: "A verified diary comes from a completed order. Clinics can’t hide or reorder them." },
-            refunds: { title: "Your money protected", text: "Instant refunds before you book, and we pay approved compensation first." },
+            diaries: {
+                title: "Real diaries",
+                text: "A verified diary comes from a completed order. Clinics can’t hide or reorder them.",
+            },
+            refunds: {
+                title: "Your money protected",
+                text: "Instant refunds before you book, and we pay approved compensation first.",
+            },
         },
         credits: "Typeface: Inter (SIL Open Font License). Icons: Ionicons (MIT License).",
     },

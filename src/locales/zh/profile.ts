@@ -38,14 +38,24 @@ export const profile: typeof english = {
         birthDateUnset: "首次下单时填写",
         joined: "注册日期",
     },
-    language: { title: "语言", system: "跟随系统", en: "English", zh: "简体中文", note: "日记、评论和消息会保持原文显示。" },
+    language: {
+        title: "语言",
+        system: "跟随系统",
+        en: "English",
+        zh: "简体中文",
+        note: "日记、评论和消息会保持原文显示。",
+    },
     blocked: {
         title: "已屏蔽的用户",
         unblock: "取消屏蔽",
         emptyTitle: "还没有屏蔽任何人",
         emptyText: "可在日记、评论或咨询中屏蔽对方，之后不会再看到其内容和消息。",
     },
-    signOut: { action: "退出登录", title: "退出登录？", text: "本机上未提交的日记草稿会被删除，其他内容仍保存在账号中。" },
+    signOut: {
+        action: "退出登录",
+        title: "退出登录？",
+        text: "本机上未提交的日记草稿会被删除，其他内容仍保存在账号中。",
+    },
     privacy: {
         title: "隐私与条款",
         export: "导出我的数据",
@@ -79,12 +89,18 @@ export const profile: typeof english = {
         },
         termsLabel: "服务条款",
         terms: {
-            medical: { title: "仅供参考，不是诊断", text: "分析、日记和咨询帮助你做准备。只有面诊过你的医生才能给出治疗建议。" },
+            medical: {
+                title: "仅供参考，不是诊断",
+                text: "分析、日记和咨询帮助你做准备。只有面诊过你的医生才能给出治疗建议。",
+            },
             purchases: {
                 title: "购买项目",
                 text: "你须年满 18 周岁。治疗由机构提供。到店前 24 小时之前可自动退款，之后需人工审核。",
             },
-            content: { title: "你发布的内容", text: "请记录自己的真实经历，无论好坏。广告、辱骂和他人的个人信息会被移除。" },
+            content: {
+                title: "你发布的内容",
+                text: "请记录自己的真实经历，无论好坏。广告、辱骂和他人的个人信息会被移除。",
+            },
         },
     },
     about: {
@@ -104,8 +120,14 @@ export const profile: typeof english = {
         lead: "注销后无法恢复。",
         text: "之后可用同一号码重新注册，但那将是一个全新的账号。",
         consequences: {
-            provider: { title: "项目将下架", text: "你的医生主页，或仅由你管理的机构将被隐藏，未使用的订单会退款给顾客。" },
-            content: { title: "内容将被删除", text: "包括日记、草稿、分析、照片、评论、点赞、消息、设计需求、收藏和搜索历史。" },
+            provider: {
+                title: "项目将下架",
+                text: "你的医生主页，或仅由你管理的机构将被隐藏，未使用的订单会退款给顾客。",
+            },
+            content: {
+                title: "内容将被删除",
+                text: "包括日记、草稿、分析、照片、评论、点赞、消息、设计需求、收藏和搜索历史。",
+            },
             orders: {
                 title: "未完成的订单将关闭",
                 text: "未付款订单会取消，未使用订单会退款；距到店不足 24 小时的由审核员决定。注销后无法再申请理赔。",

@@ -24,12 +24,23 @@ export function NotificationsScreen({ navigation }: ScreenProps<"Notifications">
     return (
         <Screen
             title={t("title")}
-            headerRight={unreadCount > 0 && <IconButton icon="checkmark-done" color="tint" label={t("markAllRead")} onPress={() => markRead.mutate({})} />}
+            headerRight={
+                unreadCount > 0 && (
+                    <IconButton
+                        icon="checkmark-done"
+                        color="tint"
+                        label={t("markAllRead")}
+                        onPress={() => markRead.mutate({})}
+                    />
+                )
+            }
         >
             <PagedList
                 query={notifications}
                 layout="grouped"
-                renderItem={(notification) => <NotificationRow notification={notification} onPress={() => openNotification(notification)} />}
+                renderItem={(notification) => (
+                    <NotificationRow notification={notification} onPress={() => openNotification(notification)} />
+                )}
                 empty={<EmptyState title={t("emptyTitle")} text={t("emptyText")} />}
             />
         </Screen>

@@ -17,7 +17,9 @@ export function BlockedUsersScreen(): ReactNode {
             <PagedList
                 query={blockedUsers}
                 layout="grouped"
-                empty={<EmptyState artworkName="skincare" title={t("blocked.emptyTitle")} text={t("blocked.emptyText")} />}
+                empty={
+                    <EmptyState artworkName="skincare" title={t("blocked.emptyTitle")} text={t("blocked.emptyText")} />
+                }
                 renderItem={({ id, nickname, avatarKey }) => (
                     <ListRow
                         label={nickname}

@@ -24,7 +24,8 @@ export function DeleteAccountScreen(): ReactNode {
         { icon: "card", color: "green", ...consequences.orders },
         { icon: "archive", color: "gray", ...consequences.records },
     ];
-    if (role === "doctor" || role === "clinic") topics.unshift({ icon: "business", color: "teal", ...consequences.provider });
+    if (role === "doctor" || role === "clinic")
+        topics.unshift({ icon: "business", color: "teal", ...consequences.provider });
 
     return (
         <Screen
@@ -48,7 +49,11 @@ export function DeleteAccountScreen(): ReactNode {
                 <ListGroup>
                     <ExportRow />
                 </ListGroup>
-                <Checkbox label={t("deletion.acknowledgement")} isChecked={isAcknowledged} onChange={setIsAcknowledged} />
+                <Checkbox
+                    label={t("deletion.acknowledgement")}
+                    isChecked={isAcknowledged}
+                    onChange={setIsAcknowledged}
+                />
             </ScrollContent>
         </Screen>
     );

@@ -25,7 +25,10 @@ export function EditAccountScreen({ navigation }: ScreenProps<"EditAccount">): R
     const { formatDate } = useDateFormat();
     const { nickname, avatarKey, phone, birthDate, createdAt } = useSignedInUser();
     const updateAccount = useUpdateAccount();
-    const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(accountFormSchema), defaultValues: { nickname, avatarKey } });
+    const { control, handleSubmit, formState } = useForm({
+        resolver: zodResolver(accountFormSchema),
+        defaultValues: { nickname, avatarKey },
+    });
     const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
 
     const saveAccount = handleSubmit((changes) =>
@@ -41,14 +44,38 @@ export function EditAccountScreen({ navigation }: ScreenProps<"EditAccount">): R
         <Screen
             title={t("account.title")}
             isModal
-            headerRight={<Button size="medium" label={t("common:actions.save")} isLoading={updateAccount.isPending} onPress={saveAccount} />}
+            headerRight={
+                <Button
+                    size="medium"
+                    label={t("common:actions.save")}
+                    isLoading={updateAccount.isPending}
+                    onPress={saveAccount}
+                />
+            }
         >
             <ScrollContent>
-                <Controller control={control} name="avatarKey" render={({ field }) => <AvatarEditor name={nickname} avatarKey={field.value} onChange={field.onChange} />} />
-                <FormTextField control={control} name="nickname" label={t("account.nickname")} hint={t("account.nicknameHint")} autoComplete="nickname" />
+                <Controller
+                    control={control}
+                    name="avatarKey"
+                    render={({ field }) => (
+                        <AvatarEditor name={nickname} avatarKey={field.value} onChange={field.onChange} />
+                    )}
+                />
+                <FormTextField
+                    control={control}
+                    name="nickname"
+                    label={t("account.nickname")}
+                    hint={t("account.nicknameHint")}
+                    autoComplete="nickname"
+                />
                 <ListGroup>
                     <KeyValueRow label={t("account.phone")} value={maskPhone(phone)} />
-                    <KeyValueRow label={t("account.birthDate")} value={birthDate ? formatDate(parseBeijingTime(birthDate), "date") : t("account.birthDateUnset")} />
+                    <KeyValueRow
+                        label={t("account.birthDate")}
+                        value={
+                            birthDate ? formatDate(parseBeijingTime(birthDate), "date") : t("account.birthDateUnset")
+                        }
+                    />
                     <KeyValueRow label={t("account.joined")} value={formatDate(createdAt, "date")} />
                 </ListGroup>
             </ScrollContent>

@@ -9,7 +9,12 @@ const pressButton = async (name: string | RegExp) => userEvent.press(await scree
 
 describe("Profile", () => {
     it("shows the next visit in Beijing time", async () => {
-        const nextVisit = { orderId: "order-1", bookingAt: "2027-01-16T06:30:00.000Z", title: "Double eyelid", clinicName: "Lanting" };
+        const nextVisit = {
+            orderId: "order-1",
+            bookingAt: "2027-01-16T06:30:00.000Z",
+            title: "Double eyelid",
+            clinicName: "Lanting",
+        };
         mockApi.onGet("/me/summary").reply(200, { orderCount: 3, diaryCount: 2, activePolicyCount: 1, nextVisit });
 
         await renderApp({ path: "profile", user });
@@ -42,7 +47,9 @@ describe("Profile", () => {
         await userEvent.paste(await screen.findByLabelText("Nickname"), "Momo");
         await pressButton("Close");
 
-        expect(adapters.showConfirmation).toHaveBeenCalledWith(expect.objectContaining({ title: "Discard your changes?" }));
+        expect(adapters.showConfirmation).toHaveBeenCalledWith(
+            expect.objectContaining({ title: "Discard your changes?" }),
+        );
     });
 
     it("switches the language", async () => {
@@ -68,7 +75,12 @@ describe("Profile", () => {
 
         await pressButton(/Export my data/);
 
-        await waitFor(() => expect(adapters.files.shareJsonFile).toHaveBeenCalledWith("mingyan-data.json", expect.stringContaining("Anqi")));
+        await waitFor(() =>
+            expect(adapters.files.shareJsonFile).toHaveBeenCalledWith(
+                "mingyan-data.json",
+                expect.stringContaining("Anqi"),
+            ),
+        );
     });
 
     it("disables account deletion until it is acknowledged", async () => {

@@ -35,7 +35,9 @@ export function NotificationRow({ notification, onPress }: { notification: Notif
                     <AppText variant="caption1" color="labelSecondary">
                         {formatElapsed(notification.createdAt)}
                     </AppText>
-                    {!notification.isRead && <View role="img" accessibilityLabel={t("unread")} className="h-2 w-2 rounded-full bg-tint" />}
+                    {!notification.isRead && (
+                        <View role="img" accessibilityLabel={t("unread")} className="h-2 w-2 rounded-full bg-tint" />
+                    )}
                 </View>
                 <AppText variant="footnote" color="labelSecondary">
                     {notification.body}

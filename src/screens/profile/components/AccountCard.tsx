@@ -35,7 +35,10 @@ export function AccountCard({ user, children }: { user: User; children?: ReactNo
                         {user.nickname}
                     </AppText>
                     <AppText variant="footnote" color="labelSecondary">
-                        {joinDetails(maskPhone(user.phone), user.role === "consumer" ? city.name : t(`roles.${user.role}`))}
+                        {joinDetails(
+                            maskPhone(user.phone),
+                            user.role === "consumer" ? city.name : t(`roles.${user.role}`),
+                        )}
                     </AppText>
                 </View>
                 <Icon name="chevron-forward" size={17} color="gray" />

@@ -21,16 +21,37 @@ export function AvatarEditor({ name, avatarKey, onChange }: AvatarEditorProps): 
     const [uncroppedPhoto, setUncroppedPhoto] = useState<LocalPhoto>();
     const picker = usePhotoPicker({ onPick: ([photo]) => setUncroppedPhoto(photo) });
     const uploadPhoto = useUploadPhoto();
-    const upload = useMutation({ mutationFn: (photo: LocalPhoto) => uploadPhoto(photo), onSuccess: (photoKey) => onChange(photoKey) });
+    const upload = useMutation({
+        mutationFn: (photo: LocalPhoto) => uploadPhoto(photo),
+        onSuccess: (photoKey) => onChange(photoKey),
+    });
     return (
         <View className="items-center gap-2 py-3">
             <Avatar name={name} photoKey={avatarKey} size={96} isPrivate />
             <View className="flex-row">
-                <Button variant="plain" size="medium" label={t("account.changePhoto")} isLoading={picker.isPreparing || upload.isPending} onPress={picker.open} />
-                {avatarKey && <Button variant="plain" size="medium" label={t("account.removePhoto")} onPress={() => onChange(null)} />}
+                <Button
+                    variant="plain"
+                    size="medium"
+                    label={t("account.changePhoto")}
+                    isLoading={picker.isPreparing || upload.isPending}
+                    onPress={picker.open}
+                />
+                {avatarKey && (
+                    <Button
+                        variant="plain"
+                        size="medium"
+                        label={t("account.removePhoto")}
+                        onPress={() => onChange(null)}
+                    />
+                )}
             </View>
             <PhotoPicker picker={picker} />
-            <PhotoCropper photo={uncroppedPhoto} shape="square" onCrop={upload.mutate} onClose={() => setUncroppedPhoto(undefined)} />
+            <PhotoCropper
+                photo={uncroppedPhoto}
+                shape="square"
+                onCrop={upload.mutate}
+                onClose={() => setUncroppedPhoto(undefined)}
+            />
         </View>
     );
 }

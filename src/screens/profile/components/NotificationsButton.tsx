@@ -14,7 +14,11 @@ export function NotificationsButton(): ReactNode {
     const unreadCount = useUnreadNotificationCount();
     return (
         <View>
-            <IconButton icon="notifications-outline" label={t("title")} onPress={() => navigation.navigate("Notifications")} />
+            <IconButton
+                icon="notifications-outline"
+                label={t("title")}
+                onPress={() => navigation.navigate("Notifications")}
+            />
             <View className="absolute right-0 top-0" style={{ pointerEvents: "none" }}>
                 <CountBadge count={unreadCount} />
             </View>

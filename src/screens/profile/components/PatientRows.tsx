@@ -9,10 +9,25 @@ export function PatientRows(): ReactNode {
     const navigation = useNavigation();
     return (
         <ListGroup separatorInset={ICON_ROW_INSET}>
-            <ListRow icon="book" iconColor="coral" label={t("rows.myDiaries")} onPress={() => navigation.navigate("MyDiaries")} />
+            <ListRow
+                icon="book"
+                iconColor="coral"
+                label={t("rows.myDiaries")}
+                onPress={() => navigation.navigate("MyDiaries")}
+            />
             <ListRow icon="scan" label={t("rows.savedAnalyses")} onPress={() => navigation.navigate("SavedAnalyses")} />
-            <ListRow icon="heart" iconColor="teal" label={t("rows.favourites")} onPress={() => navigation.navigate("Favourites")} />
-            <ListRow icon="shield-checkmark" iconColor="green" label={t("rows.claims")} onPress={() => navigation.navigate("ClaimList")} />
+            <ListRow
+                icon="heart"
+                iconColor="teal"
+                label={t("rows.favourites")}
+                onPress={() => navigation.navigate("Favourites")}
+            />
+            <ListRow
+                icon="shield-checkmark"
+                iconColor="green"
+                label={t("rows.claims")}
+                onPress={() => navigation.navigate("ClaimList")}
+            />
         </ListGroup>
     );
 }

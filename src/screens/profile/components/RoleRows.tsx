@@ -25,7 +25,13 @@ export function RoleRows({ role }: { role: User["role"] }): ReactNode {
     return (
         <ListGroup separatorInset={ICON_ROW_INSET}>
             {ROLE_ROWS.filter((row) => row.role === role).map(({ route, icon, color }) => (
-                <ListRow key={route} icon={icon} iconColor={color} label={t(`roleRows.${route}`)} onPress={() => navigation.navigate(route)} />
+                <ListRow
+                    key={route}
+                    icon={icon}
+                    iconColor={color}
+                    label={t(`roleRows.${route}`)}
+                    onPress={() => navigation.navigate(route)}
+                />
             ))}
             {role !== "consumer" && (
                 <ListRow

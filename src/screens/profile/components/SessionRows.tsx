@@ -13,14 +13,24 @@ export function SessionRows(): ReactNode {
     const signOut = useSignOut();
 
     async function confirmSignOut(): Promise<void> {
-        const isConfirmed = await confirm({ title: t("signOut.title"), message: t("signOut.text"), confirmLabel: t("signOut.action"), isDestructive: true });
+        const isConfirmed = await confirm({
+            title: t("signOut.title"),
+            message: t("signOut.text"),
+            confirmLabel: t("signOut.action"),
+            isDestructive: true,
+        });
         if (isConfirmed) signOut.mutate();
     }
 
     return (
         <ListGroup>
             <ListRow label={t("signOut.action")} labelColor="tint" hasChevron={false} onPress={confirmSignOut} />
-            <ListRow label={t("deletion.title")} labelColor="danger" hasChevron={false} onPress={() => navigation.navigate("DeleteAccount")} />
+            <ListRow
+                label={t("deletion.title")}
+                labelColor="danger"
+                hasChevron={false}
+                onPress={() => navigation.navigate("DeleteAccount")}
+            />
         </ListGroup>
     );
 }

@@ -37,16 +37,30 @@ export function SettingsRows(): ReactNode {
                 onPress={() => navigation.navigate("Language")}
             />
             {user && <AftercareRow isEnabled={user.aftercareRemindersEnabled} />}
-            {user && <ListRow icon="ban" iconColor="gray" label={t("blocked.title")} onPress={() => navigation.navigate("BlockedUsers")} />}
+            {user && (
+                <ListRow
+                    icon="ban"
+                    iconColor="gray"
+                    label={t("blocked.title")}
+                    onPress={() => navigation.navigate("BlockedUsers")}
+                />
+            )}
             <ListRow
                 icon="time"
                 iconColor="gray"
                 label={t("rows.clearSearchHistory")}
                 hasChevron={false}
-                onPress={() => clearSearchHistory.mutate(undefined, { onSuccess: () => toast.success(t("searchHistoryCleared")) })}
+                onPress={() =>
+                    clearSearchHistory.mutate(undefined, { onSuccess: () => toast.success(t("searchHistoryCleared")) })
+                }
             />
             <ListRow icon="lock-closed" label={t("privacy.title")} onPress={() => navigation.navigate("Privacy")} />
-            <ListRow icon="information-circle" iconColor="teal" label={t("about.title")} onPress={() => navigation.navigate("About")} />
+            <ListRow
+                icon="information-circle"
+                iconColor="teal"
+                label={t("about.title")}
+                onPress={() => navigation.navigate("About")}
+            />
         </ListGroup>
     );
 }
