@@ -1,0 +1,38 @@
+import type { Page, Schemas } from "@/types/api";
+import { FACE_CONSENT_VERSION, type FaceAnalysis } from "@/types/face";
+import type { Api } from "./api";
+
+export function createAnalysis(api: Api, photoKey: string, signal: AbortSignal): Promise<FaceAnalysis> {
+    return api.post("/face-analyses", { body: { photoKey, consentVersion: FACE_CONSENT_VERSION }, signal });
+}
+
+export function getAnalysis(api: Api, id: string): Promise<FaceAnalysis> {
+    return api.get("/face-analyses/{id}", { path: { id } });
+}
+
+export async function listAllSavedAnalyses(api: Api, signal: AbortSignal): Promise<FaceAnalysis[]> {
+    const analyses: FaceAnalysis[] = [];
+    let cursor: string | undefined;
+    do {
+        const page: Page<FaceAnalysis> = await api.get("/face-analyses", { query: { cursor, limit: 100 }, signal });
+        analyses.push(...page.items);
+        cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+    return analyses;
+}
+
+export function saveAnalysis(api: Api, id: string): Promise<FaceAnalysis> {
+    return api.post("/face-analyses/{id}/save", { path: { id } });
+}
+
+export function deleteAnalysis(api: Api, id: string): Promise<void> {
+    return api.delete("/face-analyses/{id}", { path: { id } });
+}
+
+export function getFaceConsent(api: Api): Promise<Schemas["FaceConsent"]> {
+    return api.get("/me/face-consent");
+}
+
+export function withdrawFaceConsent(api: Api): Promise<void> {
+    return api.delete("/me/face-consent");
+}
