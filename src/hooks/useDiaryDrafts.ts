@@ -1,0 +1,82 @@
+import { useIsMutating, useMutation, useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { toast } from "sonner-native";
+import { submitDraft, type SubmissionContext } from "@/services/draftSubmission";
+import { createDraftStorage, type DraftStorage } from "@/storage/diaryDrafts";
+import type { Diary } from "@/types/diary";
+import type { StoredDraft } from "@/types/diaryDraft";
+import { useUser } from "./useAccount";
+import { useConfirm } from "./useConfirm";
+import { diaryKeys } from "./useDiaries";
+import { useUploadPhoto } from "./usePhotoUpload";
+import { useServices } from "./useServices";
+
+export const draftKeys = {
+    all: ["diaryDrafts"] as const,
+    list: (userId: string | undefined) => ["diaryDrafts", userId] as const,
+    submission: ["diaryDraftSubmission"] as const,
+};
+
+/** For screens that require an account. */
+export function useDraftStorage(): DraftStorage {
+    const { database, adapters } = useServices();
+    const userId = useUser()?.id ?? "";
+    return useMemo(() => createDraftStorage(database, adapters.files, userId), [database, adapters, userId]);
+}
+
+export function useDrafts(): UseQueryResult<StoredDraft[]> {
+    const draftStorage = useDraftStorage();
+    return useQuery({
+        queryKey: draftKeys.list(useUser()?.id),
+        queryFn: draftStorage.listDrafts,
+        networkMode: "always",
+        staleTime: 0,
+        meta: { isPersisted: false },
+    });
+}
+
+/** Returns a function that asks for confirmation, deletes the draft, and resolves to whether it did. */
+export function useConfirmDeleteDraft(): (draftId: string) => Promise<boolean> {
+    const { t } = useTranslation(["diaries", "common"]);
+    const confirm = useConfirm();
+    const draftStorage = useDraftStorage();
+    const queryClient = useQueryClient();
+
+    return async (draftId) => {
+        const isConfirmed = await confirm({
+            title: t("editor.deleteDraftTitle"),
+            message: t("editor.deleteDraftText"),
+            confirmLabel: t("common:actions.delete"),
+            isDestructive: true,
+        });
+        if (!isConfirmed) return false;
+        await draftStorage.deleteDraft(draftId);
+        await queryClient.invalidateQueries({ queryKey: draftKeys.all });
+        return true;
+    };
+}
+
+/** Submits the stored draft with the given id. */
+export function useSubmitDraft(onPhotoState: SubmissionContext["onPhotoState"] = () => undefined): UseMutationResult<Diary, Error, string> {
+    const { t } = useTranslation("diaries");
+    const { api, adapters } = useServices();
+    const draftStorage = useDraftStorage();
+    const uploadPhoto = useUploadPhoto();
+    const queryClient = useQueryClient();
+
+    return useMutation({
+        mutationKey: draftKeys.submission,
+        mutationFn: (draftId) => submitDraft({ api, files: adapters.files, draftStorage, uploadPhoto, onPhotoState }, draftId),
+        onSuccess(diary) {
+            queryClient.setQueryData(diaryKeys.detail(diary.id), diary);
+            void queryClient.invalidateQueries();
+            toast.success(t("editor.submitted"));
+        },
+        meta: { showsOwnError: true },
+    });
+}
+
+export function useIsSubmittingDraft(draftId: string | undefined): boolean {
+    return useIsMutating({ mutationKey: draftKeys.submission, predicate: ({ state }) => state.variables === draftId }) > 0;
+}

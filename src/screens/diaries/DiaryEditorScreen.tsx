@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { QueryBoundary } from "@/components/feedback/QueryBoundary";
+import { DetailSkeleton } from "@/components/feedback/Skeleton";
+import { Screen } from "@/components/layout/Screen";
+import type { ScreenProps } from "@/navigation/types";
+import { DiaryForm } from "./editor/DiaryForm";
+import { useInitialDraft } from "./editor/useInitialDraft";
+import { useCanWriteDiary } from "./useCanWriteDiary";
+
+export function DiaryEditorScreen({ route: { params = {} } }: ScreenProps<"DiaryEditor">): ReactNode {
+    const { t } = useTranslation("diaries");
+    const canWrite = useCanWriteDiary();
+    const { draft, diaryQuery } = useInitialDraft(params);
+    if (canWrite && draft) return <DiaryForm draft={draft} />;
+
+    return (
+        <Screen isModal title={t(params.diaryId ? "editor.updateTitle" : "editor.newTitle")}>
+            {canWrite ? (
+                <QueryBoundary query={diaryQuery} skeleton={<DetailSkeleton />}>
+                    {() => <DetailSkeleton />}
+                </QueryBoundary>
+            ) : (
+                <EmptyState title={t("editor.providerTitle")} text={t("editor.providerText")} />
+            )}
+        </Screen>
+    );
+}

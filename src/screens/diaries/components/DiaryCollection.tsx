@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { CaseCard } from "@/components/cards/CaseCard";
+import { DiaryCard } from "@/components/cards/DiaryCard";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { Skeleton, SkeletonBlock } from "@/components/feedback/Skeleton";
+import { PagedList } from "@/components/layout/PagedList";
+import { useDiaries } from "@/hooks/useDiaries";
+import { GUTTER } from "@/theme/tokens";
+import type { DiaryFilter } from "@/types/diary";
+
+const HALF_COLUMN_GAP = 5;
+
+interface DiaryCollectionProps {
+    filter: DiaryFilter;
+    header?: ReactElement;
+    /** Given while the user has narrowed the list. The empty state then offers it. */
+    onClearFilter?: () => void;
+}
+
+function MasonrySkeleton(): ReactNode {
+    return (
+        <Skeleton className="flex-row gap-2.5 px-[5px]">
+            <View className="flex-1 gap-2.5">
+                <SkeletonBlock className="h-[310px] rounded-card" />
+                <SkeletonBlock className="h-[236px] rounded-card" />
+            </View>
+            <View className="flex-1 gap-2.5">
+                <SkeletonBlock className="h-[236px] rounded-card" />
+                <SkeletonBlock className="h-[310px] rounded-card" />
+            </View>
+        </Skeleton>
+    );
+}
+
+function CasesSkeleton(): ReactNode {
+    return (
+        <Skeleton className="gap-2.5">
+            <SkeletonBlock className="h-[246px] rounded-card" />
+            <SkeletonBlock className="h-[246px] rounded-card" />
+        </Skeleton>
+    );
+}
+
+/** The diaries that match `filter`: cases in one column, other diaries as masonry. */
+export function DiaryCollection({ filter, header, onClearFilter }: DiaryCollectionProps): ReactNode {
+    const { t } = useTranslation("diaries");
+    const query = useDiaries(filter);
+    // A new key returns the list to its top when the filter changes.
+    const listKey = JSON.stringify(filter);
+    const section = filter.isCase ? "cases" : "feed";
+    const empty = onClearFilter ? (
+        <EmptyState title={t("feed.noMatchTitle")} text={t("feed.noMatchText")} action={{ label: t("feed.showAll"), onPress: onClearFilter }} />
+    ) : (
+        <EmptyState title={t(`${section}.emptyTitle`)} text={t(`${section}.emptyText`)} />
+    );
+
+    if (filter.isCase) {
+        return (
+            <PagedList key={listKey} query={query} header={header} empty={empty} skeleton={<CasesSkeleton />} renderItem={(diary) => <CaseCard diary={diary} />} />
+        );
+    }
+    return (
+        <PagedList
+            key={listKey}
+            masonry
+            numColumns={2}
+            query={query}
+            header={header}
+            empty={empty}
+            skeleton={<MasonrySkeleton />}
+            paddingHorizontal={GUTTER - HALF_COLUMN_GAP}
+            renderItem={(diary) => (
+                <View style={{ paddingHorizontal: HALF_COLUMN_GAP }}>
+                    <DiaryCard diary={diary} />
+                </View>
+            )}
+        />
+    );
+}

@@ -1,0 +1,75 @@
+import { clsx } from "clsx";
+import { Fragment, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { Touchable } from "@/components/button/Touchable";
+import { DayPill } from "@/components/cards/DiaryCardParts";
+import { BeforeAfterSlider } from "@/components/photo/BeforeAfterSlider";
+import { RemotePhoto } from "@/components/photo/RemotePhoto";
+import { AppText } from "@/components/text/AppText";
+import { useDayLabel } from "@/hooks/useDayLabel";
+import type { Diary } from "@/types/diary";
+import { listEntryPhotos, type DiaryPhoto } from "./diaryPhotos";
+
+const MIN_ASPECT_RATIO = 1.1;
+const MAX_ASPECT_RATIO = 1.5;
+
+function DayThumbnail({ photo, isSelected, onPress }: { photo: DiaryPhoto; isSelected: boolean; onPress(): void }): ReactNode {
+    const getDayLabel = useDayLabel();
+    return (
+        <Touchable role="radio" aria-checked={isSelected} onPress={onPress} className="items-center gap-0.5">
+            <View className={clsx("rounded-image border-2 p-0.5", isSelected ? "border-tint" : "border-transparent")}>
+                <RemotePhoto photoKey={photo.photoKey} isPrivate={photo.isPrivate} displayWidth={58} className="h-[46px] w-[58px] rounded-xl" />
+            </View>
+            <AppText variant="caption1" weight={isSelected ? 600 : 400} color={isSelected ? "tint" : "labelSecondary"}>
+                {getDayLabel(photo.dayNumber)}
+            </AppText>
+        </Touchable>
+    );
+}
+
+/** Compares the first photo with that of a chosen day. It renders nothing for a diary without photos. */
+export function PhotoComparison({ diary, onOpenPhoto }: { diary: Diary; onOpenPhoto(photoKey: string): void }): ReactNode {
+    const { t } = useTranslation("diaries");
+    const getDayLabel = useDayLabel();
+    const [selectedKey, setSelectedKey] = useState<string>();
+    const photos = diary.entries.flatMap((entry) => listEntryPhotos(entry).slice(0, 1));
+    const [firstPhoto] = photos;
+    const selectedPhoto = photos.find(({ photoKey }) => photoKey === selectedKey) ?? photos[photos.length - 1];
+    if (!firstPhoto || !selectedPhoto) return null;
+
+    const aspectRatio = Math.min(Math.max(diary.coverAspectRatio ?? 0, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
+    const toSliderSide = ({ dayNumber, ...source }: DiaryPhoto): Omit<DiaryPhoto, "dayNumber"> & { label: string } => ({
+        ...source,
+        label: getDayLabel(dayNumber),
+    });
+
+    return (
+        <View className="gap-3">
+            {selectedPhoto === firstPhoto ? (
+                <Touchable
+                    feedback="fade"
+                    accessibilityLabel={t("detail.openPhoto", { day: getDayLabel(firstPhoto.dayNumber) })}
+                    onPress={() => onOpenPhoto(firstPhoto.photoKey)}
+                >
+                    <RemotePhoto photoKey={firstPhoto.photoKey} isPrivate={firstPhoto.isPrivate} displayWidth={400} className="rounded-card" style={{ aspectRatio }} />
+                    <DayPill dayNumber={firstPhoto.dayNumber} />
+                </Touchable>
+            ) : (
+                <BeforeAfterSlider before={toSliderSide(firstPhoto)} after={toSliderSide(selectedPhoto)} aspectRatio={aspectRatio} />
+            )}
+            {photos.length > 1 && (
+                <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ flexGrow: 1 }}>
+                    <View role="radiogroup" aria-label={t("detail.photoDays")} className="grow flex-row justify-center">
+                        {photos.map((photo, index) => (
+                            <Fragment key={photo.photoKey}>
+                                {index > 0 && <View className="mt-[26px] h-0.5 min-w-2 max-w-7 grow bg-separator" />}
+                                <DayThumbnail photo={photo} isSelected={photo === selectedPhoto} onPress={() => setSelectedKey(photo.photoKey)} />
+                            </Fragment>
+                        ))}
+                    </View>
+                </ScrollView>
+            )}
+        </View>
+    );
+}

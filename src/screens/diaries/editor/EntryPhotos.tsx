@@ -1,0 +1,102 @@
+import { randomUUID } from "expo-crypto";
+import { useState, type ReactNode } from "react";
+import { useWatch, type UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { toast } from "sonner-native";
+import { FieldMessage } from "@/components/input/FieldMessage";
+import { PhotoCropper } from "@/components/photo/PhotoCropper";
+import { PhotoGrid } from "@/components/photo/PhotoGrid";
+import { PhotoPicker } from "@/components/photo/PhotoPicker";
+import { AppText } from "@/components/text/AppText";
+import { useDraftStorage } from "@/hooks/useDiaryDrafts";
+import { usePhotoPicker } from "@/hooks/usePhotoPicker";
+import { useServices } from "@/hooks/useServices";
+import type { DiaryDraft, DraftPhoto, DraftValues, PhotoUploadState } from "@/types/diaryDraft";
+import type { LocalPhoto } from "@/utils/localPhoto";
+import { MAX_PHOTO_COUNT } from "./draftSchema";
+
+export interface EntryPhotosProps {
+    form: UseFormReturn<DraftValues>;
+    draft: DiaryDraft;
+    entryIndex: number;
+    uploadStates: Record<string, PhotoUploadState | undefined>;
+    onRetry(): void;
+}
+
+export function EntryPhotos({ form, draft, entryIndex, uploadStates, onRetry }: EntryPhotosProps): ReactNode {
+    const { t } = useTranslation("diaries");
+    const { files } = useServices().adapters;
+    const draftStorage = useDraftStorage();
+    const [cropTarget, setCropTarget] = useState<LocalPhoto & { id: string }>();
+    const name = `entries.${entryIndex}.photos` as const;
+    const entries = useWatch({ control: form.control, name: "entries" });
+    const photos = entries[entryIndex]?.photos ?? [];
+
+    function getSource(photo: DraftPhoto): { uri: string } | { photoKey: string; isPrivate: boolean } {
+        return "photoKey" in photo ? { photoKey: photo.photoKey, isPrivate: true } : { uri: files.getUri(photo.storedPath) };
+    }
+
+    function getOverlay(): ReturnType<typeof getSource> | undefined {
+        const previousPhoto = entries.slice(0, entryIndex).flatMap((entry) => entry.photos.slice(0, 1)).pop();
+        if (previousPhoto) return getSource(previousPhoto);
+        return draft.previousPhotoKey ? { photoKey: draft.previousPhotoKey, isPrivate: true } : undefined;
+    }
+
+    /** Replaces the photo `replacedId` with `newPhotos`, or appends them, and deletes the replaced file. */
+    async function replacePhoto(replacedId: string | undefined, newPhotos: LocalPhoto[]): Promise<void> {
+        try {
+            const storedPhotos = await Promise.all(
+                newPhotos.map(async ({ uri, fileName, width, height }) => {
+                    const storedPath = await draftStorage.savePhoto(draft.id, uri);
+                    return { id: randomUUID(), storedPath, fileName, width, height };
+                }),
+            );
+            const currentPhotos = form.getValues(name);
+            const replacedPhoto = currentPhotos.find(({ id }) => id === replacedId);
+            const nextPhotos = replacedPhoto
+                ? currentPhotos.flatMap((photo) => (photo === replacedPhoto ? storedPhotos : [photo]))
+                : [...currentPhotos, ...storedPhotos];
+            form.setValue(name, nextPhotos.slice(0, MAX_PHOTO_COUNT));
+            if (replacedPhoto && "storedPath" in replacedPhoto) await files.deleteFile(replacedPhoto.storedPath);
+        } catch {
+            toast.error(t("editor.photoSaveFailed"));
+        }
+    }
+
+    function startCrop(photoId: string): void {
+        const photo = photos.find(({ id }) => id === photoId);
+        if (photo && "storedPath" in photo) setCropTarget({ ...photo, uri: files.getUri(photo.storedPath) });
+    }
+
+    const picker = usePhotoPicker({
+        maxCount: MAX_PHOTO_COUNT - photos.length,
+        onPick: (pickedPhotos) => replacePhoto(undefined, pickedPhotos),
+    });
+
+    return (
+        <View className="gap-1">
+            <AppText variant="footnote" weight={500} color="labelSecondary" className="px-3.5">
+                {t("editor.photosLabel", { count: photos.length, max: MAX_PHOTO_COUNT })}
+            </AppText>
+            <PhotoGrid
+                tiles={photos.map((photo) => ({ id: photo.id, ...getSource(photo), ...uploadStates[photo.id] }))}
+                maxCount={MAX_PHOTO_COUNT}
+                onAdd={picker.open}
+                onRemove={(photoId) => replacePhoto(photoId, [])}
+                onRetry={onRetry}
+                onCrop={startCrop}
+            />
+            <FieldMessage hint={t("editor.photosHint")} />
+            <PhotoPicker picker={picker} overlay={getOverlay()} />
+            <PhotoCropper
+                photo={cropTarget}
+                onCrop={(croppedPhoto) => {
+                    void replacePhoto(cropTarget?.id, [croppedPhoto]);
+                    setCropTarget(undefined);
+                }}
+                onClose={() => setCropTarget(undefined)}
+            />
+        </View>
+    );
+}
