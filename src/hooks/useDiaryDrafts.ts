@@ -1,4 +1,11 @@
-import { useIsMutating, useMutation, useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
+import {
+    useIsMutating,
+    useMutation,
+    useQuery,
+    useQueryClient,
+    type UseMutationResult,
+    type UseQueryResult,
+} from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
@@ -58,7 +65,9 @@ export function useConfirmDeleteDraft(): (draftId: string) => Promise<boolean> {
 }
 
 /** Submits the stored draft with the given id. */
-export function useSubmitDraft(onPhotoState: SubmissionContext["onPhotoState"] = () => undefined): UseMutationResult<Diary, Error, string> {
+export function useSubmitDraft(
+    onPhotoState: SubmissionContext["onPhotoState"] = () => undefined,
+): UseMutationResult<Diary, Error, string> {
     const { t } = useTranslation("diaries");
     const { api, adapters } = useServices();
     const draftStorage = useDraftStorage();
@@ -67,7 +76,8 @@ export function useSubmitDraft(onPhotoState: SubmissionContext["onPhotoState"] =
 
     return useMutation({
         mutationKey: draftKeys.submission,
-        mutationFn: (draftId) => submitDraft({ api, files: adapters.files, draftStorage, uploadPhoto, onPhotoState }, draftId),
+        mutationFn: (draftId) =>
+            submitDraft({ api, files: adapters.files, draftStorage, uploadPhoto, onPhotoState }, draftId),
         onSuccess(diary) {
             queryClient.setQueryData(diaryKeys.detail(diary.id), diary);
             void queryClient.invalidateQueries();
@@ -78,5 +88,7 @@ export function useSubmitDraft(onPhotoState: SubmissionContext["onPhotoState"] =
 }
 
 export function useIsSubmittingDraft(draftId: string | undefined): boolean {
-    return useIsMutating({ mutationKey: draftKeys.submission, predicate: ({ state }) => state.variables === draftId }) > 0;
+    return (
+        useIsMutating({ mutationKey: draftKeys.submission, predicate: ({ state }) => state.variables === draftId }) > 0
+    );
 }

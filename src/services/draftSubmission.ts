@@ -46,7 +46,13 @@ async function buildEntryInputs(context: SubmissionContext, draft: DiaryDraft): 
     for (const { id, dayNumber, title, text, photos } of draft.values.entries) {
         const photoKeys: string[] = [];
         for (const photo of photos) photoKeys.push(await ensurePhotoKey(context, draft, photo));
-        entries.push({ id, dayNumber: parseDayNumber(dayNumber) ?? 0, title: title.trim(), text: text.trim(), photoKeys });
+        entries.push({
+            id,
+            dayNumber: parseDayNumber(dayNumber) ?? 0,
+            title: title.trim(),
+            text: text.trim(),
+            photoKeys,
+        });
     }
     return entries;
 }

@@ -55,11 +55,10 @@ export function createDraftStorage(database: LocalDatabase, files: FileAdapter, 
             );
         },
         async patchDraft(draftId, patch) {
-            await database.runAsync("UPDATE diary_drafts SET content = json_patch(content, ?) WHERE id = ? AND user_id = ?", [
-                JSON.stringify(patch),
-                draftId,
-                userId,
-            ]);
+            await database.runAsync(
+                "UPDATE diary_drafts SET content = json_patch(content, ?) WHERE id = ? AND user_id = ?",
+                [JSON.stringify(patch), draftId, userId],
+            );
         },
         async deleteDraft(draftId) {
             await database.runAsync("DELETE FROM diary_drafts WHERE id = ? AND user_id = ?", [draftId, userId]);

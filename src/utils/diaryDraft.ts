@@ -57,7 +57,13 @@ export function createNewDiaryDraft(order: Schemas["DiaryEligibleOrder"] | undef
 }
 
 function toDraftEntry({ id, dayNumber, title, text, photoKeys }: DiaryEntry): DraftEntry {
-    return { id, dayNumber: String(dayNumber), title, text, photos: photoKeys.map((photoKey) => ({ id: photoKey, photoKey })) };
+    return {
+        id,
+        dayNumber: String(dayNumber),
+        title,
+        text,
+        photos: photoKeys.map((photoKey) => ({ id: photoKey, photoKey })),
+    };
 }
 
 /** Assumes that the last entry was written on the day that it describes. */
@@ -76,7 +82,11 @@ export function createUpdateDraft(diary: Diary, editedEntries: DiaryEntry[], day
         requiresLongEntry: !otherEntries.some(isLongEntry),
         previousPhotoKey: diary.coverPhotoKey ?? undefined,
         values: {
-            subject: { ...toTreatmentSubject(diary.treatment), orderId: diary.orderId ?? "", detail: diary.clinic?.name ?? "" },
+            subject: {
+                ...toTreatmentSubject(diary.treatment),
+                orderId: diary.orderId ?? "",
+                detail: diary.clinic?.name ?? "",
+            },
             entries: editedEntries.length > 0 ? editedEntries.map(toDraftEntry) : [newEntry],
         },
     };

@@ -146,7 +146,7 @@ export const diaries = {
         textCount: "{{count}} / {{max}}",
         textTooShort: "Please write at least {{min}} characters in one entry.",
         entryEmpty: "Please add some text or a photo.",
-        photosLabel: "Photos ({{count}} of {{max}})",
+        photosLabel: "Photos (optional)",
         photosHint: "Crop a photo to the treated area if you’d rather not show your whole face.",
         photoSaveFailed: "We couldn’t save that photo. Check that your phone has free space.",
         addEntry: "Add another day",

@@ -148,7 +148,7 @@ export const diaries: typeof english = {
         textCount: "{{count}} / {{max}}",
         textTooShort: "至少要有一条记录不少于 {{min}} 个字。",
         entryEmpty: "请写点文字或添加照片。",
-        photosLabel: "照片（{{count}}/{{max}}）",
+        photosLabel: "照片（选填）",
         photosHint: "不想露全脸，可以把照片裁剪到治疗部位。",
         photoSaveFailed: "照片保存失败，请检查手机存储空间。",
         addEntry: "再记一天",

@@ -18,7 +18,11 @@ export function DiaryFeedScreen(): ReactNode {
 
     const headerRight = (
         <>
-            <IconButton icon="search" label={t("feed.search")} onPress={() => navigation.navigate("Search", { category: filter.category })} />
+            <IconButton
+                icon="search"
+                label={t("feed.search")}
+                onPress={() => navigation.navigate("Search", { category: filter.category })}
+            />
             {canWrite && (
                 <Button
                     size="medium"

@@ -18,7 +18,9 @@ export function MyDiariesScreen({ navigation }: ScreenProps<"MyDiaries">): React
     const query = useOwnDiaries();
     const drafts = useDrafts().data ?? [];
     const canWrite = useCanWriteDiary();
-    const writeAction = canWrite ? { label: t("own.write"), onPress: () => navigation.navigate("DiaryEditor") } : undefined;
+    const writeAction = canWrite
+        ? { label: t("own.write"), onPress: () => navigation.navigate("DiaryEditor") }
+        : undefined;
 
     const draftSection = (
         <View className="gap-2.5 pb-2.5">
@@ -36,7 +38,13 @@ export function MyDiariesScreen({ navigation }: ScreenProps<"MyDiaries">): React
                 query={query}
                 header={drafts.length > 0 ? draftSection : undefined}
                 renderItem={(diary) => <OwnDiaryCard diary={diary} />}
-                empty={drafts.length > 0 ? <View /> : <EmptyState title={t("own.emptyTitle")} text={t("own.emptyText")} action={writeAction} />}
+                empty={
+                    drafts.length > 0 ? (
+                        <View />
+                    ) : (
+                        <EmptyState title={t("own.emptyTitle")} text={t("own.emptyText")} action={writeAction} />
+                    )
+                }
             />
         </Screen>
     );

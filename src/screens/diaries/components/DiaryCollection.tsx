@@ -51,14 +51,25 @@ export function DiaryCollection({ filter, header, onClearFilter }: DiaryCollecti
     const listKey = JSON.stringify(filter);
     const section = filter.isCase ? "cases" : "feed";
     const empty = onClearFilter ? (
-        <EmptyState title={t("feed.noMatchTitle")} text={t("feed.noMatchText")} action={{ label: t("feed.showAll"), onPress: onClearFilter }} />
+        <EmptyState
+            title={t("feed.noMatchTitle")}
+            text={t("feed.noMatchText")}
+            action={{ label: t("feed.showAll"), onPress: onClearFilter }}
+        />
     ) : (
         <EmptyState title={t(`${section}.emptyTitle`)} text={t(`${section}.emptyText`)} />
     );
 
     if (filter.isCase) {
         return (
-            <PagedList key={listKey} query={query} header={header} empty={empty} skeleton={<CasesSkeleton />} renderItem={(diary) => <CaseCard diary={diary} />} />
+            <PagedList
+                key={listKey}
+                query={query}
+                header={header}
+                empty={empty}
+                skeleton={<CasesSkeleton />}
+                renderItem={(diary) => <CaseCard diary={diary} />}
+            />
         );
     }
     return (

@@ -39,7 +39,12 @@ export function DiaryFilterBar({ filter, onChange, hasVerifiedOption }: DiaryFil
                         key={category}
                         label={t(`common:categories.${category}`)}
                         isSelected={filter.category === category}
-                        onPress={() => onChange({ verified: filter.verified, category: filter.category === category ? undefined : category })}
+                        onPress={() =>
+                            onChange({
+                                verified: filter.verified,
+                                category: filter.category === category ? undefined : category,
+                            })
+                        }
                     />
                 ))}
             </HorizontalScroller>
@@ -50,7 +55,9 @@ export function DiaryFilterBar({ filter, onChange, hasVerifiedOption }: DiaryFil
                             key={id}
                             label={name}
                             isSelected={filter.treatmentId === id}
-                            onPress={() => onChange({ ...filter, treatmentId: filter.treatmentId === id ? undefined : id })}
+                            onPress={() =>
+                                onChange({ ...filter, treatmentId: filter.treatmentId === id ? undefined : id })
+                            }
                         />
                     ))}
                 </HorizontalScroller>

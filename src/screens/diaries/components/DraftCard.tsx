@@ -42,10 +42,21 @@ export function DraftCard({ draft }: { draft: StoredDraft }): ReactNode {
                         {headline ?? t("own.untitled")}
                     </AppText>
                     <AppText variant="caption1" color="labelSecondary" numberOfLines={1}>
-                        {joinDetails(subject.title, photoCount > 0 && t("own.photoCount", { count: photoCount }), formatElapsed(draft.updatedAt))}
+                        {joinDetails(
+                            subject.title,
+                            photoCount > 0 && t("own.photoCount", { count: photoCount }),
+                            formatElapsed(draft.updatedAt),
+                        )}
                     </AppText>
                 </Touchable>
-                <IconButton icon="trash-outline" label={t("own.deleteDraft")} variant="gray" size={34} disabled={isSubmitting} onPress={() => confirmDeleteDraft(draft.id)} />
+                <IconButton
+                    icon="trash-outline"
+                    label={t("own.deleteDraft")}
+                    variant="gray"
+                    size={34}
+                    disabled={isSubmitting}
+                    onPress={() => confirmDeleteDraft(draft.id)}
+                />
             </View>
             {draft.errorMessage && <Notice tone="danger" lead={t("editor.failedLead")} text={draft.errorMessage} />}
         </Card>

@@ -19,12 +19,24 @@ export function OwnDiaryCard({ diary }: { diary: Diary }): ReactNode {
     const diaryId = diary.id;
     const reviewState = getReviewState(diary);
     const rejectionReason = findRejectionReason(diary);
-    const reactions = joinDetails(t("likeCount", { count: diary.likeCount }), t("commentCount", { count: diary.commentCount }));
+    const reactions = joinDetails(
+        t("likeCount", { count: diary.likeCount }),
+        t("commentCount", { count: diary.commentCount }),
+    );
 
     return (
         <Card className="gap-2.5">
-            <Touchable feedback="fade" onPress={() => navigation.navigate("DiaryDetail", { diaryId })} className="flex-row items-center gap-3">
-                <RemotePhoto isPrivate photoKey={diary.coverPhotoKey ?? diary.treatment.photoKey} displayWidth={76} className="h-[76px] w-[76px] rounded-image" />
+            <Touchable
+                feedback="fade"
+                onPress={() => navigation.navigate("DiaryDetail", { diaryId })}
+                className="flex-row items-center gap-3"
+            >
+                <RemotePhoto
+                    isPrivate
+                    photoKey={diary.coverPhotoKey ?? diary.treatment.photoKey}
+                    displayWidth={76}
+                    className="h-[76px] w-[76px] rounded-image"
+                />
                 <View className="flex-1 gap-1">
                     <View className="flex-row flex-wrap gap-1">
                         <Badge tone={REVIEW_STATE_TONES[reviewState]} label={t(`status.${reviewState}`)} />
@@ -47,7 +59,12 @@ export function OwnDiaryCard({ diary }: { diary: Diary }): ReactNode {
                     variant="tinted"
                     size="medium"
                     label={t(rejectionReason ? "detail.resubmit" : "detail.addEntry")}
-                    onPress={() => navigation.navigate("DiaryEditor", rejectionReason ? { diaryId, isResubmission: true } : { diaryId })}
+                    onPress={() =>
+                        navigation.navigate(
+                            "DiaryEditor",
+                            rejectionReason ? { diaryId, isResubmission: true } : { diaryId },
+                        )
+                    }
                 />
             </View>
         </Card>

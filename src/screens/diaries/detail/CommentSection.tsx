@@ -39,7 +39,14 @@ function CommentRow({ diary, comment, onOpenMenu }: CommentSectionProps & { comm
                 </AppText>
             </View>
             <View className="-mr-2.5 -mt-2.5">
-                <IconButton icon="ellipsis-horizontal" label={t("comments.options", { nickname })} variant="plain" color="gray" size={28} onPress={() => onOpenMenu(comment)} />
+                <IconButton
+                    icon="ellipsis-horizontal"
+                    label={t("comments.options", { nickname })}
+                    variant="plain"
+                    color="gray"
+                    size={28}
+                    onPress={() => onOpenMenu(comment)}
+                />
             </View>
         </View>
     );
@@ -50,11 +57,15 @@ export function CommentSection({ diary, onOpenMenu }: CommentSectionProps): Reac
     const query = useComments(diary.id);
     return (
         <View className="gap-3.5">
-            <SectionHeader title={diary.commentCount > 0 ? t("commentCount", { count: diary.commentCount }) : t("comments.title")} />
+            <SectionHeader
+                title={diary.commentCount > 0 ? t("commentCount", { count: diary.commentCount }) : t("comments.title")}
+            />
             <QueryBoundary query={query} skeleton={<RowsSkeleton rowCount={2} />}>
                 {(comments) =>
                     comments.length > 0 ? (
-                        comments.map((comment) => <CommentRow key={comment.id} diary={diary} comment={comment} onOpenMenu={onOpenMenu} />)
+                        comments.map((comment) => (
+                            <CommentRow key={comment.id} diary={diary} comment={comment} onOpenMenu={onOpenMenu} />
+                        ))
                     ) : (
                         <AppText variant="subhead" color="labelSecondary">
                             {t("comments.empty")}
@@ -62,7 +73,14 @@ export function CommentSection({ diary, onOpenMenu }: CommentSectionProps): Reac
                     )
                 }
             </QueryBoundary>
-            {query.hasNextPage && <Button variant="plain" label={t("comments.showMore")} isLoading={query.isFetchingNextPage} onPress={query.fetchNextPage} />}
+            {query.hasNextPage && (
+                <Button
+                    variant="plain"
+                    label={t("comments.showMore")}
+                    isLoading={query.isFetchingNextPage}
+                    onPress={query.fetchNextPage}
+                />
+            )}
         </View>
     );
 }

@@ -47,7 +47,8 @@ export function DiaryContent({ diary }: { diary: Diary }): ReactNode {
     const isPublished = diary.status === "published";
     const hasHeadline = diary.entries.some(({ title }) => title !== "");
     const photos = diary.entries.flatMap(listEntryPhotos);
-    const openPhoto = (photoKey: string): void => setViewerIndex(photos.findIndex((photo) => photo.photoKey === photoKey));
+    const openPhoto = (photoKey: string): void =>
+        setViewerIndex(photos.findIndex((photo) => photo.photoKey === photoKey));
 
     function showComments(): void {
         scrollViewRef.current?.scrollTo({ y: commentsOffset.current });
@@ -63,7 +64,10 @@ export function DiaryContent({ diary }: { diary: Diary }): ReactNode {
                 ref={scrollViewRef}
                 keyboardDismissMode="on-drag"
                 refreshControl={<RefreshControl {...refreshProps} />}
-                contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER + (isPublished ? 0 : insets.bottom) }}
+                contentContainerStyle={{
+                    paddingHorizontal: GUTTER,
+                    paddingBottom: GUTTER + (isPublished ? 0 : insets.bottom),
+                }}
             >
                 <View className="gap-3">
                     {isOwn && <ReviewNotice diary={diary} />}
@@ -81,10 +85,23 @@ export function DiaryContent({ diary }: { diary: Diary }): ReactNode {
                     <SectionHeader title={t("detail.timeline")} />
                     <View>
                         {diary.entries.map((entry) => (
-                            <TimelineEntry key={entry.id} diary={diary} entry={entry} isOwn={isOwn} onOpenPhoto={openPhoto} onOpenMenu={() => setMenu(buildEntryMenu(entry))} />
+                            <TimelineEntry
+                                key={entry.id}
+                                diary={diary}
+                                entry={entry}
+                                isOwn={isOwn}
+                                onOpenPhoto={openPhoto}
+                                onOpenMenu={() => setMenu(buildEntryMenu(entry))}
+                            />
                         ))}
                         {isOwn && (
-                            <Button variant="tinted" icon="add" label={t("detail.addEntry")} onPress={() => navigation.navigate("DiaryEditor", { diaryId: diary.id })} className="mb-3" />
+                            <Button
+                                variant="tinted"
+                                icon="add"
+                                label={t("detail.addEntry")}
+                                onPress={() => navigation.navigate("DiaryEditor", { diaryId: diary.id })}
+                                className="mb-3"
+                            />
                         )}
                     </View>
                 </View>
@@ -95,7 +112,8 @@ export function DiaryContent({ diary }: { diary: Diary }): ReactNode {
                 )}
             </ScrollView>
             <PhotoViewer
-                photos={photos.map(({ dayNumber, ...source }) => ({ ...source, caption: getDayLabel(dayNumber) }))}
+                photos={photos.map(({ photoKey, dayNumber }) => ({ photoKey, caption: getDayLabel(dayNumber) }))}
+                isPrivate={photos.some(({ isPrivate }) => isPrivate)}
                 index={viewerIndex}
                 onClose={() => setViewerIndex(undefined)}
             />

@@ -30,13 +30,26 @@ export function DiaryHeader({ diary, onOpenMenu }: { diary: Diary; onOpenMenu():
                     </AppText>
                     <View className="flex-row items-center gap-1">
                         {verified && <Icon name="checkmark-circle" size={13} color="tint" />}
-                        <AppText variant="caption1" weight={500} color={verified ? "tint" : "labelSecondary"} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                        <AppText
+                            variant="caption1"
+                            weight={500}
+                            color={verified ? "tint" : "labelSecondary"}
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={1.3}
+                        >
                             {t(verified ? "verifiedOrder" : "unverified")}
                         </AppText>
                     </View>
                 </View>
             </View>
-            {diary.status === "published" && <IconButton icon="share-outline" label={t("common:actions.share")} variant="gray" onPress={shareDiary} />}
+            {diary.status === "published" && (
+                <IconButton
+                    icon="share-outline"
+                    label={t("common:actions.share")}
+                    variant="gray"
+                    onPress={shareDiary}
+                />
+            )}
             <IconButton icon="ellipsis-horizontal" label={t("detail.more")} variant="gray" onPress={onOpenMenu} />
         </View>
     );

@@ -13,7 +13,15 @@ import type { Diary } from "@/types/diary";
 import { formatYuan } from "@/utils/money";
 import { TreatmentThumbnail } from "../components/TreatmentThumbnail";
 
-function ProviderRow({ provider, icon, onPress }: { provider: Schemas["DiaryProvider"]; icon: IconName; onPress(): void }): ReactNode {
+function ProviderRow({
+    provider,
+    icon,
+    onPress,
+}: {
+    provider: Schemas["DiaryProvider"];
+    icon: IconName;
+    onPress(): void;
+}): ReactNode {
     const { t } = useTranslation("diaries");
     return (
         <>
@@ -59,8 +67,20 @@ export function DiarySubject({ diary: { treatment, order, clinic, doctor } }: { 
                 )}
                 <Icon name="chevron-forward" size={17} color="gray" />
             </Touchable>
-            {clinic && <ProviderRow provider={clinic} icon="business-outline" onPress={() => navigation.navigate("ClinicDetail", { clinicId: clinic.id })} />}
-            {doctor && <ProviderRow provider={doctor} icon="medkit-outline" onPress={() => navigation.navigate("DoctorDetail", { doctorId: doctor.id })} />}
+            {clinic && (
+                <ProviderRow
+                    provider={clinic}
+                    icon="business-outline"
+                    onPress={() => navigation.navigate("ClinicDetail", { clinicId: clinic.id })}
+                />
+            )}
+            {doctor && (
+                <ProviderRow
+                    provider={doctor}
+                    icon="medkit-outline"
+                    onPress={() => navigation.navigate("DoctorDetail", { doctorId: doctor.id })}
+                />
+            )}
         </View>
     );
 }

@@ -14,12 +14,25 @@ import { listEntryPhotos, type DiaryPhoto } from "./diaryPhotos";
 const MIN_ASPECT_RATIO = 1.1;
 const MAX_ASPECT_RATIO = 1.5;
 
-function DayThumbnail({ photo, isSelected, onPress }: { photo: DiaryPhoto; isSelected: boolean; onPress(): void }): ReactNode {
+function DayThumbnail({
+    photo,
+    isSelected,
+    onPress,
+}: {
+    photo: DiaryPhoto;
+    isSelected: boolean;
+    onPress(): void;
+}): ReactNode {
     const getDayLabel = useDayLabel();
     return (
         <Touchable role="radio" aria-checked={isSelected} onPress={onPress} className="items-center gap-0.5">
             <View className={clsx("rounded-image border-2 p-0.5", isSelected ? "border-tint" : "border-transparent")}>
-                <RemotePhoto photoKey={photo.photoKey} isPrivate={photo.isPrivate} displayWidth={58} className="h-[46px] w-[58px] rounded-xl" />
+                <RemotePhoto
+                    photoKey={photo.photoKey}
+                    isPrivate={photo.isPrivate}
+                    displayWidth={58}
+                    className="h-[46px] w-[58px] rounded-xl"
+                />
             </View>
             <AppText variant="caption1" weight={isSelected ? 600 : 400} color={isSelected ? "tint" : "labelSecondary"}>
                 {getDayLabel(photo.dayNumber)}
@@ -29,7 +42,13 @@ function DayThumbnail({ photo, isSelected, onPress }: { photo: DiaryPhoto; isSel
 }
 
 /** Compares the first photo with that of a chosen day. It renders nothing for a diary without photos. */
-export function PhotoComparison({ diary, onOpenPhoto }: { diary: Diary; onOpenPhoto(photoKey: string): void }): ReactNode {
+export function PhotoComparison({
+    diary,
+    onOpenPhoto,
+}: {
+    diary: Diary;
+    onOpenPhoto(photoKey: string): void;
+}): ReactNode {
     const { t } = useTranslation("diaries");
     const getDayLabel = useDayLabel();
     const [selectedKey, setSelectedKey] = useState<string>();
@@ -39,8 +58,8 @@ export function PhotoComparison({ diary, onOpenPhoto }: { diary: Diary; onOpenPh
     if (!firstPhoto || !selectedPhoto) return null;
 
     const aspectRatio = Math.min(Math.max(diary.coverAspectRatio ?? 0, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
-    const toSliderSide = ({ dayNumber, ...source }: DiaryPhoto): Omit<DiaryPhoto, "dayNumber"> & { label: string } => ({
-        ...source,
+    const toSliderSide = ({ photoKey, dayNumber }: DiaryPhoto): { photoKey: string; label: string } => ({
+        photoKey,
         label: getDayLabel(dayNumber),
     });
 
@@ -52,11 +71,22 @@ export function PhotoComparison({ diary, onOpenPhoto }: { diary: Diary; onOpenPh
                     accessibilityLabel={t("detail.openPhoto", { day: getDayLabel(firstPhoto.dayNumber) })}
                     onPress={() => onOpenPhoto(firstPhoto.photoKey)}
                 >
-                    <RemotePhoto photoKey={firstPhoto.photoKey} isPrivate={firstPhoto.isPrivate} displayWidth={400} className="rounded-card" style={{ aspectRatio }} />
+                    <RemotePhoto
+                        photoKey={firstPhoto.photoKey}
+                        isPrivate={firstPhoto.isPrivate}
+                        displayWidth={400}
+                        className="rounded-card"
+                        style={{ aspectRatio }}
+                    />
                     <DayPill dayNumber={firstPhoto.dayNumber} />
                 </Touchable>
             ) : (
-                <BeforeAfterSlider before={toSliderSide(firstPhoto)} after={toSliderSide(selectedPhoto)} aspectRatio={aspectRatio} />
+                <BeforeAfterSlider
+                    before={toSliderSide(firstPhoto)}
+                    after={toSliderSide(selectedPhoto)}
+                    aspectRatio={aspectRatio}
+                    isPrivate={firstPhoto.isPrivate || selectedPhoto.isPrivate}
+                />
             )}
             {photos.length > 1 && (
                 <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ flexGrow: 1 }}>
@@ -64,7 +94,11 @@ export function PhotoComparison({ diary, onOpenPhoto }: { diary: Diary; onOpenPh
                         {photos.map((photo, index) => (
                             <Fragment key={photo.photoKey}>
                                 {index > 0 && <View className="mt-[26px] h-0.5 min-w-2 max-w-7 grow bg-separator" />}
-                                <DayThumbnail photo={photo} isSelected={photo === selectedPhoto} onPress={() => setSelectedKey(photo.photoKey)} />
+                                <DayThumbnail
+                                    photo={photo}
+                                    isSelected={photo === selectedPhoto}
+                                    onPress={() => setSelectedKey(photo.photoKey)}
+                                />
                             </Fragment>
                         ))}
                     </View>

@@ -18,7 +18,12 @@ import type { Diary } from "@/types/diary";
 
 const MAX_COMMENT_LENGTH = 500;
 
-function CountButton({ icon, color, count, ...touchableProps }: TouchableProps & { icon: IconName; color?: ColorName; count: number }): ReactNode {
+function CountButton({
+    icon,
+    color,
+    count,
+    ...touchableProps
+}: TouchableProps & { icon: IconName; color?: ColorName; count: number }): ReactNode {
     return (
         <Touchable {...touchableProps} className="min-h-11 min-w-11 flex-row items-center justify-center gap-1 px-0.5">
             <Icon name={icon} size={24} color={color} />
@@ -65,11 +70,23 @@ export function ReactionBar({ diary, onShowComments }: { diary: Diary; onShowCom
                     returnKeyType="send"
                     maxLength={MAX_COMMENT_LENGTH}
                     maxFontSizeMultiplier={1.5}
-                    style={{ ...inputTextStyle, fontSize: 16, minHeight: 44, paddingHorizontal: 16, color: colors.label }}
+                    style={{
+                        ...inputTextStyle,
+                        fontSize: 16,
+                        minHeight: 44,
+                        paddingHorizontal: 16,
+                        color: colors.label,
+                    }}
                 />
             </View>
             {hasText ? (
-                <IconButton icon="arrow-up" label={t("comments.send")} variant="filled" disabled={createComment.isPending} onPress={() => requireAccount(sendComment)} />
+                <IconButton
+                    icon="arrow-up"
+                    label={t("comments.send")}
+                    variant="filled"
+                    disabled={createComment.isPending}
+                    onPress={() => requireAccount(sendComment)}
+                />
             ) : (
                 <>
                     <CountButton

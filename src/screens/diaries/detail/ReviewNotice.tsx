@@ -14,11 +14,22 @@ export function ReviewNotice({ diary }: { diary: Diary }): ReactNode {
     const reviewState = getReviewState(diary);
     if (reviewState === "published") return null;
     if (reviewState === "pending" || reviewState === "updatePending") {
-        return <Notice tone="warning" icon="time" lead={t(`detail.${reviewState}Lead`)} text={t(`detail.${reviewState}Text`)} />;
+        return (
+            <Notice
+                tone="warning"
+                icon="time"
+                lead={t(`detail.${reviewState}Lead`)}
+                text={t(`detail.${reviewState}Text`)}
+            />
+        );
     }
     return (
         <View className="gap-2">
-            <Notice tone="danger" lead={t(reviewState === "hidden" ? "detail.hiddenLead" : "detail.updateRejectedLead")} text={findRejectionReason(diary)} />
+            <Notice
+                tone="danger"
+                lead={t(reviewState === "hidden" ? "detail.hiddenLead" : "detail.updateRejectedLead")}
+                text={findRejectionReason(diary)}
+            />
             <Button
                 variant="tinted"
                 label={t("detail.resubmit")}

@@ -44,10 +44,18 @@ export function TimelineEntry({ diary, entry, isOwn, onOpenPhoto, onOpenMenu }: 
                     <AppText variant="footnote" color="labelSecondary" numberOfLines={1} className="flex-1">
                         {formatDate(entry.createdAt, "date")}
                     </AppText>
-                    {entry.status !== "approved" && <Badge tone={REVIEW_STATE_TONES[entry.status]} label={t(`status.${entry.status}`)} />}
+                    {entry.status !== "approved" && (
+                        <Badge tone={REVIEW_STATE_TONES[entry.status]} label={t(`status.${entry.status}`)} />
+                    )}
                     {isOwn && (
                         <View className="-my-2 -mr-2">
-                            <IconButton icon="ellipsis-horizontal" label={t("detail.entryOptions", { day })} variant="gray" size={28} onPress={onOpenMenu} />
+                            <IconButton
+                                icon="ellipsis-horizontal"
+                                label={t("detail.entryOptions", { day })}
+                                variant="gray"
+                                size={28}
+                                onPress={onOpenMenu}
+                            />
                         </View>
                     )}
                 </View>
@@ -64,8 +72,18 @@ export function TimelineEntry({ diary, entry, isOwn, onOpenPhoto, onOpenMenu }: 
                 {entry.photoKeys.length > 0 && (
                     <View className="flex-row flex-wrap gap-1.5 pt-0.5">
                         {listEntryPhotos(entry).map(({ photoKey, isPrivate }) => (
-                            <Touchable key={photoKey} accessibilityLabel={t("detail.openPhoto", { day })} onPress={() => onOpenPhoto(photoKey)} className="w-[32%]">
-                                <RemotePhoto photoKey={photoKey} isPrivate={isPrivate} displayWidth={110} className="aspect-square rounded-notice" />
+                            <Touchable
+                                key={photoKey}
+                                accessibilityLabel={t("detail.openPhoto", { day })}
+                                onPress={() => onOpenPhoto(photoKey)}
+                                className="w-[32%]"
+                            >
+                                <RemotePhoto
+                                    photoKey={photoKey}
+                                    isPrivate={isPrivate}
+                                    displayWidth={110}
+                                    className="aspect-square rounded-notice"
+                                />
                             </Touchable>
                         ))}
                     </View>
@@ -76,7 +94,9 @@ export function TimelineEntry({ diary, entry, isOwn, onOpenPhoto, onOpenMenu }: 
                         size="small"
                         icon="people-outline"
                         label={t("detail.othersOnDay", { dayNumber })}
-                        onPress={() => navigation.navigate("RecoveryByDay", { treatmentId: diary.treatmentId, dayNumber })}
+                        onPress={() =>
+                            navigation.navigate("RecoveryByDay", { treatmentId: diary.treatmentId, dayNumber })
+                        }
                         className="mt-0.5 self-start"
                     />
                 )}

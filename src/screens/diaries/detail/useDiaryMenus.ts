@@ -35,9 +35,14 @@ export function useDiaryMenus(diary: Diary, onReport: (target: ReportTarget) => 
     const deleteComment = useDeleteComment(diary.id);
     const diaryId = diary.id;
 
-    function buildDeleteOption(label: string, question: { title: string; message?: string }, onConfirm: () => void): MenuOption {
+    function buildDeleteOption(
+        label: string,
+        question: { title: string; message?: string },
+        onConfirm: () => void,
+    ): MenuOption {
         async function confirmDeletion(): Promise<void> {
-            if (await confirm({ ...question, confirmLabel: t("common:actions.delete"), isDestructive: true })) onConfirm();
+            if (await confirm({ ...question, confirmLabel: t("common:actions.delete"), isDestructive: true }))
+                onConfirm();
         }
         return { label, icon: "trash", isDestructive: true, onPress: confirmDeletion };
     }
@@ -45,7 +50,11 @@ export function useDiaryMenus(diary: Diary, onReport: (target: ReportTarget) => 
     function buildReaderOptions(target: ReportTarget, author: Schemas["PublicUser"]): MenuOption[] {
         const onBlocked = author.id === diary.authorId ? navigation.goBack : undefined;
         return [
-            { label: t(`report.titles.${target.type}`), icon: "flag", onPress: () => requireAccount(() => onReport(target)) },
+            {
+                label: t(`report.titles.${target.type}`),
+                icon: "flag",
+                onPress: () => requireAccount(() => onReport(target)),
+            },
             {
                 label: t("block.action", { nickname: author.nickname }),
                 icon: "ban",
@@ -68,8 +77,15 @@ export function useDiaryMenus(diary: Diary, onReport: (target: ReportTarget) => 
 
     return {
         buildDiaryMenu() {
-            const addOption: MenuOption = { label: t("detail.addEntry"), icon: "add", onPress: () => navigation.navigate("DiaryEditor", { diaryId }) };
-            const options = userId === diary.authorId ? [addOption, deleteDiaryOption] : buildReaderOptions({ type: "diary", id: diaryId }, diary.author);
+            const addOption: MenuOption = {
+                label: t("detail.addEntry"),
+                icon: "add",
+                onPress: () => navigation.navigate("DiaryEditor", { diaryId }),
+            };
+            const options =
+                userId === diary.authorId
+                    ? [addOption, deleteDiaryOption]
+                    : buildReaderOptions({ type: "diary", id: diaryId }, diary.author);
             return { title: t("detail.more"), options };
         },
         buildEntryMenu(entry) {
@@ -80,11 +96,19 @@ export function useDiaryMenus(diary: Diary, onReport: (target: ReportTarget) => 
             };
             const question = { title: t("detail.deleteEntryTitle"), message: t("detail.deleteEntryText") };
             const deleteOption = buildDeleteOption(t("detail.deleteEntry"), question, () => deleteEntry.mutate(entry));
-            return { title: getDayLabel(entry.dayNumber), options: [editOption, diary.entries.length > 1 ? deleteOption : deleteDiaryOption] };
+            return {
+                title: getDayLabel(entry.dayNumber),
+                options: [editOption, diary.entries.length > 1 ? deleteOption : deleteDiaryOption],
+            };
         },
         buildCommentMenu({ id, author }) {
-            const deleteOption = buildDeleteOption(t("comments.delete"), { title: t("comments.deleteTitle") }, () => deleteComment.mutate(id));
-            return { title: author.nickname, options: userId === author.id ? [deleteOption] : buildReaderOptions({ type: "comment", id }, author) };
+            const deleteOption = buildDeleteOption(t("comments.delete"), { title: t("comments.deleteTitle") }, () =>
+                deleteComment.mutate(id),
+            );
+            return {
+                title: author.nickname,
+                options: userId === author.id ? [deleteOption] : buildReaderOptions({ type: "comment", id }, author),
+            };
         },
     };
 }

@@ -32,8 +32,13 @@ export function DiaryForm({ draft }: { draft: DiaryDraft }): ReactNode {
     const confirmDeleteDraft = useConfirmDeleteDraft();
     const draftStorage = useDraftStorage();
     const [uploadStates, setUploadStates] = useState<EntryPhotosProps["uploadStates"]>({});
-    const submission = useSubmitDraft((photoId, state) => setUploadStates((states) => ({ ...states, [photoId]: state })));
-    const form = useForm<DraftValues>({ resolver: zodResolver(createDraftSchema(draft.requiresLongEntry)), defaultValues: draft.values });
+    const submission = useSubmitDraft((photoId, state) =>
+        setUploadStates((states) => ({ ...states, [photoId]: state })),
+    );
+    const form = useForm<DraftValues>({
+        resolver: zodResolver(createDraftSchema(draft.requiresLongEntry)),
+        defaultValues: draft.values,
+    });
     const entries = useFieldArray({ control: form.control, name: "entries", keyName: "fieldKey" });
     const saveState = useDraftAutosave(draft, form.subscribe);
     const allowLeaving = useUnsavedChangesGuard(saveState === "failed");
@@ -58,7 +63,10 @@ export function DiaryForm({ draft }: { draft: DiaryDraft }): ReactNode {
         leaveEditor();
     }
 
-    const submitForm = form.handleSubmit(submitValues, ({ subject }) => subject?.message && toast.error(subject.message));
+    const submitForm = form.handleSubmit(
+        submitValues,
+        ({ subject }) => subject?.message && toast.error(subject.message),
+    );
 
     function addEntry(): void {
         const dayNumbers = form.getValues("entries").map(({ dayNumber }) => parseDayNumber(dayNumber) ?? 0);
@@ -68,7 +76,11 @@ export function DiaryForm({ draft }: { draft: DiaryDraft }): ReactNode {
     async function removeEntry(entryIndex: number): Promise<void> {
         const isConfirmed =
             !hasEntryContent(form.getValues(`entries.${entryIndex}`)) ||
-            (await confirm({ title: t("editor.removeEntryTitle"), confirmLabel: t("common:actions.delete"), isDestructive: true }));
+            (await confirm({
+                title: t("editor.removeEntryTitle"),
+                confirmLabel: t("common:actions.delete"),
+                isDestructive: true,
+            }));
         if (isConfirmed) entries.remove(entryIndex);
     }
 
@@ -76,13 +88,18 @@ export function DiaryForm({ draft }: { draft: DiaryDraft }): ReactNode {
         if (await confirmDeleteDraft(draft.id)) navigation.goBack();
     }
 
-    const submissionMessage = submission.error instanceof ApiError ? submission.error.message : t("common:errors.unexpected");
+    const submissionMessage =
+        submission.error instanceof ApiError ? submission.error.message : t("common:errors.unexpected");
     const footer = (
         <ActionBar>
             <View className="flex-1 gap-2.5">
                 {saveState === "failed" && <Notice tone="danger" text={t("editor.saveFailed")} />}
                 {submission.isError && <Notice tone="danger" lead={t("editor.failedLead")} text={submissionMessage} />}
-                <Button label={t(isOnline ? "editor.submit" : "editor.submitLater")} isLoading={submission.isPending} onPress={submitForm} />
+                <Button
+                    label={t(isOnline ? "editor.submit" : "editor.submitLater")}
+                    isLoading={submission.isPending}
+                    onPress={submitForm}
+                />
             </View>
         </ActionBar>
     );
@@ -93,7 +110,14 @@ export function DiaryForm({ draft }: { draft: DiaryDraft }): ReactNode {
             title={t(draft.diaryId ? "editor.updateTitle" : "editor.newTitle")}
             subtitle={saveState === "saved" ? t("editor.saved") : undefined}
             headerRight={
-                saveState === "saved" && <IconButton icon="trash-outline" label={t("own.deleteDraft")} disabled={submission.isPending} onPress={deleteDraft} />
+                saveState === "saved" && (
+                    <IconButton
+                        icon="trash-outline"
+                        label={t("own.deleteDraft")}
+                        disabled={submission.isPending}
+                        onPress={deleteDraft}
+                    />
+                )
             }
             footer={footer}
         >
@@ -112,9 +136,20 @@ export function DiaryForm({ draft }: { draft: DiaryDraft }): ReactNode {
                             onRemove={entries.fields.length > 1 ? () => removeEntry(entryIndex) : undefined}
                         />
                     ))}
-                    <Button variant="tinted" icon="add" label={t("editor.addEntry")} onPress={addEntry} className="mt-2" />
+                    <Button
+                        variant="tinted"
+                        icon="add"
+                        label={t("editor.addEntry")}
+                        onPress={addEntry}
+                        className="mt-2"
+                    />
                 </View>
-                <Notice tone="success" icon="shield-checkmark" lead={t("editor.reviewLead")} text={t("editor.reviewText")} />
+                <Notice
+                    tone="success"
+                    icon="shield-checkmark"
+                    lead={t("editor.reviewLead")}
+                    text={t("editor.reviewText")}
+                />
             </ScrollContent>
         </Screen>
     );

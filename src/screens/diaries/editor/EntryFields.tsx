@@ -30,10 +30,17 @@ export function EntryFields({ onRemove, ...photoProps }: EntryPhotosProps & { on
         <View className="gap-1.5">
             <View className="min-h-11 flex-row items-center">
                 <AppText variant="title3" role="heading" className="flex-1">
-                    {dayNumber === undefined ? t("editor.entryTitle", { number: entryIndex + 1 }) : getDayLabel(dayNumber)}
+                    {dayNumber === undefined
+                        ? t("editor.entryTitle", { number: entryIndex + 1 })
+                        : getDayLabel(dayNumber)}
                 </AppText>
                 {onRemove && (
-                    <IconButton icon="trash-outline" label={t("editor.removeEntry", { number: entryIndex + 1 })} size={34} onPress={onRemove} />
+                    <IconButton
+                        icon="trash-outline"
+                        label={t("editor.removeEntry", { number: entryIndex + 1 })}
+                        size={34}
+                        onPress={onRemove}
+                    />
                 )}
             </View>
             <HorizontalScroller className="gap-2 pb-1.5">
@@ -42,13 +49,30 @@ export function EntryFields({ onRemove, ...photoProps }: EntryPhotosProps & { on
                         key={option}
                         label={getDayLabel(option)}
                         isSelected={option === dayNumber}
-                        onPress={() => form.setValue(`${name}.dayNumber`, String(option), { shouldDirty: true, shouldValidate: true })}
+                        onPress={() =>
+                            form.setValue(`${name}.dayNumber`, String(option), {
+                                shouldDirty: true,
+                                shouldValidate: true,
+                            })
+                        }
                     />
                 ))}
             </HorizontalScroller>
             <View className="flex-row gap-2.5">
-                <FormTextField control={control} name={`${name}.dayNumber`} label={t("editor.dayLabel")} keyboardType="number-pad" maxLength={4} className="w-[104px]" />
-                <FormTextField control={control} name={`${name}.title`} label={t("editor.titleLabel")} className="flex-1" />
+                <FormTextField
+                    control={control}
+                    name={`${name}.dayNumber`}
+                    label={t("editor.dayLabel")}
+                    keyboardType="number-pad"
+                    maxLength={4}
+                    className="w-[104px]"
+                />
+                <FormTextField
+                    control={control}
+                    name={`${name}.title`}
+                    label={t("editor.titleLabel")}
+                    className="flex-1"
+                />
             </View>
             <FormTextField
                 control={control}
@@ -57,7 +81,11 @@ export function EntryFields({ onRemove, ...photoProps }: EntryPhotosProps & { on
                 placeholder={t("editor.textPlaceholder")}
                 multiline
                 scrollEnabled={false}
-                hint={isTooShort ? t("editor.textProgress", { count, min: MIN_TEXT_LENGTH }) : t("editor.textCount", { count, max: MAX_TEXT_LENGTH })}
+                hint={
+                    isTooShort
+                        ? t("editor.textProgress", { count, min: MIN_TEXT_LENGTH })
+                        : t("editor.textCount", { count, max: MAX_TEXT_LENGTH })
+                }
             />
             <EntryPhotos {...photoProps} />
         </View>

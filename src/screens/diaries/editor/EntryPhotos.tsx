@@ -13,7 +13,7 @@ import { useDraftStorage } from "@/hooks/useDiaryDrafts";
 import { usePhotoPicker } from "@/hooks/usePhotoPicker";
 import { useServices } from "@/hooks/useServices";
 import type { DiaryDraft, DraftPhoto, DraftValues, PhotoUploadState } from "@/types/diaryDraft";
-import type { LocalPhoto } from "@/utils/localPhoto";
+import type { LocalPhoto, PhotoReference } from "@/utils/localPhoto";
 import { MAX_PHOTO_COUNT } from "./draftSchema";
 
 export interface EntryPhotosProps {
@@ -33,14 +33,17 @@ export function EntryPhotos({ form, draft, entryIndex, uploadStates, onRetry }: 
     const entries = useWatch({ control: form.control, name: "entries" });
     const photos = entries[entryIndex]?.photos ?? [];
 
-    function getSource(photo: DraftPhoto): { uri: string } | { photoKey: string; isPrivate: boolean } {
-        return "photoKey" in photo ? { photoKey: photo.photoKey, isPrivate: true } : { uri: files.getUri(photo.storedPath) };
+    function getSource(photo: DraftPhoto): PhotoReference {
+        return "photoKey" in photo ? { photoKey: photo.photoKey } : { uri: files.getUri(photo.storedPath) };
     }
 
-    function getOverlay(): ReturnType<typeof getSource> | undefined {
-        const previousPhoto = entries.slice(0, entryIndex).flatMap((entry) => entry.photos.slice(0, 1)).pop();
+    function getOverlay(): PhotoReference | undefined {
+        const previousPhoto = entries
+            .slice(0, entryIndex)
+            .flatMap((entry) => entry.photos.slice(0, 1))
+            .pop();
         if (previousPhoto) return getSource(previousPhoto);
-        return draft.previousPhotoKey ? { photoKey: draft.previousPhotoKey, isPrivate: true } : undefined;
+        return draft.previousPhotoKey ? { photoKey: draft.previousPhotoKey } : undefined;
     }
 
     /** Replaces the photo `replacedId` with `newPhotos`, or appends them, and deletes the replaced file. */
@@ -77,11 +80,12 @@ export function EntryPhotos({ form, draft, entryIndex, uploadStates, onRetry }: 
     return (
         <View className="gap-1">
             <AppText variant="footnote" weight={500} color="labelSecondary" className="px-3.5">
-                {t("editor.photosLabel", { count: photos.length, max: MAX_PHOTO_COUNT })}
+                {t("editor.photosLabel")}
             </AppText>
             <PhotoGrid
                 tiles={photos.map((photo) => ({ id: photo.id, ...getSource(photo), ...uploadStates[photo.id] }))}
                 maxCount={MAX_PHOTO_COUNT}
+                isAdding={picker.isPreparing}
                 onAdd={picker.open}
                 onRemove={(photoId) => replacePhoto(photoId, [])}
                 onRetry={onRetry}
@@ -91,10 +95,7 @@ export function EntryPhotos({ form, draft, entryIndex, uploadStates, onRetry }: 
             <PhotoPicker picker={picker} overlay={getOverlay()} />
             <PhotoCropper
                 photo={cropTarget}
-                onCrop={(croppedPhoto) => {
-                    void replacePhoto(cropTarget?.id, [croppedPhoto]);
-                    setCropTarget(undefined);
-                }}
+                onCrop={(croppedPhoto) => replacePhoto(cropTarget?.id, [croppedPhoto])}
                 onClose={() => setCropTarget(undefined)}
             />
         </View>

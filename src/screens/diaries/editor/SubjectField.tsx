@@ -35,15 +35,34 @@ export function SubjectField({ form, isFixed }: { form: UseFormReturn<DraftValue
                         label={subject.title}
                         detail={subject.detail || t("editor.withoutOrder")}
                         leading={<TreatmentThumbnail photoKey={subject.photoKey} />}
-                        trailing={<Badge tone={isVerified ? "info" : "neutral"} label={t(isVerified ? "verified" : "unverified")} />}
+                        trailing={
+                            <Badge
+                                tone={isVerified ? "info" : "neutral"}
+                                label={t(isVerified ? "verified" : "unverified")}
+                            />
+                        }
                         onPress={isFixed ? undefined : openSheet}
                     />
                 ) : (
-                    <ListRow label={t("editor.chooseSubject")} labelColor="tint" detail={t("editor.chooseSubjectDetail")} icon="receipt" onPress={openSheet} />
+                    <ListRow
+                        label={t("editor.chooseSubject")}
+                        labelColor="tint"
+                        detail={t("editor.chooseSubjectDetail")}
+                        icon="receipt"
+                        onPress={openSheet}
+                    />
                 )}
             </ListGroup>
-            <FieldMessage error={fieldState.error?.message} hint={isVerified && !isFixed ? t("editor.orderDisclosure") : undefined} />
-            <SubjectSheet subject={subject} isOpen={isSheetOpen} onSelect={selectSubject} onClose={() => setIsSheetOpen(false)} />
+            <FieldMessage
+                error={fieldState.error?.message}
+                hint={isVerified && !isFixed ? t("editor.orderDisclosure") : undefined}
+            />
+            <SubjectSheet
+                subject={subject}
+                isOpen={isSheetOpen}
+                onSelect={selectSubject}
+                onClose={() => setIsSheetOpen(false)}
+            />
         </View>
     );
 }

@@ -58,7 +58,12 @@ function TreatmentOptions({ subject, onSelect }: SubjectOptionsProps): ReactNode
                 <View className="gap-2.5">
                     <HorizontalScroller className="gap-2">
                         {CATEGORIES.map((option) => (
-                            <Chip key={option} label={t(`categories.${option}`)} isSelected={option === category} onPress={() => setChosenCategory(option)} />
+                            <Chip
+                                key={option}
+                                label={t(`categories.${option}`)}
+                                isSelected={option === category}
+                                onPress={() => setChosenCategory(option)}
+                            />
                         ))}
                     </HorizontalScroller>
                     <ListGroup>
@@ -79,7 +84,11 @@ function TreatmentOptions({ subject, onSelect }: SubjectOptionsProps): ReactNode
     );
 }
 
-export function SubjectSheet({ isOpen, onClose, ...optionProps }: SubjectOptionsProps & { isOpen: boolean; onClose(): void }): ReactNode {
+export function SubjectSheet({
+    isOpen,
+    onClose,
+    ...optionProps
+}: SubjectOptionsProps & { isOpen: boolean; onClose(): void }): ReactNode {
     const { t } = useTranslation("diaries");
     return (
         <Sheet title={t("editor.subjectLabel")} isOpen={isOpen} onClose={onClose}>

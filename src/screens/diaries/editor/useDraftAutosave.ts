@@ -25,9 +25,16 @@ export function useDraftAutosave(draft: DiaryDraft, subscribe: UseFormSubscribe<
 
         // A draft that is being edited must not be submitted in the background.
         void draftStorage.patchDraft(draft.id, { isQueued: null, errorMessage: null });
+        let previousJson = JSON.stringify(draft.values);
         const unsubscribe = subscribe({
             formState: { values: true },
-            callback: ({ values }) => void storeValues(values).then(setSaveState, () => setSaveState("failed")),
+            callback({ values }) {
+                // A notification without a change must not store a draft again after its submission deleted it.
+                const json = JSON.stringify(values);
+                if (json === previousJson) return;
+                previousJson = json;
+                storeValues(values).then(setSaveState, () => setSaveState("failed"));
+            },
         });
         return () => {
             unsubscribe();

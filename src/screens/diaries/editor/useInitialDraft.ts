@@ -19,20 +19,27 @@ function findStoredDraft(drafts: DiaryDraft[], params: EditorParams, diary: Diar
 
     const editedIds = listEditedEntries(diary, params).map(({ id }) => id);
     return drafts.find(({ diaryId, values }) => {
-        const existingIds = values.entries.map(({ id }) => id).filter((id) => diary.entries.some((entry) => entry.id === id));
+        const existingIds = values.entries
+            .map(({ id }) => id)
+            .filter((id) => diary.entries.some((entry) => entry.id === id));
         return diaryId === diary.id && existingIds.sort().join() === editedIds.sort().join();
     });
 }
 
 /** Resolves the editor's parameters to a stored or new draft, once. `draft` is undefined until then. */
-export function useInitialDraft(params: EditorParams): { draft: DiaryDraft | undefined; diaryQuery: ReturnType<typeof useDiary> } {
+export function useInitialDraft(params: EditorParams): {
+    draft: DiaryDraft | undefined;
+    diaryQuery: ReturnType<typeof useDiary>;
+} {
     const [draft, setDraft] = useState<DiaryDraft>();
     const drafts = useDrafts();
     const diaryQuery = useDiary(params.diaryId);
     const ownDiaries = useOwnDiaries();
     const eligibleOrders = useEligibleOrders();
 
-    const diary = diaryQuery.data ?? ownDiaries.data?.find(({ id, orderId }) => id === params.diaryId || orderId === params.orderId);
+    const diary =
+        diaryQuery.data ??
+        ownDiaries.data?.find(({ id, orderId }) => id === params.diaryId || orderId === params.orderId);
     const storedDraft = findStoredDraft(drafts.data ?? [], params, diary);
     const isSubmitting = useIsSubmittingDraft(storedDraft?.id);
     const isAwaitingOrder = params.orderId !== undefined && (ownDiaries.isFetching || eligibleOrders.isFetching);
