@@ -1,3 +1,36 @@
+import type { Account } from "../support/api";
 import type { ScreenCase } from "../support/screens";
 
-export const claimScreens: ScreenCase[] = [];
+function getFormPath(type: string) {
+    return async ({ account }: { account: Account }) => {
+        const { items } = await account.get("/orders?state=redeemed");
+        return `/orders/${items[0].id}/claim/${type}`;
+    };
+}
+
+function getClaimPath(state: string) {
+    return async ({ account }: { account: Account }) => {
+        const { items } = await account.get("/claims");
+        return `/claims/${items.find((claim: { state: string }) => claim.state === state).id}`;
+    };
+}
+
+export const claimScreens: ScreenCase[] = [
+    { name: "claim-form", login: "consumer", path: getFormPath("compensation") },
+    {
+        name: "claim-form-errors",
+        login: "consumer",
+        path: getFormPath("compensation"),
+        async prepare(page, text) {
+            await page.getByRole("radio", { name: text("A complication or injury", "出现并发症或损伤") }).click();
+            await page.getByRole("button", { name: text("Submit claim", "提交申请") }).click();
+        },
+    },
+    { name: "claim-form-refund", login: "consumer", path: getFormPath("refund") },
+    { name: "claim-reviewing", login: "consumer", path: getClaimPath("reviewing") },
+    { name: "claim-paid", login: "consumer", path: getClaimPath("paid") },
+    { name: "claim-rejected", login: "consumer", path: getClaimPath("rejected") },
+    { name: "claim-list", login: "consumer", path: "/claims" },
+    { name: "claim-list-empty", login: "new", path: "/claims" },
+    { name: "claim-list-signed-out", path: "/claims" },
+];

@@ -1,3 +1,56 @@
+import type { Account } from "../support/api";
 import type { ScreenCase } from "../support/screens";
 
-export const reviewScreens: ScreenCase[] = [];
+/** Resolves to `screenPath` followed by the id of the item at `index` of the API list at `listPath`. */
+function getItemPath(listPath: string, screenPath: string, index = 0) {
+    return async ({ account }: { account: Account }) => {
+        const { items } = await account.get(listPath);
+        return `${screenPath}/${items[index].id}`;
+    };
+}
+
+function pressControl(role: "tab" | "button", english: string, chinese: string): ScreenCase["prepare"] {
+    return (page, text) => page.getByRole(role, { name: text(english, chinese) }).click();
+}
+
+const clinicPath = getItemPath("/review/providers?query=lanting&type=clinic", "/review/providers/clinic");
+const claimPath = getItemPath("/review/claims", "/review/claims", 1);
+
+const cases: Omit<ScreenCase, "login">[] = [
+    { name: "review-verification", path: "/review/queues" },
+    { name: "review-rejection", path: "/review/queues", prepare: pressControl("button", "Reject", "驳回") },
+    { name: "review-diaries", path: "/review/queues", prepare: pressControl("tab", "Diaries", "日记") },
+    { name: "review-reports", path: "/review/queues", prepare: pressControl("tab", "Reports", "举报") },
+    { name: "review-claims", path: "/review/queues", prepare: pressControl("tab", "Claims", "退款赔付") },
+    {
+        name: "review-doctor",
+        path: getItemPath("/review/providers?type=doctor&verification=pending", "/review/providers/doctor"),
+    },
+    { name: "review-diary", path: getItemPath("/review/diaries", "/review/diaries") },
+    { name: "review-report", path: getItemPath("/review/reports", "/review/reports") },
+    { name: "review-claim", path: claimPath },
+    { name: "review-claim-approval", path: claimPath, prepare: pressControl("button", "Approve", "通过") },
+    { name: "review-manage", path: "/review/manage" },
+    { name: "review-providers", path: "/review/providers" },
+    {
+        name: "review-providers-empty",
+        path: "/review/providers",
+        async prepare(page, text) {
+            await page.getByRole("searchbox").fill("zzzz");
+            await page.getByText(text("No provider found", "未找到机构或医生")).waitFor();
+        },
+    },
+    { name: "review-clinic", path: clinicPath },
+    { name: "review-revocation", path: clinicPath, prepare: pressControl("button", "Revoke verification", "撤销认证") },
+    { name: "review-transfers", path: "/review/transfers" },
+    {
+        name: "review-manual-payment",
+        path: "/review/transfers",
+        prepare: pressControl("button", "Paid manually", "已人工打款"),
+    },
+    { name: "review-treatments", path: "/review/treatments" },
+    { name: "review-treatment-editor", path: getItemPath("/review/treatments", "/review/treatment-editor") },
+    { name: "review-decided", path: "/review/decided" },
+];
+
+export const reviewScreens: ScreenCase[] = cases.map((screenCase) => ({ ...screenCase, login: "reviewer" }));

@@ -19,7 +19,7 @@ export const CLAIM_PLANS: ClaimPlan[] = [
         slug: "double-eyelid",
         isTestConsumer: true,
         hoursAgo: 190,
-        reason: "price_mismatch",
+        reason: "overcharge",
         description:
             "The listing included stitch removal and the follow-up visit, but I was charged for both at the desk.",
         requestedPercent: 60,
@@ -46,7 +46,7 @@ export const CLAIM_PLANS: ClaimPlan[] = [
     {
         slug: "dermal-filler",
         hoursAgo: 96,
-        reason: "doctor_mismatch",
+        reason: "different_doctor",
         description: "下单时选的是主任医师，到店后被换成了另一位医生，事先没有任何告知。",
         requestedPercent: 100,
         review: { decision: "approve", transferState: "succeeded" },
@@ -80,7 +80,7 @@ export const CLAIM_PLANS: ClaimPlan[] = [
     {
         slug: "intense-pulsed-light",
         hoursAgo: 2,
-        reason: "price_mismatch",
+        reason: "overcharge",
         description: "页面写明包含术后修复面膜，到店后却被要求另外付费。",
         requestedPercent: 50,
     },

@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Badge } from "@/components/feedback/Badge";
+import { AppText } from "@/components/text/AppText";
+import { useDateFormat } from "@/hooks/useDateFormat";
+
+export interface CaseHeaderProps {
+    picture: ReactNode;
+    title: string;
+    detail: string;
+    trailing?: ReactNode;
+}
+
+export function CaseHeader({ picture, title, detail, trailing }: CaseHeaderProps): ReactNode {
+    return (
+        <View className="flex-row items-center gap-3">
+            {picture}
+            <View className="flex-1">
+                <AppText variant="callout" weight={600}>
+                    {title}
+                </AppText>
+                <AppText variant="footnote" color="labelSecondary">
+                    {detail}
+                </AppText>
+            </View>
+            {trailing}
+        </View>
+    );
+}
+
+export function WaitingBadge({ since }: { since: string }): ReactNode {
+    const { formatElapsed } = useDateFormat();
+    return <Badge tone="warning" icon="time" label={formatElapsed(since)} />;
+}

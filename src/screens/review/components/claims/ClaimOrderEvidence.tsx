@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Notice } from "@/components/feedback/Notice";
+import { Card } from "@/components/layout/Card";
+import { useDateFormat } from "@/hooks/useDateFormat";
+import type { Schemas } from "@/types/api";
+import { formatYuan } from "@/utils/money";
+import { EvidenceSection } from "../EvidenceSection";
+import { FactTable } from "../FactTable";
+
+export function ClaimOrderEvidence({ claim }: { claim: Schemas["ClaimEvidence"] }): ReactNode {
+    const { t } = useTranslation("review");
+    const { formatDate } = useDateFormat();
+    const { order, reportedFinalPrice, reportedDoctorMatched } = claim;
+    const doctorAnswer = reportedDoctorMatched === null ? null : t(reportedDoctorMatched ? "claim.yes" : "claim.no");
+    return (
+        <Card className="gap-3">
+            {claim.bookingStatus === "requested" && !order.redeemedAt && (
+                <Notice text={t("claim.bookingUnconfirmed")} />
+            )}
+            <FactTable
+                facts={[
+                    [t("claim.listedPrice"), formatYuan(order.amount)],
+                    [
+                        t("claim.reportedFinalPrice"),
+                        reportedFinalPrice === null ? null : formatYuan(reportedFinalPrice),
+                    ],
+                    [t("claim.doctor"), claim.doctorName],
+                    [t("claim.reportedDoctor"), doctorAnswer],
+                    [t("claim.appointment"), order.bookingAt && formatDate(order.bookingAt, "dateTime")],
+                    [t("claim.redeemed"), order.redeemedAt && formatDate(order.redeemedAt, "dateTime")],
+                    [t("claim.filed"), formatDate(claim.createdAt, "dateTime")],
+                ]}
+            />
+            <EvidenceSection label={t("claim.inclusions")} text={claim.inclusions} />
+        </Card>
+    );
+}

@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { Card } from "@/components/layout/Card";
+import { PagedList } from "@/components/layout/PagedList";
+import { AppText } from "@/components/text/AppText";
+import { SectionHeader } from "@/components/text/SectionHeader";
+import { useDateFormat } from "@/hooks/useDateFormat";
+import type { PagedQuery } from "@/hooks/usePagedQuery";
+import type { QueueName } from "@/types/review";
+import { CaseHeader, WaitingBadge } from "../CaseHeader";
+import { CaseRow } from "../CaseRow";
+
+export const HEADER_PICTURE_SIZE = 56;
+export const ROW_PICTURE_SIZE = 42;
+
+/** How a case is introduced, in a row or at the top of its card. */
+export interface CaseSummary {
+    renderPicture(size: number): ReactNode;
+    title: string;
+    detail: string;
+    waitingSince: string | null;
+}
+
+interface QueueListProps<Case> {
+    queueName: QueueName;
+    query: PagedQuery<Case>;
+    tiles: ReactElement;
+    getSummary(item: Case): CaseSummary;
+    renderEvidence(item: Case): ReactNode;
+    renderActions(item: Case): ReactNode;
+    onOpen(item: Case): void;
+}
+
+/** `status` replaces the waiting time of a case that is no longer queued. */
+export function CaseSummaryHeader({ summary, status }: { summary: CaseSummary; status?: ReactNode }): ReactNode {
+    const { renderPicture, title, detail, waitingSince } = summary;
+    const trailing = status ?? (waitingSince && <WaitingBadge since={waitingSince} />);
+    return (
+        <CaseHeader picture={renderPicture(HEADER_PICTURE_SIZE)} title={title} detail={detail} trailing={trailing} />
+    );
+}
+
+/** A queue: the oldest case as a card with its evidence and buttons, then the others as rows. */
+export function QueueList<Case extends { id: string }>(props: QueueListProps<Case>): ReactNode {
+    const { queueName, query, tiles, getSummary, renderEvidence, renderActions, onOpen } = props;
+    const { t } = useTranslation("review");
+    const { formatElapsed } = useDateFormat();
+    const oldestCase = query.data?.[0];
+    const remainingQuery = query.data ? { ...query, data: query.data.slice(1) } : query;
+
+    function renderRow(item: Case): ReactElement {
+        const { renderPicture, title, detail, waitingSince } = getSummary(item);
+        const trailing = (
+            <AppText variant="footnote" color="labelSecondary">
+                {waitingSince && formatElapsed(waitingSince)}
+            </AppText>
+        );
+        const picture = renderPicture(ROW_PICTURE_SIZE);
+        return <CaseRow {...{ picture, title, detail, trailing }} onPress={() => onOpen(item)} />;
+    }
+
+    const header = (
+        <View className="gap-2.5 pb-2.5">
+            {tiles}
+            {oldestCase && (
+                <>
+                    <SectionHeader title={t("queues.oldestFirst")} />
+                    {/* A new key discards the typed reason when another case or submission takes this position. */}
+                    <Card key={`${oldestCase.id}:${getSummary(oldestCase).waitingSince}`} className="gap-3">
+                        <CaseSummaryHeader summary={getSummary(oldestCase)} />
+                        {renderEvidence(oldestCase)}
+                        <View className="flex-row gap-2.5">{renderActions(oldestCase)}</View>
+                    </Card>
+                </>
+            )}
+        </View>
+    );
+    const emptyState = (
+        <EmptyState artworkName="checklist" title={t("queues.emptyTitle")} text={t(`queues.emptyText.${queueName}`)} />
+    );
+
+    return (
+        <PagedList
+            query={remainingQuery}
+            layout="grouped"
+            header={header}
+            renderItem={renderRow}
+            empty={oldestCase ? <View /> : emptyState}
+        />
+    );
+}
