@@ -1,3 +1,55 @@
+import type { Account } from "../support/api";
 import type { ScreenCase } from "../support/screens";
 
-export const consultationScreens: ScreenCase[] = [];
+async function getChatPath(account: Account, listPath: string, index: number) {
+    const conversations = await account.get(listPath);
+    return `/chat?conversationId=${conversations.items[index].id}`;
+}
+
+const patientChatPath: ScreenCase["path"] = ({ account }) => getChatPath(account, "/conversations", 0);
+const doctorChatPath: ScreenCase["path"] = ({ account }) => getChatPath(account, "/doctor/conversations", 0);
+
+export const consultationScreens: ScreenCase[] = [
+    { name: "messages", login: "consumer", path: "/messages" },
+    { name: "messages-empty", login: "new", path: "/messages" },
+    { name: "messages-signed-out", path: "/messages" },
+    { name: "chat", login: "consumer", path: patientChatPath },
+    {
+        name: "chat-empty",
+        login: "new",
+        path: async ({ api }) => `/chat?doctorId=${(await api.get("/doctors")).items[0].id}`,
+    },
+    {
+        name: "chat-options",
+        login: "consumer",
+        path: patientChatPath,
+        prepare: (page, text) => page.getByRole("button", { name: text("Conversation options", "会话选项") }).click(),
+    },
+    { name: "chat-doctor", login: "doctor", path: doctorChatPath },
+    {
+        name: "chat-treatment-picker",
+        login: "doctor",
+        path: doctorChatPath,
+        prepare: (page, text) =>
+            page.getByRole("button", { name: text("Share a treatment guide", "发送项目科普") }).click(),
+    },
+    { name: "design-channel", path: "/design" },
+    { name: "design-article", path: async ({ api }) => `/articles/${(await api.get("/articles")).items[0].id}` },
+    { name: "design-request-form", login: "consumer", path: "/design/requests/new" },
+    { name: "design-requests", login: "consumer", path: "/design/requests" },
+    { name: "design-requests-empty", login: "new", path: "/design/requests" },
+    { name: "doctor-inbox", login: "doctor", path: "/doctor/inbox" },
+    {
+        name: "doctor-inbox-requests",
+        login: "doctor",
+        path: "/doctor/inbox",
+        prepare: (page, text) => page.getByRole("tab", { name: text("Design requests", "设计需求") }).click(),
+    },
+    { name: "doctor-schedule", login: "doctor", path: "/doctor/schedule" },
+    { name: "article-manager", login: "reviewer", path: "/review/articles" },
+    {
+        name: "article-editor",
+        login: "reviewer",
+        path: async ({ api }) => `/review/articles/edit?articleId=${(await api.get("/articles")).items[0].id}`,
+    },
+];
