@@ -5,6 +5,7 @@ import { baseEnvironmentSchema, parseEnvironment } from "@/config";
 const developmentEnvironmentSchema = baseEnvironmentSchema.extend({
     MEDIA_DIRECTORY: z.string().min(1).default(".media"),
     LOG_LEVEL: baseEnvironmentSchema.shape.LOG_LEVEL.unwrap().default("warn"),
+    REQUESTS_PER_MINUTE: baseEnvironmentSchema.shape.REQUESTS_PER_MINUTE.unwrap().default(10_000_000),
     FACE_ANALYZER: z.enum(["real", "fake"]).default("real"),
     DEMO_DATA: z.stringbool().default(true),
 });

@@ -1,15 +1,12 @@
-import { bodyLimit } from "hono/body-limit";
-import { except } from "hono/combine";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { handleError } from "@/http/error-handler";
 import { healthRoutes } from "@/http/health-routes";
-import { logRequest } from "@/http/request-log";
+import { observeRequest } from "@/http/observe-request";
+import { limitBodySize, limitRequestRate } from "@/http/request-limits";
 import { createRouter, type Router } from "@/http/router";
 import { selectLocale } from "@/locales/locale";
 import { serverModules } from "@/server-modules";
-
-const MAX_JSON_BODY_BYTES = 256 * 1024;
 
 export function mountRoutes(app: Router): Router {
     app.route("/", healthRoutes);
@@ -26,21 +23,8 @@ export function createApp(dependencies: Dependencies): Router {
         context.set("locale", selectLocale(context.req.header("accept-language")));
         return next();
     });
-    app.use(logRequest);
-    app.on(
-        ["POST", "PUT", "PATCH", "DELETE"],
-        "*",
-        // POST /media enforces its own, larger limit.
-        except(
-            "/media",
-            bodyLimit({
-                maxSize: MAX_JSON_BODY_BYTES,
-                onError: () => {
-                    throw new ApiError("request_too_large");
-                },
-            }),
-        ),
-    );
+    app.use(observeRequest, limitRequestRate(dependencies.settings.requestsPerMinute));
+    app.on(["POST", "PUT", "PATCH", "DELETE"], "*", limitBodySize);
     app.onError(handleError);
     app.notFound((context) => handleError(new ApiError("not_found"), context));
     return mountRoutes(app);

@@ -9,9 +9,11 @@ export const baseEnvironmentSchema = z.object({
     MEDIA_DIRECTORY: z.string().min(1),
     LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+    REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
 });
 
 export const productionEnvironmentSchema = baseEnvironmentSchema.extend({
+    METRICS_PORT: z.coerce.number().int().min(1).max(65535).optional(),
     SMS_URL: z.url({ protocol: /^https?$/ }),
     SMS_SECRET: webhookSecretSchema,
     PAYMENT_URL: z.url({ protocol: /^https?$/ }),

@@ -14,6 +14,9 @@ export function createDependencies(environment: BaseEnvironment, adapters: Adapt
         logger,
         clock: systemClock,
         socketServer: createSocketServer(),
-        settings: { trustedProxyCount: environment.TRUSTED_PROXY_COUNT },
+        settings: {
+            trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
+            requestsPerMinute: environment.REQUESTS_PER_MINUTE,
+        },
     };
 }

@@ -17,6 +17,8 @@ export interface Adapters {
 export interface Settings {
     /** Number of reverse proxies that append to X-Forwarded-For. With 0 the header is ignored. */
     trustedProxyCount: number;
+    /** Limit for each client address, in each process. */
+    requestsPerMinute: number;
 }
 
 /** Everything that routes, jobs and socket handlers receive from the entry point. */

@@ -5,6 +5,7 @@ import { createFaceAnalyzer } from "@/adapters/face-analyzer";
 import { createApp } from "@/app";
 import { parseEnvironment, productionEnvironmentSchema } from "@/config";
 import { createDependencies } from "@/create-dependencies";
+import { startMetricsServer } from "@/metrics";
 import { startServer } from "@/start-server";
 import { runCommand, stopOnSignal } from "@/utils/run-command";
 
@@ -17,5 +18,6 @@ await runCommand(async () => {
         photoStore: createDiskPhotoStore(environment.MEDIA_DIRECTORY),
     });
     const server = await startServer(dependencies, createApp(dependencies), environment.PORT);
+    if (environment.METRICS_PORT) await startMetricsServer(dependencies, environment.METRICS_PORT);
     stopOnSignal(server.stop);
 });

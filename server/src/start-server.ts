@@ -1,10 +1,10 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
-import { getRequestListener } from "@hono/node-server";
 import { createAdapter } from "@socket.io/postgres-adapter";
 import type { Hono } from "hono";
 import type { Dependencies } from "@/dependencies";
+import { createRequestListener } from "@/http/request-listener";
 import { startWorker } from "@/jobs/worker";
 import { serverJobs } from "@/server-modules";
 import { registerSocketHandlers } from "@/sockets";
@@ -23,7 +23,7 @@ export async function startHttpServer(
     port: number,
 ): Promise<RunningServer> {
     const { socketServer, database, logger } = dependencies;
-    const httpServer = createServer(getRequestListener(app.fetch));
+    const httpServer = createServer(createRequestListener(app));
     socketServer.adapter(
         createAdapter(database.$client, { errorHandler: (error) => logger.error({ error }, "Socket adapter failed") }),
     );

@@ -1,7 +1,10 @@
+import { sql } from "drizzle-orm";
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { Logger as WorkerLogger, runMigrations as migrateJobQueue } from "graphile-worker";
 import pg from "pg";
+import journal from "../../migrations/meta/_journal.json";
+import type { Database } from "./client";
 
 /** Applies pending migrations from ./migrations. An advisory lock serializes concurrent runs. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
@@ -14,4 +17,8 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
     } finally {
         await client.end();
     }
+}
+
+export async function hasPendingMigrations(database: Database): Promise<boolean> {
+    return (await database.$count(sql`drizzle.__drizzle_migrations`)) < journal.entries.length;
 }

@@ -43,6 +43,11 @@ export const commonErrors = {
         en: "Too many attempts. Please try again in {minutes} min.",
         zh: "操作过于频繁，请 {minutes} 分钟后再试。",
     },
+    not_ready: {
+        status: 503,
+        en: "Mingyan is being updated. Please try again shortly.",
+        zh: "明颜正在更新，请稍后重试。",
+    },
     internal_error: {
         status: 500,
         en: "Something went wrong on our side. Please try again.",
