@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 import { clinicDoctors } from "@/modules/catalog/tables";
 import { createClinic, createDoctor, createListing } from "../factories/catalog";
+import { createVerifiedDiary } from "../factories/diaries";
 import { guestClient } from "../support/api-client";
 import { listAllIds } from "../support/list-ids";
 import { BEIJING, database, SHANGHAI } from "../support/test-server";
@@ -47,4 +48,11 @@ it("gives a doctor's licence and clinics", async () => {
         clinicIds: [clinic.id],
         clinics: [{ id: clinic.id, name: "Lanting Aesthetic Clinic", rating: null }],
     });
+});
+
+it("counts only the doctor's own verified diaries", async () => {
+    await createVerifiedDiary();
+    const { diary } = await createVerifiedDiary();
+
+    expect((await guestClient.get(`/doctors/${diary.doctorId}`)).body.diaryCount).toBe(1);
 });

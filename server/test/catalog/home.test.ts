@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 import { treatmentPopularity } from "@/modules/orders/feedback/tables";
 import { createClinic, createListing, createTreatment } from "../factories/catalog";
+import { createPendingDiary, createPublishedDiary, createVerifiedDiary } from "../factories/diaries";
 import { guestClient } from "../support/api-client";
 import { BEIJING, database, SHANGHAI } from "../support/test-server";
 
@@ -29,4 +30,17 @@ it("shows only the curated clinics of the city", async () => {
     await createClinic({ curated: true, cityCode: BEIJING });
 
     expect((await getHomeBody()).curatedClinics).toMatchObject([{ id: clinic.id }]);
+});
+
+it("shows published diaries and no pending one", async () => {
+    await createPendingDiary();
+    const { diary } = await createPublishedDiary();
+
+    expect((await getHomeBody()).diaries).toMatchObject([{ id: diary.id }]);
+});
+
+it("shows a case among the cases only", async () => {
+    const { diary } = await createVerifiedDiary([{ dayNumber: 1 }, { dayNumber: 7 }, { dayNumber: 30 }]);
+
+    expect(await getHomeBody()).toMatchObject({ cases: [{ id: diary.id }], diaries: [] });
 });

@@ -36,7 +36,7 @@ export function ListingRow({ listing, trailing, photoSubject = "treatment" }: Li
                 <RemotePhoto
                     photoKey={listing[photoSubject].photoKey}
                     displayWidth={134}
-                    className="h-[100px] w-[100px] rounded-image"
+                    className="aspect-square w-[28%] max-w-[100px] self-start rounded-image"
                 />
                 <View className="flex-1 gap-0.5">
                     <AppText variant="callout" weight={600} numberOfLines={2}>

@@ -13,11 +13,11 @@ export function TreatmentCard({ treatment }: { treatment: TreatmentSummary }): R
     return (
         <Touchable
             onPress={() => navigation.navigate("TreatmentDetail", { treatmentId: treatment.id })}
-            className="w-[156px] gap-1.5"
+            className="w-[164px] gap-1.5"
         >
-            <RemotePhoto photoKey={treatment.photoKey} displayWidth={156} className="h-[108px] rounded-image" />
+            <RemotePhoto photoKey={treatment.photoKey} displayWidth={164} className="h-[108px] rounded-image" />
             <View className="px-0.5">
-                <AppText variant="subhead" weight={600} numberOfLines={1}>
+                <AppText variant="subhead" weight={600} numberOfLines={2}>
                     {treatment.name}
                 </AppText>
                 <StartingPrice priceCny={treatment.priceRange?.min} />

@@ -15,7 +15,7 @@ import { useClinics } from "@/hooks/useClinics";
 import { useCompareBarInset } from "@/hooks/useCompare";
 import { usePosition, useRequestPosition } from "@/hooks/usePosition";
 import type { ScreenProps } from "@/navigation/types";
-import { CityChip } from "./components/CityChip";
+import { CityButton } from "./components/CityButton";
 
 type SortOrder = "rating" | "distance";
 
@@ -58,7 +58,7 @@ export function ClinicListScreen({ route, navigation }: ScreenProps<"ClinicList"
           };
 
     return (
-        <Screen background="plain" title={t("clinic.listTitle")} headerRight={<CityChip />}>
+        <Screen background="plain" title={t("clinic.listTitle")} headerRight={<CityButton />}>
             <View className="flex-row items-center gap-2.5 px-4 pb-1.5 pt-1">
                 <View className="flex-1">
                     <SegmentedControl

@@ -55,7 +55,7 @@ export function DoctorDetailScreen({ route, navigation }: ScreenProps<"DoctorDet
                         </ListGroup>
                         <DiaryStrip title={t("casesTitle")} filter={{ doctorId, isCase: true }} />
                         <ListingPreview filter={{ doctorId }} />
-                        <DiaryStrip title={t("diariesTitle")} filter={{ doctorId }} />
+                        <DiaryStrip title={t("diariesTitle")} filter={{ doctorId, isCase: false }} />
                         <AboutSection text={doctor.biography} />
                     </ScrollContent>
                 </Screen>

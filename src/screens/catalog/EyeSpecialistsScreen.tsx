@@ -16,7 +16,7 @@ import { useDoctors } from "@/hooks/useDoctors";
 import { useRequireAccount } from "@/hooks/useRequireAccount";
 import type { ScreenProps } from "@/navigation/types";
 import { categoryArtwork } from "@/theme/homeArtwork";
-import { CityChip } from "./components/CityChip";
+import { CityButton } from "./components/CityButton";
 
 function ChannelIntroduction({ cityName }: { cityName: string }): ReactNode {
     const { t } = useTranslation("catalog", { keyPrefix: "eyeSpecialists" });
@@ -44,7 +44,7 @@ export function EyeSpecialistsScreen({ navigation }: ScreenProps<"EyeSpecialists
     const doctorsQuery = useDoctors({ specialty: "eye", cityCode: city.code });
 
     return (
-        <Screen title={t("eyeSpecialists.title")} headerRight={<CityChip />}>
+        <Screen title={t("eyeSpecialists.title")} headerRight={<CityButton />}>
             <PagedList
                 query={doctorsQuery}
                 layout="grouped"

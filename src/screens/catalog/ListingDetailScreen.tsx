@@ -75,13 +75,7 @@ export function ListingDetailScreen({ route, navigation }: ScreenProps<"ListingD
                             onPress={() => navigation.navigate("TreatmentDetail", { treatmentId: listing.treatmentId })}
                         />
                     </ListGroup>
-                    <TreatmentFigures
-                        treatment={listing}
-                        leadingFigure={{
-                            value: t("treatment.minutes", { count: listing.durationMinutes }),
-                            label: t("treatment.procedure"),
-                        }}
-                    />
+                    <TreatmentFigures treatment={listing} durationMinutes={listing.durationMinutes} />
                     <Notice tone="warning" lead={t("treatment.risks")} text={listing.risks} />
 
                     <SectionHeader title={t("listing.included")} />

@@ -10,7 +10,7 @@ import { useCity } from "@/hooks/useCity";
 import { useCompareBarInset } from "@/hooks/useCompare";
 import { useListings } from "@/hooks/useListings";
 import type { ScreenProps } from "@/navigation/types";
-import { CityChip } from "./components/CityChip";
+import { CityButton } from "./components/CityButton";
 import { NoOffersState } from "./components/NoOffersState";
 
 /** Every offer of a treatment in the current city, or every offer of one clinic or doctor. */
@@ -32,7 +32,7 @@ export function OfferListScreen({ route }: ScreenProps<"OfferList">): ReactNode 
             background="plain"
             title={t("offers.listTitle")}
             subtitle={t("offers.order")}
-            headerRight={isCityList && <CityChip />}
+            headerRight={isCityList && <CityButton />}
         >
             <PagedList
                 query={listingsQuery}

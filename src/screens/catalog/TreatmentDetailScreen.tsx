@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { FavouriteButton } from "@/components/button/FavouriteButton";
 import { DiaryStrip } from "@/components/cards/DiaryStrip";
 import { InsuredBadge } from "@/components/cards/InsuredBadge";
@@ -66,15 +67,17 @@ export function TreatmentDetailScreen({ route, navigation }: ScreenProps<"Treatm
                         <AppText variant="footnote" color="labelSecondary">
                             {treatment.summary}
                         </AppText>
+                        {priceRange && (
+                            <View accessible className="mt-0.5 flex-row flex-wrap items-baseline gap-x-2">
+                                <AppText variant="title3">{formatYuanRange(priceRange.min, priceRange.max)}</AppText>
+                                <AppText variant="footnote" color="labelSecondary">
+                                    {t("treatment.listedPrices", { city: city.name })}
+                                </AppText>
+                            </View>
+                        )}
                     </DetailTitle>
                     <PaidPricesCard treatmentId={treatmentId} />
-                    <TreatmentFigures
-                        treatment={treatment}
-                        leadingFigure={{
-                            value: priceRange ? formatYuanRange(priceRange.min, priceRange.max) : "–",
-                            label: t("treatment.listedPrices", { city: city.name }),
-                        }}
-                    />
+                    <TreatmentFigures treatment={treatment} durationMinutes={selectedOffer?.durationMinutes} />
                     <Notice tone="warning" lead={t("treatment.risks")} text={treatment.risks} />
 
                     <SectionHeader title={t("offers.title")} action={offers.length > 0 ? seeAllOffers : undefined} />

@@ -9,7 +9,7 @@ import { useCity } from "@/hooks/useCity";
 import { useTreatments } from "@/hooks/useTreatments";
 import type { ScreenProps } from "@/navigation/types";
 import { CATEGORIES, type Category } from "@/types/category";
-import { CityChip } from "./components/CityChip";
+import { CityButton } from "./components/CityButton";
 
 export function TreatmentListScreen({ route, navigation }: ScreenProps<"TreatmentList">): ReactNode {
     const { t } = useTranslation(["catalog", "common"]);
@@ -21,7 +21,7 @@ export function TreatmentListScreen({ route, navigation }: ScreenProps<"Treatmen
     ];
 
     return (
-        <Screen background="plain" title={t("treatment.listTitle")} headerRight={<CityChip />}>
+        <Screen background="plain" title={t("treatment.listTitle")} headerRight={<CityButton />}>
             <UnderlineTabs
                 options={tabs}
                 value={category ?? "all"}

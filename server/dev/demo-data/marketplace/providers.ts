@@ -62,7 +62,7 @@ export async function seedClinic(
     const { name, district, street, cityCode, lat, lng, curated } = profile;
     const id = createUuidV7();
     const approval = getApprovalFields(clock.now());
-    const coverIndex = clinicIndex % CLINIC_ARTWORK.length;
+    const coverIndex = (clinicIndex + Math.floor(clinicIndex / 5)) % CLINIC_ARTWORK.length;
     const artwork = [...CLINIC_ARTWORK.slice(coverIndex), ...CLINIC_ARTWORK.slice(0, coverIndex)];
     const specialties = describeSpecialties(
         profile.doctors.flatMap(([, , , , doctorSpecialties]) => doctorSpecialties),

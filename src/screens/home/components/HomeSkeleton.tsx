@@ -8,7 +8,7 @@ export function HomeSkeleton(): ReactNode {
             <SkeletonBlock className="h-5 w-44 rounded-full" />
             <View className="flex-row gap-2.5">
                 {[0, 1, 2, 3].map((index) => (
-                    <View key={index} className="w-[156px] gap-2">
+                    <View key={index} className="w-[164px] gap-2">
                         <SkeletonBlock className="h-[108px] rounded-image" />
                         <SkeletonBlock className="h-3.5 w-28 rounded-full" />
                         <SkeletonBlock className="h-2.5 w-16 rounded-full" />

@@ -42,7 +42,7 @@ export const EYE_AND_NOSE_TREATMENTS: ReferenceTreatment[] = [
     {
         slug: "epicanthoplasty",
         category: "eye",
-        artwork: "treatment-eyelid",
+        artwork: "treatment-eye-proportions",
         name: "开内眼角",
         nameEn: "Inner corner surgery",
         summary: "松解遮盖内眼角的皮肤皱襞。",
@@ -61,7 +61,7 @@ export const EYE_AND_NOSE_TREATMENTS: ReferenceTreatment[] = [
     {
         slug: "ptosis-correction",
         category: "eye",
-        artwork: "treatment-eyelid",
+        artwork: "treatment-eye-close-up",
         name: "上睑下垂矫正",
         nameEn: "Drooping eyelid repair",
         summary: "调整提上睑肌，抬高下垂的上睑。",
@@ -118,7 +118,7 @@ export const EYE_AND_NOSE_TREATMENTS: ReferenceTreatment[] = [
     {
         slug: "nose-implant",
         category: "nose",
-        artwork: "treatment-nose",
+        artwork: "treatment-profile",
         name: "假体隆鼻",
         nameEn: "Nose bridge implant",
         summary: "植入硅胶或膨体，垫高鼻梁。",

@@ -79,7 +79,7 @@ export const SKIN_TREATMENTS: ReferenceTreatment[] = [
     {
         slug: "chemical-peel",
         category: "skin",
-        artwork: "treatment-skin-hydration",
+        artwork: "treatment-skin-care",
         name: "果酸焕肤",
         nameEn: "Chemical peel",
         summary: "以酸类溶液改善粉刺和暗沉。",
