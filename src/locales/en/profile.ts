@@ -58,12 +58,6 @@ export const profile = {
         title: "Privacy and terms",
         export: "Export my data",
         exportDetail: "One file with everything we hold about you",
-        faceConsent: "Face analysis consent",
-        faceConsentGiven: "Given on {{date}}",
-        faceConsentMissing: "Not given",
-        withdraw: "Withdraw",
-        withdrawTitle: "Withdraw your consent?",
-        withdrawText: "All your analyses and their photos will be deleted.",
         noticeLabel: "What we keep, and who sees it",
         notice: {
             account: {

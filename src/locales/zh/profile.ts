@@ -60,12 +60,6 @@ export const profile: typeof english = {
         title: "隐私与条款",
         export: "导出我的数据",
         exportDetail: "将我们保存的你的全部信息导出为一个文件",
-        faceConsent: "面部分析授权",
-        faceConsentGiven: "已于 {{date}} 授权",
-        faceConsentMissing: "未授权",
-        withdraw: "撤回",
-        withdrawTitle: "撤回授权？",
-        withdrawText: "你的全部分析结果和照片都会被删除。",
         noticeLabel: "我们保存什么，谁能看到",
         notice: {
             account: {

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
+import { FaceConsentRow } from "@/components/face/FaceConsentRow";
 import { ICON_ROW_INSET, ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
 import { useExportAccount } from "@/hooks/useProfile";
@@ -23,6 +24,7 @@ export function DataControls(): ReactNode {
     return (
         <ListGroup separatorInset={ICON_ROW_INSET}>
             <ExportRow />
+            <FaceConsentRow />
         </ListGroup>
     );
 }
