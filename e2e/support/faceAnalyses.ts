@@ -16,10 +16,9 @@ export async function createTwoFacePhoto(page: Page) {
         [PORTRAIT_FILE_NAME, "doctor-man-short.webp"].map((name) => readFile(getArtworkPath(name), "base64")),
     );
     const canvasPage = await page.context().newPage();
-    await canvasPage.setContent(
-        portraits.map((portrait) => `<img src="data:image/webp;base64,${portrait}" width="180">`).join(""),
-    );
-    const buffer = await canvasPage.locator("body").screenshot({ type: "jpeg" });
+    const images = portraits.map((portrait) => `<img src="data:image/webp;base64,${portrait}" width="180">`);
+    await canvasPage.setContent(`<main style="display: inline-flex; align-items: center">${images.join("")}</main>`);
+    const buffer = await canvasPage.getByRole("main").screenshot({ type: "jpeg" });
     await canvasPage.close();
     return { name: "friends.jpg", mimeType: "image/jpeg", buffer };
 }

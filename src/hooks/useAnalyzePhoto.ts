@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from "react";
 import { createAnalysis } from "@/services/faceAnalyses";
 import type { FaceAnalysis } from "@/types/face";
 import type { LocalPhoto } from "@/utils/localPhoto";
+import { useDiscardCacheFile } from "./useDiscardCacheFile";
 import { faceKeys } from "./useFaceAnalyses";
 import { useUploadPhoto } from "./usePhotoUpload";
 import { useServices } from "./useServices";
@@ -17,11 +18,12 @@ interface PhotoAnalysis {
     cancel(): void;
 }
 
-/** Uploads a photo and requests its analysis. Cancelling or unmounting aborts both. */
+/** Uploads a photo and requests its analysis. Cancelling or unmounting aborts both and deletes the local file. */
 export function useAnalyzePhoto(onAnalyzed: (analysis: FaceAnalysis) => void): PhotoAnalysis {
     const { api } = useServices();
     const queryClient = useQueryClient();
     const uploadPhoto = useUploadPhoto();
+    const discardCacheFile = useDiscardCacheFile();
     const abortController = useRef<AbortController>(undefined);
     const [uploadProgress, setUploadProgress] = useState(0);
 
@@ -37,8 +39,13 @@ export function useAnalyzePhoto(onAnalyzed: (analysis: FaceAnalysis) => void): P
         onSettled: () => void queryClient.invalidateQueries({ queryKey: faceKeys.consent }),
     });
 
+    const currentPhoto = mutation.variables?.photo;
+    useEffect(() => {
+        if (currentPhoto) return () => discardCacheFile(currentPhoto.uri);
+    }, [currentPhoto, discardCacheFile]);
+
     return {
-        photo: mutation.variables?.photo,
+        photo: currentPhoto,
         uploadProgress,
         error: mutation.error,
         start(photo) {

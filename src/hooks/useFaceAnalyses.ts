@@ -145,7 +145,6 @@ export function useFaceConsent(): UseQueryResult<Schemas["FaceConsent"]> {
         enabled: useUser() !== undefined,
         // A consent that was withdrawn on another phone must not be shown from a cache.
         gcTime: 0,
-        staleTime: 0,
         meta: { isPersisted: false },
     });
 }

@@ -4,6 +4,7 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 import { preparePhoto, type LocalPhoto, type PickedPhoto } from "@/utils/localPhoto";
+import { useDiscardCacheFile } from "./useDiscardCacheFile";
 
 const DEFAULT_FILE_NAME = "photo.jpg";
 
@@ -38,6 +39,7 @@ function toPickedPhoto({ uri, fileName }: ImagePickerAsset): PickedPhoto {
 /** The state of a `<PhotoPicker>`. Photos reach `onPick` converted and resized for upload. */
 export function usePhotoPicker({ maxCount = 1, onPick }: PhotoPickerOptions): PhotoPickerController {
     const { t } = useTranslation("photos");
+    const discardCacheFile = useDiscardCacheFile();
     const [step, setStep] = useState<PhotoPickerController["step"]>("closed");
     const [isPreparing, setIsPreparing] = useState(false);
     const [isCameraBlocked, setIsCameraBlocked] = useState(false);
@@ -65,6 +67,8 @@ export function usePhotoPicker({ maxCount = 1, onPick }: PhotoPickerOptions): Ph
             } catch {
                 toast.error(t("picker.unreadable", { fileName: pickedPhoto.fileName }));
             }
+            // The camera's or picker's copy still holds the photo's location metadata.
+            discardCacheFile(pickedPhoto.uri);
         }
         setIsPreparing(false);
         if (photos.length > 0) onPick(photos);

@@ -65,8 +65,8 @@ export function getCropRectangle(photo: Size, frame: Size, transform: ZoomTransf
 }
 
 /** The share of the frame's width that a face takes, and how far down the frame its centre lies. */
-const FACE_WIDTH_FRACTION = 0.64;
-const FACE_CENTRE_FRACTION = 0.56;
+const FACE_WIDTH_FRACTION = 0.6;
+const FACE_CENTRE_FRACTION = 0.58;
 
 /** Positions a photo so that it covers `frame` with the face in the middle. `landmarks` are fractions of the photo. */
 export function getFaceFraming(aspectRatio: number, landmarks: { x: number; y: number }[], frame: Size): Rectangle {

@@ -51,7 +51,14 @@ function OpenPhotoViewer({
     }
 
     return (
-        <PhotoModal title={t("viewer.position", { number: currentIndex + 1, total: photos.length })} onClose={onClose}>
+        <PhotoModal
+            title={
+                lastIndex > 0
+                    ? t("viewer.position", { number: currentIndex + 1, total: photos.length })
+                    : t("viewer.title")
+            }
+            onClose={onClose}
+        >
             <View className="flex-1" onLayout={handleLayout}>
                 {frame.width > 0 && (
                     <FlatList

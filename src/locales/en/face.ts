@@ -2,7 +2,7 @@ export const face = {
     title: "Face Analysis",
     introduction: {
         title: "Discover your beauty type",
-        text: "One photo, eight measured proportions. No grades and no ranking.",
+        text: "Eight proportions from one photo. No grades, no ranking.",
     },
     tips: { front: "One face, straight on", light: "Soft, even light", uncovered: "Glasses off, hair back" },
     consent: {
@@ -19,7 +19,7 @@ export const face = {
             title: "Only you can see it",
             text: "Unless you send it to a doctor. You can withdraw consent in Privacy at any time.",
         },
-        agree: "I agree to Mingyan processing my face photo, which is sensitive personal information, as described above.",
+        agree: "I agree to my face photo (sensitive personal information) being processed as above.",
         rowLabel: "Face analysis consent",
         givenOn: "Given on {{date}}",
         notGiven: "Not given",
@@ -32,7 +32,7 @@ export const face = {
         done: "Consent withdrawn and analyses deleted",
     },
     actions: { library: "Library", camera: "Take a photo", consult: "Consult a doctor" },
-    cameraHint: "Fit your face in the outline and look straight ahead.",
+    cameraHint: "Fit your face in the outline and look ahead.",
     progress: {
         uploading: "Uploading your photo",
         measuring: "Measuring your proportions",
@@ -53,7 +53,7 @@ export const face = {
         noRanking: "These describe your features. Neither end is better.",
         suggestions: "Treatments to read about",
         suggestionsText: "Background on skin care and your most distinctive areas. Not a recommendation.",
-        unsaved: "Not saved · deleted within an hour",
+        unsaved: "Unsaved · kept up to 1 h",
         savedOn: "Saved · {{date}}",
         savedToast: "Saved to your profile",
     },

@@ -43,6 +43,7 @@ export const photos = {
         failed: "A photo wasn’t uploaded. Retry it or remove it.",
     },
     viewer: {
+        title: "Photo",
         position: "{{number}} of {{total}}",
         previous: "Previous photo",
         next: "Next photo",

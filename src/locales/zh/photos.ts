@@ -45,6 +45,7 @@ export const photos: typeof english = {
         failed: "有照片上传失败，请重试或移除。",
     },
     viewer: {
+        title: "照片",
         position: "{{number}} / {{total}}",
         previous: "上一张",
         next: "下一张",

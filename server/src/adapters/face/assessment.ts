@@ -48,7 +48,7 @@ const MIN_UPSWEPT_SCORE = 57;
 /** A feature selects its area's treatment whichever side of the middle it is on, so no value is treated as a defect. */
 export const TREATMENT_SLUGS: Record<Feature, string> = {
     face_length: "dermal-filler",
-    jaw_width: "masseter-reduction",
+    jaw_width: "radiofrequency-tightening",
     midface_length: "dermal-filler",
     eye_width: "double-eyelid",
     eye_shape: "double-eyelid",

@@ -19,6 +19,7 @@ export function IntroductionCard(): ReactNode {
                 source={artwork.profile}
                 alt=""
                 contentFit="cover"
+                contentPosition="top"
                 style={{ position: "absolute", top: 0, right: 0, bottom: 0, width: "42%" }}
             />
             <View className="min-h-[152px] w-[62%] justify-center gap-1.5 py-4 pl-4">

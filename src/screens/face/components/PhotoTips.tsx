@@ -18,7 +18,7 @@ export function PhotoTips(): ReactNode {
             {TIPS.map(({ name, icon }) => (
                 <View key={name} className="flex-1 items-center gap-1">
                     <Icon name={icon} size={22} color="tint" />
-                    <AppText variant="caption1" weight={500} className="text-center">
+                    <AppText variant="caption1" weight={500} className="max-w-[88px] text-center">
                         {t(`tips.${name}`)}
                     </AppText>
                 </View>

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Svg, { Circle, Line } from "react-native-svg";
+import Svg, { Line, Rect } from "react-native-svg";
 import { AppText } from "@/components/text/AppText";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useColors } from "@/theme/useColors";
 import type { FeatureScore } from "@/types/face";
 
 const HEIGHT = 20;
-const MARKER_RADIUS = 7;
+const MARKER_WIDTH = 8;
 /** Equals the server's range for an oval face, so that the scale agrees with the beauty type. */
 const MIDDLE_RANGE = { min: 44, max: 56 };
 
@@ -63,8 +63,8 @@ export function ProportionScale({ feature, score }: FeatureScore): ReactNode {
                         x2={getX(100)}
                         y1={y}
                         y2={y}
-                        stroke={colors.fillStrong}
-                        strokeWidth={5}
+                        stroke={colors.tintSoft}
+                        strokeWidth={8}
                         strokeLinecap="round"
                     />
                     <Line
@@ -76,13 +76,15 @@ export function ProportionScale({ feature, score }: FeatureScore): ReactNode {
                         strokeWidth={1}
                         opacity={0.6}
                     />
-                    <Circle
-                        cx={getX(score)}
-                        cy={y}
-                        r={MARKER_RADIUS}
+                    <Rect
+                        x={getX(score) - MARKER_WIDTH / 2}
+                        y={1}
+                        width={MARKER_WIDTH}
+                        height={HEIGHT - 2}
+                        rx={MARKER_WIDTH / 2}
                         fill={colors.tint}
                         stroke={colors.surface}
-                        strokeWidth={2.5}
+                        strokeWidth={2}
                     />
                 </Svg>
             </View>
