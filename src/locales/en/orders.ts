@@ -1,5 +1,4 @@
 export const orders = {
-    doctorName: "Dr. {{name}}",
     beijingTime: "Beijing time",
     states: {
         pending_payment: "Unpaid",
@@ -36,7 +35,6 @@ export const orders = {
                 title: "No finished visits yet",
                 text: "After a visit, you can write a verified diary from here.",
             },
-            refunds: { title: "No refunds", text: "If you ask for a refund, you can follow it here." },
         },
     },
     checkout: {
@@ -50,7 +48,6 @@ export const orders = {
         uninsuredLead: "No procedure insurance.",
         uninsuredText: "This offer doesn’t include a policy.",
         doctor: "Your doctor",
-        beforeYouPay: "Before you pay",
         risksTitle: "Risks of this treatment",
         acceptRisks: "I understand the risks",
         consent: "I have read the risks and refund terms.",
@@ -112,7 +109,7 @@ export const orders = {
         redeemedTitle: "Visit complete",
         redeemedText: "Your code was used on {{time}}.",
         reviewTitle: "Refund under review",
-        reviewText: "A Mingyan reviewer will decide, and we’ll let you know.",
+        reviewText: "We’ll tell you when a reviewer has decided.",
         reviewFrozenText: "Your code is frozen until a Mingyan reviewer decides. We’ll let you know.",
         refundedTitle: "{{amount}} refunded",
         refundedText: "This order is closed and its code no longer works.",
@@ -169,8 +166,8 @@ export const orders = {
             surplus_return: "Late or duplicate payment of {{amount}}.",
         },
         states: {
-            pending: "It’s on its way to the account you paid with.",
-            succeeded: "Sent to the account you paid with.",
+            pending: "On its way to your payment account.",
+            succeeded: "Sent to your payment account.",
             failed: "The transfer didn’t go through. Our team will send it another way.",
         },
     },
@@ -185,6 +182,8 @@ export const orders = {
         title: "Your protection",
         types: { refund: "Refund request", compensation: "Compensation claim" },
         covered: "Mingyan pays first",
+        reviewedRefund: "Refund after the visit",
+        reviewedRefundText: "A reviewer decides each request.",
         coveredUntil: "Claim up to {{amount}} until {{date}}.",
         coveredAfterVisit: "Unhappy? Claim compensation of up to {{amount}} within 90 days of your visit.",
     },

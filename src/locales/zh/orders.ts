@@ -1,7 +1,6 @@
 import type { orders as english } from "../en/orders";
 
 export const orders: typeof english = {
-    doctorName: "{{name}}医生",
     beijingTime: "北京时间",
     states: {
         pending_payment: "待支付",
@@ -32,7 +31,6 @@ export const orders: typeof english = {
             unpaid: { title: "没有待支付订单", text: "未支付的订单会在这里保留 30 分钟。" },
             upcoming: { title: "没有待到店订单", text: "支付后，核销码和预约时间会显示在这里。" },
             completed: { title: "还没有已完成的订单", text: "到店完成后，可以在这里写认证日记。" },
-            refunds: { title: "没有退款记录", text: "申请退款后，可以在这里查看进度。" },
         },
     },
     checkout: {
@@ -46,7 +44,6 @@ export const orders: typeof english = {
         uninsuredLead: "不含医美保险。",
         uninsuredText: "该商品不赠送保单。",
         doctor: "选择医生",
-        beforeYouPay: "支付前请确认",
         risksTitle: "项目风险",
         acceptRisks: "我已了解风险",
         consent: "我已阅读项目风险和退款规则。",
@@ -181,6 +178,8 @@ export const orders: typeof english = {
         title: "售后保障",
         types: { refund: "退款申请", compensation: "赔付申请" },
         covered: "明颜先行赔付",
+        reviewedRefund: "到店后退款",
+        reviewedRefundText: "每笔申请均需经平台审核。",
         coveredUntil: "{{date}}前可申请，最高 {{amount}}。",
         coveredAfterVisit: "如不满意，到店后 90 天内可申请赔付，最高 {{amount}}。",
     },

@@ -84,8 +84,8 @@ export function BookingScreen({ route, navigation }: ScreenProps<"Booking">): Re
                 {(days) => (
                     <ScrollContent>
                         {order && <AppointmentCard order={order} />}
-                        {isOtherTime && <Notice lead={t("booking.otherTimeLead")} text={t("booking.otherTimeText")} />}
                         <SlotPicker days={days} value={bookingAt} onChange={setBookingAt} />
+                        {isOtherTime && <Notice lead={t("booking.otherTimeLead")} text={t("booking.otherTimeText")} />}
                         <ListGroup>
                             <ListRow
                                 icon="time"

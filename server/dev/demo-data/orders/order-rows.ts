@@ -121,7 +121,7 @@ export async function insertOrders(database: Database, plans: OrderPlan[]): Prom
     }));
     const newPolicies = paidOrders
         .filter(({ insured }) => insured)
-        .map(({ id, createdAt }) => ({ orderId: id, policyNo: generatePolicyNumber(createdAt) }));
+        .map(({ id }) => ({ orderId: id, policyNo: generatePolicyNumber() }));
 
     await database.insert(orders).values(newOrders);
     await database.insert(orderEvents).values(histories.flatMap(({ events }) => events));

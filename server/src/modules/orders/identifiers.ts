@@ -1,10 +1,9 @@
 import { randomInt } from "node:crypto";
-import { toBeijingCalendar } from "@/utils/time";
 
 /** Omits 0, O, 1 and I, which are easily confused. */
 const ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ";
 const REDEEM_CODE_LENGTH = 8;
-const POLICY_SUFFIX_LENGTH = 10;
+const POLICY_GROUP_LENGTH = 5;
 
 function generateCharacters(length: number): string {
     return Array.from({ length }, () => ALPHABET.charAt(randomInt(ALPHABET.length))).join("");
@@ -19,6 +18,6 @@ export function normalizeRedeemCode(input: string): string {
     return input.normalize("NFKC").replace(/[\s-]/g, "").toUpperCase();
 }
 
-export function generatePolicyNumber(now: Date): string {
-    return `MY${toBeijingCalendar(now).format("YYMMDD")}${generateCharacters(POLICY_SUFFIX_LENGTH)}`;
+export function generatePolicyNumber(): string {
+    return `MY-${generateCharacters(POLICY_GROUP_LENGTH)}-${generateCharacters(POLICY_GROUP_LENGTH)}`;
 }

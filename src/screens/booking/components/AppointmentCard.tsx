@@ -15,7 +15,7 @@ export function AppointmentCard({ order }: { order: Order }): ReactNode {
             <Avatar name={(doctor ?? clinic).name} photoKey={doctor?.photoKey} />
             <View className="flex-1">
                 <AppText variant="subhead" weight={600}>
-                    {doctor ? t("doctorName", { name: doctor.name }) : clinic.name}
+                    {doctor ? t("doctor.name", { ns: "catalog", name: doctor.name }) : clinic.name}
                 </AppText>
                 <AppText variant="caption1" color="labelSecondary">
                     {joinDetails(order.title, t("booking.duration", { minutes: order.durationMinutes }))}

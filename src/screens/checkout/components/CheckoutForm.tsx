@@ -10,7 +10,6 @@ import { ListRow } from "@/components/layout/ListRow";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { AppText } from "@/components/text/AppText";
-import { GroupLabel } from "@/components/text/GroupLabel";
 import { useUser } from "@/hooks/useAccount";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import type { ListingDetail } from "@/types/catalog";
@@ -112,7 +111,6 @@ export function CheckoutForm({
                     <DoctorChoice doctors={doctors} value={doctor?.id} onChange={setPreferredDoctorId} />
                 )}
                 <RefundTerms deposit={paymentOption === "deposit" ? deposit : undefined} />
-                <GroupLabel>{t("checkout.beforeYouPay")}</GroupLabel>
                 <ListGroup separatorInset={ICON_ROW_INSET}>
                     {!hasBirthDate && (
                         <ListRow

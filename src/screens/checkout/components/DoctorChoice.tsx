@@ -24,7 +24,7 @@ export function DoctorChoice({ doctors, value, onChange }: DoctorChoiceProps): R
                         <RadioRow
                             key={id}
                             leading={<Avatar name={name} photoKey={photoKey} size={40} />}
-                            label={t("doctorName", { name })}
+                            label={t("doctor.name", { ns: "catalog", name })}
                             detail={title}
                             isSelected={id === value}
                             onPress={() => onChange(id)}

@@ -16,7 +16,10 @@ export function ListingCard({ listing, doctorName }: { listing: Listing; doctorN
             <View className="flex-1 gap-0.5">
                 <AppText variant="headline">{listing.title}</AppText>
                 <AppText variant="footnote" color="labelSecondary">
-                    {joinDetails(listing.clinic.name, doctorName && t("doctorName", { name: doctorName }))}
+                    {joinDetails(
+                        listing.clinic.name,
+                        doctorName && t("doctor.name", { ns: "catalog", name: doctorName }),
+                    )}
                 </AppText>
                 <AppText variant="headline" weight={700}>
                     {formatYuan(listing.priceCny)}

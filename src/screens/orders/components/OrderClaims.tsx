@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ClaimStateBadge } from "@/components/feedback/ClaimStateBadge";
 import { ICON_ROW_INSET, ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
 import { GroupLabel } from "@/components/text/GroupLabel";
@@ -16,7 +17,8 @@ export function OrderClaims({ order }: { order: Order }): ReactNode {
     const navigation = useNavigation();
     const { claims, compensationDeadline } = order;
     const isCovered = order.canClaimCompensation || order.group === "upcoming";
-    if (claims.length === 0 && !isCovered) return null;
+    const hasReviewedRefund = order.state === "redeemed" && order.refundMode === "reviewed";
+    if (claims.length === 0 && !isCovered && !hasReviewedRefund) return null;
 
     const amount = formatYuan(order.returnableAmount);
     const coverage = compensationDeadline
@@ -36,11 +38,19 @@ export function OrderClaims({ order }: { order: Order }): ReactNode {
                             formatYuan(claim.amount ?? claim.requestedAmount),
                             formatDate(claim.createdAt, "day"),
                         )}
+                        trailing={<ClaimStateBadge state={claim.state} />}
                         onPress={() => navigation.navigate("ClaimDetail", { claimId: claim.id })}
                     />
                 ))}
                 {isCovered && (
                     <ListRow icon="shield-checkmark" iconColor="green" label={t("claims.covered")} detail={coverage} />
+                )}
+                {hasReviewedRefund && (
+                    <ListRow
+                        icon="arrow-undo"
+                        label={t("claims.reviewedRefund")}
+                        detail={t("claims.reviewedRefundText")}
+                    />
                 )}
             </ListGroup>
         </>

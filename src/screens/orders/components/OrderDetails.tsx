@@ -35,7 +35,7 @@ export function OrderDetails({ order }: { order: Order }): ReactNode {
                 {doctor && (
                     <ListRow
                         leading={<Avatar name={doctor.name} photoKey={doctor.photoKey} size={30} />}
-                        label={t("doctorName", { name: doctor.name })}
+                        label={t("doctor.name", { ns: "catalog", name: doctor.name })}
                         detail={doctor.isListed ? undefined : t("detail.unlisted")}
                         onPress={
                             doctor.isListed

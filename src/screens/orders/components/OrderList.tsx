@@ -8,10 +8,11 @@ import { PagedList } from "@/components/layout/PagedList";
 import { GroupLabel } from "@/components/text/GroupLabel";
 import { useOrders } from "@/hooks/useOrders";
 import type { PagedQuery } from "@/hooks/usePagedQuery";
+import { useRefetchOnFocus } from "@/hooks/useRefetchOnFocus";
 import type { OrderGroup, OrderSummary } from "@/types/orders";
 import { OrderRow } from "./OrderRow";
 
-export const SEGMENTS = ["all", "unpaid", "upcoming", "completed", "refunds"] as const;
+export const SEGMENTS = ["all", "unpaid", "upcoming", "completed"] as const;
 
 export type Segment = (typeof SEGMENTS)[number];
 
@@ -31,6 +32,7 @@ export function OrderList({ segment }: { segment: Segment }): ReactNode {
     const { t } = useTranslation("orders");
     const navigation = useNavigation();
     const query = useOrders(segment === "all" ? {} : { group: segment });
+    useRefetchOnFocus(query.refetch);
     const sectionQuery = { ...query, data: query.data && groupOrders(query.data) } as unknown as PagedQuery<Section>;
 
     function renderSection({ id, orders }: Section): ReactElement {

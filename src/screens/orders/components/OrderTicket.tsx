@@ -43,7 +43,10 @@ export function OrderTicket({ order }: { order: Order }): ReactNode {
                             {order.title}
                         </AppText>
                         <AppText variant="footnote" color="onTint">
-                            {joinDetails(order.clinicName, doctor && t("doctorName", { name: doctor.name }))}
+                            {joinDetails(
+                                order.clinicName,
+                                doctor && t("doctor.name", { ns: "catalog", name: doctor.name }),
+                            )}
                         </AppText>
                     </View>
                 </View>

@@ -67,7 +67,7 @@ async function recordCharge(dependencies: Dependencies, payment: PaymentKey, ref
             reference,
             now,
             redeemCode: generateRedeemCode(),
-            policyNo: generatePolicyNumber(now),
+            policyNo: generatePolicyNumber(),
             eventId: createUuidV7(),
             policyId: createUuidV7(),
             transferId: createUuidV7(),
