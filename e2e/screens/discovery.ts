@@ -1,3 +1,83 @@
+import type { Page } from "@playwright/test";
 import type { ScreenCase } from "../support/screens";
 
-export const discoveryScreens: ScreenCase[] = [];
+type SelectText = Parameters<NonNullable<ScreenCase["prepare"]>>[1];
+
+const EYELID_SEARCH_PATH = "/search?query=double%20eyelid";
+
+async function selectForCompare(page: Page, tabName: string, indexes: number[]) {
+    await page.getByRole("tab", { name: tabName }).click();
+    for (const index of indexes) {
+        await page
+            .getByRole("checkbox", { name: /^(Compare|对比)/ })
+            .nth(index)
+            .click();
+    }
+}
+
+async function openCompare(page: Page, text: SelectText, tabName: string, indexes: number[]) {
+    await page.context().grantPermissions(["geolocation"]);
+    await page.context().setGeolocation({ latitude: 31.222, longitude: 121.455 });
+    await selectForCompare(page, tabName, indexes);
+    await page.goto("/compare");
+    await page.getByText(text("Nearest", "最近")).first().waitFor();
+}
+
+export const discoveryScreens: ScreenCase[] = [
+    { name: "city-picker", path: "/city" },
+    {
+        name: "city-picker-denied",
+        path: "/city",
+        async prepare(page, text) {
+            await page.getByRole("button", { name: text("Use my location", "使用我的位置") }).click();
+            await page.getByRole("alert").waitFor();
+        },
+    },
+    {
+        name: "search-start",
+        login: "new",
+        async path({ account }) {
+            for (const query of ["Lanting", "玻尿酸", "double eyelid"])
+                await account.post("/search/history", { query });
+            return "/search";
+        },
+    },
+    { name: "search-results", path: `${EYELID_SEARCH_PATH}&category=eye` },
+    {
+        name: "search-offers",
+        path: EYELID_SEARCH_PATH,
+        prepare: (page, text) => selectForCompare(page, text("Offers", "商品"), [0, 2]),
+    },
+    {
+        name: "search-diaries",
+        path: EYELID_SEARCH_PATH,
+        prepare: (page, text) => page.getByRole("tab", { name: text("Diaries", "日记") }).click(),
+    },
+    {
+        name: "search-filters",
+        path: `${EYELID_SEARCH_PATH}&category=eye`,
+        prepare: (page) => page.getByRole("button", { name: /^(Filters|筛选)/ }).click(),
+    },
+    { name: "search-empty", path: "/search?query=zzzz" },
+    {
+        name: "compare",
+        path: "/search?query=incisional",
+        prepare: (page, text) => openCompare(page, text, text("Offers", "商品"), [0, 1, 2, 3]),
+    },
+    {
+        name: "compare-clinics",
+        path: EYELID_SEARCH_PATH,
+        prepare: (page, text) => openCompare(page, text, text("Clinics", "机构"), [0, 5]),
+    },
+    { name: "compare-empty", path: "/compare" },
+    {
+        name: "favourites",
+        login: "new",
+        async path({ account }) {
+            const { items } = await account.get("/treatments?cityCode=310000&limit=3");
+            for (const { id } of items) await account.put(`/favourites/treatment/${id}`);
+            return "/favourites";
+        },
+    },
+    { name: "favourites-empty", login: "new", path: "/favourites" },
+];

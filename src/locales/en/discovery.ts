@@ -31,6 +31,7 @@ export const discovery = {
         emptyTitle: "Nothing found",
         emptyText: "Check the spelling, or try a shorter word such as “eyelid” or 双眼皮.",
         emptyFilteredText: "Nothing matches with these filters. Other cities and prices may have more.",
+        searchAllCities: "Search all cities",
         removeFilters: "Search without filters",
     },
     filters: {
@@ -73,7 +74,6 @@ export const discovery = {
             offer: "Offer",
             price: "Price",
             lowestPrice: "Prices from",
-            deposit: "Deposit",
             insurance: "Free insurance",
             rating: "Rating",
             priceMatch: "Charged the listed price",
@@ -106,6 +106,8 @@ export const discovery = {
         title: "Favourites",
         add: "Add to favourites",
         remove: "Remove from favourites",
+        removed: "Removed {{name}}",
+        undo: "Undo",
         removeNamed: "Remove {{name}} from favourites",
         emptyTitle: {
             treatment: "No favourite treatments",

@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import { clsx } from "clsx";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { IconButton } from "@/components/button/IconButton";
+import { Touchable } from "@/components/button/Touchable";
+import { RemotePhoto } from "@/components/photo/RemotePhoto";
+import { AppText } from "@/components/text/AppText";
+import type { CompareColumn } from "@/hooks/useComparedRecords";
+import { removeCompareItem } from "@/stores/compare";
+
+export function CompareColumnHeader({ column: { item, record } }: { column: CompareColumn }): ReactNode {
+    const { t } = useTranslation("discovery");
+    const navigation = useNavigation();
+    const name = record?.clinic.name ?? item.name;
+    const textProps = { maxFontSizeMultiplier: 1.2, className: "text-center" };
+
+    function openDetail(): void {
+        if (item.kind === "listing") navigation.navigate("ListingDetail", { listingId: item.id });
+        else navigation.navigate("ClinicDetail", { clinicId: item.id });
+    }
+
+    return (
+        <View className="flex-1">
+            <Touchable disabled={!record} onPress={openDetail}>
+                <RemotePhoto
+                    photoKey={record?.clinic.photoKey}
+                    displayWidth={160}
+                    placeholderIcon="business-outline"
+                    className={clsx("mx-0.5 mb-1.5 h-[76px] rounded-image", !record && "opacity-60")}
+                />
+                <AppText {...textProps} variant="caption1" weight={600} numberOfLines={2}>
+                    {name}
+                </AppText>
+                <AppText
+                    {...textProps}
+                    variant="caption2"
+                    color={record ? "labelSecondary" : "danger"}
+                    numberOfLines={1}
+                >
+                    {record ? record.clinic.district : t("compare.unavailable")}
+                </AppText>
+            </Touchable>
+            <View className="absolute -right-1 -top-1.5">
+                <IconButton
+                    icon="close"
+                    label={t("compare.remove", { name })}
+                    variant="scrim"
+                    size={22}
+                    onPress={() => removeCompareItem(item.id)}
+                />
+            </View>
+        </View>
+    );
+}
