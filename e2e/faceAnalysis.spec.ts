@@ -34,7 +34,7 @@ test("acceptance check 8: a saved analysis appears under Profile until it is del
     await expect(page.getByText(/^Saved · /)).toBeVisible();
     await getButton(page, "Back").click();
     await page.getByRole("tab", { name: "Profile" }).click();
-    await getButton(page, /analyses/i).click();
+    await getButton(page, "Saved analyses").click();
     await getButton(page, /Upswept eyes|Soft eye line/).click();
     await getButton(page, "Delete analysis").click();
 

@@ -8,6 +8,11 @@ import { faceKeys } from "./useFaceAnalyses";
 import { useUploadPhoto } from "./usePhotoUpload";
 import { useServices } from "./useServices";
 
+interface Attempt {
+    photo: LocalPhoto;
+    abortController: AbortController;
+}
+
 interface PhotoAnalysis {
     /** The photo in progress, or the one that failed. */
     photo: LocalPhoto | undefined;
@@ -18,20 +23,26 @@ interface PhotoAnalysis {
     cancel(): void;
 }
 
+function endAttempt(attempt: Attempt | undefined, discardCacheFile: (uri: string) => void): void {
+    if (!attempt) return;
+    attempt.abortController.abort();
+    discardCacheFile(attempt.photo.uri);
+}
+
 /** Uploads a photo and requests its analysis. Cancelling or unmounting aborts both and deletes the local file. */
 export function useAnalyzePhoto(onAnalyzed: (analysis: FaceAnalysis) => void): PhotoAnalysis {
     const { api } = useServices();
     const queryClient = useQueryClient();
     const uploadPhoto = useUploadPhoto();
     const discardCacheFile = useDiscardCacheFile();
-    const abortController = useRef<AbortController>(undefined);
+    const lastAttempt = useRef<Attempt>(undefined);
     const [uploadProgress, setUploadProgress] = useState(0);
 
-    useEffect(() => () => abortController.current?.abort(), []);
+    useEffect(() => () => endAttempt(lastAttempt.current, discardCacheFile), [discardCacheFile]);
 
     const mutation = useMutation({
         meta: { showsOwnError: true },
-        async mutationFn({ photo, signal }: { photo: LocalPhoto; signal: AbortSignal }) {
+        async mutationFn({ photo, abortController: { signal } }: Attempt) {
             const photoKey = await uploadPhoto(photo, { signal, onProgress: setUploadProgress });
             setUploadProgress(1);
             return createAnalysis(api, photoKey, signal);
@@ -39,22 +50,19 @@ export function useAnalyzePhoto(onAnalyzed: (analysis: FaceAnalysis) => void): P
         onSettled: () => void queryClient.invalidateQueries({ queryKey: faceKeys.consent }),
     });
 
-    const currentPhoto = mutation.variables?.photo;
-    useEffect(() => {
-        if (currentPhoto) return () => discardCacheFile(currentPhoto.uri);
-    }, [currentPhoto, discardCacheFile]);
-
     return {
-        photo: currentPhoto,
+        photo: mutation.variables?.photo,
         uploadProgress,
         error: mutation.error,
         start(photo) {
-            abortController.current = new AbortController();
+            const isRetry = lastAttempt.current?.photo === photo;
+            if (!isRetry) endAttempt(lastAttempt.current, discardCacheFile);
+            lastAttempt.current = { photo, abortController: new AbortController() };
             setUploadProgress(0);
-            mutation.mutate({ photo, signal: abortController.current.signal }, { onSuccess: onAnalyzed });
+            mutation.mutate(lastAttempt.current, { onSuccess: (analysis) => onAnalyzed(analysis) });
         },
         cancel() {
-            abortController.current?.abort();
+            endAttempt(lastAttempt.current, discardCacheFile);
             mutation.reset();
         },
     };

@@ -1,0 +1,17 @@
+import type { Page } from "@playwright/test";
+import { getArtworkPath } from "./api";
+import { pickFromLibrary } from "./photoLibrary";
+
+type SelectText = (english: string, chinese: string) => string;
+
+export const DIARY_PHOTO_PATHS = ["diary-eye-a-before.webp", "diary-eye-a-day-30.webp"].map(getArtworkPath);
+
+/** Adds library photos through the first photo grid on the page. */
+export async function addLibraryPhotos(
+    page: Page,
+    files: Parameters<typeof pickFromLibrary>[1],
+    text: SelectText = (english) => english,
+) {
+    await page.getByRole("button", { name: text("Add photo", "添加照片") }).click();
+    await pickFromLibrary(page.getByRole("button", { name: text("Choose from library", "从相册选择") }), files);
+}
