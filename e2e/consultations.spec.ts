@@ -38,7 +38,7 @@ test("acceptance check 11: the doctor console receives a consultation message wi
 test("a design request goes from the form to the doctor's reply", async ({ api, openApp }) => {
     const goals = "I would like a lower, more even crease.";
     const patientPage = await openApp("/design", { account: await api.createConsumer("Qingqing") });
-    await patientPage.getByRole("button", { name: "Ask for a design plan" }).click();
+    await patientPage.getByRole("button", { name: "Request a plan" }).click();
     await patientPage.getByRole("checkbox", { name: "Eyes" }).click();
     await patientPage.getByRole("textbox", { name: "Your goals" }).fill(goals);
     await patientPage.getByRole("textbox", { name: "Budget" }).fill("9,000");

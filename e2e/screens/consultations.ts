@@ -1,4 +1,4 @@
-import type { Account } from "../support/api";
+import { getArtworkPath, type Account } from "../support/api";
 import type { ScreenCase } from "../support/screens";
 
 async function getChatPath(account: Account, listPath: string, index: number) {
@@ -24,6 +24,20 @@ export const consultationScreens: ScreenCase[] = [
         login: "consumer",
         path: patientChatPath,
         prepare: (page, text) => page.getByRole("button", { name: text("Conversation options", "会话选项") }).click(),
+    },
+    {
+        name: "chat-failed",
+        login: "secondConsumer",
+        path: patientChatPath,
+        async prepare(page, text) {
+            await page.route("**/media", (route) => route.abort());
+            await page.getByRole("button", { name: text("Add a photo", "添加照片") }).click();
+            const fileChooser = page.waitForEvent("filechooser");
+            await page.getByRole("button", { name: text("library", "相册") }).click();
+            await (await fileChooser).setFiles(getArtworkPath("diary-eye-b-before.webp"));
+            await page.getByRole("button", { name: text("Send", "发送"), exact: true }).click();
+            await page.getByText(text("Not sent", "发送失败")).waitFor();
+        },
     },
     { name: "chat-doctor", login: "doctor", path: doctorChatPath },
     {

@@ -8,7 +8,7 @@ export const consultations: typeof english = {
     days: { yesterday: "昨天", today: "今天", tomorrow: "明天" },
     messages: {
         notifications: "通知",
-        notificationsDetail: "预约、退款、赔付与日记",
+        notificationsDetail: "预约、退款与赔付",
         consultations: "咨询",
         signedOut: "向认证医生提问，医生的回复都会保存在这里。",
         emptyTitle: "还没有咨询",
@@ -111,7 +111,7 @@ export const consultations: typeof english = {
             all: { title: "还没有咨询", text: "完善个人资料，有助于用户了解你。" },
             requests: { title: "暂无需求", text: "与你所在城市和擅长部位匹配的需求会分配给你。" },
         },
-        editProfile: "编辑我的资料",
+        editProfile: "编辑资料",
     },
     schedule: {
         subtitle: "北京时间",

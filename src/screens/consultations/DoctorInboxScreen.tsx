@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Button } from "@/components/button/Button";
 import { Chip } from "@/components/button/Chip";
-import { IconButton } from "@/components/button/IconButton";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { SegmentedControl } from "@/components/input/SegmentedControl";
 import { PagedList } from "@/components/layout/PagedList";
@@ -73,8 +73,9 @@ export function DoctorInboxScreen(): ReactNode {
         <Screen
             title={t("common:tabs.DoctorInbox")}
             headerRight={
-                <IconButton
-                    icon="create-outline"
+                <Button
+                    variant="gray"
+                    size="medium"
                     label={t("inbox.editProfile")}
                     onPress={() => navigation.navigate("DoctorProfileEditor")}
                 />

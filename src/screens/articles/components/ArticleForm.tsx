@@ -90,20 +90,22 @@ export function ArticleForm({ article }: { article?: Schemas["EditableArticle"] 
             isIncomplete={uploads.isIncomplete}
             onSave={handleSave}
         >
-            <ListGroup>
-                <Controller
-                    control={control}
-                    name="published"
-                    render={({ field }) => (
-                        <SwitchRow
-                            label={t("articles.publish")}
-                            detail={t("articles.publishDetail")}
-                            isOn={field.value}
-                            onChange={field.onChange}
-                        />
-                    )}
-                />
-            </ListGroup>
+            <View className="mb-1.5">
+                <ListGroup>
+                    <Controller
+                        control={control}
+                        name="published"
+                        render={({ field }) => (
+                            <SwitchRow
+                                label={t("articles.publish")}
+                                detail={t("articles.publishDetail")}
+                                isOn={field.value}
+                                onChange={field.onChange}
+                            />
+                        )}
+                    />
+                </ListGroup>
+            </View>
             <PhotoField control={control} name="photoKeys" label={t("articles.cover")} maxCount={1} uploads={uploads} />
             <SegmentedControl<Language>
                 options={LANGUAGES.map((value) => ({ value, label: t(`articles.languages.${value}`) }))}

@@ -31,7 +31,7 @@ export function ArticleRow({ article, status, isFeatured, onPress }: ArticleRowP
     if (isFeatured) {
         return (
             <Touchable onPress={onPress} className="overflow-hidden rounded-card bg-surface">
-                <RemotePhoto {...cover} displayWidth={400} className="aspect-[2/1]" />
+                <RemotePhoto {...cover} displayWidth={400} className="aspect-[16/9]" />
                 <View className="gap-1 p-3.5">{texts}</View>
             </Touchable>
         );

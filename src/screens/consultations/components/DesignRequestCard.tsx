@@ -36,7 +36,7 @@ function CloseButton({ requestId }: { requestId: string }): ReactNode {
             label={t("request.close")}
             isLoading={isLoading}
             onPress={handlePress}
-            className="flex-1"
+            className="grow"
         />
     );
 }
@@ -51,13 +51,15 @@ export function DesignRequestCard({ request }: { request: DesignRequest }): Reac
         <Card className="gap-2.5">
             <View className="flex-row items-center gap-2.5">
                 <Avatar name={counterpart.plainName} photoKey={counterpart.photoKey} size={40} />
-                <View className="flex-1">
-                    <CounterpartName counterpart={counterpart} />
-                    <AppText variant="caption1" color="labelSecondary">
-                        {formatDate(request.createdAt, "dateTime")}
-                    </AppText>
+                <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+                    <View className="max-w-full">
+                        <CounterpartName counterpart={counterpart} />
+                        <AppText variant="caption1" color="labelSecondary">
+                            {formatDate(request.createdAt, "dateTime")}
+                        </AppText>
+                    </View>
+                    <DesignRequestState state={request.state} />
                 </View>
-                <DesignRequestState state={request.state} />
             </View>
             <AppText variant="subhead" numberOfLines={4}>
                 {request.goals || t("chat.removed")}
@@ -70,7 +72,7 @@ export function DesignRequestCard({ request }: { request: DesignRequest }): Reac
                     size="medium"
                     label={t(!isAuthor && request.state === "open" ? "request.reply" : "request.openChat")}
                     onPress={() => navigation.navigate("Chat", { conversationId: request.conversationId })}
-                    className="flex-1"
+                    className="grow"
                 />
             </View>
         </Card>

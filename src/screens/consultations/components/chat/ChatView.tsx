@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
 import { ReportSheet } from "@/components/feedback/ReportSheet";
 import { Screen } from "@/components/layout/Screen";
+import { Separator } from "@/components/layout/Separator";
 import { PhotoViewer } from "@/components/photo/PhotoViewer";
 import { useUser } from "@/hooks/useAccount";
 import { useMessageHistory } from "@/hooks/useMessageHistory";
@@ -55,10 +56,8 @@ export function ChatView({ conversation }: { conversation: Conversation }): Reac
                         )}
                     </QueryBoundary>
                 </View>
-                <View
-                    className="border-t-hairline border-separator bg-background"
-                    style={{ paddingBottom: insets.bottom }}
-                >
+                <Separator />
+                <View style={{ paddingBottom: insets.bottom }}>
                     {conversation.status === "open" ? (
                         <Composer
                             conversationId={conversation.id}

@@ -8,6 +8,7 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import type { MessageContent } from "@/hooks/useOutbox";
 import { usePhotoPicker } from "@/hooks/usePhotoPicker";
 import { useReportTyping } from "@/hooks/useTypingStatus";
+import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
 import { getTextStyle } from "@/theme/typography";
 import { useColors } from "@/theme/useColors";
 import type { LocalPhoto } from "@/utils/localPhoto";
@@ -36,6 +37,8 @@ export function Composer({ conversationId, canShareTreatments, onSend }: Compose
         onPick: (pickedPhotos) => setPhotos((currentPhotos) => [...currentPhotos, ...pickedPhotos]),
     });
     const trimmedText = text.trim();
+    // Unlike the text, picked photos are not kept when the chat is closed.
+    useUnsavedChangesGuard(photos.length > 0);
 
     function handleTextChange(newText: string): void {
         setText(newText);
