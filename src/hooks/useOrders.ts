@@ -52,10 +52,11 @@ export function useOrder(orderId: string): UseQueryResult<Order> {
     });
 }
 
-/** Caches each upcoming order, so that its code can be shown offline even if it was never opened on this phone. */
-export function useUpcomingOrderPrefetch(): void {
+/** Caches the order list and each upcoming order, so that a code can be reached offline without an earlier visit. */
+export function useOrderPrefetch(): void {
     const { api } = useServices();
     const queryClient = useQueryClient();
+    useOrders();
     const { data: upcomingOrders } = useOrders({ group: "upcoming" });
     useEffect(() => {
         for (const { id } of upcomingOrders ?? []) {

@@ -52,7 +52,7 @@ export const orders: typeof english = {
     },
     terms: {
         title: "退款规则",
-        unbooked: { when: "预约时间之前", result: "极速退款" },
+        unbooked: { when: "尚未预约时", result: "极速退款" },
         early: { when: "提前 24 小时以上", result: "全额退款" },
         late: { when: "24 小时内或到店后", result: "平台审核" },
         depositCap: "明颜的退款与赔付以线上实付为限：支付定金时，合计最高 {{amount}}。",
@@ -84,7 +84,7 @@ export const orders: typeof english = {
         viewOffers: "查看在售商品",
     },
     steps: {
-        ordered: "已下单",
+        ordered: "下单",
         paid: "支付",
         booked: "预约",
         redeemed: "核销",
@@ -149,7 +149,7 @@ export const orders: typeof english = {
         instantLead: "随时极速全额退款。",
         instantText: "预约后，到店前 24 小时以上仍可享受。",
         untilLead: "{{deadline}} 前可全额退款。",
-        untilText: "之后需经平台审核。",
+        untilText: "之后需审核。",
         lastDayLead: "距预约不足 24 小时。",
         lastDayText: "该时间预约后不可改期，退款需经平台审核。",
         confirmTitle: "立即退款 {{amount}}？",

@@ -1,4 +1,4 @@
-import { useUpcomingOrderPrefetch } from "@/hooks/useOrders";
+import { useOrderPrefetch } from "@/hooks/useOrders";
 import { BookingScreen } from "@/screens/booking/BookingScreen";
 import { CheckoutScreen } from "@/screens/checkout/CheckoutScreen";
 import { OrderDetailScreen } from "@/screens/orders/OrderDetailScreen";
@@ -12,5 +12,5 @@ export const orderFeature: Feature = {
         Booking: { component: BookingScreen, path: "orders/:orderId/booking", requiresAccount: true, isModal: true },
     },
     tabs: { Orders: { component: OrdersScreen } },
-    useBackgroundTask: useUpcomingOrderPrefetch,
+    useBackgroundTask: useOrderPrefetch,
 };
