@@ -20,6 +20,7 @@ export default {
         },
         extend: {
             borderRadius: Object.fromEntries(Object.entries(radii).map(([name, value]) => [name, `${value}px`])),
+            borderWidth: { hairline: "0.5px" },
             maxWidth: { content: `${MAX_CONTENT_WIDTH}px` },
         },
     },

@@ -13,3 +13,11 @@ textarea {
 * {
     scrollbar-width: none;
 }
+
+textarea {
+    field-sizing: content;
+}
+
+div:has(> input[role="switch"]) > div:nth-child(2) {
+    background-color: white !important;
+}

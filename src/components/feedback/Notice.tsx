@@ -23,6 +23,7 @@ export function Notice({ tone = "info", icon, lead, text, isCompact, className }
     const isAlert = tone === "warning" || tone === "danger";
     return (
         <View
+            accessible
             role={tone === "danger" ? "alert" : undefined}
             className={clsx(
                 "flex-row gap-2.5 rounded-notice px-3",
