@@ -20,7 +20,12 @@ export default defineConfig({
         screenshot: "only-on-failure",
         launchOptions: {
             executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
-            args: ["--use-fake-device-for-media-stream", "--disable-quic", "--disable-gpu", "--disable-software-rasterizer"],
+            args: [
+                "--use-fake-device-for-media-stream",
+                "--disable-quic",
+                "--disable-gpu",
+                "--disable-software-rasterizer",
+            ],
         },
     },
     projects: [

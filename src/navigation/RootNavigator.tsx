@@ -57,7 +57,8 @@ export function RootNavigator({ onReady }: { onReady(): void }): ReactNode {
             key={signOutCount}
             theme={theme}
             // The link that launched the app is not opened again after a sign-out.
-            linking={signOutCount === 0 ? linking : { ...linking, getInitialURL: () => null }}
+            initialState={signOutCount === 0 ? undefined : { routes: [{ name: "Tabs" }] }}
+            linking={linking}
             documentTitle={{ formatter: () => t("appName") }}
             onReady={onReady}
         >

@@ -19,8 +19,10 @@ const RETAINED_OWNER_TYPES: PhotoOwnerType[] = ["clinic", "clinic_licence", "tre
 export async function deleteAccount({ database, clock, socketServer }: Dependencies, userId: string): Promise<void> {
     await database.transaction(async (transaction) => {
         const now = clock.now();
-        // The lock makes a concurrent insert that references the user wait, and then fail.
-        const user = requireRow(await transaction.select().from(users).where(eq(users.id, userId)).for("update"));
+        // FOR UPDATE would deadlock with a job that holds an order's lock and inserts a notification for the user.
+        const user = requireRow(
+            await transaction.select().from(users).where(eq(users.id, userId)).for("no key update"),
+        );
         await withdrawProviderAccount(transaction, userId, now);
         await deleteOrderData(transaction, userId, now);
         await deleteConsultationData(transaction, userId);

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { FadeInUp, FadeOut } from "react-native-reanimated";
 import { Toaster } from "sonner-native";
 import { radii, shadows } from "@/theme/tokens";
 import { getTextStyle } from "@/theme/typography";
@@ -10,6 +11,7 @@ export function ToastHost(): ReactNode {
         <Toaster
             position="top-center"
             visibleToasts={1}
+            animation={{ enter: FadeInUp, exit: FadeOut }}
             toastOptions={{
                 style: { backgroundColor: colors.surfaceRaised, borderRadius: radii.card, ...shadows.floating },
                 titleStyle: { ...getTextStyle("subhead", 500), color: colors.label },
