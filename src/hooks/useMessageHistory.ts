@@ -28,7 +28,12 @@ export function useMessageHistory(conversationId: string): MessageHistoryState {
 
     const query = useQuery({
         queryKey,
-        queryFn: async () => createHistory(await listMessageHistory(api, conversationId), getHistory()),
+        // The page replaces the cached messages, some of which may have been removed or deleted since.
+        async queryFn() {
+            const cachedIds = new Set(getHistory()?.messages.map(({ id }) => id));
+            const newestPage = await listMessageHistory(api, conversationId);
+            return createHistory(newestPage, getHistory()?.messages.filter(({ id }) => !cachedIds.has(id)) ?? []);
+        },
         refetchOnMount: "always",
         refetchOnReconnect: false,
         refetchOnWindowFocus: false,

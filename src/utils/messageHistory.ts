@@ -24,10 +24,10 @@ export function addMessages(history: MessageHistory, messages: Message[]): Messa
     };
 }
 
-/** Builds a history from the newest page, keeping the messages of `previous` that arrived after that page was read. */
-export function createHistory(newestPage: Page<Message>, previous: MessageHistory | undefined): MessageHistory {
+/** Builds a history from the newest page and the messages that arrived while it was being fetched. */
+export function createHistory(newestPage: Page<Message>, arrivedMessages: Message[]): MessageHistory {
     const syncedUntil = newestPage.items[0]?.sentAt ?? null;
-    const laterMessages = previous?.messages.filter(({ sentAt }) => syncedUntil === null || sentAt > syncedUntil) ?? [];
+    const laterMessages = arrivedMessages.filter(({ sentAt }) => syncedUntil === null || sentAt > syncedUntil);
     return addMessages({ messages: laterMessages, olderCursor: newestPage.nextCursor, syncedUntil }, newestPage.items);
 }
 

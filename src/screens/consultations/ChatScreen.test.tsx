@@ -112,6 +112,17 @@ describe("reading", () => {
         expect(await screen.findByText("Message 2")).toBeOnTheScreen();
     });
 
+    it("drops a cached message that the server has deleted", async () => {
+        const storedMessages = [buildMessage(1), buildMessage(2)];
+        const { adapters, unmount } = await openChat(storedMessages);
+        unmount();
+        storedMessages.pop();
+
+        await renderApp({ path: CHAT_PATH, adapters });
+
+        await waitFor(() => expect(getMessageTexts()).toEqual(["Message 1"]));
+    });
+
     it("ignores a message of another conversation", async () => {
         await openChat();
 

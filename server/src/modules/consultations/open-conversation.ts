@@ -17,7 +17,9 @@ export async function openConversation(
         await database
             .select({ id: doctors.id })
             .from(doctors)
-            .where(and(eq(doctors.id, values.doctorId), isDoctorVisible)),
+            .where(and(eq(doctors.id, values.doctorId), isDoctorVisible))
+            // In a transaction, this makes a revocation wait for whatever the caller shares with the doctor.
+            .for("share"),
     );
     const rows = await database
         .insert(conversations)

@@ -5,6 +5,7 @@ import { consumeRateLimit, type RateLimitPolicy } from "@/http/rate-limit";
 import { idSchema } from "@/http/schemas";
 import { getUserRoom, type UserSocket } from "@/http/socket-server";
 import { toValidationError } from "@/http/validation-error";
+import { createEventQueue } from "./event-queue";
 import { getParticipants, getReachableCounterpartId } from "./messages";
 import { messageInputSchema } from "./schemas";
 import { sendMessage } from "./send-message";
@@ -18,8 +19,7 @@ export function handleChatSocket(dependencies: Dependencies, socket: UserSocket)
     const { database, socketServer, logger } = dependencies;
     const { userId, locale } = socket.data;
 
-    // One socket's events run in arrival order, so messages sent without awaiting an acknowledgement keep their order.
-    let previousEvent = Promise.resolve();
+    const enqueueEvent = createEventQueue();
 
     /** Like an HTTP response, the acknowledgement is either the result of `handleInput` or `{ code, message }`. */
     function registerEvent<Input>(
@@ -27,23 +27,20 @@ export function handleChatSocket(dependencies: Dependencies, socket: UserSocket)
         schema: z.ZodType<Input>,
         handleInput: (input: Input) => Promise<object>,
     ): void {
-        async function createReply(payload: unknown): Promise<object> {
-            try {
-                const result = schema.safeParse(payload);
-                if (!result.success) throw toValidationError(result.error);
+        async function handlePayload(payload: unknown): Promise<object> {
+            const result = schema.safeParse(payload);
+            if (!result.success) throw toValidationError(result.error);
+            return enqueueEvent(async () => {
                 await consumeRateLimit(database, CHAT_EVENT_LIMIT, userId);
-                return await handleInput(result.data);
-            } catch (error) {
-                return toApiError(error, logger).toBody(locale);
-            }
+                return handleInput(result.data);
+            });
         }
 
         socket.on(name, (...eventArguments: unknown[]) => {
             const acknowledge = eventArguments.at(-1);
-            previousEvent = previousEvent.then(async () => {
-                const reply = await createReply(eventArguments[0]);
-                if (typeof acknowledge === "function") acknowledge(reply);
-            });
+            void handlePayload(eventArguments[0])
+                .catch((error: unknown) => toApiError(error, logger).toBody(locale))
+                .then((reply) => typeof acknowledge === "function" && acknowledge(reply));
         });
     }
 

@@ -89,12 +89,15 @@ export function closeDesignRequest(database: Database, requestId: string, userId
         const { faceAnalysisId, doctorId } = requireRow(
             await transaction.select().from(designRequests).where(isOwnRequest),
         );
+        if (faceAnalysisId) {
+            const isSharingRequest = and(
+                eq(designRequests.faceAnalysisId, faceAnalysisId),
+                eq(designRequests.doctorId, doctorId),
+            );
+            const isLastSharingRequest = (await transaction.$count(designRequests, isSharingRequest)) <= 1;
+            if (isLastSharingRequest) await unshareFaceAnalysis(transaction, { analysisId: faceAnalysisId, doctorId });
+        }
+        // The request is locked after the analysis, in the same order as when the analysis is deleted.
         await transaction.update(designRequests).set({ state: "closed", faceAnalysisId: null }).where(isOwnRequest);
-        if (!faceAnalysisId) return;
-        const sharingCount = await transaction.$count(
-            designRequests,
-            and(eq(designRequests.faceAnalysisId, faceAnalysisId), eq(designRequests.doctorId, doctorId)),
-        );
-        if (sharingCount === 0) await unshareFaceAnalysis(transaction, { analysisId: faceAnalysisId, doctorId });
     });
 }
