@@ -1,12 +1,12 @@
-import { createPaidOrder } from "./support/clinicOrders";
+import { createPaidOrder } from "./support/orders";
 import { expect, test } from "./support/fixtures";
 
 const HOUR_MS = 3_600_000;
 
 test("an operator confirms a booking and redeems its code", async ({ api, openApp }) => {
-    const operator = await api.signIn("secondClinic");
+    const operator = await api.signIn("clinic");
     const buyer = await api.createConsumer("Ruolan");
-    const order = await createPaidOrder(buyer, operator);
+    const order = await createPaidOrder(api, buyer);
     // Later than every demo booking, so that it overlaps none.
     await buyer.put(`/orders/${order.id}/booking`, {
         bookingAt: new Date(Date.now() + 60 * 24 * HOUR_MS).toISOString(),

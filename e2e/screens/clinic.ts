@@ -1,4 +1,4 @@
-import { createPaidOrder } from "../support/clinicOrders";
+import { createPaidOrder } from "../support/orders";
 import type { ScreenCase } from "../support/screens";
 
 export const clinicScreens: ScreenCase[] = [
@@ -51,8 +51,8 @@ function createRedemptionPreviewCase(): ScreenCase {
     return {
         name: "clinic-redeem-preview",
         login: "clinic",
-        async path({ api, account }) {
-            ({ redeemCode } = await createPaidOrder(await api.createConsumer(), account));
+        async path({ api }) {
+            ({ redeemCode } = await createPaidOrder(api, await api.createConsumer()));
             return "/clinic/redeem";
         },
         async prepare(page, text) {

@@ -65,7 +65,7 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
                     )
                 }
             >
-                <ScrollContent className="gap-1.5 px-4">
+                <ScrollContent>
                     {children}
                     {deleteAction && (
                         <Button

@@ -39,7 +39,7 @@ export function ClinicProfileFields({ uploads }: { uploads: PhotoUploadStatus })
             <CoordinatesField />
             <SectionHeader title={t("hours.title")} className="mb-1 mt-4" />
             <OpeningHoursField />
-            <TranslationSection>
+            <TranslationSection fieldNames={["descriptionEn", "districtEn", "addressEn"]}>
                 <FormTextField control={control} name="descriptionEn" label={t("clinicForm.descriptionEn")} multiline />
                 <FormTextField control={control} name="districtEn" label={t("clinicForm.districtEn")} />
                 <FormTextField control={control} name="addressEn" label={t("clinicForm.addressEn")} />

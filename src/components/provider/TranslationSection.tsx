@@ -1,16 +1,22 @@
 import { useState, type ReactNode } from "react";
-import { useFormState } from "react-hook-form";
+import { useFormContext, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Touchable } from "@/components/button/Touchable";
 import { Icon } from "@/components/icon/Icon";
 import { ListRow } from "@/components/layout/ListRow";
 
-/** Holds a form's optional English fields, whose names end in "En". It stays expanded while one of them is invalid. */
-export function TranslationSection({ children }: { children: ReactNode }): ReactNode {
+interface TranslationSectionProps {
+    fieldNames: string[];
+    children: ReactNode;
+}
+
+/** Holds a form's optional English fields. Existing translations start visible, so that they are edited with their originals. */
+export function TranslationSection({ fieldNames, children }: TranslationSectionProps): ReactNode {
     const { t } = useTranslation("providers");
-    const [isToggledOpen, setIsToggledOpen] = useState(false);
+    const { getValues } = useFormContext();
+    const [isToggledOpen, setIsToggledOpen] = useState(() => getValues(fieldNames).some(Boolean));
     const { errors } = useFormState();
-    const isExpanded = isToggledOpen || Object.keys(errors).some((name) => name.endsWith("En"));
+    const isExpanded = isToggledOpen || fieldNames.some((name) => name in errors);
     return (
         <>
             <Touchable

@@ -1,5 +1,6 @@
 export const clinic = {
     minutes: "{{count}} min",
+    doctorName: "Dr. {{name}}",
     deletedBuyer: "Deleted account",
     showMore: "Show more",
     beijingTime: "Beijing time",
@@ -57,7 +58,7 @@ export const clinic = {
         dueAtClinic: "Due at the clinic",
     },
     redeem: {
-        subtitle: "You check the order before it’s used",
+        subtitle: "Scan or type the patient’s code",
         scanTitle: "Scan the patient’s code",
         aim: "Point at the QR code on the order",
         camera: {
@@ -71,6 +72,8 @@ export const clinic = {
         codeHint: "8 letters and digits, shown under the QR code.",
         malformed: "A code has 8 letters and digits.",
         lookUp: "Check code",
+        validLead: "This code is valid.",
+        validText: "Check the details with the patient, then redeem it.",
         inclusions: "The price includes",
         balanceLead: "Collect {{amount}}.",
         balanceText: "This is the agreed balance. The patient is asked what they paid.",

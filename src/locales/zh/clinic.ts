@@ -2,6 +2,7 @@ import type { clinic as english } from "../en/clinic";
 
 export const clinic: typeof english = {
     minutes: "{{count}} 分钟",
+    doctorName: "{{name}}医生",
     deletedBuyer: "已注销用户",
     showMore: "显示更多",
     beijingTime: "北京时间",
@@ -54,7 +55,7 @@ export const clinic: typeof english = {
         dueAtClinic: "到院应付",
     },
     redeem: {
-        subtitle: "先核对订单，再确认核销",
+        subtitle: "扫描或输入顾客的核销码",
         scanTitle: "扫描顾客的核销码",
         aim: "请对准订单上的二维码",
         camera: {
@@ -68,6 +69,8 @@ export const clinic: typeof english = {
         codeHint: "二维码下方的 8 位字母和数字。",
         malformed: "核销码为 8 位字母和数字。",
         lookUp: "查询订单",
+        validLead: "核销码有效。",
+        validText: "请与顾客核对信息后再核销。",
         inclusions: "价格包含",
         balanceLead: "请收取 {{amount}}。",
         balanceText: "这是约定的尾款，平台会向顾客核实实付金额。",

@@ -8,6 +8,7 @@ import { SegmentedControl } from "@/components/input/SegmentedControl";
 import { PagedList } from "@/components/layout/PagedList";
 import { Screen } from "@/components/layout/Screen";
 import { useOwnListings } from "@/hooks/useOwnListings";
+import { useRefetchOnFocus } from "@/hooks/useRefetchOnFocus";
 import { OwnListingCard } from "./components/OwnListingCard";
 
 const FILTERS = ["all", "active", "inactive"] as const;
@@ -19,6 +20,7 @@ export function ClinicListingsScreen(): ReactNode {
     const navigation = useNavigation();
     const [filter, setFilter] = useState<ListingFilter>("all");
     const listings = useOwnListings(filter === "all" ? undefined : filter === "active");
+    useRefetchOnFocus(listings.refetch);
     const createAction = { label: t("listings.create"), onPress: () => navigation.navigate("NewListing") };
 
     return (

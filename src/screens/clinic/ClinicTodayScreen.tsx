@@ -15,6 +15,7 @@ import { SectionHeader } from "@/components/text/SectionHeader";
 import { useClinicBookings, useClinicToday, useRefreshConsole, useUnconfirmedBookings } from "@/hooks/useClinicConsole";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useOwnClinic } from "@/hooks/useProviders";
+import { useRefetchOnFocus } from "@/hooks/useRefetchOnFocus";
 import type { Schemas } from "@/types/api";
 import { selectText } from "@/utils/bilingualText";
 import { joinDetails } from "@/utils/text";
@@ -96,6 +97,7 @@ export function ClinicTodayScreen(): ReactNode {
     const today = useClinicToday();
     const clinic = useOwnClinic().data;
     const refreshConsole = useRefreshConsole();
+    useRefetchOnFocus(refreshConsole);
 
     const clinicName = clinic && selectText(clinic.name, clinic.nameEn);
     return (

@@ -7,7 +7,6 @@ import { AppText } from "@/components/text/AppText";
 import { useAnswerBooking } from "@/hooks/useClinicConsole";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import type { ProviderOrder } from "@/types/providers";
-import { joinDetails } from "@/utils/text";
 import { formatBeijingDate } from "@/utils/time";
 import { getBookingStatus } from "../bookingStatus";
 import { BookingBadge } from "./BookingBadge";
@@ -52,9 +51,15 @@ export function BookingRow({ booking, listDate, onPress }: BookingRowProps): Rea
                 <View className="flex-1">
                     <AppText variant="subhead" weight={600} numberOfLines={1}>
                         {buyerName}
+                        {booking.doctorName && (
+                            <AppText
+                                variant="caption1"
+                                color="labelSecondary"
+                            >{` · ${t("doctorName", { name: booking.doctorName })}`}</AppText>
+                        )}
                     </AppText>
-                    <AppText variant="caption1" color="labelSecondary" numberOfLines={2}>
-                        {joinDetails(booking.title, booking.doctorName)}
+                    <AppText variant="caption1" color="labelSecondary" numberOfLines={1}>
+                        {booking.title}
                     </AppText>
                 </View>
                 {!isRequested && <BookingBadge booking={booking} />}

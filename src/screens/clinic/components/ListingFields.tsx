@@ -99,7 +99,7 @@ export function ListingFields({ doctors, isNew }: { doctors: Schemas["TeamParty"
                     />
                 ))}
             </ListGroup>
-            <TranslationSection>
+            <TranslationSection fieldNames={["titleEn", "inclusionsEn"]}>
                 <FormTextField control={control} name="titleEn" label={t("editor.titleEn")} />
                 <FormTextField control={control} name="inclusionsEn" label={t("editor.inclusionsEn")} multiline />
             </TranslationSection>

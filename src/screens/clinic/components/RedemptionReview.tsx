@@ -40,7 +40,7 @@ export function RedemptionReview({ code, order, onClose }: RedemptionReviewProps
     if (redeemOrder.isSuccess) {
         return (
             <>
-                <View role="alert" className="items-center gap-1 py-4">
+                <View accessible role="alert" className="items-center gap-1 py-4">
                     <Icon name="checkmark-circle" size={72} color="green" />
                     <AppText variant="title2" role="heading">
                         {t("redeem.doneTitle")}
@@ -54,6 +54,7 @@ export function RedemptionReview({ code, order, onClose }: RedemptionReviewProps
     }
     return (
         <>
+            <Notice tone="success" icon="qr-code" lead={t("redeem.validLead")} text={t("redeem.validText")} />
             <OrderDetails order={order} />
             <Card className="gap-0.5">
                 <AppText variant="footnote" color="labelSecondary">

@@ -51,7 +51,7 @@ export function DoctorProfileFields({ uploads }: { uploads: PhotoUploadStatus })
                 hint={t("form.noPromises")}
                 multiline
             />
-            <TranslationSection>
+            <TranslationSection fieldNames={["titleEn", "biographyEn"]}>
                 <FormTextField control={control} name="titleEn" label={t("doctorForm.titleEn")} />
                 <FormTextField control={control} name="biographyEn" label={t("doctorForm.biographyEn")} multiline />
             </TranslationSection>

@@ -28,14 +28,14 @@ export function IdentityFields({ kind, uploads, isNameLocked = false }: Identity
                 name="name"
                 label={t(`identity.${kind}.name`)}
                 hint={lockedHint}
-                readOnly={isNameLocked}
+                editable={!isNameLocked}
             />
             <FormTextField
                 control={control}
                 name="nameEn"
                 label={t("identity.nameEn")}
                 hint={lockedHint}
-                readOnly={isNameLocked}
+                editable={!isNameLocked}
             />
             <FormTextField
                 control={control}
