@@ -39,18 +39,23 @@ export function createFaceAnalyzer({
         concurrentTasksPerWorker: 1,
     });
     // Piscina's own maxQueue rejects with an untyped error, which cannot be told from a worker failure.
-    let pendingCount = 0;
+    const pendingTasks = new Set<AbortController>();
+
+    // Emitted for a worker that fails outside a task, as on startup. Without a listener it terminates the process.
+    pool.on("error", (error) => pendingTasks.forEach((task) => task.abort(error)));
 
     async function detectFaces(bytes: Buffer): Promise<FaceDetection> {
-        if (pendingCount >= workerCount + maxQueueLength) throw new ApiError("face_analysis_busy");
-        const signal = AbortSignal.timeout(ANALYSIS_TIMEOUT_MS);
-        pendingCount++;
+        if (pendingTasks.size >= workerCount + maxQueueLength) throw new ApiError("face_analysis_busy");
+        const task = new AbortController();
+        const timer = setTimeout(() => task.abort(new ApiError("face_analysis_busy")), ANALYSIS_TIMEOUT_MS);
+        pendingTasks.add(task);
         try {
-            return await pool.run(bytes, { signal });
+            return await pool.run(bytes, { signal: task.signal });
         } catch (error) {
-            throw signal.aborted ? new ApiError("face_analysis_busy") : error;
+            throw task.signal.reason ?? error;
         } finally {
-            pendingCount--;
+            clearTimeout(timer);
+            pendingTasks.delete(task);
         }
     }
 

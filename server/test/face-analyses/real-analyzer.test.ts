@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import sharp from "sharp";
 import { afterAll, describe, expect, it, onTestFinished } from "vitest";
+import { createFaceAnalyzer } from "@/adapters/face-analyzer";
 import { createSourceFaceAnalyzer } from "../../dev/source-face-analyzer";
 
 const analyzer = createSourceFaceAnalyzer({ workerCount: 1 });
@@ -70,6 +71,14 @@ describe("the real face analyzer", () => {
         );
 
         expect(results.map(({ status }) => status)).toEqual(["fulfilled", "rejected", "fulfilled"]);
+    });
+
+    it("rejects each analysis with the cause when the worker cannot start", async () => {
+        const brokenAnalyzer = createFaceAnalyzer({ workerUrl: new URL("./missing.worker.js", import.meta.url) });
+        onTestFinished(() => brokenAnalyzer.close());
+
+        await expect(analyzePhoto(portrait, brokenAnalyzer)).rejects.toThrow("missing.worker.js");
+        await expect(analyzePhoto(portrait, brokenAnalyzer)).rejects.toThrow("missing.worker.js");
     });
 
     it("reports busy when the queue is full", async () => {

@@ -2,7 +2,7 @@ import type { face as english } from "../en/face";
 
 export const face: typeof english = {
     title: "面部分析",
-    introduction: { title: "发现你的美型", text: "一张照片，测量八项面部比例。不打分，不排名。" },
+    introduction: { title: "发现你的美型", text: "一张照片，测量八项面部比例。\n不打分，不排名。" },
     tips: { front: "单人正脸", light: "光线柔和均匀", uncovered: "摘眼镜、露额头" },
     consent: {
         title: "我们如何处理你的照片",

@@ -68,6 +68,7 @@ export function FaceAnalysisScreen({ navigation }: ScreenProps<"FaceAnalysis">):
                         label={t("actions.library")}
                         disabled={!canStart || picker.isPreparing}
                         onPress={() => requireAccount(picker.openLibrary)}
+                        className="min-w-[31%]"
                     />
                     <Button
                         icon="camera"

@@ -21,7 +21,7 @@ export function AnalysisFailure({ photo, error, canStart, onRetry }: AnalysisFai
     return (
         <Card className="flex-row items-center gap-3.5">
             <View className="h-32 w-24 overflow-hidden rounded-image bg-fillStrong">
-                <PhotoImage photo={photo} />
+                <PhotoImage photo={photo} contentFit="contain" />
             </View>
             <View className="flex-1 items-start gap-1">
                 <AppText variant="headline" color="danger" role="alert">

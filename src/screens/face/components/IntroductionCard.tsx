@@ -22,7 +22,7 @@ export function IntroductionCard(): ReactNode {
                 contentPosition="top"
                 style={{ position: "absolute", top: 0, right: 0, bottom: 0, width: "42%" }}
             />
-            <View className="min-h-[152px] w-[62%] justify-center gap-1.5 py-4 pl-4">
+            <View className="min-h-[152px] w-[58%] justify-center gap-1.5 py-4 pl-4">
                 <AppText variant="title2" color="onTint" role="heading">
                     {t("introduction.title")}
                 </AppText>
