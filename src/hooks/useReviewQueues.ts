@@ -1,4 +1,5 @@
 import { useQuery, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
+import { useEffect } from "react";
 import {
     decideClaim,
     decideDiary,
@@ -17,8 +18,9 @@ import {
 } from "@/services/reviewQueues";
 import type { Page, Schemas } from "@/types/api";
 import type { Api } from "@/services/api";
-import type { DecisionSubjectType } from "@/types/review";
+import type { DecisionSubjectType, QueueName } from "@/types/review";
 import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
+import { useRefetchOnFocus } from "./useRefetchOnFocus";
 import { REVIEW_QUERY_OPTIONS, useReviewMutation } from "./useReviewMutation";
 import { useServices } from "./useServices";
 
@@ -66,6 +68,18 @@ export function useQueueSummary(): UseQueryResult<Schemas["QueueSummary"]> {
         queryFn: () => getQueueSummary(api),
         refetchInterval: SUMMARY_REFRESH_INTERVAL_MS,
     });
+}
+
+/** Reloads a queue on return to its tab, and when the polled summary counts cases that the loaded list lacks. */
+export function useQueueRefresh(queueName: QueueName, { data, hasNextPage, refetch }: PagedQuery<unknown>): void {
+    const summaryQuery = useQueueSummary();
+    const totalCount = summaryQuery.data?.[queueName].count ?? 0;
+    const hasNewCases = data !== undefined && !hasNextPage && totalCount > data.length;
+    useRefetchOnFocus(refetch);
+    useRefetchOnFocus(summaryQuery.refetch);
+    useEffect(() => {
+        if (hasNewCases) void refetch();
+    }, [hasNewCases, refetch]);
 }
 
 export function useDecisionLog(subjectType: DecisionSubjectType | undefined): PagedQuery<Schemas["DecisionLogEntry"]> {

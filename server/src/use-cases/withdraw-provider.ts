@@ -19,7 +19,7 @@ import { createNotification } from "@/modules/notifications/create-notification"
 import { cancelUnpaidOrder } from "@/modules/orders/cancellation";
 import { refundInFull } from "@/modules/orders/refunds/refunds";
 import { getReturnableAmount } from "@/modules/orders/rules";
-import { orders, type OrderRow } from "@/modules/orders/tables";
+import { OPEN_ORDER_STATES, orders, type OrderRow } from "@/modules/orders/tables";
 import { formatYuan } from "@/utils/money";
 
 export interface Membership {
@@ -37,7 +37,7 @@ interface WithdrawalPreview {
 /** A redeemed order can also be `refund_requested`; its claim stays with the reviewers. */
 function isUnfulfilledOrder({ clinicId, doctorId }: ProviderScope): SQL | undefined {
     return and(
-        inArray(orders.state, ["pending_payment", "paid", "booked", "refund_requested"]),
+        inArray(orders.state, OPEN_ORDER_STATES),
         isNull(orders.redeemedAt),
         clinicId ? eq(orders.clinicId, clinicId) : undefined,
         doctorId ? eq(orders.doctorId, doctorId) : undefined,

@@ -40,6 +40,7 @@ export const claims = {
         photosHint: "Only you and Mingyan’s reviewers can see your photos and description.",
         amount: "Amount you’re claiming",
         amountHint: "Up to {{amount}}, what remains of your online payment.",
+        incomplete: "Please check the fields marked in red.",
         refundAmount: "To refund",
         refunded: "Your order has been refunded.",
         openClaimTitle: "Already under review",
@@ -75,6 +76,6 @@ export const claims = {
         emptyTitle: "No refunds or claims",
         emptyText: "If something goes wrong, open the order to ask for a refund or compensation.",
         viewOrders: "View my orders",
-        instantRefunds: "Instant refunds need no review. You’ll find them in Orders.",
+        instantRefunds: "You’ll find instant refunds in Orders.",
     },
 };

@@ -6,6 +6,7 @@ import { EmptyState } from "@/components/feedback/EmptyState";
 import { HorizontalScroller } from "@/components/layout/HorizontalScroller";
 import { PagedList } from "@/components/layout/PagedList";
 import { Screen } from "@/components/layout/Screen";
+import { useRefetchOnFocus } from "@/hooks/useRefetchOnFocus";
 import { useDecisionLog } from "@/hooks/useReviewQueues";
 import type { DecisionSubjectType } from "@/types/review";
 import { DecisionRow } from "./components/DecisionRow";
@@ -26,6 +27,7 @@ export function DecisionLogScreen(): ReactNode {
     const { t } = useTranslation(["review", "common"]);
     const [subjectType, setSubjectType] = useState<DecisionSubjectType>();
     const query = useDecisionLog(subjectType);
+    useRefetchOnFocus(query.refetch);
     return (
         <Screen title={t("log.title")} subtitle={t("log.subtitle")}>
             <View className="px-4 pb-1.5">

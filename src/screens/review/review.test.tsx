@@ -51,6 +51,17 @@ describe("the verification queue", () => {
         expect(await screen.findByRole("tab", { name: "Claims, 4 waiting" })).toBeOnTheScreen();
     });
 
+    it("loads cases that the summary counts and the list lacks", async () => {
+        mockApi.onGet("/review/verifications").replyOnce(200, buildPage([]));
+
+        await openConsole("queues", {
+            ...clinicQueue,
+            "/review/queues": buildQueueSummary({ verifications: { count: 1, oldestAt: SUBMITTED_AT } }),
+        });
+
+        expect(await screen.findByText("Qinghe Skin Clinic")).toBeOnTheScreen();
+    });
+
     it("says when it is empty", async () => {
         await openConsole("queues", { "/review/verifications": buildPage([]) });
 

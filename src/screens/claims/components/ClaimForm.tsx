@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { toast } from "sonner-native";
 import { Button } from "@/components/button/Button";
 import { FormTextField } from "@/components/input/FormTextField";
 import { ActionBar } from "@/components/layout/ActionBar";
@@ -18,7 +19,7 @@ import type { ClaimParams } from "@/navigation/params/claims";
 import type { Schemas } from "@/types/api";
 import { APPOINTMENT_REASONS, TREATMENT_REASONS } from "@/types/claim";
 import { formatYuan, formatYuanInput } from "@/utils/money";
-import { createClaimFormSchema, MAX_CLAIM_PHOTO_COUNT } from "../claimFormSchema";
+import { createClaimFormSchema, MAX_CLAIM_PHOTO_COUNT, type ClaimFormOutput } from "../claimFormSchema";
 import { ClaimTerms } from "./ClaimTerms";
 import { OrderRow } from "./OrderRow";
 import { ReasonField } from "./ReasonField";
@@ -48,7 +49,7 @@ export function ClaimForm({ order, type, prefill, amount, onSubmitted }: ClaimFo
     });
     const markSaved = useUnsavedChangesGuard(formState.isDirty || uploads.isIncomplete);
 
-    const submitForm = handleSubmit((values) =>
+    function sendClaim(values: ClaimFormOutput): void {
         submitClaim.mutate(
             { ...values, orderId: order.id },
             {
@@ -57,8 +58,8 @@ export function ClaimForm({ order, type, prefill, amount, onSubmitted }: ClaimFo
                     onSubmitted(claimId);
                 },
             },
-        ),
-    );
+        );
+    }
 
     const footer = (
         <ActionBar>
@@ -72,7 +73,7 @@ export function ClaimForm({ order, type, prefill, amount, onSubmitted }: ClaimFo
             )}
             <Button
                 label={t(`form.submit.${type}`)}
-                onPress={submitForm}
+                onPress={handleSubmit(sendClaim, () => toast.error(t("form.incomplete")))}
                 isLoading={submitClaim.isPending}
                 disabled={!isOnline || uploads.isIncomplete}
                 className="flex-1"

@@ -9,9 +9,10 @@ export interface CaseHeaderProps {
     title: string;
     detail: string;
     trailing?: ReactNode;
+    detailLineCount?: number;
 }
 
-export function CaseHeader({ picture, title, detail, trailing }: CaseHeaderProps): ReactNode {
+export function CaseHeader({ picture, title, detail, trailing, detailLineCount }: CaseHeaderProps): ReactNode {
     return (
         <View className="flex-row items-center gap-3">
             {picture}
@@ -19,7 +20,7 @@ export function CaseHeader({ picture, title, detail, trailing }: CaseHeaderProps
                 <AppText variant="callout" weight={600}>
                     {title}
                 </AppText>
-                <AppText variant="footnote" color="labelSecondary">
+                <AppText variant="footnote" color="labelSecondary" numberOfLines={detailLineCount}>
                     {detail}
                 </AppText>
             </View>

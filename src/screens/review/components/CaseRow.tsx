@@ -9,7 +9,7 @@ const ROW_CLASS_NAME = "flex-row items-center gap-2 px-3.5 py-2.5";
 export function CaseRow({ onPress, ...headerProps }: CaseHeaderProps & { onPress?: () => void }): ReactNode {
     const content = (
         <View className="flex-1">
-            <CaseHeader {...headerProps} />
+            <CaseHeader {...headerProps} detailLineCount={1} />
         </View>
     );
     if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;

@@ -12,11 +12,12 @@ export function ProviderEvidence({ provider }: { provider: ReviewProvider }): Re
     const change = getIdentityChange(provider);
     const clinic = provider.type === "clinic" ? provider : undefined;
     const doctor = provider.type === "doctor" ? provider : undefined;
+    const hasBeenVerified = provider.verifiedAt !== null;
     const documentKeys = (change ?? provider).licencePhotoKeys;
     return (
         <>
             {provider.isLicenceDuplicated && <Notice tone="warning" lead={t("provider.duplicateLicence")} />}
-            {provider.verification === "pending" && provider.verifiedAt !== null && (
+            {provider.verification === "pending" && hasBeenVerified && (
                 <Notice tone="warning" lead={t("provider.previouslyRevoked")} />
             )}
             {provider.verification === "rejected" && provider.rejectionReason !== null && (
@@ -29,10 +30,10 @@ export function ProviderEvidence({ provider }: { provider: ReviewProvider }): Re
                     [t(`provider.licence.${provider.type}`), provider.licenceNo],
                     [t("provider.newLicence"), change?.licenceNo],
                     [t("provider.address"), clinic?.address],
-                    [t("provider.doctorCount"), clinic?.doctorCount],
+                    [t("provider.doctorCount"), hasBeenVerified ? clinic?.doctorCount : undefined],
                     [t("provider.title"), doctor?.title],
                     [t("provider.practiceStartYear"), doctor?.practiceStartYear],
-                    [t("provider.clinicCount"), doctor?.clinicCount],
+                    [t("provider.clinicCount"), hasBeenVerified ? doctor?.clinicCount : undefined],
                 ]}
             />
             <EvidenceSection

@@ -8,11 +8,12 @@ import { AppText } from "@/components/text/AppText";
 import { SectionHeader } from "@/components/text/SectionHeader";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import type { PagedQuery } from "@/hooks/usePagedQuery";
+import { useQueueRefresh } from "@/hooks/useReviewQueues";
 import type { QueueName } from "@/types/review";
 import { CaseHeader, WaitingBadge } from "../CaseHeader";
 import { CaseRow } from "../CaseRow";
 
-export const HEADER_PICTURE_SIZE = 56;
+const HEADER_PICTURE_SIZE = 56;
 export const ROW_PICTURE_SIZE = 42;
 
 /** How a case is introduced, in a row or at the top of its card. */
@@ -47,6 +48,7 @@ export function QueueList<Case extends { id: string }>(props: QueueListProps<Cas
     const { queueName, query, tiles, getSummary, renderEvidence, renderActions, onOpen } = props;
     const { t } = useTranslation("review");
     const { formatElapsed } = useDateFormat();
+    useQueueRefresh(queueName, query);
     const oldestCase = query.data?.[0];
     const remainingQuery = query.data ? { ...query, data: query.data.slice(1) } : query;
 
@@ -58,7 +60,9 @@ export function QueueList<Case extends { id: string }>(props: QueueListProps<Cas
             </AppText>
         );
         const picture = renderPicture(ROW_PICTURE_SIZE);
-        return <CaseRow {...{ picture, title, detail, trailing }} onPress={() => onOpen(item)} />;
+        return (
+            <CaseRow picture={picture} title={title} detail={detail} trailing={trailing} onPress={() => onOpen(item)} />
+        );
     }
 
     const header = (

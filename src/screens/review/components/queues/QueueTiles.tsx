@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Touchable } from "@/components/button/Touchable";
 import type { IconName } from "@/components/icon/Icon";
 import { IconTile } from "@/components/icon/IconTile";
@@ -9,6 +9,9 @@ import { AppText } from "@/components/text/AppText";
 import type { ColorName } from "@/theme/tokens";
 import type { Schemas } from "@/types/api";
 import { QUEUE_NAMES, type QueueName } from "@/types/review";
+
+const NARROW_SCREEN_WIDTH = 370;
+const MAX_DISPLAYED_COUNT = 99;
 
 const QUEUE_ICONS: Record<QueueName, { name: IconName; color: ColorName }> = {
     verifications: { name: "ribbon", color: "tintFill" },
@@ -23,10 +26,16 @@ interface QueueTilesProps {
     onSelect(name: QueueName): void;
 }
 
+function formatCount(count: number | undefined): string {
+    if (count === undefined) return "–";
+    return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
+}
+
 export function QueueTiles({ summary, selectedName, onSelect }: QueueTilesProps): ReactNode {
     const { t } = useTranslation("review");
+    const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
     return (
-        <View role="tablist" className="flex-row flex-wrap gap-2">
+        <View role="tablist" className="flex-row flex-wrap gap-1.5">
             {QUEUE_NAMES.map((queueName) => {
                 const isSelected = queueName === selectedName;
                 const name = t(`queues.names.${queueName}`);
@@ -39,25 +48,30 @@ export function QueueTiles({ summary, selectedName, onSelect }: QueueTilesProps)
                         accessibilityLabel={count === undefined ? name : t("queues.tileLabel", { name, count })}
                         onPress={() => onSelect(queueName)}
                         className={clsx(
-                            "grow basis-2/5 flex-row items-center gap-2.5 rounded-image border-2 bg-surface px-2.5 py-1.5",
+                            "flex-auto gap-1.5 rounded-image border-2 bg-surface py-2",
+                            isNarrow ? "px-1" : "px-2",
                             isSelected ? "border-tint" : "border-surface",
                         )}
                     >
-                        <IconTile {...QUEUE_ICONS[queueName]} size={32} />
-                        <View className="flex-1">
-                            <AppText variant="title3" weight={700} maxFontSizeMultiplier={1.3}>
-                                {count ?? "–"}
-                            </AppText>
+                        <View className="flex-row items-center justify-between gap-1">
+                            <IconTile {...QUEUE_ICONS[queueName]} size={isNarrow ? 24 : 28} />
                             <AppText
-                                variant="footnote"
-                                weight={500}
-                                color={isSelected ? "tint" : "labelSecondary"}
-                                numberOfLines={1}
-                                maxFontSizeMultiplier={1.3}
+                                variant={isNarrow ? "headline" : "title3"}
+                                weight={700}
+                                maxFontSizeMultiplier={1.2}
                             >
-                                {name}
+                                {formatCount(count)}
                             </AppText>
                         </View>
+                        <AppText
+                            variant={isNarrow ? "caption1" : "footnote"}
+                            weight={500}
+                            color={isSelected ? "tint" : "labelSecondary"}
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={1.2}
+                        >
+                            {name}
+                        </AppText>
                     </Touchable>
                 );
             })}
