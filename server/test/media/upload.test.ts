@@ -122,7 +122,8 @@ describe("POST /media with an invalid request", () => {
         const headers = { authorization: `Bearer ${token}`, "content-type": "multipart/form-data; boundary=x" };
         const body = new ReadableStream({ pull: (controller) => controller.enqueue(new Uint8Array(65_536)) });
 
-        const response = await app.request("/media", { method: "POST", headers, body, duplex: "half" });
+        const bindings = { incoming: { socket: { remoteAddress: "127.0.0.1" } } };
+        const response = await app.request("/media", { method: "POST", headers, body, duplex: "half" }, bindings);
 
         expect(response.status).toBe(413);
     });
