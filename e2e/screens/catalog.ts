@@ -52,6 +52,11 @@ export const catalogScreens: ScreenCase[] = [
         path: clinicPath,
         prepare: (page, text) => page.getByRole("button", { name: text("Consult", "咨询"), exact: true }).click(),
     },
+    {
+        name: "clinic-detail-scrolled",
+        path: clinicPath,
+        prepare: (page, text) => page.getByText(text("Opening hours", "营业时间")).scrollIntoViewIfNeeded(),
+    },
     { name: "doctor-detail", path: createDetailPath("doctors", "Shen") },
     { name: "eye-specialists", path: "/eye-specialists" },
 ];

@@ -23,7 +23,7 @@ export function ClinicRow({ clinic, trailing }: { clinic: ClinicSummary; trailin
                     photoKey={clinic.photoKey}
                     displayWidth={100}
                     placeholderIcon="business-outline"
-                    className="h-[74px] w-[100px] max-w-[30%] rounded-notice"
+                    className="h-[74px] w-[100px] max-w-[28%] rounded-notice"
                 />
             }
             trailing={trailing}

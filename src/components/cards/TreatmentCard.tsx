@@ -7,17 +7,17 @@ import { AppText } from "@/components/text/AppText";
 import type { TreatmentSummary } from "@/types/catalog";
 import { StartingPrice } from "./StartingPrice";
 
-/** A fixed-width card for a horizontal scroller. */
+/** A card for a horizontal scroller. It widens to fit its name. */
 export function TreatmentCard({ treatment }: { treatment: TreatmentSummary }): ReactNode {
     const navigation = useNavigation();
     return (
         <Touchable
             onPress={() => navigation.navigate("TreatmentDetail", { treatmentId: treatment.id })}
-            className="w-[164px] gap-1.5"
+            className="min-w-[148px] max-w-[210px] gap-1.5"
         >
-            <RemotePhoto photoKey={treatment.photoKey} displayWidth={164} className="h-[108px] rounded-image" />
+            <RemotePhoto photoKey={treatment.photoKey} displayWidth={164} className="h-[102px] rounded-image" />
             <View className="px-0.5">
-                <AppText variant="subhead" weight={600} numberOfLines={2}>
+                <AppText variant="subhead" weight={600} numberOfLines={1}>
                     {treatment.name}
                 </AppText>
                 <StartingPrice priceCny={treatment.priceRange?.min} />

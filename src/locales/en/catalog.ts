@@ -75,7 +75,7 @@ export const catalog = {
         listTitle: "Offers",
         order: "Lowest price first",
         details: "What’s included",
-        lowPriceMatch: "Only {{matchCount}} of {{sampleCount}} paid the listed price",
+        lowPriceMatch: "Only {{matchCount}} of {{sampleCount}} paid as listed",
         emptyTitle: "No offers in {{city}} yet",
         emptyText: "A clinic in another city may offer this treatment.",
         noneTitle: "No offers right now",

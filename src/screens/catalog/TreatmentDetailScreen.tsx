@@ -30,9 +30,9 @@ import { TreatmentFigures } from "./components/TreatmentFigures";
 const OFFER_PREVIEW_COUNT = 5;
 const OFFER_SEPARATOR_INSET = 72;
 
-/** The default selection. The cheapest offer is first in the list, but price alone should not choose a clinic. */
-function findBestRatedOffer(offers: Listing[]): Listing | undefined {
-    return [...offers].sort((first, second) => (second.clinic.rating ?? 0) - (first.clinic.rating ?? 0))[0];
+/** The preview holds the cheapest offers. The best rated leads and is preselected, since price alone should not decide. */
+function sortByRating(offers: Listing[]): Listing[] {
+    return [...offers].sort((left, right) => (right.clinic.rating ?? 0) - (left.clinic.rating ?? 0));
 }
 
 export function TreatmentDetailScreen({ route, navigation }: ScreenProps<"TreatmentDetail">): ReactNode {
@@ -42,8 +42,8 @@ export function TreatmentDetailScreen({ route, navigation }: ScreenProps<"Treatm
     const treatmentQuery = useTreatment(treatmentId, city.code);
     const offersQuery = useListings({ treatmentId, cityCode: city.code, limit: OFFER_PREVIEW_COUNT });
     const [selectedId, setSelectedId] = useState<string>();
-    const offers = offersQuery.data ?? [];
-    const selectedOffer = offers.find(({ id }) => id === selectedId) ?? findBestRatedOffer(offers);
+    const offers = sortByRating(offersQuery.data ?? []);
+    const selectedOffer = offers.find(({ id }) => id === selectedId) ?? offers.at(0);
     const seeAllOffers = {
         label: t("common:actions.seeAll"),
         onPress: () => navigation.navigate("OfferList", { treatmentId }),

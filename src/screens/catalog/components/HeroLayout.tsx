@@ -1,7 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { clsx } from "clsx";
 import { useState, type ReactNode } from "react";
-import { RefreshControl, ScrollView, View } from "react-native";
+import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BackButton } from "@/components/button/BackButton";
 import { OfflineNotice } from "@/components/feedback/OfflineNotice";
@@ -34,18 +34,13 @@ export function HeroLayout({ title, photoKeys, headerRight, footer, children }: 
     return (
         <Screen header={null} footer={footer}>
             <View
-                pointerEvents="box-none"
                 className={clsx(
                     "absolute inset-x-0 top-0 z-10",
                     isCollapsed && "border-b-hairline border-separator bg-grouped",
                 )}
-                style={{ paddingTop: topInset }}
+                style={[styles.header, { paddingTop: topInset }]}
             >
-                <View
-                    pointerEvents="box-none"
-                    className="flex-row items-center gap-1 px-3.5"
-                    style={{ height: HEADER_HEIGHT }}
-                >
+                <View className="flex-row items-center gap-1 px-3.5" style={[styles.header, { height: HEADER_HEIGHT }]}>
                     <BackButton />
                     <AppText
                         aria-hidden
@@ -79,3 +74,8 @@ export function HeroLayout({ title, photoKeys, headerRight, footer, children }: 
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    // Swipes between the buttons reach the photos beneath.
+    header: { pointerEvents: "box-none" },
+});

@@ -26,10 +26,10 @@ export function PurchaseBar({ listing }: { listing: Listing }): ReactNode {
                         : t("price.fullPayment")}
                 </AppText>
             </View>
-            <CompareButton listing={listing} />
+            <CompareButton listing={listing} className="min-w-[25%]" />
             <Button
                 label={t("buy")}
-                className="w-[27%]"
+                className="min-w-[25%]"
                 onPress={() => requireAccount(() => navigation.navigate("Checkout", { listingId: listing.id }))}
             />
         </ActionBar>

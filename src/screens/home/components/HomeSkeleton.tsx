@@ -9,7 +9,7 @@ export function HomeSkeleton(): ReactNode {
             <View className="flex-row gap-2.5">
                 {[0, 1, 2, 3].map((index) => (
                     <View key={index} className="w-[164px] gap-2">
-                        <SkeletonBlock className="h-[108px] rounded-image" />
+                        <SkeletonBlock className="h-[102px] rounded-image" />
                         <SkeletonBlock className="h-3.5 w-28 rounded-full" />
                         <SkeletonBlock className="h-2.5 w-16 rounded-full" />
                     </View>
