@@ -67,7 +67,7 @@ export const discoveryScreens: ScreenCase[] = [
     {
         name: "compare-clinics",
         path: EYELID_SEARCH_PATH,
-        prepare: (page, text) => openCompare(page, text, text("Clinics", "机构"), [0, 5]),
+        prepare: (page, text) => openCompare(page, text, text("Clinics", "机构"), [0, 4]),
     },
     { name: "compare-empty", path: "/compare" },
     {

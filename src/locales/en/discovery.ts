@@ -16,7 +16,7 @@ export const discovery = {
         noMatchText: "Try its Chinese name or pinyin, or choose the nearest large city.",
     },
     search: {
-        placeholder: "Treatments, clinics, doctors, diaries",
+        placeholder: "Treatments, clinics, doctors",
         types: {
             listing: "Offers",
             treatment: "Treatments",
@@ -27,7 +27,7 @@ export const discovery = {
         recent: "Recent searches",
         clearHistoryTitle: "Clear your search history?",
         popular: "Popular in {{city}}",
-        browse: "Browse by area",
+        browse: "Browse by category",
         emptyTitle: "Nothing found",
         emptyText: "Check the spelling, or try a shorter word such as “eyelid” or 双眼皮.",
         emptyFilteredText: "Nothing matches with these filters. Other cities and prices may have more.",

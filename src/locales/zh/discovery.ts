@@ -23,7 +23,7 @@ export const discovery: typeof english = {
         recent: "最近搜索",
         clearHistoryTitle: "清空搜索历史？",
         popular: "{{city}}热门",
-        browse: "按部位浏览",
+        browse: "按分类浏览",
         emptyTitle: "没有找到相关内容",
         emptyText: "请检查输入，或换个更短的词，例如“双眼皮”。",
         emptyFilteredText: "当前筛选条件下没有结果，可以试试其他城市或价格。",

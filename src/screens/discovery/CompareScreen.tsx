@@ -21,7 +21,8 @@ import {
     useCompareStore,
     type CompareItem,
 } from "@/stores/compare";
-import { haveSameTreatment } from "./compareRows";
+import { joinDetails } from "@/utils/text";
+import { findSharedTitle, haveSameTreatment } from "./compareRows";
 import { CompareColumnHeader } from "./components/CompareColumnHeader";
 import { CompareTable } from "./components/CompareTable";
 
@@ -82,8 +83,18 @@ function Comparison({ items, kind }: { items: CompareItem[]; kind: CompareItem["
 
     function renderColumns(columns: CompareColumn[]): ReactNode {
         const isIncomplete = columns.length < MIN_COMPARE_COUNT;
+        const countLabel = t(`compare.count.${kind}`, { itemCount: columns.length, max: MAX_COMPARE_COUNT });
         return (
             <>
+                <AppText
+                    variant="footnote"
+                    color="labelSecondary"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={1.2}
+                    className="-mt-1.5 px-4 pb-1.5 text-center"
+                >
+                    {joinDetails(findSharedTitle(columns), countLabel)}
+                </AppText>
                 <View className="flex-row gap-1 px-[22px] pb-2.5 pt-1">
                     {columns.map((column) => (
                         <CompareColumnHeader key={column.item.id} column={column} />
@@ -105,7 +116,6 @@ function Comparison({ items, kind }: { items: CompareItem[]; kind: CompareItem["
     return (
         <Screen
             title={t("compare.title")}
-            subtitle={t(`compare.count.${kind}`, { itemCount: items.length, max: MAX_COMPARE_COUNT })}
             headerRight={
                 <Button
                     variant="plain"

@@ -21,7 +21,7 @@ import { countActiveFilters, type SearchFilters } from "./searchFilters";
 
 type SearchTab = "all" | Schemas["SearchResult"]["type"];
 
-const RESULT_TYPES = ["listing", "treatment", "clinic", "doctor", "diary"] as const;
+const RESULT_TYPES = ["listing", "clinic", "doctor", "diary", "treatment"] as const;
 
 function NoResults({ filters, onRemoveFilters }: { filters: SearchFilters; onRemoveFilters(): void }): ReactNode {
     const { t } = useTranslation("discovery");

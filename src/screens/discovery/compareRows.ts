@@ -92,6 +92,17 @@ export function haveSameTreatment(columns: CompareColumn[]): boolean {
     return new Set(columns.flatMap(({ record }) => record?.listing?.treatmentId ?? [])).size <= 1;
 }
 
+/** The title that every available listing has, or undefined if the titles differ. */
+export function findSharedTitle(columns: CompareColumn[]): string | undefined {
+    const titles = columns.flatMap(({ record }) => record?.listing?.title ?? []);
+    return new Set(titles).size === 1 ? titles[0] : undefined;
+}
+
+function listRowNames(columns: CompareColumn[]): CompareRow["name"][] {
+    if (columns[0]?.item.kind === "clinic") return ["lowestPrice", ...SHARED_ROW_NAMES];
+    return findSharedTitle(columns) ? ["price", ...SHARED_ROW_NAMES] : ["offer", "price", ...SHARED_ROW_NAMES];
+}
+
 export function buildCompareRows(
     columns: CompareColumn[],
     position: Coordinates | undefined,
@@ -99,8 +110,7 @@ export function buildCompareRows(
 ): CompareRow[] {
     const isListingComparison = columns[0]?.item.kind === "listing";
     const context = { t, position, arePricesComparable: isListingComparison && haveSameTreatment(columns) };
-    const firstRowNames = isListingComparison ? (["offer", "price"] as const) : (["lowestPrice"] as const);
-    return [...firstRowNames, ...SHARED_ROW_NAMES].map((name) => {
+    return listRowNames(columns).map((name) => {
         const cells = columns.map(({ record }) => (record ? CELL_BUILDERS[name](record, context) : EMPTY_CELL));
         const bestLabelKey = BEST_LABEL_KEYS[name];
         return { name, cells: bestLabelKey ? markBestCells(cells, t(`compare.best.${bestLabelKey}`)) : cells };

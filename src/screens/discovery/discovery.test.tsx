@@ -97,7 +97,7 @@ describe("city picker", () => {
 });
 
 describe("search", () => {
-    const SEARCH_BOX_LABEL = "Treatments, clinics, doctors, diaries";
+    const SEARCH_BOX_LABEL = "Treatments, clinics, doctors";
 
     function mockResults(results: Schemas["SearchResult"][]) {
         mockApi.onGet("/search").reply(200, buildPage(results));

@@ -9,7 +9,7 @@ import { Separator } from "@/components/layout/Separator";
 import { SectionHeader } from "@/components/text/SectionHeader";
 import { useSearchResults, type SearchRequest } from "@/hooks/useSearch";
 import type { Schemas } from "@/types/api";
-import { ResultItem } from "./ResultItem";
+import { ResultItem, selectPhotoSubject } from "./ResultItem";
 import { ResultScrollView } from "./ResultScrollView";
 
 type SearchResult = Schemas["SearchResult"];
@@ -42,7 +42,7 @@ function Preview({ type, results }: { type: ResultType; results: SearchResult[] 
     return results.slice(0, type === "treatment" ? 2 : 3).map((result, index) => (
         <Fragment key={result.id}>
             {index > 0 && <Separator inset={SEPARATOR_INSET} />}
-            <ResultItem result={result} />
+            <ResultItem result={result} photoSubject={selectPhotoSubject(results)} />
         </Fragment>
     ));
 }

@@ -4,7 +4,7 @@ import { PagedList } from "@/components/layout/PagedList";
 import { useCompareBarInset } from "@/hooks/useCompare";
 import { useSearchResults, type SearchRequest } from "@/hooks/useSearch";
 import { GUTTER } from "@/theme/tokens";
-import { ResultItem } from "./ResultItem";
+import { ResultItem, selectPhotoSubject } from "./ResultItem";
 
 const COLUMN_PADDING = 5;
 
@@ -12,7 +12,14 @@ const COLUMN_PADDING = 5;
 export function TypedResults({ request, empty }: { request: SearchRequest; empty: ReactElement }): ReactNode {
     const listProps = { query: useSearchResults(request), empty, extraBottomInset: useCompareBarInset() };
     if (request.type !== "diary") {
-        return <PagedList {...listProps} layout="separated" renderItem={(result) => <ResultItem result={result} />} />;
+        const photoSubject = selectPhotoSubject(listProps.query.data ?? []);
+        return (
+            <PagedList
+                {...listProps}
+                layout="separated"
+                renderItem={(result) => <ResultItem result={result} photoSubject={photoSubject} />}
+            />
+        );
     }
     return (
         <PagedList

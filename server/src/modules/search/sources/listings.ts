@@ -1,4 +1,4 @@
-import { desc, eq, lt, sql } from "drizzle-orm";
+import { asc, eq, gt, sql } from "drizzle-orm";
 import { prepareVariants } from "@/database/prepare-variants";
 import { selectListings, toListing } from "@/modules/catalog/listing-summary";
 import { clinics, listings } from "@/modules/catalog/tables";
@@ -7,7 +7,7 @@ import { buildMatchCondition } from "../match-condition";
 import { buildListingFilters, hasAnyRow } from "../offer-conditions";
 import { placeholders, type SearchSource, type SearchVariant } from "../source";
 
-const orderBy = desc(listings.id);
+const orderBy = asc(listings.id);
 
 const isVisible = hasAnyRow(sql`from ${clinics} where ${clinics.id} = ${listings.clinicId} and ${isListingVisible}`);
 
@@ -15,7 +15,7 @@ const getQuery = prepareVariants("search_listings", (database, variant: SearchVa
     const specification = {
         table: listings,
         orderBy,
-        isAfterCursor: lt(listings.id, placeholders.cursorId),
+        isAfterCursor: gt(listings.id, placeholders.cursorId),
         scope: [sql`${listings.active}`, variant.hasCity ? eq(listings.cityCode, placeholders.cityCode) : undefined],
         filters: [buildListingFilters({ ...variant, hasCity: false }), isVisible],
     };
@@ -25,7 +25,7 @@ const getQuery = prepareVariants("search_listings", (database, variant: SearchVa
         .prepare(statementName);
 });
 
-/** Newest first. Sorting by price would reward bait prices. */
+/** Oldest first. Cheapest first would reward bait prices, and newest first would reward relisting. */
 export const listingSource: SearchSource = {
     tiers: ["name", "other_field"],
     async findMatches(database, variant, values) {
