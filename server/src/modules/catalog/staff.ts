@@ -1,26 +1,37 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { prepareQuery } from "@/database/prepare-query";
 import { ApiError } from "@/http/api-error";
 import { clinicOperators, clinics, doctors } from "./tables";
 import { isClinicVisible, isDoctorVisible } from "./visibility";
 
-/** Returns the id of the verified clinic that `userId` operates, or throws `forbidden`. */
-export async function getOperatedClinicId(database: Database, userId: string): Promise<string> {
-    const [clinic] = await database
+const operatedClinicQuery = prepareQuery((database) =>
+    database
         .select({ id: clinics.id })
         .from(clinicOperators)
         .innerJoin(clinics, eq(clinics.id, clinicOperators.clinicId))
-        .where(and(eq(clinicOperators.userId, userId), isClinicVisible));
+        .where(and(eq(clinicOperators.userId, sql.placeholder("userId")), isClinicVisible))
+        .prepare("get_operated_clinic_id"),
+);
+
+const ownDoctorQuery = prepareQuery((database) =>
+    database
+        .select({ id: doctors.id })
+        .from(doctors)
+        .where(and(eq(doctors.userId, sql.placeholder("userId")), isDoctorVisible))
+        .prepare("get_own_doctor_id"),
+);
+
+/** Returns the id of the verified clinic that `userId` operates, or throws `forbidden`. */
+export async function getOperatedClinicId(database: Database, userId: string): Promise<string> {
+    const [clinic] = await operatedClinicQuery(database).execute({ userId });
     if (!clinic) throw new ApiError("forbidden");
     return clinic.id;
 }
 
 /** Returns the id of the verified doctor whose account is `userId`, or throws `forbidden`. */
 export async function getOwnDoctorId(database: Database, userId: string): Promise<string> {
-    const [doctor] = await database
-        .select({ id: doctors.id })
-        .from(doctors)
-        .where(and(eq(doctors.userId, userId), isDoctorVisible));
+    const [doctor] = await ownDoctorQuery(database).execute({ userId });
     if (!doctor) throw new ApiError("forbidden");
     return doctor.id;
 }
