@@ -10,6 +10,30 @@ import type { Schemas } from "@/types/api";
 import { formatYuan, formatYuanRange } from "@/utils/money";
 import { PriceHistogram } from "./PriceHistogram";
 
+/** The share of the axis, at each end, that the centre of the median label cannot enter without overlapping. */
+const AXIS_END_SHARE = 0.25;
+
+function PriceAxis({ from, to, median }: { from: number; to: number; median: number }): ReactNode {
+    const { t } = useTranslation("evidence");
+    const medianShare = to > from ? (median - from) / (to - from) : 0.5;
+    const leadingSpace = Math.min(1, Math.max(0, (medianShare - AXIS_END_SHARE) / (1 - 2 * AXIS_END_SHARE)));
+    return (
+        <View className="mt-1 flex-row gap-1">
+            <AppText variant="caption2" color="labelSecondary">
+                {formatYuan(from)}
+            </AppText>
+            <View style={{ flexGrow: leadingSpace }} />
+            <AppText variant="caption2" weight={600} color="tint" className="shrink text-center">
+                {t("paidPrices.median", { median: formatYuan(median) })}
+            </AppText>
+            <View style={{ flexGrow: 1 - leadingSpace }} />
+            <AppText variant="caption2" color="labelSecondary">
+                {formatYuan(to)}
+            </AppText>
+        </View>
+    );
+}
+
 function Distribution({ prices, cityName }: { prices: Schemas["PaidPrices"]; cityName: string }): ReactNode {
     const { t } = useTranslation("evidence");
     const { histogram, median, lowerQuartile, upperQuartile, sampleCount, minSampleCount } = prices;
@@ -46,17 +70,11 @@ function Distribution({ prices, cityName }: { prices: Schemas["PaidPrices"]; cit
                 upperQuartile={upperQuartile}
                 label={t("paidPrices.chart", { range, median: formatYuan(median), city: cityName })}
             />
-            <View className="mt-1 flex-row justify-between gap-2">
-                <AppText variant="caption2" color="labelSecondary">
-                    {formatYuan(histogram[0]?.from ?? lowerQuartile)}
-                </AppText>
-                <AppText variant="caption2" weight={600} color="tint" className="shrink text-center">
-                    {t("paidPrices.median", { median: formatYuan(median) })}
-                </AppText>
-                <AppText variant="caption2" color="labelSecondary">
-                    {formatYuan(histogram[histogram.length - 1]?.to ?? upperQuartile)}
-                </AppText>
-            </View>
+            <PriceAxis
+                from={histogram[0]?.from ?? median}
+                to={histogram[histogram.length - 1]?.to ?? median}
+                median={median}
+            />
         </>
     );
 }

@@ -36,7 +36,7 @@ export const evidence: typeof english = {
         thanksText: "你的回答能帮助更多人安心选择。",
         overcharge: "你比标价多付了 {{amount}}",
         differentDoctor: "为你治疗的不是指定医生",
-        claimText: "你可以申请最高 {{amount}} 的赔付。审核通过后，由明颜先行赔付。",
+        claimText: "赔付以线上支付金额为限，你最多可申请 {{amount}}。审核通过后，由明颜先行赔付。",
         claimAction: "申请赔付",
         writeDiary: "写日记",
     },

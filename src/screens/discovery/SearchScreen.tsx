@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { BackButton } from "@/components/button/BackButton";
@@ -38,20 +38,30 @@ function NoResults({ filters, onRemoveFilters }: { filters: SearchFilters; onRem
     );
 }
 
-export function SearchScreen({ route: { params } }: ScreenProps<"Search">): ReactNode {
+export function SearchScreen({ navigation, route: { key: routeKey, params } }: ScreenProps<"Search">): ReactNode {
     const { t } = useTranslation(["discovery", "common"]);
     const currentCity = useCity();
-    const saveSearch = useSaveSearch();
+    const { mutate: saveSearch } = useSaveSearch();
     const [text, setText] = useState(params?.query ?? "");
     const [tab, setTab] = useState<SearchTab>("all");
     const [filters, setFilters] = useState<SearchFilters>({ city: currentCity, category: params?.category });
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const query = useDebouncedValue(text.trim());
 
+    // Results appear while typing, so opening one also counts as submitting. Going back does not.
+    useEffect(
+        () =>
+            navigation.addListener("blur", () => {
+                const isStillInStack = navigation.getState().routes.some(({ key }) => key === routeKey);
+                if (isStillInStack && query !== "") saveSearch(query);
+            }),
+        [navigation, routeKey, query, saveSearch],
+    );
+
     function submitSearch(submittedText: string): void {
         setText(submittedText);
         Keyboard.dismiss();
-        if (submittedText.trim() !== "") saveSearch.mutate(submittedText.trim());
+        if (submittedText.trim() !== "") saveSearch(submittedText.trim());
     }
 
     const { city, ...otherFilters } = filters;

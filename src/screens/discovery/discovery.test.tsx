@@ -162,6 +162,15 @@ describe("search", () => {
         await waitFor(() => expect(useGuestSearchHistoryStore.getState().queries).toEqual(["眼"]));
     });
 
+    it("saves a search whose result is opened", async () => {
+        mockResults([{ type: "listing", ...buildListing() }]);
+        await renderApp({ path: "search?query=eyelid" });
+
+        await pressButton(/^Double eyelid, incisional/);
+
+        await waitFor(() => expect(useGuestSearchHistoryStore.getState().queries).toEqual(["eyelid"]));
+    });
+
     it("clears the account's history", async () => {
         mockApi.onGet("/search/history").reply(200, buildPage([{ query: "botox" }]));
         mockApi.onDelete("/search/history").reply(204);

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { IconButton } from "@/components/button/IconButton";
 import { Touchable } from "@/components/button/Touchable";
 import { RemotePhoto } from "@/components/photo/RemotePhoto";
@@ -10,10 +10,13 @@ import { AppText } from "@/components/text/AppText";
 import type { CompareColumn } from "@/hooks/useComparedRecords";
 import { removeCompareItem } from "@/stores/compare";
 
+const MIN_WIDTH_FOR_LARGER_NAME = 380;
+
 export function CompareColumnHeader({ column: { item, record } }: { column: CompareColumn }): ReactNode {
     const { t } = useTranslation("discovery");
     const navigation = useNavigation();
     const name = record?.clinic.name ?? item.name;
+    const nameVariant = useWindowDimensions().width >= MIN_WIDTH_FOR_LARGER_NAME ? "caption1" : "caption2";
     const textProps = { maxFontSizeMultiplier: 1.2, className: "text-center" };
 
     function openDetail(): void {
@@ -30,7 +33,7 @@ export function CompareColumnHeader({ column: { item, record } }: { column: Comp
                     placeholderIcon="business-outline"
                     className={clsx("mx-0.5 mb-1.5 h-[76px] rounded-image", !record && "opacity-60")}
                 />
-                <AppText {...textProps} variant="caption1" weight={600} numberOfLines={2}>
+                <AppText {...textProps} variant={nameVariant} weight={600} numberOfLines={2}>
                     {name}
                 </AppText>
                 <AppText
