@@ -183,6 +183,15 @@ describe("a refund decision", () => {
         expect(await reloadOrder(order.id)).toMatchObject({ state: "booked", bookingAt: order.bookingAt });
     });
 
+    it("cancels the order of a deleted account on rejection, and stores no reason", async () => {
+        const { claim, buyerClient } = await createRefundClaim();
+        await buyerClient.delete("/me");
+
+        const response = await postClaimDecision(claim.id, REJECTION);
+
+        expect(response.body).toMatchObject({ decisionReason: null, order: { state: "cancelled" } });
+    });
+
     it("restores a redeemed order on rejection", async () => {
         const { order, buyerClient } = await createRedeemedOrder();
         const { body: frozenOrder } = await buyerClient.post(`/orders/${order.id}/refund`);

@@ -4,8 +4,10 @@ import { withdrawProviderAccount } from "@/use-cases/withdraw-provider";
 import { createReviewer, createUser } from "../factories/accounts";
 import { createClinic, createDoctor, createListing, insertListing } from "../factories/catalog";
 import { createRefundClaim } from "../factories/claims";
+import { createConversation } from "../factories/consultations";
 import { listNotificationKinds } from "../factories/notification-kinds";
 import { createPaidOrder, createRedeemedOrder, createUnpaidOrder, postOrder, reloadOrder } from "../factories/orders";
+import { createPhoto } from "../factories/photos";
 import { guestClient } from "../support/api-client";
 import { database, dependencies } from "../support/test-server";
 
@@ -143,6 +145,19 @@ describe("revoking a doctor", () => {
         await postDecision("doctors", doctor.id);
 
         expect((await doctorClient.get(messagesPath)).status).toBe(404);
+    });
+
+    it("withholds patients' photos until the doctor is reinstated", async () => {
+        const { doctor, doctorClient, patient, sendAsPatient } = await createConversation();
+        const photoKey = await createPhoto(patient.id);
+        await sendAsPatient("Is this normal?", { photoKey });
+
+        await postDecision("doctors", doctor.id);
+        const revokedResponse = await doctorClient.get(`/media/${photoKey}`);
+        await postDecision("doctors", doctor.id, "approve");
+        const reinstatedResponse = await doctorClient.get(`/media/${photoKey}`);
+
+        expect([revokedResponse.status, reinstatedResponse.status]).toEqual([404, 200]);
     });
 });
 
