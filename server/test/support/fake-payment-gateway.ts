@@ -88,6 +88,7 @@ export function createFakePaymentGateway({ ledgerPath }: { ledgerPath?: string }
                 ledger.record({ ...entry, result: createChargeResult(outcome, entry.key) });
             }
         },
+        listSucceededEntries,
         listChargedAmounts: () =>
             listSucceededEntries().flatMap(({ type, amount }) => (type === "charge" ? [amount] : [])),
         listReturnedAmounts: () =>
