@@ -1,3 +1,77 @@
+import type { Page } from "@playwright/test";
+import { getArtworkPath, type Account, type Api } from "../support/api";
+import { pickFromLibrary } from "../support/photoLibrary";
 import type { ScreenCase } from "../support/screens";
 
-export const diaryScreens: ScreenCase[] = [];
+type SelectText = Parameters<NonNullable<ScreenCase["prepare"]>>[1];
+
+async function getCasePath({ api }: { api: Api }) {
+    const { items } = await api.get("/diaries?isCase=true&category=eye");
+    return `/diaries/${items.find(({ commentCount }: { commentCount: number }) => commentCount > 3).id}`;
+}
+
+async function getOwnDiaryPath(account: Account, expectedStatus: string) {
+    const { items } = await account.get("/me/diaries");
+    return `/diaries/${items.find(({ status }: { status: string }) => status === expectedStatus).id}`;
+}
+
+async function getOrderEditorPath({ account }: { account: Account }) {
+    const { items } = await account.get("/me/diary-orders");
+    return `/diary-editor?orderId=${items[0].id}`;
+}
+
+async function writeEntry(page: Page, text: SelectText) {
+    await page
+        .getByLabel(text("How is it going?", "今天感觉怎么样？"))
+        .fill(text("A little tender, and no bruising so far.", "有一点酸胀，目前没有淤青，睡得也还不错。"));
+    await page.getByRole("button", { name: text("Add photo", "添加照片") }).click();
+    await pickFromLibrary(
+        page.getByRole("button", { name: text("Choose from library", "从相册选择") }),
+        ["diary-eye-a-before.webp", "diary-eye-a-day-1.webp"].map(getArtworkPath),
+    );
+    await page.getByRole("button", { name: text("Remove photo 2", "移除第 2 张照片") }).waitFor();
+}
+
+export const diaryScreens: ScreenCase[] = [
+    { name: "diary-feed", path: "/diaries" },
+    {
+        name: "diary-feed-filtered",
+        path: "/diaries",
+        prepare: (page, text) => page.getByRole("checkbox", { name: text("Skin", "皮肤"), exact: true }).click(),
+    },
+    { name: "diary-list-empty", path: "/diary-list?category=other&isCase=true" },
+    { name: "diary-case-zone", path: "/cases" },
+    { name: "diary-detail", path: getCasePath },
+    {
+        name: "diary-report",
+        login: "consumer",
+        path: getCasePath,
+        async prepare(page, text) {
+            await page.getByRole("button", { name: text("More options", "更多操作") }).click();
+            await page.getByRole("button", { name: text("Report diary", "举报日记") }).click();
+            await page.getByRole("radio", { name: text("Fake or misleading", "虚假或误导") }).click();
+        },
+    },
+    { name: "diary-detail-own", login: "consumer", path: ({ account }) => getOwnDiaryPath(account, "published") },
+    { name: "diary-detail-hidden", login: "consumer", path: ({ account }) => getOwnDiaryPath(account, "hidden") },
+    { name: "diary-editor-new", login: "consumer", path: "/diary-editor" },
+    {
+        name: "diary-editor-subject",
+        login: "consumer",
+        path: "/diary-editor",
+        prepare: (page, text) => page.getByText(text("Choose an order or a treatment", "选择订单或项目")).click(),
+    },
+    { name: "diary-editor", login: "consumer", path: getOrderEditorPath, prepare: writeEntry },
+    {
+        name: "diary-own-list",
+        login: "consumer",
+        path: "/my-diaries",
+        async prepare(page, text) {
+            await page.getByRole("button", { name: text("Write a diary", "写日记") }).click();
+            await writeEntry(page, text);
+            await page.getByRole("button", { name: text("Close", "关闭") }).first().click();
+            await page.getByText(text("Drafts on this phone", "本机草稿")).waitFor();
+        },
+    },
+    { name: "diary-own-list-empty", login: "new", path: "/my-diaries" },
+];

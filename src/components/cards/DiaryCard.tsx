@@ -63,7 +63,7 @@ export function DiaryCard({
                 <AppText variant="subhead" weight={600} numberOfLines={2}>
                     {diary.title}
                 </AppText>
-                <SubjectLine diary={diary} />
+                <SubjectLine isStacked diary={diary} />
                 <AuthorLine diary={diary} />
             </View>
         </DiaryCardFrame>

@@ -94,19 +94,19 @@ export function AuthorLine({ diary: { author, likeCount } }: { diary: DiarySumma
     );
 }
 
-/** Names the treatment and the clinic, or says that the clinic is no longer listed. */
-export function SubjectLine({ diary: { treatment, clinic } }: { diary: DiarySummary }): ReactNode {
-    const { t } = useTranslation("diaries");
+/** Names the treatment and the clinic, and says when the clinic is no longer listed. `isStacked` suits a narrow card. */
+export function SubjectLine({ diary, isStacked }: { diary: DiarySummary; isStacked?: boolean }): ReactNode {
+const { t } = useTranslation("diaries");
+const { treatment, clinic } = diary;
+const lines = isStacked && clinic ? [treatment.name, clinic.name] : [joinDetails(treatment.name, clinic?.name)];
     return (
-        <>
-            <AppText variant="caption1" color="labelSecondary" numberOfLines={1}>
-                {joinDetails(treatment.name, clinic?.name)}
-            </AppText>
+        <View>
+            {lines.map((line) => (<AppText key={line} variant="caption1" color="labelSecondary" numberOfLines={1}>{line}</AppText>))}
             {clinic?.isListed === false && (
                 <AppText variant="caption1" weight={500} color="warning">
                     {t("clinicNotListed")}
                 </AppText>
             )}
-        </>
+        </View>
     );
 }

@@ -132,7 +132,7 @@ export const diaries: typeof english = {
         chooseSubject: "选择订单或项目",
         chooseSubjectDetail: "关联已完成的订单可获得认证标识",
         subjectRequired: "请选择订单或项目。",
-        orderDisclosure: "读者会看到该订单的项目、机构、医生和价格。",
+        orderDisclosure: "读者会看到该订单的机构、医生和价格。",
         withoutOrder: "不关联订单",
         ordersGroup: "已完成的订单",
         noOrders: "你没有可写日记的已完成订单。",

@@ -4,7 +4,7 @@ export const EYE_STORIES: Story[] = [
     {
         treatmentSlug: "double-eyelid",
         title: "The crease finally looks like mine",
-        faces: ["eye-a", "square"],
+        faces: ["eye-a", "closeUp"],
         entries: {
             0: "Ten years of eyelid tape. I saw three surgeons and chose the one who talked me out of a wide crease.",
             1: "The injections stung, the rest was only tugging. Ice for 15 minutes every hour and I slept propped up.",
@@ -48,7 +48,7 @@ export const EYE_STORIES: Story[] = [
     {
         treatmentSlug: "double-eyelid",
         title: "到店被加价三千，效果也一般",
-        faces: ["eye-a", "closeUp"],
+faces: ["eye-a", "square"],
         isComplaint: true,
         entries: {
             1: "躺上手术台前才说必须加去皮去脂，多收了三千。当时太紧张，没敢拒绝。",

@@ -9,7 +9,6 @@ import { Notice } from "@/components/feedback/Notice";
 import { ReportSheet, type ReportTarget } from "@/components/feedback/ReportSheet";
 import { Screen } from "@/components/layout/Screen";
 import { PhotoViewer } from "@/components/photo/PhotoViewer";
-import { AppText } from "@/components/text/AppText";
 import { SectionHeader } from "@/components/text/SectionHeader";
 import { useUser } from "@/hooks/useAccount";
 import { useDayLabel } from "@/hooks/useDayLabel";
@@ -17,13 +16,12 @@ import { diaryKeys } from "@/hooks/useDiaries";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { GUTTER } from "@/theme/tokens";
 import type { Diary } from "@/types/diary";
-import { joinDetails } from "@/utils/text";
 import { CommentSection } from "./CommentSection";
 import { DiaryHeader } from "./DiaryHeader";
+import { DiaryOverview } from "./DiaryOverview";
 import { listEntryPhotos } from "./diaryPhotos";
 import { DiarySubject } from "./DiarySubject";
 import { OptionsSheet, type OptionMenu } from "./OptionsSheet";
-import { PhotoComparison } from "./PhotoComparison";
 import { ReactionBar } from "./ReactionBar";
 import { ReviewNotice } from "./ReviewNotice";
 import { TimelineEntry } from "./TimelineEntry";
@@ -45,7 +43,6 @@ export function DiaryContent({ diary }: { diary: Diary }): ReactNode {
 
     const isOwn = useUser()?.id === diary.authorId;
     const isPublished = diary.status === "published";
-    const hasHeadline = diary.entries.some(({ title }) => title !== "");
     const photos = diary.entries.flatMap(listEntryPhotos);
     const openPhoto = (photoKey: string): void =>
         setViewerIndex(photos.findIndex((photo) => photo.photoKey === photoKey));
@@ -71,18 +68,10 @@ export function DiaryContent({ diary }: { diary: Diary }): ReactNode {
             >
                 <View className="gap-3">
                     {isOwn && <ReviewNotice diary={diary} />}
-                    <PhotoComparison diary={diary} onOpenPhoto={openPhoto} />
-                    <View className="gap-1">
-                        <AppText variant="title3" role="heading">
-                            {hasHeadline ? diary.title : diary.treatment.name}
-                        </AppText>
-                        <AppText variant="footnote" color="labelSecondary">
-                            {joinDetails(t("entryCount", { count: diary.entryCount }), t("detail.resultsVary"))}
-                        </AppText>
-                    </View>
+                    <DiaryOverview diary={diary} onOpenPhoto={openPhoto} />
                     <DiarySubject diary={diary} />
                     {!diary.verified && <Notice tone="neutral" isCompact text={t("detail.unverifiedNote")} />}
-                    <SectionHeader title={t("detail.timeline")} />
+                    <SectionHeader title={t("detail.timeline")} detail={t("entryCount", { count: diary.entryCount })} />
                     <View>
                         {diary.entries.map((entry) => (
                             <TimelineEntry

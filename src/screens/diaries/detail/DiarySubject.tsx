@@ -8,33 +8,31 @@ import { Icon, type IconName } from "@/components/icon/Icon";
 import { ListRow } from "@/components/layout/ListRow";
 import { Separator } from "@/components/layout/Separator";
 import { AppText } from "@/components/text/AppText";
-import type { Schemas } from "@/types/api";
 import type { Diary } from "@/types/diary";
 import { formatYuan } from "@/utils/money";
 import { TreatmentThumbnail } from "../components/TreatmentThumbnail";
 
-function ProviderRow({
-    provider,
-    icon,
-    onPress,
-}: {
-    provider: Schemas["DiaryProvider"];
-    icon: IconName;
-    onPress(): void;
-}): ReactNode {
+interface ProviderRowProps {
+label: string;
+isListed: boolean;
+icon: IconName;
+onPress(): void;
+}
+
+function ProviderRow({ label, isListed, icon, onPress }: ProviderRowProps): ReactNode {
     const { t } = useTranslation("diaries");
     return (
         <>
             <Separator inset={70} />
             <ListRow
-                label={provider.name}
+                label={label}
                 leading={
                     <View className="w-11 items-center">
                         <Icon name={icon} color="labelSecondary" />
                     </View>
                 }
-                trailing={!provider.isListed && <Badge tone="warning" label={t("detail.notListed")} />}
-                onPress={provider.isListed ? onPress : undefined}
+                trailing={!isListed && <Badge tone="warning" label={t("detail.notListed")} />}
+                onPress={isListed ? onPress : undefined}
             />
         </>
     );
@@ -42,8 +40,8 @@ function ProviderRow({
 
 /** Links to the treatment, the clinic and the doctor. A provider that lost verification is named but not linked. */
 export function DiarySubject({ diary: { treatment, order, clinic, doctor } }: { diary: Diary }): ReactNode {
-    const { t } = useTranslation("diaries");
-    const navigation = useNavigation();
+    const { t } = useTranslation(["diaries", "catalog"]);
+const navigation = useNavigation();
     return (
         <View className="overflow-hidden rounded-card bg-surfaceSecondary">
             <Touchable
@@ -69,14 +67,14 @@ export function DiarySubject({ diary: { treatment, order, clinic, doctor } }: { 
             </Touchable>
             {clinic && (
                 <ProviderRow
-                    provider={clinic}
+                    label={clinic.name} isListed={clinic.isListed}
                     icon="business-outline"
                     onPress={() => navigation.navigate("ClinicDetail", { clinicId: clinic.id })}
                 />
             )}
             {doctor && (
                 <ProviderRow
-                    provider={doctor}
+                    label={t("catalog:doctor.name", { name: doctor.name })} isListed={doctor.isListed}
                     icon="medkit-outline"
                     onPress={() => navigation.navigate("DoctorDetail", { doctorId: doctor.id })}
                 />

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import type { IconName } from "@/components/icon/Icon";
 import { ICON_ROW_INSET, ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
@@ -10,11 +10,19 @@ export interface OptionMenu {
     options: { label: string; icon: IconName; isDestructive?: boolean; onPress(): void }[];
 }
 
-/** Open while `menu` is set. Choosing an option closes it. */
+/** Open while `menu` is set. A chosen option runs once the sheet has closed, since it may open another sheet. */
 export function OptionsSheet({ menu, onClose }: { menu: OptionMenu | undefined; onClose(): void }): ReactNode {
     const shownMenu = useLastDefined(menu);
+const pendingAction = useRef<() => void>(undefined);
+
+function handleClose(): void {
+onClose();
+pendingAction.current?.();
+pendingAction.current = undefined;
+}
+
     return (
-        <Sheet title={shownMenu?.title ?? ""} isOpen={menu !== undefined} onClose={onClose}>
+        <Sheet title={shownMenu?.title ?? ""} isOpen={menu !== undefined} onClose={handleClose}>
             <ListGroup separatorInset={ICON_ROW_INSET}>
                 {shownMenu?.options.map(({ label, icon, isDestructive, onPress }) => (
                     <ListRow
@@ -25,8 +33,8 @@ export function OptionsSheet({ menu, onClose }: { menu: OptionMenu | undefined; 
                         labelColor={isDestructive ? "danger" : undefined}
                         hasChevron={false}
                         onPress={() => {
-                            onClose();
-                            onPress();
+                            pendingAction.current = onPress;
+onClose();
                         }}
                     />
                 ))}

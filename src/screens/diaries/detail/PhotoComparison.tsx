@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import { Fragment, useState, type ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Touchable } from "@/components/button/Touchable";
@@ -8,8 +8,7 @@ import { BeforeAfterSlider } from "@/components/photo/BeforeAfterSlider";
 import { RemotePhoto } from "@/components/photo/RemotePhoto";
 import { AppText } from "@/components/text/AppText";
 import { useDayLabel } from "@/hooks/useDayLabel";
-import type { Diary } from "@/types/diary";
-import { listEntryPhotos, type DiaryPhoto } from "./diaryPhotos";
+import type { DiaryPhoto } from "./diaryPhotos";
 
 const MIN_ASPECT_RATIO = 1.1;
 const MAX_ASPECT_RATIO = 1.5;
@@ -41,23 +40,21 @@ function DayThumbnail({
     );
 }
 
-/** Compares the first photo with that of a chosen day. It renders nothing for a diary without photos. */
-export function PhotoComparison({
-    diary,
-    onOpenPhoto,
-}: {
-    diary: Diary;
-    onOpenPhoto(photoKey: string): void;
-}): ReactNode {
+interface PhotoComparisonProps {
+/** One photo for each entry that has any, in day order. */
+photos: DiaryPhoto[];
+selectedPhoto: DiaryPhoto;
+coverAspectRatio: number | null;
+onSelect(photoKey: string): void;
+onOpenPhoto(photoKey: string): void;
+}
+
+/** Compares the first photo with that of the selected day. */
+export function PhotoComparison({ photos, selectedPhoto, coverAspectRatio, onSelect, onOpenPhoto }: PhotoComparisonProps): ReactNode {
     const { t } = useTranslation("diaries");
     const getDayLabel = useDayLabel();
-    const [selectedKey, setSelectedKey] = useState<string>();
-    const photos = diary.entries.flatMap((entry) => listEntryPhotos(entry).slice(0, 1));
-    const [firstPhoto] = photos;
-    const selectedPhoto = photos.find(({ photoKey }) => photoKey === selectedKey) ?? photos[photos.length - 1];
-    if (!firstPhoto || !selectedPhoto) return null;
-
-    const aspectRatio = Math.min(Math.max(diary.coverAspectRatio ?? 0, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
+    const [firstPhoto = selectedPhoto] = photos;
+const aspectRatio = Math.min(Math.max(coverAspectRatio ?? 0, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
     const toSliderSide = ({ photoKey, dayNumber }: DiaryPhoto): { photoKey: string; label: string } => ({
         photoKey,
         label: getDayLabel(dayNumber),
@@ -97,7 +94,7 @@ export function PhotoComparison({
                                 <DayThumbnail
                                     photo={photo}
                                     isSelected={photo === selectedPhoto}
-                                    onPress={() => setSelectedKey(photo.photoKey)}
+                                    onPress={() => onSelect(photo.photoKey)}
                                 />
                             </Fragment>
                         ))}

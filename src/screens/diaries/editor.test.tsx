@@ -1,0 +1,244 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import type { Diary } from "@/types/diary";
+import { buildUser } from "../../../test/fixtures/accounts";
+import { buildDiary, buildDiaryEntry } from "../../../test/fixtures/diaries";
+import {
+    addPhotos, buildSubmittedDiary, ENTRY_TEXT, getLastBody, listRequests, mockDiaryLists, mockSubmission, pressButton, waitForSubmission, writeText,
+} from "../../../test/support/diaryEditor";
+import { mockApi, renderApp, setOnline } from "../../../test/support/renderApp";
+
+const user = buildUser();
+
+async function openOrderEditor() {
+    mockDiaryLists();
+    const app = await renderApp({ path: "diary-editor?orderId=order-1", user });
+    await screen.findByText("Double eyelid, incisional");
+    return app;
+}
+
+async function openUpdateEditor(query: string, overrides: Partial<Diary> = {}) {
+    const diary = buildDiary({ authorId: user.id, orderId: "order-1", ...overrides });
+    mockDiaryLists([diary]);
+    mockApi.onGet("/diaries/diary-1").reply(200, diary);
+    mockApi.onPatch("/diaries/diary-1").reply(200, diary);
+    await renderApp({ path: `diary-editor?${query}`, user });
+}
+
+describe("a new diary", () => {
+    it("is submitted with the chosen order", async () => {
+        mockDiaryLists();
+        mockSubmission();
+        await renderApp({ path: "diary-editor", user });
+        await pressButton(/Choose an order or a treatment/);
+        await userEvent.press(await screen.findByRole("radio", { name: /Double eyelid, incisional/ }));
+        await userEvent.press(screen.getByRole("checkbox", { name: "Day 3" }));
+        await writeText();
+
+        await pressButton("Submit for review");
+
+        await waitForSubmission();
+        expect(getLastBody("post", "/diaries")).toMatchObject({ orderId: "order-1", entries: [{ dayNumber: 3, text: ENTRY_TEXT }] });
+    });
+
+    it("needs an order or a treatment", async () => {
+        await renderApp({ path: "diary-editor", user });
+        await writeText();
+
+        await pressButton("Submit for review");
+
+        expect(await screen.findByRole("alert", { name: "Please choose an order or a treatment." })).toBeOnTheScreen();
+    });
+
+    it("needs 20 code points of text", async () => {
+        await openOrderEditor();
+        await writeText("😀".repeat(19));
+
+        await pressButton("Submit for review");
+
+        expect(await screen.findByText("Please write at least 20 characters in one entry.")).toBeOnTheScreen();
+    });
+
+    it("takes no tenth photo in an entry", async () => {
+        await openOrderEditor();
+
+        await addPhotos(...Array.from({ length: 9 }, (_value, index) => `${index}.jpg`));
+
+        expect(screen.queryByRole("button", { name: "Add photo" })).toBeNull();
+    });
+
+    it("cannot be written by a clinic account", async () => {
+        await renderApp({ path: "diary-editor", user: buildUser({ role: "clinic" }) });
+
+        expect(await screen.findByText("Diaries are for patients")).toBeOnTheScreen();
+    });
+});
+
+describe("an update", () => {
+    it("adds an entry when the order already has a diary", async () => {
+        await openUpdateEditor("orderId=order-1&dayNumber=30");
+        await writeText("Healed.");
+
+        await pressButton("Submit for review");
+
+        await waitForSubmission();
+        expect(getLastBody("patch", "/diaries/diary-1").entries).toMatchObject([{ dayNumber: 30, text: "Healed." }]);
+    });
+
+    it("resubmits only the rejected entries, with their photos", async () => {
+        const rejectedEntry = buildDiaryEntry({ id: "entry-2", status: "rejected", photoKeys: ["photo-1"] });
+        await openUpdateEditor("diaryId=diary-1&isResubmission=true", { entries: [buildDiaryEntry(), rejectedEntry] });
+        await writeText();
+
+        await pressButton("Submit for review");
+
+        await waitForSubmission();
+        expect(getLastBody("patch", "/diaries/diary-1").entries).toMatchObject([{ id: "entry-2", text: ENTRY_TEXT, photoKeys: ["photo-1"] }]);
+    });
+});
+
+describe("a failed submission", () => {
+    it("uploads only the failed photo on retry", async () => {
+        mockApi.onPost("/media").replyOnce(200, { photoKey: "first-key" });
+        mockApi.onPost("/media").networkErrorOnce();
+        mockSubmission();
+        await openOrderEditor();
+        await writeText();
+        await addPhotos("a.jpg", "b.jpg");
+        await pressButton("Submit for review");
+
+        await pressButton("Retry photo 2");
+
+        await waitForSubmission();
+        expect(getLastBody("post", "/diaries").entries[0].photoKeys).toEqual(["first-key", "key-1"]);
+    });
+
+    it("shows the server's reason for refusing a photo and keeps the text", async () => {
+        mockApi.onPost("/media").reply(413, { code: "photo_too_large", message: "That photo is over 10 MB." });
+        await openOrderEditor();
+        await writeText();
+        await addPhotos("a.jpg");
+
+        await pressButton("Submit for review");
+
+        expect(await screen.findByText(/That photo is over 10 MB/)).toBeOnTheScreen();
+        expect(screen.getByLabelText("How is it going?")).toHaveDisplayValue(ENTRY_TEXT);
+    });
+
+    it("uploads a photo again after the server purged it", async () => {
+        mockApi.onPost("/diaries").networkErrorOnce();
+        mockApi.onPost("/diaries").replyOnce(400, { code: "photo_unavailable", message: "Add the photo again." });
+        mockSubmission();
+        await openOrderEditor();
+        await writeText();
+        await addPhotos("a.jpg");
+        await pressButton("Submit for review");
+        await screen.findByText(/Your draft is safe/);
+
+        await pressButton("Submit for review");
+
+        await waitForSubmission();
+        expect(getLastBody("post", "/diaries").entries[0].photoKeys).toEqual(["key-2"]);
+    });
+
+    it("applies an edit that was made after the response was lost", async () => {
+        const editedText = "Swollen, and now a little sore.";
+        mockApi.onPost("/diaries").networkErrorOnce();
+        mockApi.onPost("/diaries").reply(() => [200, buildSubmittedDiary(listRequests("post", "/diaries")[0]?.data)]);
+        mockApi.onPatch("/diaries/diary-1").reply(200, buildDiary());
+        await openOrderEditor();
+        await writeText();
+        await pressButton("Submit for review");
+        await screen.findByText(/Your draft is safe/);
+        await writeText(editedText);
+
+        await pressButton("Submit for review");
+
+        await waitForSubmission();
+        const idempotencyKeys = listRequests("post", "/diaries").map(({ headers }) => headers?.["Idempotency-Key"]);
+        expect(idempotencyKeys).toEqual([expect.any(String), idempotencyKeys[0]]);
+        expect(getLastBody("patch", "/diaries/diary-1").entries).toMatchObject([{ text: editedText }]);
+    });
+});
+
+describe("a draft", () => {
+    it("delivers its text and three photos from durable storage after the app was killed offline", async () => {
+        const { adapters, unmount } = await openOrderEditor();
+        await setOnline(false);
+        await writeText();
+        await addPhotos("a.jpg", "b.jpg", "c.jpg");
+        const durableUris = [...adapters.storedFiles.keys()].map(adapters.files.getUri);
+        unmount();
+        mockSubmission();
+        await renderApp({ path: "my-diaries", user, adapters });
+
+        await pressButton(new RegExp(ENTRY_TEXT));
+        await pressButton("Submit for review");
+
+        await waitForSubmission();
+        expect(adapters.files.appendUploadPart.mock.calls.map(([, , { uri }]) => uri)).toEqual(durableUris);
+        expect(getLastBody("post", "/diaries").entries).toMatchObject([{ text: ENTRY_TEXT, photoKeys: ["key-1", "key-2", "key-3"] }]);
+    });
+
+    it("is deleted with its photo files after submission", async () => {
+        mockSubmission();
+        const { adapters } = await openOrderEditor();
+        await writeText();
+        await addPhotos("a.jpg");
+
+        await pressButton("Submit for review");
+
+        expect(await screen.findByText("No diaries yet")).toBeOnTheScreen();
+        expect(adapters.storedFiles.size).toBe(0);
+    });
+
+    it("is sent on reconnection when it was submitted offline", async () => {
+        mockSubmission();
+        await openOrderEditor();
+        await writeText();
+        await setOnline(false);
+        await pressButton("Submit when online");
+        await screen.findByText("Waiting to send");
+        expect(listRequests("post", "/diaries")).toHaveLength(0);
+
+        await setOnline(true);
+
+        await waitForSubmission();
+        expect(listRequests("post", "/diaries")).toHaveLength(1);
+    });
+
+    it("leaves the queue with the reason when the server refuses it", async () => {
+        mockApi.onPost("/diaries").reply(409, { code: "diary_exists_for_order", message: "This order already has a diary." });
+        await openOrderEditor();
+        await writeText();
+        await setOnline(false);
+        await pressButton("Submit when online");
+        await screen.findByText("Waiting to send");
+
+        await setOnline(true);
+
+        expect(await screen.findByText(/Your draft is safe. This order already has a diary/)).toBeOnTheScreen();
+        expect(screen.getByText("Draft")).toBeOnTheScreen();
+    });
+
+    it("is not shown offline to the next account on the phone", async () => {
+        const { adapters, unmount } = await openOrderEditor();
+        await writeText();
+        await screen.findByText("Draft saved on this phone");
+        unmount();
+
+        await renderApp({ path: "diary-editor?orderId=order-1", user: buildUser({ id: "user-2" }), adapters, isOnline: false });
+
+        expect(await screen.findByLabelText("How is it going?")).toHaveDisplayValue("");
+    });
+
+    it("is resumed when the editor is opened for the same order", async () => {
+        const { adapters, unmount } = await openOrderEditor();
+        await writeText();
+        await screen.findByText("Draft saved on this phone");
+        unmount();
+
+        await renderApp({ path: "diary-editor?orderId=order-1", user, adapters, isOnline: false });
+
+        expect(await screen.findByLabelText("How is it going?")).toHaveDisplayValue(ENTRY_TEXT);
+    });
+});
