@@ -16,7 +16,10 @@ async function chooseFirstSubject(page: Page) {
     await page.getByRole("dialog").getByRole("radio").first().click();
 }
 
-test("acceptance check 9: a diary of a redeemed order is pending and verified, then appears in the feed", async ({ api, openApp }) => {
+test("acceptance check 9: a diary of a redeemed order is pending and verified, then appears in the feed", async ({
+    api,
+    openApp,
+}) => {
     const text = "Swollen, but not painful.";
     const page = await openApp("/diaries", { account: await createPatientWithRedeemedOrder(api, "Peipei") });
 
@@ -36,7 +39,7 @@ test("acceptance check 9: a diary of a redeemed order is pending and verified, t
     const reviewerPage = await openApp("/review/queues", { account: await api.signIn("reviewer") });
     await reviewerPage.getByRole("tab", { name: "Diaries" }).click();
     await reviewerPage.getByRole("button", { name: "Peipei" }).click();
-await expect(reviewerPage.getByText(text)).toBeVisible();
+    await expect(reviewerPage.getByText(text)).toBeVisible();
     await reviewerPage.getByRole("button", { name: "Approve" }).click();
     await expect(reviewerPage.getByText("Decision recorded")).toBeVisible();
 
@@ -44,7 +47,10 @@ await expect(reviewerPage.getByText(text)).toBeVisible();
     await expect(guestPage.getByRole("button", { name: text })).toContainText("Verified");
 });
 
-test("acceptance check 10: a draft written offline survives a restart and is submitted once online", async ({ api, openApp }) => {
+test("acceptance check 10: a draft written offline survives a restart and is submitted once online", async ({
+    api,
+    openApp,
+}) => {
     const text = "Written on the train home, with no signal at all.";
     const page = await openApp("/my-diaries", { account: await createPatientWithRedeemedOrder(api) });
     await expect(page.getByText("No diaries yet")).toBeVisible();

@@ -69,7 +69,10 @@ export const diaryScreens: ScreenCase[] = [
         async prepare(page, text) {
             await page.getByRole("button", { name: text("Write a diary", "写日记") }).click();
             await writeEntry(page, text);
-            await page.getByRole("button", { name: text("Close", "关闭") }).first().click();
+            await page
+                .getByRole("button", { name: text("Close", "关闭") })
+                .first()
+                .click();
             await page.getByText(text("Drafts on this phone", "本机草稿")).waitFor();
         },
     },

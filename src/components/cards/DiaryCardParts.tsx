@@ -96,12 +96,16 @@ export function AuthorLine({ diary: { author, likeCount } }: { diary: DiarySumma
 
 /** Names the treatment and the clinic, and says when the clinic is no longer listed. `isStacked` suits a narrow card. */
 export function SubjectLine({ diary, isStacked }: { diary: DiarySummary; isStacked?: boolean }): ReactNode {
-const { t } = useTranslation("diaries");
-const { treatment, clinic } = diary;
-const lines = isStacked && clinic ? [treatment.name, clinic.name] : [joinDetails(treatment.name, clinic?.name)];
+    const { t } = useTranslation("diaries");
+    const { treatment, clinic } = diary;
+    const lines = isStacked && clinic ? [treatment.name, clinic.name] : [joinDetails(treatment.name, clinic?.name)];
     return (
         <View>
-            {lines.map((line) => (<AppText key={line} variant="caption1" color="labelSecondary" numberOfLines={1}>{line}</AppText>))}
+            {lines.map((line) => (
+                <AppText key={line} variant="caption1" color="labelSecondary" numberOfLines={1}>
+                    {line}
+                </AppText>
+            ))}
             {clinic?.isListed === false && (
                 <AppText variant="caption1" weight={500} color="warning">
                     {t("clinicNotListed")}

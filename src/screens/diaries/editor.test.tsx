@@ -3,7 +3,16 @@ import type { Diary } from "@/types/diary";
 import { buildUser } from "../../../test/fixtures/accounts";
 import { buildDiary, buildDiaryEntry } from "../../../test/fixtures/diaries";
 import {
-    addPhotos, buildSubmittedDiary, ENTRY_TEXT, getLastBody, listRequests, mockDiaryLists, mockSubmission, pressButton, waitForSubmission, writeText,
+    addPhotos,
+    buildSubmittedDiary,
+    ENTRY_TEXT,
+    getLastBody,
+    listRequests,
+    mockDiaryLists,
+    mockSubmission,
+    pressButton,
+    waitForSubmission,
+    writeText,
 } from "../../../test/support/diaryEditor";
 import { mockApi, renderApp, setOnline } from "../../../test/support/renderApp";
 
@@ -37,7 +46,10 @@ describe("a new diary", () => {
         await pressButton("Submit for review");
 
         await waitForSubmission();
-        expect(getLastBody("post", "/diaries")).toMatchObject({ orderId: "order-1", entries: [{ dayNumber: 3, text: ENTRY_TEXT }] });
+        expect(getLastBody("post", "/diaries")).toMatchObject({
+            orderId: "order-1",
+            entries: [{ dayNumber: 3, text: ENTRY_TEXT }],
+        });
     });
 
     it("needs an order or a treatment", async () => {
@@ -92,7 +104,9 @@ describe("an update", () => {
         await pressButton("Submit for review");
 
         await waitForSubmission();
-        expect(getLastBody("patch", "/diaries/diary-1").entries).toMatchObject([{ id: "entry-2", text: ENTRY_TEXT, photoKeys: ["photo-1"] }]);
+        expect(getLastBody("patch", "/diaries/diary-1").entries).toMatchObject([
+            { id: "entry-2", text: ENTRY_TEXT, photoKeys: ["photo-1"] },
+        ]);
     });
 });
 
@@ -176,7 +190,9 @@ describe("a draft", () => {
 
         await waitForSubmission();
         expect(adapters.files.appendUploadPart.mock.calls.map(([, , { uri }]) => uri)).toEqual(durableUris);
-        expect(getLastBody("post", "/diaries").entries).toMatchObject([{ text: ENTRY_TEXT, photoKeys: ["key-1", "key-2", "key-3"] }]);
+        expect(getLastBody("post", "/diaries").entries).toMatchObject([
+            { text: ENTRY_TEXT, photoKeys: ["key-1", "key-2", "key-3"] },
+        ]);
     });
 
     it("is deleted with its photo files after submission", async () => {
@@ -207,7 +223,9 @@ describe("a draft", () => {
     });
 
     it("leaves the queue with the reason when the server refuses it", async () => {
-        mockApi.onPost("/diaries").reply(409, { code: "diary_exists_for_order", message: "This order already has a diary." });
+        mockApi
+            .onPost("/diaries")
+            .reply(409, { code: "diary_exists_for_order", message: "This order already has a diary." });
         await openOrderEditor();
         await writeText();
         await setOnline(false);
@@ -226,7 +244,12 @@ describe("a draft", () => {
         await screen.findByText("Draft saved on this phone");
         unmount();
 
-        await renderApp({ path: "diary-editor?orderId=order-1", user: buildUser({ id: "user-2" }), adapters, isOnline: false });
+        await renderApp({
+            path: "diary-editor?orderId=order-1",
+            user: buildUser({ id: "user-2" }),
+            adapters,
+            isOnline: false,
+        });
 
         expect(await screen.findByLabelText("How is it going?")).toHaveDisplayValue("");
     });

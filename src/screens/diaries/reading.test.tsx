@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import type { User } from "@/types/api";
 import type { Diary } from "@/types/diary";
 import { buildPage, buildUser } from "../../../test/fixtures/accounts";
@@ -71,7 +71,9 @@ describe("the feed", () => {
 
 describe("a diary's reader", () => {
     it("compares the before photo with the chosen day", async () => {
-        const entries = [0, 7, 30].map((dayNumber) => buildDiaryEntry({ id: `entry-${dayNumber}`, dayNumber, photoKeys: [`photo-${dayNumber}`] }));
+        const entries = [0, 7, 30].map((dayNumber) =>
+            buildDiaryEntry({ id: `entry-${dayNumber}`, dayNumber, photoKeys: [`photo-${dayNumber}`] }),
+        );
         await openDiary({ entries });
 
         await userEvent.press(screen.getByRole("radio", { name: "Day 7" }));
@@ -87,12 +89,16 @@ describe("a diary's reader", () => {
     });
 
     it("sees a like before the server answers", async () => {
-        mockApi.onPut("/diaries/diary-1/like").reply(() => new Promise(() => undefined));
+        let sendResponse = (): void => undefined;
+        const response = new Promise<[number]>((resolve) => (sendResponse = () => resolve([200])));
+        mockApi.onPut("/diaries/diary-1/like").reply(() => response);
         await openDiary({}, buildUser());
 
         await userEvent.press(screen.getByRole("checkbox", { name: "Like: 12 likes" }));
 
         expect(await screen.findByRole("checkbox", { name: "Like: 13 likes" })).toBeChecked();
+        // A mutation that stays pending keeps a timer running, and Jest would not exit.
+        await act(async () => sendResponse());
     });
 
     it("sees a failed like undone", async () => {
@@ -128,7 +134,11 @@ describe("a diary's reader", () => {
         await pressButton("Send report");
 
         await screen.findByText(/A reviewer will look at this/);
-        expect(JSON.parse(mockApi.history.post[0]?.data)).toMatchObject({ targetType: "comment", targetId: "comment-1", reason: "advertising" });
+        expect(JSON.parse(mockApi.history.post[0]?.data)).toMatchObject({
+            targetType: "comment",
+            targetId: "comment-1",
+            reason: "advertising",
+        });
     });
 
     it("blocks the author", async () => {
@@ -150,7 +160,10 @@ describe("a diary's author", () => {
 
         await waitFor(() =>
             expect(mockApi.history.get).toContainEqual(
-                expect.objectContaining({ url: "/treatments/treatment-1/recovery-entries", params: expect.objectContaining({ dayNumber: 7 }) }),
+                expect.objectContaining({
+                    url: "/treatments/treatment-1/recovery-entries",
+                    params: expect.objectContaining({ dayNumber: 7 }),
+                }),
             ),
         );
     });

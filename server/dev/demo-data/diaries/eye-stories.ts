@@ -48,7 +48,7 @@ export const EYE_STORIES: Story[] = [
     {
         treatmentSlug: "double-eyelid",
         title: "到店被加价三千，效果也一般",
-faces: ["eye-a", "square"],
+        faces: ["eye-a", "square"],
         isComplaint: true,
         entries: {
             1: "躺上手术台前才说必须加去皮去脂，多收了三千。当时太紧张，没敢拒绝。",

@@ -31,7 +31,8 @@ export function OwnDiaryCard({ diary }: { diary: Diary }): ReactNode {
                 onPress={() => navigation.navigate("DiaryDetail", { diaryId })}
                 className="flex-row items-center gap-3"
             >
-                <RemotePhoto isPrivate={reviewState !== "published"}
+                <RemotePhoto
+                    isPrivate={reviewState !== "published"}
                     photoKey={diary.coverPhotoKey ?? diary.treatment.photoKey}
                     displayWidth={76}
                     className="h-[76px] w-[76px] rounded-image"

@@ -13,10 +13,10 @@ import { formatYuan } from "@/utils/money";
 import { TreatmentThumbnail } from "../components/TreatmentThumbnail";
 
 interface ProviderRowProps {
-label: string;
-isListed: boolean;
-icon: IconName;
-onPress(): void;
+    label: string;
+    isListed: boolean;
+    icon: IconName;
+    onPress(): void;
 }
 
 function ProviderRow({ label, isListed, icon, onPress }: ProviderRowProps): ReactNode {
@@ -41,7 +41,7 @@ function ProviderRow({ label, isListed, icon, onPress }: ProviderRowProps): Reac
 /** Links to the treatment, the clinic and the doctor. A provider that lost verification is named but not linked. */
 export function DiarySubject({ diary: { treatment, order, clinic, doctor } }: { diary: Diary }): ReactNode {
     const { t } = useTranslation(["diaries", "catalog"]);
-const navigation = useNavigation();
+    const navigation = useNavigation();
     return (
         <View className="overflow-hidden rounded-card bg-surfaceSecondary">
             <Touchable
@@ -67,14 +67,16 @@ const navigation = useNavigation();
             </Touchable>
             {clinic && (
                 <ProviderRow
-                    label={clinic.name} isListed={clinic.isListed}
+                    label={clinic.name}
+                    isListed={clinic.isListed}
                     icon="business-outline"
                     onPress={() => navigation.navigate("ClinicDetail", { clinicId: clinic.id })}
                 />
             )}
             {doctor && (
                 <ProviderRow
-                    label={t("catalog:doctor.name", { name: doctor.name })} isListed={doctor.isListed}
+                    label={t("catalog:doctor.name", { name: doctor.name })}
+                    isListed={doctor.isListed}
                     icon="medkit-outline"
                     onPress={() => navigation.navigate("DoctorDetail", { doctorId: doctor.id })}
                 />

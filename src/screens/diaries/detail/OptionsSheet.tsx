@@ -13,13 +13,13 @@ export interface OptionMenu {
 /** Open while `menu` is set. A chosen option runs once the sheet has closed, since it may open another sheet. */
 export function OptionsSheet({ menu, onClose }: { menu: OptionMenu | undefined; onClose(): void }): ReactNode {
     const shownMenu = useLastDefined(menu);
-const pendingAction = useRef<() => void>(undefined);
+    const pendingAction = useRef<() => void>(undefined);
 
-function handleClose(): void {
-onClose();
-pendingAction.current?.();
-pendingAction.current = undefined;
-}
+    function handleClose(): void {
+        onClose();
+        pendingAction.current?.();
+        pendingAction.current = undefined;
+    }
 
     return (
         <Sheet title={shownMenu?.title ?? ""} isOpen={menu !== undefined} onClose={handleClose}>
@@ -34,7 +34,7 @@ pendingAction.current = undefined;
                         hasChevron={false}
                         onPress={() => {
                             pendingAction.current = onPress;
-onClose();
+                            onClose();
                         }}
                     />
                 ))}

@@ -41,20 +41,26 @@ function DayThumbnail({
 }
 
 interface PhotoComparisonProps {
-/** One photo for each entry that has any, in day order. */
-photos: DiaryPhoto[];
-selectedPhoto: DiaryPhoto;
-coverAspectRatio: number | null;
-onSelect(photoKey: string): void;
-onOpenPhoto(photoKey: string): void;
+    /** One photo for each entry that has any, in day order. */
+    photos: DiaryPhoto[];
+    selectedPhoto: DiaryPhoto;
+    coverAspectRatio: number | null;
+    onSelect(photoKey: string): void;
+    onOpenPhoto(photoKey: string): void;
 }
 
 /** Compares the first photo with that of the selected day. */
-export function PhotoComparison({ photos, selectedPhoto, coverAspectRatio, onSelect, onOpenPhoto }: PhotoComparisonProps): ReactNode {
+export function PhotoComparison({
+    photos,
+    selectedPhoto,
+    coverAspectRatio,
+    onSelect,
+    onOpenPhoto,
+}: PhotoComparisonProps): ReactNode {
     const { t } = useTranslation("diaries");
     const getDayLabel = useDayLabel();
     const [firstPhoto = selectedPhoto] = photos;
-const aspectRatio = Math.min(Math.max(coverAspectRatio ?? 0, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
+    const aspectRatio = Math.min(Math.max(coverAspectRatio ?? 0, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
     const toSliderSide = ({ photoKey, dayNumber }: DiaryPhoto): { photoKey: string; label: string } => ({
         photoKey,
         label: getDayLabel(dayNumber),

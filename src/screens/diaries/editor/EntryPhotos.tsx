@@ -52,7 +52,7 @@ export function EntryPhotos({ form, draft, entryIndex, uploadStates, onRetry }: 
             const storedPhotos = await Promise.all(
                 newPhotos.map(async ({ uri, fileName, width, height }) => {
                     const storedPath = await draftStorage.savePhoto(draft.id, uri);
-await files.deleteCacheFile(uri);
+                    await files.deleteCacheFile(uri);
                     return { id: randomUUID(), storedPath, fileName, width, height };
                 }),
             );
