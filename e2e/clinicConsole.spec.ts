@@ -1,5 +1,6 @@
 import { createPaidOrder } from "./support/orders";
 import { expect, test } from "./support/fixtures";
+import { waitForSheet } from "./support/sheets";
 
 const HOUR_MS = 3_600_000;
 
@@ -32,6 +33,7 @@ test("an operator creates a listing and pauses it", async ({ api, openApp }) => 
 
     await page.getByRole("button", { name: "New listing" }).click();
     await page.getByRole("button", { name: "Treatment: Choose" }).click();
+    await waitForSheet(page);
     await page
         .getByRole("radio", { name: /Double eyelid/ })
         .first()

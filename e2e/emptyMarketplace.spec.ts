@@ -4,6 +4,7 @@ import type { Page } from "@playwright/test";
 import { createPhoneNumber, getArtworkPath } from "./support/api";
 import { expect, test } from "./support/fixtures";
 import { pickFromLibrary } from "./support/photoLibrary";
+import { waitForSheet } from "./support/sheets";
 
 test.use({ hasDemoData: false });
 
@@ -35,6 +36,7 @@ async function runCreateReviewerCommand(databaseUrl: string, phone: string) {
 
 async function submitWithLicencePhoto(page: Page) {
     await clickButton(page, "Add photo: Licence photos");
+    await waitForSheet(page);
     const libraryButton = page.getByRole("button", { name: "Choose from library" });
     await Promise.all([
         page.waitForResponse((response) => response.url().endsWith("/media") && response.status() === 200),
@@ -48,6 +50,7 @@ async function applyForClinic(page: Page) {
     await clickButton(page, /Join as a doctor or clinic/);
     await clickButton(page, /Apply for a clinic/);
     await clickButton(page, "City: Choose");
+    await waitForSheet(page);
     await page.getByRole("radio", { name: /Shanghai/ }).click();
     await fillFields(page, {
         "Name on the licence": CLINIC_NAME,
@@ -88,6 +91,7 @@ async function createListing(page: Page) {
     await clickTab(page, "Listings");
     await clickButton(page, "Create your first listing");
     await clickButton(page, "Treatment: Choose");
+    await waitForSheet(page);
     await page.getByRole("radio", { name: /Double eyelid surgery/ }).click();
     await fillFields(page, {
         "Listing title": LISTING_TITLE,
@@ -155,6 +159,7 @@ test("one reviewer and no other data suffice to go from applications to a paid c
     await test.step("the doctor joins the clinic", async () => {
         await openProfileRow(operator, /Doctors/);
         await clickButton(operator, "Invite a doctor");
+        await waitForSheet(operator);
         await fillFields(operator, { "Doctor’s licence number": "110310104900311" });
         await clickButton(operator, "Send invitation");
         await openProfileRow(doctor, /Clinics and invitations/);
@@ -175,6 +180,7 @@ test("one reviewer and no other data suffice to go from applications to a paid c
         await clickTab(reviewer, /^Claims/);
         await clickButton(reviewer, "Review claim");
         await clickButton(reviewer, "Approve");
+        await waitForSheet(reviewer);
         await clickButton(reviewer, "Approve and pay");
         await expect(patient.getByText("The money has been sent to you.")).toBeVisible();
     });
