@@ -88,7 +88,7 @@ export const consultations: typeof english = {
         budgetValue: "预算 {{amount}}",
         doctor: "医生",
         matchedDoctor: "为我匹配医生",
-        matchedDoctorDetail: "{{city}}擅长这些部位、等待人数最少的认证医生",
+        matchedDoctorDetail: "{{city}}专长对口、等待最少的认证医生",
         analysis: "分享面部分析（选填）",
         noAnalysis: "不分享",
         analysisHint: "关闭需求前，医生可以查看其中的照片和结果。",
