@@ -1,3 +1,4 @@
+import { TextInput } from "react-native";
 import type { Adapters } from "@/adapters/types";
 import { BrowserDateTimeInput } from "./BrowserDateTimeInput";
 import { browserFiles } from "./browserFiles";
@@ -13,6 +14,7 @@ export const browserAdapters: Adapters = {
     files: browserFiles,
     showConfirmation: async ({ title, message }) => window.confirm([title, message].filter(Boolean).join("\n\n")),
     clearImageCache: async () => undefined,
+    SheetTextInput: TextInput,
     DateTimeInput: BrowserDateTimeInput,
     PinMap: BrowserMap,
 };

@@ -2,9 +2,11 @@ import type { Page } from "@playwright/test";
 import type { Account, Api, TestLogin } from "./api";
 import { expect } from "./fixtures";
 
-/** A screen, or one state of it, that is captured and scanned for accessibility. */
+/** A screen, or one state of it, that `npm run screenshots` captures. */
 export interface ScreenCase {
     name: string;
+    /** A main screen, which the end-to-end tests also scan for accessibility. */
+    isMain?: boolean;
     /** A test login, or "new" for a consumer without data. Omit for a guest. */
     login?: TestLogin | "new";
     path: string | ((context: { api: Api; account: Account }) => Promise<string>);

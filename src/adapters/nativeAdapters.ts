@@ -1,3 +1,4 @@
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { Image } from "expo-image";
 import * as SecureStore from "expo-secure-store";
 import { Alert } from "react-native";
@@ -38,6 +39,7 @@ export const nativeAdapters: Adapters = {
     async clearImageCache() {
         await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
     },
+    SheetTextInput: BottomSheetTextInput,
     DateTimeInput: NativeDateTimeInput,
     PinMap: isMapAvailable() ? NativePinMap : undefined,
 };

@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import type { TextInputProps } from "react-native";
 
 export interface SecureStoreAdapter {
     getItem(key: string): Promise<string | null>;
@@ -55,6 +56,8 @@ export interface Adapters {
     files: FileAdapter;
     showConfirmation(options: ConfirmationOptions): Promise<boolean>;
     clearImageCache(): Promise<void>;
+    /** A text input that makes the bottom sheet around it follow the keyboard. */
+    SheetTextInput: ComponentType<TextInputProps>;
     DateTimeInput: ComponentType<DateTimeInputProps>;
     /** Undefined on a phone that cannot show a map. */
     PinMap: ComponentType<PinMapProps> | undefined;

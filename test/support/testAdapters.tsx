@@ -49,6 +49,7 @@ export function createTestAdapters() {
         },
         showConfirmation: jest.fn(async () => true),
         clearImageCache: jest.fn(),
+        SheetTextInput: TextInput,
         DateTimeInput: TestDateTimeInput,
         PinMap: () => <View testID="map" />,
     };

@@ -8,14 +8,18 @@ import {
 import { NavigationContext } from "@react-navigation/native";
 import { useContext, useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard, useWindowDimensions, View } from "react-native";
+import { BackHandler, Keyboard, useWindowDimensions, View, type TextInputProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/button/IconButton";
 import { AppText } from "@/components/text/AppText";
+import { useServices } from "@/hooks/useServices";
 import { GUTTER, MAX_CONTENT_WIDTH, radii } from "@/theme/tokens";
 import { useColors } from "@/theme/useColors";
 
-export { BottomSheetTextInput as SheetTextInput } from "@gorhom/bottom-sheet";
+export function SheetTextInput(props: TextInputProps): ReactNode {
+    const { adapters } = useServices();
+    return <adapters.SheetTextInput {...props} />;
+}
 
 interface SheetProps {
     title: string;

@@ -25,7 +25,7 @@ export const common: typeof english = {
         Orders: "订单",
         Profile: "我的",
         ClinicToday: "今日",
-        ClinicListings: "项目",
+        ClinicListings: "服务",
         ClinicRedeem: "核销",
         DoctorInbox: "咨询",
         DoctorSchedule: "日程",
