@@ -1,12 +1,12 @@
 import type { Page } from "@playwright/test";
 import { getArtworkPath, type Api } from "./support/api";
-import { createPaidOrder } from "./support/clinicOrders";
+import { createPaidOrder } from "./support/orders";
 import { expect, setApiReachable, test } from "./support/fixtures";
 import { pickFromLibrary } from "./support/photoLibrary";
 
 async function createPatientWithRedeemedOrder(api: Api, nickname?: string) {
     const [patient, operator] = await Promise.all([api.createConsumer(nickname), api.signIn("clinic")]);
-    const { redeemCode } = await createPaidOrder(patient, operator);
+    const { redeemCode } = await createPaidOrder(api, patient);
     await operator.post("/clinic/redemptions", { redeemCode });
     return patient;
 }
