@@ -17,7 +17,7 @@ export function CompareColumnHeader({ column: { item, record } }: { column: Comp
     const navigation = useNavigation();
     const name = record?.clinic.name ?? item.name;
     const nameVariant = useWindowDimensions().width >= MIN_WIDTH_FOR_LARGER_NAME ? "caption1" : "caption2";
-    const textProps = { maxFontSizeMultiplier: 1.2, className: "text-center" };
+    const textProps = { maxFontSizeMultiplier: 1.2, className: "-mx-0.5 text-center" };
 
     function openDetail(): void {
         if (item.kind === "listing") navigation.navigate("ListingDetail", { listingId: item.id });
