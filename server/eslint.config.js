@@ -50,6 +50,14 @@ export default typescriptEslint.config(
         files: ["src/**/*.ts"],
         rules: {
             "no-console": "error",
+            "no-restricted-properties": [
+                "error",
+                {
+                    object: "database",
+                    property: "transaction",
+                    message: "Use runTransaction, which retries after a deadlock.",
+                },
+            ],
             "import/no-cycle": ["error", { ignoreExternal: true }],
             "import/no-restricted-paths": [
                 "error",

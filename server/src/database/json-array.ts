@@ -1,7 +1,13 @@
-import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { Column, is, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+
+/** Renders a timestamp column in the format of `Date.toISOString`, and any other value unchanged. */
+function toJsonValue(value: SQLWrapper): SQLWrapper {
+    if (!is(value, Column) || value.dataType !== "date") return value;
+    return sql`to_char(${value} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
 
 /** An aggregate that returns one JSON object per row, with the keys of `columns`, or `[]` without rows. */
 export function buildJsonArray(columns: Record<string, SQLWrapper>, orderBy: SQLWrapper): SQL {
-    const entries = Object.entries(columns).map(([key, column]) => sql`${sql.raw(`'${key}'`)}, ${column}`);
+    const entries = Object.entries(columns).map(([key, column]) => sql`${sql.raw(`'${key}'`)}, ${toJsonValue(column)}`);
     return sql`coalesce(json_agg(json_build_object(${sql.join(entries, sql`, `)}) order by ${orderBy}), '[]')`;
 }

@@ -1,8 +1,6 @@
 import { z } from "@hono/zod-openapi";
-import { asc, desc, sql, type SQL } from "drizzle-orm";
-import type { AnyPgColumn } from "drizzle-orm/pg-core";
 import { ApiError } from "./api-error";
-import { idSchema, instantInputSchema } from "./schemas";
+import { idSchema } from "./schemas";
 
 export const pageQuerySchema = z.object({
     cursor: z.string().max(300).optional(),
@@ -22,12 +20,16 @@ export function createPageSchema<Item extends z.ZodType>(
     return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
+export function encodeCursor(sortKey: unknown[]): string {
+    return Buffer.from(JSON.stringify(sortKey)).toString("base64url");
+}
+
 /** Builds a page from `rows`, which were fetched with `limit + 1`. `getSortKey` returns the values of the ORDER BY columns. */
 export function toPage<Row>(rows: Row[], limit: number, getSortKey: (row: Row) => unknown[]): Page<Row> {
     const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
     return {
         items: rows.slice(0, limit),
-        nextCursor: lastRow ? Buffer.from(JSON.stringify(getSortKey(lastRow))).toString("base64url") : null,
+        nextCursor: lastRow ? encodeCursor(getSortKey(lastRow)) : null,
     };
 }
 
@@ -43,18 +45,9 @@ export function decodeCursor<Schema extends z.ZodType>(cursor: string, sortKeySc
     }
 }
 
-export const timeSortKeySchema = z.tuple([instantInputSchema, idSchema]);
+const idSortKeySchema = z.tuple([idSchema]);
 
-/** WHERE and ORDER BY clauses for keyset pagination by a timestamp and an id. */
-export function createTimeKeyset(
-    [timeColumn, idColumn]: [AnyPgColumn, AnyPgColumn],
-    direction: "newest_first" | "oldest_first",
-    cursor: string | undefined,
-): { condition: SQL | undefined; orderBy: SQL[] } {
-    const [sortBy, operator] = direction === "newest_first" ? [desc, sql`<`] : [asc, sql`>`];
-    const sortKey = cursor ? decodeCursor(cursor, timeSortKeySchema) : undefined;
-    return {
-        condition: sortKey && sql`(${timeColumn}, ${idColumn}) ${operator} (${sortKey[0]}, ${sortKey[1]})`,
-        orderBy: [sortBy(timeColumn), sortBy(idColumn)],
-    };
+/** Returns the id in the cursor of a list that is sorted by id alone, or undefined for the first page. */
+export function decodeIdCursor(cursor: string | undefined): string | undefined {
+    return cursor ? decodeCursor(cursor, idSortKeySchema)[0] : undefined;
 }

@@ -1,7 +1,6 @@
 import { accountErrors } from "./accounts";
 import { commonErrors } from "./common";
 import type { NotificationDefinitions } from "./definitions";
-import { catalogErrors } from "./catalog";
 import { claimErrors, claimNotifications } from "./claims";
 import { consultationErrors, consultationNotifications } from "./consultations";
 import { diaryErrors, diaryNotifications } from "./diaries";
@@ -16,7 +15,7 @@ export const errorDefinitions = {
     ...commonErrors,
     ...accountErrors,
     ...mediaErrors,
-    ...catalogErrors,
+
     ...providerErrors,
     ...orderErrors,
     ...claimErrors,

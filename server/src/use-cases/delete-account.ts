@@ -1,5 +1,6 @@
 import { and, eq, isNull, notInArray, or } from "drizzle-orm";
 import { requireRow } from "@/database/rows";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { getUserRoom } from "@/http/socket-server";
 import { deleteAccountData } from "@/modules/accounts/personal-data";
@@ -17,7 +18,7 @@ import { withdrawProviderAccount } from "./withdraw-provider";
 const RETAINED_OWNER_TYPES: PhotoOwnerType[] = ["clinic", "clinic_licence", "treatment", "article"];
 
 export async function deleteAccount({ database, clock, socketServer }: Dependencies, userId: string): Promise<void> {
-    await database.transaction(async (transaction) => {
+    await runTransaction(database, async (transaction) => {
         const now = clock.now();
         // FOR UPDATE would deadlock with a job that holds an order's lock and inserts a notification for the user.
         const user = requireRow(

@@ -1,9 +1,14 @@
-import { and, arrayContains, eq, inArray, isNull, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNull, sql, type SQL } from "drizzle-orm";
 import type { Database, Transaction } from "@/database/client";
 import { getSingleRow } from "@/database/rows";
 import { toLocalizedText } from "@/locales/locale";
 import { lockClinic, lockDoctor, rejectClinic, rejectDoctor } from "@/modules/catalog/management/verification";
-import { deactivateListings, removeMembership, type ProviderScope } from "@/modules/catalog/management/withdrawal";
+import {
+    deactivateListings,
+    isActiveListingOf,
+    removeMembership,
+    type ProviderScope,
+} from "@/modules/catalog/management/withdrawal";
 import { listOperatorUserIds } from "@/modules/catalog/staff";
 import {
     clinicDoctors,
@@ -45,11 +50,6 @@ function isUnfulfilledOrder({ clinicId, doctorId }: ProviderScope): SQL | undefi
 }
 
 export async function previewWithdrawal(database: Database, scope: ProviderScope): Promise<WithdrawalPreview> {
-    const isActiveListing = and(
-        eq(listings.active, true),
-        scope.clinicId ? eq(listings.clinicId, scope.clinicId) : undefined,
-        scope.doctorId ? arrayContains(listings.doctorIds, [scope.doctorId]) : undefined,
-    );
     const orderTotals = await database
         .select({
             unpaidOrderCount: sql`count(*) filter (where ${orders.state} = 'pending_payment')`.mapWith(Number),
@@ -60,7 +60,8 @@ export async function previewWithdrawal(database: Database, scope: ProviderScope
         })
         .from(orders)
         .where(isUnfulfilledOrder(scope));
-    return { activeListingCount: await database.$count(listings, isActiveListing), ...getSingleRow(orderTotals) };
+    const activeListingCount = await database.$count(listings, isActiveListingOf(scope));
+    return { activeListingCount, ...getSingleRow(orderTotals) };
 }
 
 async function closeOrder(transaction: Transaction, order: OrderRow, now: Date): Promise<void> {

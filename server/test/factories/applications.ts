@@ -3,7 +3,7 @@ import { database, dependencies, SHANGHAI } from "../support/test-server";
 import { createUser } from "./accounts";
 import { createPhoto } from "./photos";
 
-export async function buildClinicApplication(userId: string, overrides: object = {}) {
+async function buildClinicApplication(userId: string, overrides: object = {}) {
     return {
         name: "云杉医疗美容",
         licenceNo: "PDY10023X31010617D1542",

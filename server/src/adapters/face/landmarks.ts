@@ -9,7 +9,7 @@ export interface Size {
 }
 
 /** Indices into the 468-point MediaPipe face mesh. Left and right are those of the image. */
-export const MESH_INDICES = {
+const MESH_INDICES = {
     forehead: 10,
     glabella: 9,
     noseBridge: 168,

@@ -1,11 +1,17 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
-import { createTimeKeyset, mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { createTimeKeyset } from "@/http/time-keyset";
 import type { PublicUser } from "./schemas";
 import { userBlocks, users } from "./tables";
-import { getUser } from "./users";
+import { getUser, publicUserColumns } from "./users";
+
+/** Condition that `blockerId` has blocked `blockedId`. It is false for a null `blockerId`, which is a guest. */
+export function hasBlocked(blockerId: string | null | SQLWrapper, blockedId: string | SQLWrapper): SQL<boolean> {
+    return sql`exists (select from ${userBlocks} where ${userBlocks.blockerId} = ${blockerId} and ${userBlocks.blockedId} = ${blockedId})`;
+}
 
 export async function blockUser(
     { database, clock }: Dependencies,
@@ -34,7 +40,7 @@ export async function listBlockedUsers(
     const keyset = createTimeKeyset([userBlocks.createdAt, userBlocks.blockedId], "newest_first", query.cursor);
     const rows = await database
         .select({
-            user: { id: users.id, nickname: users.nickname, avatarKey: users.avatarKey },
+            user: publicUserColumns,
             createdAt: userBlocks.createdAt,
         })
         .from(userBlocks)

@@ -11,7 +11,7 @@ const SESSION_LIFETIME_MS = 90 * DAY_MS;
 
 type SessionDependencies = Pick<Dependencies, "database" | "clock">;
 
-export function hashToken(token: string): string {
+function hashToken(token: string): string {
     return createHash("sha256").update(token).digest("base64url");
 }
 

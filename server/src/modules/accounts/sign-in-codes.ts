@@ -2,6 +2,7 @@ import { randomInt, scrypt } from "node:crypto";
 import { promisify } from "node:util";
 import { and, desc, eq, gt, isNull, lt, lte, sql } from "drizzle-orm";
 import { v7 as createUuidV7 } from "uuid";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { signInCodeSms } from "@/locales/accounts";
@@ -34,7 +35,7 @@ export async function sendSignInCode(dependencies: Dependencies, phone: string, 
     const code = String(randomInt(1_000_000)).padStart(6, "0");
     const codeHash = await hashCode(code, id);
 
-    await database.transaction(async (transaction) => {
+    await runTransaction(database, async (transaction) => {
         await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${phone}))`);
         const now = clock.now();
         const recentCodes = await transaction

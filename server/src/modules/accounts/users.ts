@@ -2,6 +2,7 @@ import { randomInt } from "node:crypto";
 import { eq } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { getSingleRow, requireRow } from "@/database/rows";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import type { Role } from "@/http/router";
@@ -12,6 +13,9 @@ import { replacePhotos } from "@/modules/media/attachments";
 import { formatBeijingDate } from "@/utils/time";
 import type { User, UserChanges } from "./schemas";
 import { users, type UserRow } from "./tables";
+
+/** These columns form a `PublicUser`. */
+export const publicUserColumns = { id: users.id, nickname: users.nickname, avatarKey: users.avatarKey };
 
 export function toUser(row: UserRow): User {
     return {
@@ -24,6 +28,15 @@ export function toUser(row: UserRow): User {
 
 export async function getUser(database: Database, userId: string): Promise<UserRow> {
     return requireRow(await database.select().from(users).where(eq(users.id, userId)));
+}
+
+/** Serializes the commands of one account until `transaction` ends. */
+export async function lockUser(transaction: Database, userId: string): Promise<UserRow> {
+    return requireRow(await transaction.select().from(users).where(eq(users.id, userId)).for("no key update"));
+}
+
+export async function assertCityExists(database: Database, cityCode: string): Promise<void> {
+    if ((await database.$count(cities, eq(cities.code, cityCode))) === 0) throw new ApiError("unknown_city");
 }
 
 /** Returns the account of `phone`, creating a consumer on first use. The default nickname reveals nothing of the number. */
@@ -48,14 +61,11 @@ export async function setUserRole(database: Database, userId: string, role: Role
 
 export function updateUser({ database, clock }: Dependencies, userId: string, changes: UserChanges): Promise<UserRow> {
     const { birthDate, cityCode, avatarKey } = changes;
-    return database.transaction(async (transaction) => {
-        const user = requireRow(
-            await transaction.select().from(users).where(eq(users.id, userId)).for("no key update"),
-        );
+    return runTransaction(database, async (transaction) => {
+        const user = await lockUser(transaction, userId);
         if (birthDate && user.birthDate && birthDate !== user.birthDate) throw new ApiError("birth_date_locked");
         if (birthDate && birthDate > formatBeijingDate(clock.now())) throw new ApiError("invalid_birth_date");
-        if (cityCode && (await transaction.$count(cities, eq(cities.code, cityCode))) === 0)
-            throw new ApiError("unknown_city");
+        if (cityCode) await assertCityExists(transaction, cityCode);
         if (avatarKey !== undefined) {
             await replacePhotos(transaction, {
                 photoKeys: avatarKey ? [avatarKey] : [],

@@ -4,7 +4,7 @@ import { prepareQuery } from "@/database/prepare-query";
 import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
 import { mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
-import { createPreparedKeyset, getKeysetParameters } from "@/http/prepared-keyset";
+import { createPreparedKeyset, getKeysetParameters } from "@/http/time-keyset";
 import { selectText, type Locale } from "@/locales/locale";
 import type { Article, ArticleSummary } from "./schemas";
 import { articles, type ArticleRow } from "./tables";

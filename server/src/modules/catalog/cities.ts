@@ -7,7 +7,7 @@ import type { City, ClinicLocation } from "./schemas";
 import { cities, clinics } from "./tables";
 import { isClinicVisible } from "./visibility";
 
-const cityListQuery = prepareQuery((database) =>
+const getCityListQuery = prepareQuery((database) =>
     database
         .select({
             code: cities.code,
@@ -25,7 +25,7 @@ const cityListQuery = prepareQuery((database) =>
         .prepare("list_cities"),
 );
 
-const clinicLocationQuery = prepareQuery((database) =>
+const getClinicLocationQuery = prepareQuery((database) =>
     database
         .select({ id: clinics.id, curated: clinics.curated, lat: clinics.lat, lng: clinics.lng })
         .from(clinics)
@@ -34,10 +34,10 @@ const clinicLocationQuery = prepareQuery((database) =>
 );
 
 export async function listCities(database: Database, locale: Locale): Promise<City[]> {
-    const rows = await cityListQuery(database).execute();
+    const rows = await getCityListQuery(database).execute();
     return rows.map((row) => ({ ...row, name: selectText(locale, row.nameZh, row.nameEn) }));
 }
 
 export function listClinicLocations(database: Database, cityCode: string): Promise<ClinicLocation[]> {
-    return clinicLocationQuery(database).execute({ cityCode });
+    return getClinicLocationQuery(database).execute({ cityCode });
 }

@@ -38,7 +38,7 @@ const filterConditions = {
 const isMemberOfClinic = sql`${doctors.id} in
     (select ${clinicDoctors.doctorId} from ${clinicDoctors} where ${clinicDoctors.clinicId} = ${clinics.id})`;
 
-const listQuery = prepareVariants("list_clinics", (database, variant: ListVariant, statementName) =>
+const getListQuery = prepareVariants("list_clinics", (database, variant: ListVariant, statementName) =>
     selectClinicSummaries(database, variant.locale)
         .where(and(isClinicVisible, combineFilters(filterConditions, variant)))
         .orderBy(desc(clinics.rating), desc(clinics.id))
@@ -46,7 +46,7 @@ const listQuery = prepareVariants("list_clinics", (database, variant: ListVarian
         .prepare(statementName),
 );
 
-const detailQuery = prepareVariants("get_clinic", (database, locale: Locale, statementName) =>
+const getDetailQuery = prepareVariants("get_clinic", (database, locale: Locale, statementName) =>
     database
         .select({
             summary: getClinicSummaryColumns(locale),
@@ -75,12 +75,12 @@ export async function listClinics(
 ): Promise<Page<ClinicSummary>> {
     const [cursorRating, cursorId] = query.cursor ? decodeCursor(query.cursor, sortKeySchema) : [];
     const values = { ...query, cursorRating, cursorId, limit: query.limit + 1 };
-    const rows = await listQuery(database, getListVariant(locale, filterConditions, values)).execute(values);
+    const rows = await getListQuery(database, getListVariant(locale, filterConditions, values)).execute(values);
     const page = toPage(rows, query.limit, (row) => [row.rating, row.id]);
     return mapPage(page, toClinicSummary);
 }
 
 export async function getClinic(database: Database, locale: Locale, id: string): Promise<Clinic> {
-    const { summary, verifiedAt, ...details } = requireRow(await detailQuery(database, locale).execute({ id }));
+    const { summary, verifiedAt, ...details } = requireRow(await getDetailQuery(database, locale).execute({ id }));
     return { ...toClinicSummary(summary), ...details, verifiedAt: verifiedAt?.toISOString() ?? null };
 }

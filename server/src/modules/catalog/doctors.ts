@@ -1,13 +1,11 @@
 import { and, eq, gt, sql, type SQL } from "drizzle-orm";
-import { z } from "zod";
 import type { Database } from "@/database/client";
 import { buildExists } from "@/database/exists";
 import { buildJsonArray } from "@/database/json-array";
 import { localizeColumn } from "@/database/localized-column";
 import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
-import { decodeCursor, toPage, type Page } from "@/http/pagination";
-import { idSchema } from "@/http/schemas";
+import { decodeIdCursor, toPage, type Page } from "@/http/pagination";
 import type { Locale } from "@/locales/locale";
 import { clinicDiaryTotals, diaries } from "@/modules/diaries/tables";
 import { clinicFeedbackTotals } from "@/modules/orders/feedback/tables";
@@ -24,8 +22,6 @@ import { combineFilters, getListVariant, type ListVariant } from "./list-filters
 import type { Doctor, DoctorQuery, DoctorSummary } from "./schemas";
 import { clinicDoctors, clinics, doctors, listings } from "./tables";
 import { isClinicVisible, isDoctorVisible } from "./visibility";
-
-const sortKeySchema = z.tuple([idSchema]);
 
 const filterConditions = {
     ids: sql`${doctors.id} = any(${sql.placeholder("ids")})`,
@@ -50,7 +46,7 @@ function aggregateDoctorClinics(locale: Locale): SQL<ClinicOverviewRow[]> {
     return sql`(${subquery})`;
 }
 
-const listQuery = prepareVariants("list_doctors", (database, variant: ListVariant, statementName) =>
+const getListQuery = prepareVariants("list_doctors", (database, variant: ListVariant, statementName) =>
     selectDoctorSummaries(database, variant.locale)
         .where(and(isDoctorVisible, combineFilters(filterConditions, variant)))
         .orderBy(doctors.id)
@@ -59,7 +55,7 @@ const listQuery = prepareVariants("list_doctors", (database, variant: ListVarian
 );
 
 /** Reads the city's memberships in index order and looks up each doctor, so that a small city scans no other doctors. */
-const cityListQuery = prepareVariants("list_city_doctors", (database, variant: ListVariant, statementName) => {
+const getCityListQuery = prepareVariants("list_city_doctors", (database, variant: ListVariant, statementName) => {
     const members = database
         .selectDistinct({ doctorId: clinicDoctors.doctorId })
         .from(clinicDoctors)
@@ -91,7 +87,7 @@ const cityListQuery = prepareVariants("list_city_doctors", (database, variant: L
         .prepare(statementName);
 });
 
-const detailQuery = prepareVariants("get_doctor", (database, locale: Locale, statementName) =>
+const getDetailQuery = prepareVariants("get_doctor", (database, locale: Locale, statementName) =>
     database
         .select({
             ...getDoctorSummaryColumns(locale),
@@ -113,15 +109,15 @@ export async function listDoctors(
     locale: Locale,
     query: DoctorQuery,
 ): Promise<Page<DoctorSummary>> {
-    const [cursorId] = query.cursor ? decodeCursor(query.cursor, sortKeySchema) : [];
+    const cursorId = decodeIdCursor(query.cursor);
     const values = { ...query, specialty: query.specialty ?? query.category, cursorId, limit: query.limit + 1 };
-    const getStatement = query.cityCode ? cityListQuery : listQuery;
+    const getStatement = query.cityCode ? getCityListQuery : getListQuery;
     const rows = await getStatement(database, getListVariant(locale, filterConditions, values)).execute(values);
     return toPage(rows, query.limit, (row) => [row.id]);
 }
 
 export async function getDoctor(database: Database, locale: Locale, id: string): Promise<Doctor> {
-    const row = requireRow(await detailQuery(database, locale).execute({ id }));
+    const row = requireRow(await getDetailQuery(database, locale).execute({ id }));
     return {
         ...row,
         verifiedAt: row.verifiedAt?.toISOString() ?? null,

@@ -39,7 +39,7 @@ const lowestRecentPrice = sql<number | null>`(select min(${listingPriceHistory.p
         and ${listingPriceHistory.replacedAt} >= ${sql.placeholder("windowStart")}
         and ${listingPriceHistory.priceCny} < ${listings.priceCny})`;
 
-const listQuery = prepareVariants("list_listings", (database, variant: ListVariant, statementName) =>
+const getListQuery = prepareVariants("list_listings", (database, variant: ListVariant, statementName) =>
     selectListings(database, variant.locale)
         .where(and(isListingVisible, combineFilters(filterConditions, variant)))
         .orderBy(listings.priceCny, listings.id)
@@ -47,7 +47,7 @@ const listQuery = prepareVariants("list_listings", (database, variant: ListVaria
         .prepare(statementName),
 );
 
-const detailQuery = prepareVariants("get_listing", (database, locale: Locale, statementName) =>
+const getDetailQuery = prepareVariants("get_listing", (database, locale: Locale, statementName) =>
     database
         .select({
             ...getListingColumns(locale),
@@ -71,7 +71,7 @@ const detailQuery = prepareVariants("get_listing", (database, locale: Locale, st
 export async function listListings(database: Database, locale: Locale, query: ListingQuery): Promise<Page<Listing>> {
     const [cursorPrice, cursorId] = query.cursor ? decodeCursor(query.cursor, sortKeySchema) : [];
     const values = { ...query, cursorPrice, cursorId, limit: query.limit + 1 };
-    const rows = await listQuery(database, getListVariant(locale, filterConditions, values)).execute(values);
+    const rows = await getListQuery(database, getListVariant(locale, filterConditions, values)).execute(values);
     const page = toPage(rows, query.limit, (row) => [row.priceCny, row.id]);
     return mapPage(page, toListing);
 }
@@ -82,6 +82,6 @@ export async function getListing(
     id: string,
 ): Promise<ListingDetail> {
     const windowStart = addMilliseconds(clock.now(), -PRICE_HISTORY_WINDOW_MS);
-    const row = requireRow(await detailQuery(database, locale).execute({ id, windowStart }));
+    const row = requireRow(await getDetailQuery(database, locale).execute({ id, windowStart }));
     return { ...row, ...toListing(row) };
 }

@@ -65,7 +65,7 @@ const matchRateSchema = z
     .nullable()
     .openapi({ description: "Null under 5 answers" });
 
-export const clinicOverviewSchema = z
+const clinicOverviewSchema = z
     .object({
         id: idSchema,
         name: z.string(),

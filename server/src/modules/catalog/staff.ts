@@ -5,7 +5,7 @@ import { ApiError } from "@/http/api-error";
 import { clinicOperators, clinics, doctors } from "./tables";
 import { isClinicVisible, isDoctorVisible } from "./visibility";
 
-const operatedClinicQuery = prepareQuery((database) =>
+const getOperatedClinicQuery = prepareQuery((database) =>
     database
         .select({ id: clinics.id })
         .from(clinicOperators)
@@ -14,7 +14,7 @@ const operatedClinicQuery = prepareQuery((database) =>
         .prepare("get_operated_clinic_id"),
 );
 
-const ownDoctorQuery = prepareQuery((database) =>
+const getOwnDoctorQuery = prepareQuery((database) =>
     database
         .select({ id: doctors.id })
         .from(doctors)
@@ -24,14 +24,14 @@ const ownDoctorQuery = prepareQuery((database) =>
 
 /** Returns the id of the verified clinic that `userId` operates, or throws `forbidden`. */
 export async function getOperatedClinicId(database: Database, userId: string): Promise<string> {
-    const [clinic] = await operatedClinicQuery(database).execute({ userId });
+    const [clinic] = await getOperatedClinicQuery(database).execute({ userId });
     if (!clinic) throw new ApiError("forbidden");
     return clinic.id;
 }
 
 /** Returns the id of the verified doctor whose account is `userId`, or throws `forbidden`. */
 export async function getOwnDoctorId(database: Database, userId: string): Promise<string> {
-    const [doctor] = await ownDoctorQuery(database).execute({ userId });
+    const [doctor] = await getOwnDoctorQuery(database).execute({ userId });
     if (!doctor) throw new ApiError("forbidden");
     return doctor.id;
 }

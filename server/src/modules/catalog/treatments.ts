@@ -32,7 +32,7 @@ const filterConditions = {
         or (${orderCount} = ${sql.placeholder("cursorCount")} and ${treatments.id} > ${sql.placeholder("cursorId")}))`,
 };
 
-const listQuery = prepareVariants("list_treatments", (database, variant: ListVariant & CityVariant, statementName) =>
+const getListQuery = prepareVariants("list_treatments", (database, variant: ListVariant & CityVariant, statementName) =>
     database
         .select({
             ...getTreatmentSummaryColumns(variant.locale, variant.hasCity ? cityPlaceholder : undefined),
@@ -49,7 +49,7 @@ const listQuery = prepareVariants("list_treatments", (database, variant: ListVar
         .prepare(statementName),
 );
 
-const detailQuery = prepareVariants(
+const getDetailQuery = prepareVariants(
     "get_treatment",
     (database, { locale, hasCity }: { locale: Locale } & CityVariant, statementName) => {
         const cityCode = hasCity ? cityPlaceholder : undefined;
@@ -75,7 +75,7 @@ export async function listTreatments(
     const [cursorCount, cursorId] = query.cursor ? decodeCursor(query.cursor, sortKeySchema) : [];
     const values = { ...query, cityCode: query.cityCode ?? null, cursorCount, cursorId, limit: query.limit + 1 };
     const variant = { ...getListVariant(locale, filterConditions, values), hasCity: query.cityCode !== undefined };
-    const rows = await listQuery(database, variant).execute(values);
+    const rows = await getListQuery(database, variant).execute(values);
     const page = toPage(rows, query.limit, (row) => [row.orderCount, row.id]);
     return mapPage(page, toTreatmentSummary);
 }
@@ -85,7 +85,7 @@ export async function getTreatment(
     locale: Locale,
     { id, cityCode }: { id: string; cityCode?: string },
 ): Promise<Treatment> {
-    const rows = await detailQuery(database, { locale, hasCity: cityCode !== undefined }).execute({ id, cityCode });
+    const rows = await getDetailQuery(database, { locale, hasCity: cityCode !== undefined }).execute({ id, cityCode });
     const { summary, ...details } = requireRow(rows);
     return { ...toTreatmentSummary(summary), ...details };
 }

@@ -5,11 +5,12 @@ import { prepareQuery } from "@/database/prepare-query";
 import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
 import { mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
-import { createPreparedKeyset, getKeysetParameters } from "@/http/prepared-keyset";
+import { createPreparedKeyset, getKeysetParameters } from "@/http/time-keyset";
 import { users } from "@/modules/accounts/tables";
+import { publicUserColumns } from "@/modules/accounts/users";
 import { doctors } from "@/modules/catalog/tables";
 import { toMessage } from "./messages";
-import { consultingDoctorColumns, patientColumns, toConsultingDoctor } from "./participant-columns";
+import { consultingDoctorColumns, toConsultingDoctor } from "./participant-columns";
 import { isBlockedByDoctor, isBlockedByPatient, isParticipant, isUnblocked } from "./participants";
 import { MAX_UNREAD_COUNT } from "./read-marks";
 import type { Reader } from "./reader";
@@ -35,7 +36,7 @@ function selectConversations(database: Database, condition: SQL | undefined) {
     return database
         .select({
             conversation: getTableColumns(conversations),
-            patient: patientColumns,
+            patient: publicUserColumns,
             doctor: consultingDoctorColumns,
             lastMessage: lastMessages,
             unreadCount,

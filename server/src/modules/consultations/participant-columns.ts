@@ -1,6 +1,5 @@
 import { sql } from "drizzle-orm";
 import { selectText, type Locale } from "@/locales/locale";
-import { users } from "@/modules/accounts/tables";
 import { clinicDoctors, clinics, doctors, type DoctorRow } from "@/modules/catalog/tables";
 import { isClinicVisible, isDoctorVisible } from "@/modules/catalog/visibility";
 import type { ConsultingDoctor } from "./schemas";
@@ -14,8 +13,6 @@ export type ConsultingDoctorRow = Pick<DoctorRow, "id" | "userId" | "name" | "na
     verified: boolean;
     clinic: ClinicNames | null;
 };
-
-export const patientColumns = { id: users.id, nickname: users.nickname, avatarKey: users.avatarKey };
 
 export const consultingDoctorColumns = {
     id: doctors.id,

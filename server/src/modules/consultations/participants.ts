@@ -1,5 +1,5 @@
 import { sql, type Placeholder, type SQL } from "drizzle-orm";
-import { userBlocks } from "@/modules/accounts/tables";
+import { hasBlocked } from "@/modules/accounts/blocks";
 import { doctors } from "@/modules/catalog/tables";
 import { isDoctorVisible } from "@/modules/catalog/visibility";
 import { conversations } from "./tables";
@@ -9,12 +9,6 @@ import { conversations } from "./tables";
 /** The only definition of who may read a conversation: its patient, and its doctor while verified. */
 export function isParticipant(userId: string | Placeholder): SQL<boolean> {
     return sql`(${conversations.userId} = ${userId} or (${doctors.userId} = ${userId} and ${isDoctorVisible}))`;
-}
-
-export function hasBlocked(blockerId: unknown, blockedId: unknown): SQL<boolean> {
-    return sql`exists (
-        select from ${userBlocks} where ${userBlocks.blockerId} = ${blockerId} and ${userBlocks.blockedId} = ${blockedId}
-    )`;
 }
 
 export const isBlockedByPatient = hasBlocked(conversations.userId, doctors.userId);

@@ -3,6 +3,7 @@ import { v7 as createUuidV7 } from "uuid";
 import type { Database } from "@/database/client";
 import { prepareQuery } from "@/database/prepare-query";
 import { isConstraintViolation } from "@/database/rows";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { getUserRoom, type SocketServer } from "@/http/socket-server";
@@ -119,7 +120,7 @@ function insertPhotoMessage(
     photoKey: string,
     now: Date,
 ): Promise<StoredMessage> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         // The share lock orders this against a revocation, which would otherwise miss the uncommitted photo.
         await transaction
             .select({ id: doctors.id })

@@ -1,6 +1,7 @@
 import { and, eq } from "drizzle-orm";
 import type { Transaction } from "@/database/client";
 import { requireRow } from "@/database/rows";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import type { Viewer } from "@/http/router";
@@ -109,7 +110,7 @@ export function createDiary(
     { idempotencyKey, ...input }: DiaryInput & { idempotencyKey: string },
 ): Promise<string> {
     assertMayWrite(author);
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const existingDiaryId = await findDiaryId(transaction, author.id, idempotencyKey);
         if (existingDiaryId) return existingDiaryId;
 
@@ -135,7 +136,7 @@ export function updateEntries(
     diaryId: string,
     entries: EntryInput[],
 ): Promise<void> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const diary = await lockOwnDiary(transaction, diaryId, author.id);
         assertMayWrite(author);
         await submitEntries(transaction, diary, entries, clock.now());
@@ -148,7 +149,7 @@ export function deleteEntry(
     authorId: string,
     { diaryId, entryId }: { diaryId: string; entryId: string },
 ): Promise<void> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const diary = await lockOwnDiary(transaction, diaryId, authorId);
         requireRow(
             await transaction
@@ -163,7 +164,7 @@ export function deleteEntry(
 }
 
 export function deleteDiary({ database }: Dependencies, authorId: string, diaryId: string): Promise<void> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         await deleteLockedDiary(transaction, await lockOwnDiary(transaction, diaryId, authorId));
     });
 }

@@ -1,25 +1,27 @@
-import { and, desc, eq, or, sql } from "drizzle-orm";
+import { and, eq, or, sql } from "drizzle-orm";
 import { v7 as createUuidV7 } from "uuid";
 import type { Database, Transaction } from "@/database/client";
 import { prepareQuery } from "@/database/prepare-query";
 import { requireRow } from "@/database/rows";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
-import { decodeCursor, mapPage, timeSortKeySchema, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { createPreparedKeyset, getKeysetParameters } from "@/http/time-keyset";
 import { userBlocks, users } from "@/modules/accounts/tables";
+import { publicUserColumns } from "@/modules/accounts/users";
 import { lockDiary, lockPublishedDiary } from "./publication";
 import type { Comment, CommentInput } from "./schemas";
 import { diaries, diaryComments } from "./tables";
 import { isDiaryPublished, isNotBlockedBy } from "./visibility";
 
-/** Sorts after every comment. */
-const FIRST_PAGE_SORT_KEY = ["infinity", "ffffffff-ffff-ffff-ffff-ffffffffffff"];
+const keyset = createPreparedKeyset([diaryComments.createdAt, diaryComments.id], "newest_first");
 
 const commentColumns = {
     id: diaryComments.id,
     diaryId: diaryComments.diaryId,
     authorId: diaryComments.authorId,
-    author: { id: users.id, nickname: users.nickname, avatarKey: users.avatarKey },
+    author: publicUserColumns,
     text: diaryComments.text,
     createdAt: diaryComments.createdAt,
 };
@@ -39,11 +41,11 @@ const getCommentPageQuery = prepareQuery((database) =>
                 eq(diaryComments.diaryId, sql.placeholder("diaryId")),
                 or(isDiaryPublished, eq(diaries.authorId, sql.placeholder("viewerId"))),
                 isNotBlockedBy(sql.placeholder("viewerId"), diaryComments.authorId),
-                sql`(${diaryComments.createdAt}, ${diaryComments.id}) < (${sql.placeholder("cursorTime")}, ${sql.placeholder("cursorId")})`,
+                keyset.condition,
             ),
         )
-        .orderBy(desc(diaryComments.createdAt), desc(diaryComments.id))
-        .limit(sql.placeholder("rowLimit"))
+        .orderBy(...keyset.orderBy)
+        .limit(keyset.limit)
         .prepare("diary_comment_page"),
 );
 
@@ -51,13 +53,12 @@ const getCommentPageQuery = prepareQuery((database) =>
 export async function listComments(
     database: Database,
     { diaryId, viewerId }: { diaryId: string; viewerId: string | null },
-    { cursor, limit }: PageQuery,
+    query: PageQuery,
 ): Promise<Page<Comment>> {
-    const [cursorTime, cursorId] = cursor ? decodeCursor(cursor, timeSortKeySchema) : FIRST_PAGE_SORT_KEY;
-    const parameters = { diaryId, viewerId, cursorTime, cursorId, rowLimit: limit + 1 };
+    const parameters = { diaryId, viewerId, ...getKeysetParameters("newest_first", query) };
     const rows = await getCommentPageQuery(database).execute(parameters);
     return mapPage(
-        toPage(rows, limit, (row) => [row.createdAt, row.id]),
+        toPage(rows, query.limit, (row) => [row.createdAt, row.id]),
         toComment,
     );
 }
@@ -74,7 +75,7 @@ export function createComment(
     { diaryId, authorId }: { diaryId: string; authorId: string },
     { id = createUuidV7(), text }: CommentInput,
 ): Promise<Comment> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const diary = await lockPublishedDiary(transaction, diaryId);
         const isBlockOfCommenter = and(eq(userBlocks.blockerId, diary.authorId), eq(userBlocks.blockedId, authorId));
         if ((await transaction.$count(userBlocks, isBlockOfCommenter)) > 0) throw new ApiError("comment_not_allowed");
@@ -103,7 +104,7 @@ export async function removeComment(transaction: Transaction, commentId: string)
 }
 
 export function deleteOwnComment({ database }: Dependencies, authorId: string, commentId: string): Promise<void> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const isOwnComment = and(eq(diaryComments.id, commentId), eq(diaryComments.authorId, authorId));
         if ((await transaction.$count(diaryComments, isOwnComment)) === 0) throw new ApiError("not_found");
         await removeComment(transaction, commentId);

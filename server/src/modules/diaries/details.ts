@@ -1,10 +1,12 @@
-import { and, eq, isNotNull, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, isNotNull, sql, type SQL } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { buildJsonArray } from "@/database/json-array";
 import { prepareQuery } from "@/database/prepare-query";
 import { requireRow } from "@/database/rows";
 import { ApiError } from "@/http/api-error";
-import { createTimeKeyset, mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
 import type { Viewer } from "@/http/router";
+import { createTimeKeyset } from "@/http/time-keyset";
 import { selectText, type Locale } from "@/locales/locale";
 import { users } from "@/modules/accounts/tables";
 import { clinics, doctors, treatments } from "@/modules/catalog/tables";
@@ -17,13 +19,14 @@ import { diarySummaryColumns, toDiarySummary } from "./summaries";
 import { diaries, diaryLikes, publishedDiaryEntries, type DiaryEntryRow } from "./tables";
 import { isNotBlockedBy } from "./visibility";
 
-const publishedEntriesJson = sql<DiaryEntry[]>`(
-    select coalesce(json_agg(json_build_object(
-        'id', entry.id, 'diaryId', entry.diary_id, 'dayNumber', entry.day_number, 'title', entry.title,
-        'text', entry.text, 'photoKeys', entry.photo_keys, 'status', 'approved', 'rejectionReason', null,
-        'createdAt', to_char(entry.created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
-    ) order by entry.day_number, entry.created_at, entry.id), '[]')
-    from ${publishedDiaryEntries} entry where entry.diary_id = ${diaries.id})`;
+function aggregatePublishedEntries(): SQL<DiaryEntry[]> {
+    const { treatmentId, verified, ...columns } = getTableColumns(publishedDiaryEntries);
+    const entries = buildJsonArray(
+        { ...columns, status: sql`'approved'`, rejectionReason: sql`null` },
+        sql`${columns.dayNumber}, ${columns.createdAt}, ${columns.id}`,
+    );
+    return sql`(select ${entries} from ${publishedDiaryEntries} where ${eq(columns.diaryId, diaries.id)})`;
+}
 
 /** The statement takes a `viewerId` parameter, which is null for a guest. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the builder type.
@@ -41,7 +44,7 @@ function selectDiaryDetails(database: Database) {
             order: { title: orders.title, titleEn: orders.titleEn, amount: orders.amount },
             isLiked: sql<boolean>`exists (select from ${diaryLikes} where ${diaryLikes.diaryId} = ${diaries.id} and ${diaryLikes.userId} = ${viewerId})`,
             isAuthorUnblocked: isNotBlockedBy(viewerId, diaries.authorId),
-            publishedEntries: publishedEntriesJson,
+            publishedEntries: aggregatePublishedEntries(),
         })
         .from(diaries)
         .innerJoin(users, eq(users.id, diaries.authorId))

@@ -1,6 +1,7 @@
 import { and, eq, isNull } from "drizzle-orm";
 import type { Database } from "@/database/client";
-import { createTimeKeyset, mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { createTimeKeyset } from "@/http/time-keyset";
 import { selectText, type Locale } from "@/locales/locale";
 import { clinics, treatments } from "@/modules/catalog/tables";
 import { orders } from "@/modules/orders/tables";

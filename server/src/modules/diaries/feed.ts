@@ -1,7 +1,8 @@
-import { and, desc, eq, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { prepareVariants } from "@/database/prepare-variants";
-import { decodeCursor, mapPage, timeSortKeySchema, toPage, type Page } from "@/http/pagination";
+import { mapPage, toPage, type Page } from "@/http/pagination";
+import { createPreparedKeyset, getKeysetParameters } from "@/http/time-keyset";
 import type { Locale } from "@/locales/locale";
 import { treatments } from "@/modules/catalog/tables";
 import type { DiaryFeedQuery, DiarySummary } from "./schemas";
@@ -19,18 +20,19 @@ const FEED_CONDITIONS = {
     doctorId: eq(diaries.doctorId, sql.placeholder("doctorId")),
     cityCode: eq(diaries.cityCode, sql.placeholder("cityCode")),
     viewerId: isNotBlockedBy(sql.placeholder("viewerId"), diaries.authorId),
-    cursorId: sql`(${diaries.publishedAt}, ${diaries.id}) < (${sql.placeholder("cursorTime")}, ${sql.placeholder("cursorId")})`,
 };
 
 type ConditionName = keyof typeof FEED_CONDITIONS;
 
 const CONDITION_NAMES = Object.keys(FEED_CONDITIONS) as ConditionName[];
 
-const getFeedStatement = prepareVariants("diary_feed", (database, conditionNames: ConditionName[], statementName) =>
+const keyset = createPreparedKeyset([diaries.publishedAt, diaries.id], "newest_first");
+
+const getFeedQuery = prepareVariants("diary_feed", (database, conditionNames: ConditionName[], statementName) =>
     selectDiarySummaries(database)
-        .where(and(isDiaryPublished, ...conditionNames.map((name) => FEED_CONDITIONS[name])))
-        .orderBy(desc(diaries.publishedAt), desc(diaries.id))
-        .limit(sql.placeholder("rowLimit"))
+        .where(and(isDiaryPublished, keyset.condition, ...conditionNames.map((name) => FEED_CONDITIONS[name])))
+        .orderBy(...keyset.orderBy)
+        .limit(keyset.limit)
         .prepare(statementName),
 );
 
@@ -40,10 +42,9 @@ export async function listDiaries(
     { cursor, limit, ...filters }: DiaryFeedQuery,
     { locale, viewerId }: { locale: Locale; viewerId?: string },
 ): Promise<Page<DiarySummary>> {
-    const [cursorTime, cursorId] = cursor ? decodeCursor(cursor, timeSortKeySchema) : [];
-    const parameters = { ...filters, viewerId, cursorTime, cursorId, rowLimit: limit + 1 };
+    const parameters = { ...filters, viewerId, ...getKeysetParameters("newest_first", { cursor, limit }) };
     const conditionNames = CONDITION_NAMES.filter((name) => parameters[name] !== undefined);
-    const rows = await getFeedStatement(database, conditionNames).execute(parameters);
+    const rows = await getFeedQuery(database, conditionNames).execute(parameters);
     const page = toPage(rows, limit, (row) => [row.publishedAt, row.id]);
     return mapPage(page, (row) => toDiarySummary(row, locale));
 }

@@ -1,4 +1,5 @@
 import { and, eq } from "drizzle-orm";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { lockPublishedDiary } from "./publication";
 import type { LikeState } from "./schemas";
@@ -10,7 +11,7 @@ export function setLike(
     like: { diaryId: string; userId: string },
     isLiked: boolean,
 ): Promise<LikeState> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const diary = await lockPublishedDiary(transaction, like.diaryId);
         const isSameLike = and(eq(diaryLikes.diaryId, like.diaryId), eq(diaryLikes.userId, like.userId));
         const { rowCount } = isLiked

@@ -53,7 +53,7 @@ export const diarySummarySchema = z
 
 export type DiarySummary = z.infer<typeof diarySummarySchema>;
 
-export const diaryEntrySchema = z
+const diaryEntrySchema = z
     .object({
         id: idSchema,
         diaryId: idSchema,

@@ -1,5 +1,5 @@
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
-import { userBlocks } from "@/modules/accounts/tables";
+import { hasBlocked } from "@/modules/accounts/blocks";
 import { treatments } from "@/modules/catalog/tables";
 import { diaries } from "./tables";
 
@@ -10,5 +10,5 @@ export const isDiaryCase = sql<boolean>`(${diaries.verified} and ${diaries.entry
 
 /** True unless `viewerId` has blocked `authorId`. Always true for a null `viewerId`. */
 export function isNotBlockedBy(viewerId: string | null | SQLWrapper, authorId: string | SQLWrapper): SQL<boolean> {
-    return sql`not exists (select from ${userBlocks} where ${userBlocks.blockerId} = ${viewerId} and ${userBlocks.blockedId} = ${authorId})`;
+    return sql`not ${hasBlocked(viewerId, authorId)}`;
 }

@@ -1,4 +1,5 @@
 import { createRoute } from "@hono/zod-openapi";
+import { runTransaction } from "@/database/run-transaction";
 import { createRouter, describeJsonResponse, emptyResponse } from "@/http/router";
 import { declareAccess, getViewer } from "@/modules/accounts/access";
 import { getConsent, withdrawConsent } from "./consent";
@@ -27,7 +28,7 @@ consentRoutes.openapi(
     }),
     async (context) => {
         const { database } = context.var.dependencies;
-        await database.transaction((transaction) => withdrawConsent(transaction, getViewer(context).id));
+        await runTransaction(database, (transaction) => withdrawConsent(transaction, getViewer(context).id));
         return context.body(null, 204);
     },
 );

@@ -1,6 +1,7 @@
 import { and, eq, isNull } from "drizzle-orm";
 import { v7 as createUuidV7 } from "uuid";
 import { getSingleRow } from "@/database/rows";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { ORIGINAL_VARIANT } from "@/modules/media/artwork";
@@ -23,7 +24,7 @@ async function analyzeUpload(dependencies: Dependencies, userId: string, photoKe
     await recordConsent(database, userId, clock.now());
     const assessment = await faceAnalyzer.analyze({ bytes, fileName: photo.fileName });
 
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         if (!(await lockConsent(transaction, userId))) throw new ApiError("face_consent_required");
         const id = createUuidV7();
         const owner = { type: "face_analysis", id } as const;

@@ -1,7 +1,8 @@
 import { and, eq, exists, inArray, or } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { getSingleRow, requireRow } from "@/database/rows";
-import { createTimeKeyset, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { toPage, type Page, type PageQuery } from "@/http/pagination";
+import { createTimeKeyset } from "@/http/time-keyset";
 import { selectText, type Locale } from "@/locales/locale";
 import { doctors, treatments } from "@/modules/catalog/tables";
 import { isDoctorVisible } from "@/modules/catalog/visibility";

@@ -1,6 +1,7 @@
 import { and, eq, lte, not, type SQL } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { requireRow } from "@/database/rows";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { deletePhotos } from "@/modules/media/attachments";
@@ -32,7 +33,7 @@ export async function deleteAnalysesWhere(transaction: Database, condition: SQL 
 }
 
 export async function deleteAnalysis(database: Database, userId: string, analysisId: string): Promise<void> {
-    const deletedCount = await database.transaction((transaction) =>
+    const deletedCount = await runTransaction(database, (transaction) =>
         deleteAnalysesWhere(transaction, isOwnAnalysis(userId, analysisId)),
     );
     if (deletedCount === 0) throw new ApiError("not_found");
@@ -40,7 +41,7 @@ export async function deleteAnalysis(database: Database, userId: string, analysi
 
 export async function purgeUnsavedAnalyses({ database, clock }: Dependencies): Promise<void> {
     const isExpired = lte(faceAnalyses.createdAt, addMilliseconds(clock.now(), -UNSAVED_LIFETIME_MS));
-    await database.transaction((transaction) =>
+    await runTransaction(database, (transaction) =>
         deleteAnalysesWhere(transaction, and(not(faceAnalyses.saved), isExpired)),
     );
 }

@@ -1,4 +1,5 @@
 import { and, eq, isNull, lte } from "drizzle-orm";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { addMilliseconds, DAY_MS } from "@/utils/time";
@@ -41,10 +42,10 @@ export async function storeUpload(dependencies: Dependencies, uploaderId: string
 /** Deletes `photoKey` if it is an unattached upload of `uploaderId`. */
 export function deleteUpload({ database }: Dependencies, uploaderId: string, photoKey: string): Promise<void> {
     const condition = and(eq(photos.key, photoKey), eq(photos.uploaderId, uploaderId), isNull(photos.ownerId));
-    return database.transaction((transaction) => deletePhotosWhere(transaction, condition));
+    return runTransaction(database, (transaction) => deletePhotosWhere(transaction, condition));
 }
 
 export function purgeUnattachedPhotos({ database, clock }: Dependencies): Promise<void> {
     const condition = and(isNull(photos.ownerId), lte(photos.createdAt, addMilliseconds(clock.now(), -DAY_MS)));
-    return database.transaction((transaction) => deletePhotosWhere(transaction, condition));
+    return runTransaction(database, (transaction) => deletePhotosWhere(transaction, condition));
 }

@@ -1,8 +1,9 @@
 import { z } from "@hono/zod-openapi";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "@/database/client";
-import { createTimeKeyset, mapPage, pageQuerySchema, toPage, type Page } from "@/http/pagination";
+import { mapPage, pageQuerySchema, toPage, type Page } from "@/http/pagination";
 import { fenSchema, idSchema, instantSchema } from "@/http/schemas";
+import { createTimeKeyset } from "@/http/time-keyset";
 import { selectText, type Locale } from "@/locales/locale";
 import { users } from "@/modules/accounts/tables";
 import { clinics, doctors, treatments } from "@/modules/catalog/tables";

@@ -1,14 +1,15 @@
 import { z } from "@hono/zod-openapi";
-import { count, min, type SQL } from "drizzle-orm";
+import { count, eq, isNotNull, min, type SQL } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
 import type { Database } from "@/database/client";
 import { getSingleRow } from "@/database/rows";
 import { instantSchema } from "@/http/schemas";
 import { doctorIdentityChanges } from "@/modules/catalog/management/tables";
 import { clinics, doctors } from "@/modules/catalog/tables";
+import { diaries } from "@/modules/diaries/tables";
 import { claims, transfers } from "@/modules/orders/tables";
 import { isClaimQueued } from "./claims/claim-evidence";
-import { countDiaryQueue, countReportQueue } from "./content/queue-counts";
+import { reports } from "./content/tables";
 import { isClinicPending, isDoctorPending, isIdentityChangePending } from "./providers/verification-queue";
 import { isTransferFailed } from "./transfers/failed-transfers";
 
@@ -51,8 +52,8 @@ export async function getQueueSummary(database: Database): Promise<z.infer<typeo
             countQueue(database, doctors.submittedAt, isDoctorPending),
             countQueue(database, doctorIdentityChanges.submittedAt, isIdentityChangePending),
         ),
-        sumQueueCounts(countDiaryQueue(database)),
-        sumQueueCounts(countReportQueue(database)),
+        sumQueueCounts(countQueue(database, diaries.submittedAt, isNotNull(diaries.submittedAt))),
+        sumQueueCounts(countQueue(database, reports.createdAt, eq(reports.state, "open"))),
         sumQueueCounts(countQueue(database, claims.createdAt, isClaimQueued)),
         sumQueueCounts(countQueue(database, transfers.createdAt, isTransferFailed)),
     ]);

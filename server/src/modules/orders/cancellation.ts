@@ -1,12 +1,14 @@
 import { and, eq, lte, type SQL } from "drizzle-orm";
 import type { Transaction } from "@/database/client";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { addMilliseconds } from "@/utils/time";
 import { notifyBuyer } from "./order-notifications";
+import type { OwnOrder } from "./own-order";
 import { PAYMENT_WINDOW_MS } from "./rules";
 import { sweepOrders } from "./sweep-orders";
 import { orders, type OrderRow } from "./tables";
-import { applyTransition, lockOrder, type OwnOrder } from "./transitions";
+import { applyTransition, lockOrder } from "./transitions";
 
 /** Cancels the locked, unpaid `order`. A charge that succeeds afterwards is returned by reconciliation. */
 export function cancelUnpaidOrder(transaction: Transaction, order: OrderRow, now: Date): Promise<OrderRow> {
@@ -14,7 +16,7 @@ export function cancelUnpaidOrder(transaction: Transaction, order: OrderRow, now
 }
 
 export async function cancelOwnOrder({ database, clock }: Dependencies, { userId, orderId }: OwnOrder): Promise<void> {
-    await database.transaction(async (transaction) => {
+    await runTransaction(database, async (transaction) => {
         const order = await lockOrder(transaction, orderId, { userId });
         if (order.state !== "cancelled") await cancelUnpaidOrder(transaction, order, clock.now());
     });

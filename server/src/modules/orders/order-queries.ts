@@ -1,12 +1,12 @@
-import { and, desc, eq, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
-import { MAX as MAX_UUID } from "uuid";
 import type { Database } from "@/database/client";
 import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
-import { decodeCursor, mapPage, timeSortKeySchema, toPage, type Page } from "@/http/pagination";
+import { mapPage, toPage, type Page } from "@/http/pagination";
+import { createPreparedKeyset, getKeysetParameters } from "@/http/time-keyset";
 import type { Locale } from "@/locales/locale";
 import { clinics, treatments } from "@/modules/catalog/tables";
 import { orderFeedback } from "./feedback/tables";
@@ -49,6 +49,8 @@ function toOrderSummary(row: SummaryRow): OrderSummary {
     };
 }
 
+const keyset = createPreparedKeyset([orders.createdAt, orders.id], "newest_first");
+
 const getOrderListQuery = prepareVariants("list_orders", (database, locale: Locale, statementName) =>
     database
         .select(createSummarySelection(locale))
@@ -59,11 +61,11 @@ const getOrderListQuery = prepareVariants("list_orders", (database, locale: Loca
             and(
                 eq(orders.userId, sql.placeholder("userId")),
                 sql`${orders.state} = any(${sql.placeholder("states")})`,
-                sql`(${orders.createdAt}, ${orders.id}) < (${sql.placeholder("beforeTime")}, ${sql.placeholder("beforeId")})`,
+                keyset.condition,
             ),
         )
-        .orderBy(desc(orders.createdAt), desc(orders.id))
-        .limit(sql.placeholder("rowLimit"))
+        .orderBy(...keyset.orderBy)
+        .limit(keyset.limit)
         .prepare(statementName),
 );
 
@@ -76,14 +78,8 @@ export async function listOrders(
     const states = ORDER_STATES.filter(
         (candidate) => (!group || GROUP_BY_STATE[candidate] === group) && (!state || candidate === state),
     );
-    const [beforeTime, beforeId] = cursor ? decodeCursor(cursor, timeSortKeySchema) : ["infinity", MAX_UUID];
-    const rows = await getOrderListQuery(database, locale).execute({
-        userId,
-        states,
-        beforeTime,
-        beforeId,
-        rowLimit: limit + 1,
-    });
+    const parameters = { userId, states, ...getKeysetParameters("newest_first", { cursor, limit }) };
+    const rows = await getOrderListQuery(database, locale).execute(parameters);
     return mapPage(
         toPage(rows, limit, (row) => [row.createdAt, row.id]),
         toOrderSummary,

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import type { AnyPgColumn, PgTable } from "drizzle-orm/pg-core";
 import { buildJsonArray } from "@/database/json-array";
 import { localizeColumn } from "@/database/localized-column";
@@ -11,16 +11,9 @@ import { claims, insurancePolicies, orderEvents, orders, payments, transfers } f
 
 type OrderChildTable = PgTable & { id: AnyPgColumn; orderId: AnyPgColumn; createdAt: AnyPgColumn };
 
-/** Renders a timestamp column in the format of `Date.toISOString`, and any other column unchanged. */
-function toJsonValue(column: AnyPgColumn): SQLWrapper {
-    if (column.dataType !== "date") return column;
-    return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
-
 /** Subquery for the order's rows of `table`, oldest first. */
 function selectChildren<Items>(table: OrderChildTable, columns: Record<string, AnyPgColumn>): SQL<Items> {
-    const values = Object.fromEntries(Object.entries(columns).map(([key, column]) => [key, toJsonValue(column)]));
-    const items = buildJsonArray(values, sql`${table.createdAt}, ${table.id}`);
+    const items = buildJsonArray(columns, sql`${table.createdAt}, ${table.id}`);
     return sql`(select ${items} from ${table} where ${eq(table.orderId, orders.id)})`;
 }
 

@@ -1,4 +1,5 @@
 import { and, eq } from "drizzle-orm";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { consumeRateLimit, refundRateLimit, type RateLimitPolicy } from "@/http/rate-limit";
@@ -38,7 +39,7 @@ export async function getRedeemableOrder(
 
 export async function redeemOrder(dependencies: Dependencies, input: RedemptionInput): Promise<OrderRow> {
     const { id } = await getRedeemableOrder(dependencies, input);
-    return dependencies.database.transaction(async (transaction) => {
+    return runTransaction(dependencies.database, async (transaction) => {
         const order = await lockOrder(transaction, id);
         assertRedeemable(order);
         const now = dependencies.clock.now();

@@ -6,6 +6,7 @@ import { declareAccess, getViewer } from "@/modules/accounts/access";
 import { cancelOwnOrder } from "./cancellation";
 import { placeOrder } from "./checkout";
 import { getOrder, listOrders } from "./order-queries";
+import { getOwnOrder } from "./own-order";
 import { requestRefund } from "./refunds/refunds";
 import { orderInputSchema, orderListQuerySchema, orderSchema, orderSummarySchema, refundInputSchema } from "./schemas";
 
@@ -58,7 +59,7 @@ orderRoutes.openapi(
     }),
     async (context) => {
         const { dependencies, locale } = context.var;
-        const ownOrder = { orderId: context.req.valid("param").id, userId: getViewer(context).id };
+        const ownOrder = getOwnOrder(context);
         return context.json(await getOrder(dependencies, ownOrder, locale), 200);
     },
 );
@@ -74,7 +75,7 @@ orderRoutes.openapi(
     }),
     async (context) => {
         const { dependencies, locale } = context.var;
-        const ownOrder = { orderId: context.req.valid("param").id, userId: getViewer(context).id };
+        const ownOrder = getOwnOrder(context);
         await cancelOwnOrder(dependencies, ownOrder);
         return context.json(await getOrder(dependencies, ownOrder, locale), 200);
     },
@@ -91,7 +92,7 @@ orderRoutes.openapi(
     }),
     async (context) => {
         const { dependencies, locale } = context.var;
-        const ownOrder = { orderId: context.req.valid("param").id, userId: getViewer(context).id };
+        const ownOrder = getOwnOrder(context);
         await requestRefund(dependencies, ownOrder, context.req.valid("json"));
         return context.json(await getOrder(dependencies, ownOrder, locale), 200);
     },

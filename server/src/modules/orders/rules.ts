@@ -2,8 +2,8 @@ import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from "@/utils/time";
 import type { ClaimRow, OrderRow } from "./tables";
 
 export const PAYMENT_WINDOW_MS = 30 * MINUTE_MS;
-export const BOOKING_CHANGE_NOTICE_MS = 24 * HOUR_MS;
-export const COMPENSATION_WINDOW_MS = 90 * DAY_MS;
+const BOOKING_CHANGE_NOTICE_MS = 24 * HOUR_MS;
+const COMPENSATION_WINDOW_MS = 90 * DAY_MS;
 
 export const OPEN_CLAIM_STATES = ["submitted", "reviewing"] as const;
 export const REFUND_MODES = ["instant", "reviewed", "unavailable"] as const;
@@ -37,7 +37,7 @@ export function getBookingChangeDeadline(bookingAt: Date): Date {
 }
 
 /** True once `bookingAt` has arrived without the clinic's answer, whether or not the expiry job has run. */
-export function isBookingUnanswered(order: Booking, now: Date): boolean {
+function isBookingUnanswered(order: Booking, now: Date): boolean {
     return order.bookingStatus === "requested" && order.bookingAt !== null && order.bookingAt <= now;
 }
 

@@ -53,7 +53,7 @@ const insurancePolicySchema = z.object({
     state: z.enum(["active", "void"]),
 });
 
-export const ORDER_GROUPS = ["unpaid", "upcoming", "completed", "refunds", "cancelled"] as const;
+const ORDER_GROUPS = ["unpaid", "upcoming", "completed", "refunds", "cancelled"] as const;
 
 export type OrderGroup = (typeof ORDER_GROUPS)[number];
 

@@ -1,5 +1,6 @@
 import { and, eq, type SQL } from "drizzle-orm";
 import type { Transaction } from "@/database/client";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { orders, type OrderRow } from "./tables";
 
@@ -15,7 +16,7 @@ export async function sweepOrders(
     const candidates = await database.select({ orderId: orders.id }).from(orders).where(condition);
     for (const { orderId } of candidates) {
         try {
-            await database.transaction(async (transaction) => {
+            await runTransaction(database, async (transaction) => {
                 const [order] = await transaction
                     .select()
                     .from(orders)

@@ -10,12 +10,6 @@ interface Transition {
     to: OrderState | ((order: OrderRow) => OrderState);
 }
 
-/** Identifies an order on behalf of the user who is expected to own it. */
-export interface OwnOrder {
-    userId: string;
-    orderId: string;
-}
-
 export type TransitionType = Exclude<OrderEventType, "created">;
 
 /** Returns the state before the refund request. The unredeemed order of a deleted account has no further use. */

@@ -1,13 +1,9 @@
 import { and, between, eq, sql, type SQL } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
+import { buildExists } from "@/database/exists";
 import { matchSearchVector } from "@/database/search-vector";
 import { listings, treatments } from "@/modules/catalog/tables";
 import { placeholders, type SearchVariant } from "./source";
-
-/** Like EXISTS, but always evaluated row by row. The planner may turn EXISTS into a hash of the whole table. */
-export function hasAnyRow(fromAndWhereClauses: SQL): SQL {
-    return sql`(select true ${fromAndWhereClauses} limit 1)`;
-}
 
 export function isInCategory(treatmentId: AnyPgColumn): SQL {
     return sql`${treatmentId} = any(array(
@@ -34,7 +30,7 @@ export function buildListingFilters({ hasCity, hasCategory, hasPriceRange }: Sea
  */
 export function buildOfferMatch(variant: SearchVariant, hasOffer: (listingCondition: SQL) => SQL): SQL {
     const listingFilters = buildListingFilters(variant);
-    const isOffered = hasAnyRow(
+    const isOffered = buildExists(
         sql`from ${listings} where ${listings.treatmentId} = ${treatments.id} and ${listings.active} and ${listingFilters}`,
     );
     const treatmentIds = sql`array(select ${treatments.id} from ${treatments}

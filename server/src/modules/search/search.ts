@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { Database } from "@/database/client";
 import { createSearchQuery } from "@/database/search-vector";
-import { decodeCursor, type Page } from "@/http/pagination";
+import { decodeCursor, encodeCursor, type Page } from "@/http/pagination";
 import { SEARCH_TYPES, type SearchRequest, type SearchResult, type SearchType } from "./schemas";
 import { positionSchema, searchSource, type SearchCriteria } from "./search-source";
 import type { SearchSource } from "./source";
@@ -23,10 +23,6 @@ const SOURCES: Record<SearchType, SearchSource> = {
 const cursorSchema = z.array(z.tuple([z.enum(SEARCH_TYPES), positionSchema.nullable()])).max(SEARCH_TYPES.length);
 
 type PendingTypes = z.infer<typeof cursorSchema>;
-
-function encodeCursor(pendingTypes: PendingTypes): string {
-    return Buffer.from(JSON.stringify(pendingTypes)).toString("base64url");
-}
 
 function getPendingTypes({ cursor, type }: SearchRequest): PendingTypes {
     if (cursor) return decodeCursor(cursor, cursorSchema);

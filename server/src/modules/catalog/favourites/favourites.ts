@@ -2,7 +2,8 @@ import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
-import { createTimeKeyset, toPage, type Page } from "@/http/pagination";
+import { toPage, type Page } from "@/http/pagination";
+import { createTimeKeyset } from "@/http/time-keyset";
 import type { Locale } from "@/locales/locale";
 import { listClinics } from "../clinics";
 import { listDoctors } from "../doctors";
@@ -13,7 +14,7 @@ import type { Favourite, FavouriteQuery, FavouriteTarget } from "./schemas";
 import { favourites, type FavouriteType } from "./tables";
 
 /** A favourite of a withdrawn provider is kept, and is listed again after reinstatement. */
-export const isFavouriteVisible = sql<boolean>`case ${favourites.type}
+const isFavouriteVisible = sql<boolean>`case ${favourites.type}
     when 'clinic' then (select ${isClinicVisible} from ${clinics} where ${clinics.id} = ${favourites.targetId})
     when 'doctor' then (select ${isDoctorVisible} from ${doctors} where ${doctors.id} = ${favourites.targetId})
     else true end`;

@@ -1,11 +1,11 @@
-import { eq } from "drizzle-orm";
 import type { Database } from "@/database/client";
-import { getSingleRow, requireRow } from "@/database/rows";
+import { getSingleRow } from "@/database/rows";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
-import { users } from "@/modules/accounts/tables";
+import { assertCityExists, lockUser } from "@/modules/accounts/users";
 import { indexClinics, indexDoctors } from "../search-index";
-import { cities, clinicOperators, clinics, doctors, type ClinicRow, type DoctorRow } from "../tables";
+import { clinicOperators, clinics, doctors, type ClinicRow, type DoctorRow } from "../tables";
 import { findIdentityChange } from "./identity-changes";
 import { assertLicenceAvailable } from "./licences";
 import { assertPracticeStartYear, findOwnClinic, findOwnDoctor, toOwnClinic, toOwnDoctor } from "./own-providers";
@@ -29,7 +29,7 @@ async function lockApplicant(
     transaction: Database,
     userId: string,
 ): Promise<{ clinic?: ClinicRow; doctor?: DoctorRow }> {
-    requireRow(await transaction.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update"));
+    await lockUser(transaction, userId);
     const clinic = await findOwnClinic(transaction, userId);
     const doctor = await findOwnDoctor(transaction, userId);
     // Refusing before the provider lock avoids a deadlock with an approval, which locks provider and then account.
@@ -53,6 +53,15 @@ function assertCanSubmit(name: string, previous: ProviderRow | undefined, otherK
     if (previous?.verifiedAt && previous.name !== name) throw new ApiError("verified_identity_locked");
 }
 
+/** A provider that was ever verified keeps its English name, which published diaries and orders also show. */
+function getSubmissionFields(
+    previous: ProviderRow | undefined,
+    now: Date,
+): Pick<ProviderRow, "verification" | "rejectionReason" | "submittedAt"> & { nameEn?: string | null } {
+    const fields = { verification: "pending", rejectionReason: null, submittedAt: now } as const;
+    return previous?.verifiedAt ? { ...fields, nameEn: previous.nameEn } : fields;
+}
+
 /** Creates the clinic application of `userId`, or resubmits a rejected or revoked one. */
 export function submitClinicApplication(
     { database, clock }: Dependencies,
@@ -60,22 +69,14 @@ export function submitClinicApplication(
     application: ClinicApplication,
 ): Promise<ClinicRow> {
     const now = clock.now();
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const { clinic: previous, doctor } = await lockApplicant(transaction, userId);
         assertCanSubmit(application.name, previous, doctor);
         if (previous?.verifiedAt && previous.cityCode !== application.cityCode) {
             throw new ApiError("verified_identity_locked");
         }
-        if ((await transaction.$count(cities, eq(cities.code, application.cityCode))) === 0) {
-            throw new ApiError("unknown_city");
-        }
-        const values = {
-            ...application,
-            ...(previous?.verifiedAt && { nameEn: previous.nameEn }),
-            verification: "pending" as const,
-            rejectionReason: null,
-            submittedAt: now,
-        };
+        await assertCityExists(transaction, application.cityCode);
+        const values = { ...application, ...getSubmissionFields(previous, now) };
         const clinic = getSingleRow(
             await transaction
                 .insert(clinics)
@@ -101,17 +102,11 @@ export function submitDoctorApplication(
     application: DoctorApplication,
 ): Promise<DoctorRow> {
     const now = clock.now();
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         assertPracticeStartYear(application.practiceStartYear, now);
         const { clinic, doctor: previous } = await lockApplicant(transaction, userId);
         assertCanSubmit(application.name, previous, clinic);
-        const values = {
-            ...application,
-            ...(previous?.verifiedAt && { nameEn: previous.nameEn }),
-            verification: "pending" as const,
-            rejectionReason: null,
-            submittedAt: now,
-        };
+        const values = { ...application, ...getSubmissionFields(previous, now) };
         const doctor = getSingleRow(
             await transaction
                 .insert(doctors)

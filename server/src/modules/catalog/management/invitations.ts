@@ -1,6 +1,7 @@
 import { and, eq } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { requireRow } from "@/database/rows";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { toLocalizedText } from "@/locales/locale";
@@ -14,7 +15,7 @@ import { clinicInvitations } from "./tables";
 /** Invites the verified doctor who holds `licenceNo`. Repeating an open invitation changes nothing. */
 export function inviteDoctor({ database, clock }: Dependencies, userId: string, licenceNo: string): Promise<void> {
     const now = clock.now();
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const clinic = await lockOperatedClinic(transaction, userId);
         const [doctor] = await transaction
             .select({ id: doctors.id, userId: doctors.userId })
@@ -57,7 +58,7 @@ export function answerInvitation(
     userId: string,
     { invitationId, answer }: { invitationId: string; answer: "accept" | "decline" },
 ): Promise<void> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const doctorId = await getOwnDoctorId(transaction, userId);
         const { clinicId } = requireRow(
             await transaction

@@ -1,6 +1,7 @@
 import { and, eq, isNull } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { getSingleRow, requireRow } from "@/database/rows";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { indexListings } from "../search-index";
@@ -34,7 +35,7 @@ export function createListing(
     userId: string,
     input: ListingInput,
 ): Promise<ListingRow> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         assertDepositWithinPrice(input);
         const clinic = await lockOperatedClinic(transaction, userId);
         assertDoctorsInTeam(input.doctorIds, await lockTeamDoctorIds(transaction, clinic.id));
@@ -58,7 +59,7 @@ export function updateListing(
     listingId: string,
     changes: ListingChanges,
 ): Promise<ListingRow> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const clinic = await lockOperatedClinic(transaction, userId);
         const teamDoctorIds = await lockTeamDoctorIds(transaction, clinic.id);
         const previous = requireRow(

@@ -1,15 +1,12 @@
 import { and, desc, eq, getTableColumns, isNull, sql } from "drizzle-orm";
-import { z } from "zod";
+import { MAX as MAX_UUID } from "uuid";
 import type { Database } from "@/database/client";
 import { prepareQuery } from "@/database/prepare-query";
 import { requireRow } from "@/database/rows";
-import { decodeCursor, mapPage, toPage, type Page } from "@/http/pagination";
-import { idSchema } from "@/http/schemas";
+import { decodeIdCursor, mapPage, toPage, type Page } from "@/http/pagination";
 import { selectText, type Locale } from "@/locales/locale";
 import { listings, treatments } from "../tables";
 import type { OwnListing, OwnListingQuery } from "./listing-schemas";
-
-const MAX_UUID = "ffffffff-ffff-ffff-ffff-ffffffffffff";
 
 const { searchVector, archivedAt, cityCode, ...listingColumns } = getTableColumns(listings);
 
@@ -55,7 +52,7 @@ export async function listOwnListings(
     { cursor, limit, active }: OwnListingQuery,
     locale: Locale,
 ): Promise<Page<OwnListing>> {
-    const [beforeId] = cursor ? decodeCursor(cursor, z.tuple([idSchema])) : [MAX_UUID];
+    const beforeId = decodeIdCursor(cursor) ?? MAX_UUID;
     const rows = await getOwnListingsQuery(database).execute({
         clinicId,
         active: active ?? null,

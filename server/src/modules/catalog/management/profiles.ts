@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { getSingleRow } from "@/database/rows";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { replacePhotos } from "@/modules/media/attachments";
@@ -32,7 +33,7 @@ export async function getDoctorProfile(database: Database, userId: string): Prom
 }
 
 export function updateClinicProfile(database: Database, userId: string, changes: ClinicChanges): Promise<OwnClinic> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const clinic = await lockOperatedClinic(transaction, userId);
         if (Object.keys(changes).length === 0) return toOwnClinic(clinic);
         if (changes.photoKeys) {
@@ -54,7 +55,7 @@ export function updateDoctorProfile(
     userId: string,
     changes: DoctorChanges,
 ): Promise<OwnDoctor> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         assertPracticeStartYear(changes.practiceStartYear, clock.now());
         const doctor = await lockOwnDoctor(transaction, userId);
         if (changes.photoKey !== undefined && changes.photoKey !== doctor.photoKey) {
@@ -78,7 +79,7 @@ export function requestIdentityChange(
     userId: string,
     identity: DoctorIdentity,
 ): Promise<OwnDoctor> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const doctor = await lockOwnDoctor(transaction, userId);
         await submitIdentityChange(transaction, { doctor, uploaderId: userId, identity }, clock.now());
         return getDoctorProfile(transaction, userId);

@@ -1,5 +1,6 @@
 import path from "node:path";
 import { v7 as createUuidV7 } from "uuid";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { storeArtwork } from "@/modules/media/artwork";
 import { deletePhotos } from "@/modules/media/attachments";
@@ -32,7 +33,7 @@ async function insertTreatment(
         owner: { type: "treatment", id },
         access: { isPublic: true },
     });
-    await dependencies.database.transaction(async (transaction) => {
+    await runTransaction(dependencies.database, async (transaction) => {
         const { rowCount } = await transaction
             .insert(treatments)
             .values({ ...values, id, photoKey })

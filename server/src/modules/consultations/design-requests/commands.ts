@@ -1,9 +1,10 @@
 import { and, eq } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { getSingleRow, requireRow } from "@/database/rows";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
-import { users } from "@/modules/accounts/tables";
+import { lockUser } from "@/modules/accounts/users";
 import { shareFaceAnalysis, unshareFaceAnalysis } from "@/modules/face-analyses/sharing";
 import { openConversation } from "../open-conversation";
 import type { DesignRequestInput } from "../schemas";
@@ -12,17 +13,6 @@ import { designRequests } from "../tables";
 import { selectLeastBusyDoctor } from "./routing";
 
 export const MAX_OPEN_REQUEST_COUNT = 5;
-
-/** Serializes a user's design request commands, and returns their city. */
-async function lockAuthor(transaction: Database, userId: string): Promise<{ cityCode: string }> {
-    return requireRow(
-        await transaction
-            .select({ cityCode: users.cityCode })
-            .from(users)
-            .where(eq(users.id, userId))
-            .for("no key update"),
-    );
-}
 
 async function findRequestId(database: Database, userId: string, idempotencyKey: string): Promise<string | undefined> {
     const [request] = await database
@@ -42,8 +32,8 @@ export async function createDesignRequest(
     const areas = [...new Set(input.areas)];
     const now = clock.now();
 
-    const { requestId, storedMessage } = await database.transaction(async (transaction) => {
-        const author = await lockAuthor(transaction, userId);
+    const { requestId, storedMessage } = await runTransaction(database, async (transaction) => {
+        const author = await lockUser(transaction, userId);
         const existingId = idempotencyKey && (await findRequestId(transaction, userId, idempotencyKey));
         if (existingId) return { requestId: existingId };
 
@@ -83,8 +73,8 @@ export async function createDesignRequest(
 
 /** Closes the user's request. Its analysis stays shared only if another request to the same doctor includes it. */
 export function closeDesignRequest(database: Database, requestId: string, userId: string): Promise<void> {
-    return database.transaction(async (transaction) => {
-        await lockAuthor(transaction, userId);
+    return runTransaction(database, async (transaction) => {
+        await lockUser(transaction, userId);
         const isOwnRequest = and(eq(designRequests.id, requestId), eq(designRequests.userId, userId));
         const { faceAnalysisId, doctorId } = requireRow(
             await transaction.select().from(designRequests).where(isOwnRequest),

@@ -4,11 +4,12 @@ import { prepareQuery } from "@/database/prepare-query";
 import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
 import { mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
-import { createPreparedKeyset, getKeysetParameters, type SortDirection } from "@/http/prepared-keyset";
+import { createPreparedKeyset, getKeysetParameters, type SortDirection } from "@/http/time-keyset";
 import type { Locale } from "@/locales/locale";
 import { users } from "@/modules/accounts/tables";
+import { publicUserColumns } from "@/modules/accounts/users";
 import { doctors } from "@/modules/catalog/tables";
-import { consultingDoctorColumns, patientColumns, toConsultingDoctor } from "../participant-columns";
+import { consultingDoctorColumns, toConsultingDoctor } from "../participant-columns";
 import { isParticipant } from "../participants";
 import type { Reader } from "../reader";
 import type { DesignRequest } from "../schemas";
@@ -17,7 +18,7 @@ import { conversations, designRequests } from "../tables";
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle derives the row type from the inferred builder type.
 function selectDesignRequests(database: Database, condition: SQL | undefined) {
     return database
-        .select({ request: designRequests, patient: patientColumns, doctor: consultingDoctorColumns })
+        .select({ request: designRequests, patient: publicUserColumns, doctor: consultingDoctorColumns })
         .from(designRequests)
         .innerJoin(conversations, eq(conversations.id, designRequests.conversationId))
         .innerJoin(users, eq(users.id, designRequests.userId))

@@ -1,9 +1,9 @@
 import { and, arrayContains, arrayOverlaps, asc, desc, eq, exists, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { ApiError } from "@/http/api-error";
+import { hasBlocked } from "@/modules/accounts/blocks";
 import { clinicDoctors, clinics, doctors, type Category } from "@/modules/catalog/tables";
 import { isClinicVisible, isDoctorVisible } from "@/modules/catalog/visibility";
-import { hasBlocked } from "../participants";
 import { conversations } from "../tables";
 
 /**

@@ -7,6 +7,7 @@ import { requireRow } from "@/database/rows";
 import { decodeCursor, mapPage, toPage } from "@/http/pagination";
 import { idSchema } from "@/http/schemas";
 import { users } from "@/modules/accounts/tables";
+import { publicUserColumns } from "@/modules/accounts/users";
 import { treatments } from "@/modules/catalog/tables";
 import { diaries, publishedDiaryEntries as entries } from "../tables";
 import { isDiaryPublished, isNotBlockedBy } from "../visibility";
@@ -49,9 +50,9 @@ const getEntriesQuery = prepareVariants(
                 lateral (select ${entries.id} from ${entries} where ${condition} order by ${entries.id} desc limit ${rowLimit}) as candidates
             order by days.day_index, candidates.id desc limit ${rowLimit})`;
         const { id, diaryId, dayNumber, title, text, photoKeys, createdAt } = entries;
-        const author = { id: users.id, nickname: users.nickname, avatarKey: users.avatarKey };
+
         return database
-            .select({ id, diaryId, dayNumber, title, text, photoKeys, createdAt, author })
+            .select({ id, diaryId, dayNumber, title, text, photoKeys, createdAt, author: publicUserColumns })
             .from(entries)
             .innerJoin(diaries, eq(diaries.id, diaryId))
             .innerJoin(users, eq(users.id, diaries.authorId))

@@ -1,3 +1,4 @@
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { createArticle, updateArticle } from "@/modules/articles/editing";
 import type { ArticleInput, EditableArticle } from "@/modules/articles/schemas";
@@ -9,7 +10,7 @@ export function saveArticle(
     { reviewerId, articleId, input }: { reviewerId: string; articleId?: string; input: ArticleInput },
 ): Promise<EditableArticle> {
     const edit = { input, editorId: reviewerId, now: clock.now() };
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const article = articleId
             ? await updateArticle(transaction, articleId, edit)
             : await createArticle(transaction, edit);

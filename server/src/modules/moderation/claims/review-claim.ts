@@ -1,3 +1,4 @@
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { approveClaim, lockClaim, rejectClaim, startClaimReview } from "@/modules/orders/claims/claim-decisions";
@@ -11,7 +12,7 @@ interface ClaimReview {
 }
 
 export function openClaim({ database, clock }: Dependencies, { reviewerId, claimId }: ClaimReview): Promise<void> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const { order } = await lockClaim(transaction, claimId);
         await assertNotOwnCase(transaction, reviewerId, order);
         await startClaimReview(transaction, claimId, clock.now());
@@ -23,7 +24,7 @@ export function decideClaim(
     { reviewerId, claimId }: ClaimReview,
     input: Decision,
 ): Promise<void> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const lockedClaim = await lockClaim(transaction, claimId);
         await assertNotOwnCase(transaction, reviewerId, lockedClaim.order);
         if (!isClaimOpen(lockedClaim.claim)) throw new ApiError("already_decided");

@@ -1,4 +1,5 @@
 import type { Transaction } from "@/database/client";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { lockDiary } from "@/modules/diaries/publication";
@@ -36,7 +37,7 @@ export function decideDiary(
     diaryId: string,
     input: DiaryDecision,
 ): Promise<void> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const now = clock.now();
         const diary = await lockDiary(transaction, diaryId);
         if (diary.authorId === reviewerId) throw new ApiError("own_case");

@@ -1,6 +1,7 @@
 import { and, eq } from "drizzle-orm";
 import type { Transaction } from "@/database/client";
 import { requireRow } from "@/database/rows";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { removeMessage, setMessageReviewerAccess } from "@/modules/consultations/reported-messages";
@@ -40,7 +41,7 @@ export function decideReport(
     reportId: string,
     { decision, reason = "" }: ReportDecision,
 ): Promise<void> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const now = clock.now();
         const report = requireRow(await transaction.select().from(reports).where(eq(reports.id, reportId)));
         if (reviewerId === report.targetAuthorId || reviewerId === report.reporterId) throw new ApiError("own_case");

@@ -1,9 +1,11 @@
 import { and, eq, inArray, isNull } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { requireRow } from "@/database/rows";
-import { createTimeKeyset, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { toPage, type Page, type PageQuery } from "@/http/pagination";
+import { createTimeKeyset } from "@/http/time-keyset";
 import type { PublicUser } from "@/modules/accounts/schemas";
 import { users } from "@/modules/accounts/tables";
+import { publicUserColumns } from "@/modules/accounts/users";
 import { messages } from "@/modules/consultations/tables";
 import { listPublishedEntries } from "@/modules/diaries/entries";
 import { diaryComments } from "@/modules/diaries/tables";
@@ -12,7 +14,7 @@ import { reports, type ReportRow } from "./tables";
 
 const reportColumns = {
     report: reports,
-    targetAuthor: { id: users.id, nickname: users.nickname, avatarKey: users.avatarKey },
+    targetAuthor: publicUserColumns,
 };
 
 /** Maps each report's id to its target's current content. A chat message is disclosed only while its report is open. */

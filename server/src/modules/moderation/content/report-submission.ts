@@ -1,6 +1,7 @@
 import { and, eq } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { requireRow } from "@/database/rows";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { getReadableMessage, setMessageReviewerAccess } from "@/modules/consultations/reported-messages";
@@ -38,7 +39,7 @@ export function createReport(
     reporterId: string,
     input: ReportInput,
 ): Promise<void> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const targetAuthorId = await getTargetAuthorId(transaction, reporterId, input);
         if (targetAuthorId === reporterId) throw new ApiError("cannot_report_own_content");
         await transaction

@@ -1,4 +1,5 @@
 import type { Database } from "@/database/client";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import type { NotificationKind } from "@/locales";
@@ -53,7 +54,7 @@ export function decideClinic(
     { database, clock }: Dependencies,
     { reviewerId, providerId, input }: ProviderDecisionRequest,
 ): Promise<void> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const clinic = await lockClinic(transaction, providerId);
         await assertNotOwnCase(transaction, reviewerId, { clinicId: clinic.id });
         const action = resolveVerificationAction(clinic, input);
@@ -76,7 +77,7 @@ export function decideDoctor(
     { database, clock }: Dependencies,
     { reviewerId, providerId, input }: ProviderDecisionRequest,
 ): Promise<void> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const doctor = await lockDoctor(transaction, providerId);
         await assertNotOwnCase(transaction, reviewerId, { userId: doctor.userId });
         const action = resolveVerificationAction(doctor, input);
@@ -102,7 +103,7 @@ export function decideIdentityChange(
     { database, clock }: Dependencies,
     { reviewerId, providerId, input }: ProviderDecisionRequest,
 ): Promise<void> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const doctor = await lockDoctor(transaction, providerId);
         await assertNotOwnCase(transaction, reviewerId, { userId: doctor.userId });
         const change = await findIdentityChange(transaction, doctor.id);
@@ -125,7 +126,7 @@ export function curateClinic(
     { database, clock }: Dependencies,
     { reviewerId, clinicId, curated }: { reviewerId: string; clinicId: string; curated: boolean },
 ): Promise<void> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const clinic = await lockClinic(transaction, clinicId);
         await assertNotOwnCase(transaction, reviewerId, { clinicId });
         if (clinic.curated === curated) return;

@@ -1,9 +1,7 @@
-import { z } from "@hono/zod-openapi";
 import { and, desc, eq, lt, or, sql, type SQL } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { createSearchQuery, matchSearchVector } from "@/database/search-vector";
-import { decodeCursor, toPage, type Page } from "@/http/pagination";
-import { idSchema } from "@/http/schemas";
+import { decodeIdCursor, toPage, type Page } from "@/http/pagination";
 import type { Locale } from "@/locales/locale";
 import { licenceNoSchema } from "@/modules/catalog/management/licences";
 import { clinics, doctors } from "@/modules/catalog/tables";
@@ -11,8 +9,6 @@ import { listReviewClinics, listReviewDoctors, type ProviderSelection } from "./
 import type { ProviderLookupQuery, ReviewProvider } from "./schemas";
 
 type ProviderTable = typeof clinics | typeof doctors;
-
-const idSortKeySchema = z.tuple([idSchema]);
 
 function matchNameOrLicence(table: ProviderTable, text: string): SQL {
     const searchQuery = createSearchQuery(text);
@@ -28,10 +24,11 @@ function selectMatches(
     table: ProviderTable,
     { query, verification, cursor, limit }: ProviderLookupQuery,
 ): ProviderSelection {
+    const cursorId = decodeIdCursor(cursor);
     const condition = and(
         query ? matchNameOrLicence(table, query) : undefined,
         verification && eq(table.verification, verification),
-        cursor ? lt(table.id, decodeCursor(cursor, idSortKeySchema)[0]) : undefined,
+        cursorId ? lt(table.id, cursorId) : undefined,
     );
     return { condition, orderBy: [desc(table.id)], limit: limit + 1 };
 }

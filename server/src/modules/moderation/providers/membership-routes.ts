@@ -1,4 +1,5 @@
 import { createRoute } from "@hono/zod-openapi";
+import { runTransaction } from "@/database/run-transaction";
 import { createRouter, describeJsonResponse, emptyResponse } from "@/http/router";
 import { idParameters } from "@/http/schemas";
 import { declareAccess, getViewer } from "@/modules/accounts/access";
@@ -64,7 +65,7 @@ for (const { role, path, getMembership } of MEMBERSHIP_SIDES) {
         async (context) => {
             const { database, clock } = context.var.dependencies;
             const membership = await getMembership(database, getViewer(context).id, context.req.valid("param").id);
-            await database.transaction((transaction) => endMembership(transaction, membership, role, clock.now()));
+            await runTransaction(database, (transaction) => endMembership(transaction, membership, role, clock.now()));
             return context.body(null, 204);
         },
     );

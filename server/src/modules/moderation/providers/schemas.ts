@@ -23,7 +23,7 @@ const providerFields = {
     verifiedAt: instantSchema.nullable().openapi({ description: "Set on a rejected provider that was revoked" }),
 };
 
-export const reviewClinicSchema = z
+const reviewClinicSchema = z
     .object({
         ...providerFields,
         type: z.literal("clinic"),
@@ -36,7 +36,7 @@ export const reviewClinicSchema = z
     })
     .openapi("ReviewClinic");
 
-export const reviewDoctorSchema = z
+const reviewDoctorSchema = z
     .object({
         ...providerFields,
         type: z.literal("doctor"),

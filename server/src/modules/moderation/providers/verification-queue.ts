@@ -1,7 +1,8 @@
 import { and, eq, type SQL } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
 import type { Database } from "@/database/client";
-import { createTimeKeyset, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { toPage, type Page, type PageQuery } from "@/http/pagination";
+import { createTimeKeyset } from "@/http/time-keyset";
 import type { Locale } from "@/locales/locale";
 import { doctorIdentityChanges } from "@/modules/catalog/management/tables";
 import { clinics, doctors } from "@/modules/catalog/tables";

@@ -3,10 +3,12 @@ import { and, eq } from "drizzle-orm";
 import type { Database, Transaction } from "@/database/client";
 import { localizeColumn } from "@/database/localized-column";
 import { getSingleRow, requireRow } from "@/database/rows";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
-import { createTimeKeyset, mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
 import { fenSchema, idSchema, instantSchema } from "@/http/schemas";
+import { createTimeKeyset } from "@/http/time-keyset";
 import type { Locale } from "@/locales/locale";
 import { users } from "@/modules/accounts/tables";
 import { orders, TRANSFER_TYPES, transfers, type TransferRow } from "@/modules/orders/tables";
@@ -78,7 +80,7 @@ async function lockFailedTransfer(
 }
 
 export function retryFailedTransfer({ database, clock }: Dependencies, review: TransferReview): Promise<void> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const { id, amount } = await lockFailedTransfer(transaction, review);
         await retryTransfer(transaction, id);
         await recordDecision(transaction, {
@@ -97,7 +99,7 @@ export function recordManualTransfer(
     review: TransferReview,
     reference: string,
 ): Promise<void> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const { id, amount } = await lockFailedTransfer(transaction, review);
         const now = clock.now();
         await completeTransfer(transaction, id, reference, now);

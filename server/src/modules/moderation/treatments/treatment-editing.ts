@@ -2,8 +2,9 @@ import { z } from "@hono/zod-openapi";
 import { asc, eq, gt } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { requireRow } from "@/database/rows";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
-import { decodeCursor, mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { decodeIdCursor, mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
 import { idSchema } from "@/http/schemas";
 import {
     createTreatment,
@@ -21,8 +22,6 @@ export const editableTreatmentSchema = z
 
 type EditableTreatment = z.infer<typeof editableTreatmentSchema>;
 
-const idSortKeySchema = z.tuple([idSchema]);
-
 function toEditableTreatment({ slug, searchVector, ...treatment }: TreatmentRow): EditableTreatment {
     return treatment;
 }
@@ -31,10 +30,11 @@ export async function listEditableTreatments(
     database: Database,
     { cursor, limit }: PageQuery,
 ): Promise<Page<EditableTreatment>> {
+    const cursorId = decodeIdCursor(cursor);
     const rows = await database
         .select()
         .from(treatments)
-        .where(cursor ? gt(treatments.id, decodeCursor(cursor, idSortKeySchema)[0]) : undefined)
+        .where(cursorId ? gt(treatments.id, cursorId) : undefined)
         .orderBy(asc(treatments.id))
         .limit(limit + 1);
     return mapPage(
@@ -54,7 +54,7 @@ export function addTreatment(
     reviewerId: string,
     input: TreatmentInput,
 ): Promise<EditableTreatment> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const treatment = await createTreatment(transaction, input, reviewerId);
         const subject = { subjectType: "treatment", subjectId: treatment.id } as const;
         await recordDecision(transaction, { reviewerId, ...subject, action: "create", createdAt: clock.now() });
@@ -67,7 +67,7 @@ export function editTreatment(
     { reviewerId, treatmentId }: { reviewerId: string; treatmentId: string },
     changes: Partial<TreatmentInput>,
 ): Promise<EditableTreatment> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const treatment = await updateTreatment(transaction, treatmentId, changes, reviewerId);
         const subject = { subjectType: "treatment", subjectId: treatment.id } as const;
         await recordDecision(transaction, { reviewerId, ...subject, action: "edit", createdAt: clock.now() });

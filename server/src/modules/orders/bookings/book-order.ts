@@ -1,8 +1,10 @@
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { notifyClinic } from "../order-notifications";
+import type { OwnOrder } from "../own-order";
 import { canChangeBooking } from "../rules";
-import { applyTransition, assertTransition, lockOrder, type OwnOrder } from "../transitions";
+import { applyTransition, assertTransition, lockOrder } from "../transitions";
 
 /** Requests `bookingAt` for a paid order, or reschedules a booked one. Repeating the current time changes nothing. */
 export async function bookOrder(
@@ -10,7 +12,7 @@ export async function bookOrder(
     { userId, orderId }: OwnOrder,
     bookingAt: Date,
 ): Promise<void> {
-    await database.transaction(async (transaction) => {
+    await runTransaction(database, async (transaction) => {
         const order = await lockOrder(transaction, orderId, { userId });
         const type = order.state === "booked" ? "booking_rescheduled" : "booking_requested";
         assertTransition(order, type);

@@ -1,5 +1,6 @@
 import { and, eq, inArray, isNull, lte, sql } from "drizzle-orm";
 import type { Transaction } from "@/database/client";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { addMilliseconds } from "@/utils/time";
@@ -9,7 +10,7 @@ import { sweepOrders } from "../sweep-orders";
 import { orders, type OrderRow } from "../tables";
 import { applyTransition, assertTransition, lockOrder, ORDER_TRANSITIONS } from "../transitions";
 import { REMINDER_LEAD_MS } from "./reminders";
-import { createInterval, listDoctorBookings } from "./schedule";
+import { createInterval, listBookedIntervals } from "./schedule";
 
 export interface BookingResponse {
     clinicId: string;
@@ -41,7 +42,7 @@ async function lockBookedOrder(
 async function assertDoctorFree(transaction: Transaction, order: BookedOrder): Promise<void> {
     if (!order.doctorId) return;
     await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`schedule:${order.doctorId}`}, 0))`);
-    const overlappingBookings = await listDoctorBookings(transaction, {
+    const overlappingBookings = await listBookedIntervals(transaction, {
         doctorId: order.doctorId,
         excludedOrderId: order.id,
         statuses: ["confirmed"],
@@ -52,7 +53,7 @@ async function assertDoctorFree(transaction: Transaction, order: BookedOrder): P
 
 /** Confirms a requested booking. Confirming it again changes nothing. */
 export function confirmBooking({ database, clock }: Dependencies, response: BookingResponse): Promise<OrderRow> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const order = await lockBookedOrder(transaction, response, "booking_confirmed");
         if (order.bookingStatus === "confirmed") return order;
         const now = clock.now();
@@ -86,7 +87,7 @@ async function endBooking(
 
 /** Declines a booking that the clinic has not confirmed. */
 export function declineBooking({ database, clock }: Dependencies, response: BookingResponse): Promise<OrderRow> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const order = await lockBookedOrder(transaction, response, "booking_declined");
         if (order.bookingStatus !== "requested") throw new ApiError("booking_outdated");
         return endBooking(transaction, order, "booking_declined", clock.now(), response.reason);
@@ -95,7 +96,7 @@ export function declineBooking({ database, clock }: Dependencies, response: Book
 
 /** Releases a requested or confirmed booking of an unredeemed order, at any time. */
 export function releaseBooking({ database, clock }: Dependencies, response: BookingResponse): Promise<OrderRow> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const order = await lockBookedOrder(transaction, response, "booking_released");
         return endBooking(transaction, order, "booking_released", clock.now(), response.reason);
     });

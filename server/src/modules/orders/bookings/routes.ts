@@ -1,8 +1,9 @@
 import { createRoute } from "@hono/zod-openapi";
 import { createRouter, describeJsonBody, describeJsonResponse } from "@/http/router";
 import { idParameters } from "@/http/schemas";
-import { declareAccess, getViewer } from "@/modules/accounts/access";
+import { declareAccess } from "@/modules/accounts/access";
 import { getOrder } from "../order-queries";
+import { getOwnOrder } from "../own-order";
 import { orderSchema } from "../schemas";
 import { bookOrder } from "./book-order";
 import { bookingInputSchema, bookingSlotsSchema } from "./schemas";
@@ -20,7 +21,7 @@ bookingRoutes.openapi(
         responses: describeJsonResponse(bookingSlotsSchema),
     }),
     async (context) => {
-        const ownOrder = { orderId: context.req.valid("param").id, userId: getViewer(context).id };
+        const ownOrder = getOwnOrder(context);
         return context.json({ days: await listBookingDays(context.var.dependencies, ownOrder) }, 200);
     },
 );
@@ -36,7 +37,7 @@ bookingRoutes.openapi(
     }),
     async (context) => {
         const { dependencies, locale } = context.var;
-        const ownOrder = { orderId: context.req.valid("param").id, userId: getViewer(context).id };
+        const ownOrder = getOwnOrder(context);
         await bookOrder(dependencies, ownOrder, context.req.valid("json").bookingAt);
         return context.json(await getOrder(dependencies, ownOrder, locale), 200);
     },

@@ -28,7 +28,7 @@ interface BookingFilter {
 }
 
 /** Returns the doctor's bookings, at any clinic, that overlap `within`. */
-export async function listDoctorBookings(
+export async function listBookedIntervals(
     database: Database,
     { doctorId, excludedOrderId, statuses, within }: BookingFilter,
 ): Promise<Interval[]> {

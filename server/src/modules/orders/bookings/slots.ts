@@ -10,9 +10,9 @@ import {
     parseBeijingTime,
     toBeijingCalendar,
 } from "@/utils/time";
+import type { OwnOrder } from "../own-order";
 import { BOOKING_STATUSES, orders } from "../tables";
-import type { OwnOrder } from "../transitions";
-import { createInterval, isOverlapping, listDoctorBookings, type Interval } from "./schedule";
+import { createInterval, isOverlapping, listBookedIntervals, type Interval } from "./schedule";
 import type { BookingDay } from "./schemas";
 
 const SUGGESTED_DAY_COUNT = 28;
@@ -53,7 +53,12 @@ export async function listBookingDays(
     const now = clock.now();
     const within = { start: now, end: addMilliseconds(now, SUGGESTED_DAY_COUNT * DAY_MS) };
     const bookings = doctorId
-        ? await listDoctorBookings(database, { doctorId, excludedOrderId: orderId, statuses: BOOKING_STATUSES, within })
+        ? await listBookedIntervals(database, {
+              doctorId,
+              excludedOrderId: orderId,
+              statuses: BOOKING_STATUSES,
+              within,
+          })
         : [];
 
     return Array.from({ length: SUGGESTED_DAY_COUNT }, (_, dayIndex) => {

@@ -2,7 +2,8 @@ import { and, eq, type SQL } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { localizeColumn } from "@/database/localized-column";
 import { requireRow } from "@/database/rows";
-import { createTimeKeyset, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { toPage, type Page, type PageQuery } from "@/http/pagination";
+import { createTimeKeyset, type SortDirection } from "@/http/time-keyset";
 import type { Locale } from "@/locales/locale";
 import { clinics, treatments } from "@/modules/catalog/tables";
 import { getReturnableAmount } from "../rules";
@@ -83,7 +84,7 @@ export async function getClaim(
 export async function listClaims(
     database: Database,
     locale: Locale,
-    { condition, direction, cursor, limit }: PageQuery & { condition: SQL; direction: "newest_first" | "oldest_first" },
+    { condition, direction, cursor, limit }: PageQuery & { condition: SQL; direction: SortDirection },
 ): Promise<Page<ClaimDetail>> {
     const keyset = createTimeKeyset([claims.createdAt, claims.id], direction, cursor);
     const selection = { condition: and(condition, keyset.condition), orderBy: keyset.orderBy, limit: limit + 1 };

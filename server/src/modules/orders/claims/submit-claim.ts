@@ -1,12 +1,11 @@
-import { getSingleRow } from "@/database/rows";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
-import { attachPhotos } from "@/modules/media/attachments";
 import { formatYuan } from "@/utils/money";
-import { findOpenClaim } from "../refunds/refunds";
 import { getCompensationDeadline, getReturnableAmount } from "../rules";
-import { claims, type OrderRow } from "../tables";
+import type { OrderRow } from "../tables";
 import { createOrderStateError, lockOrder } from "../transitions";
+import { findOpenClaim, insertClaim } from "./claim-records";
 import type { ClaimInput } from "./schemas";
 
 export function assertAmountReturnable(order: OrderRow, amount: number): void {
@@ -29,30 +28,19 @@ export function submitCompensationClaim(
     userId: string,
     input: ClaimInput,
 ): Promise<string> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const order = await lockOrder(transaction, input.orderId, { userId });
         const now = clock.now();
         assertCompensable(order, now);
         if (await findOpenClaim(transaction, order.id)) throw new ApiError("order_has_open_claim");
         assertAmountReturnable(order, input.amount);
 
-        const claim = getSingleRow(
-            await transaction
-                .insert(claims)
-                .values({
-                    ...input,
-                    type: "compensation",
-                    state: "submitted",
-                    requestedAmount: input.amount,
-                    createdAt: now,
-                })
-                .returning({ id: claims.id }),
-        );
-        await attachPhotos(transaction, {
-            photoKeys: input.photos,
-            uploaderId: userId,
-            owner: { type: "claim", id: claim.id },
-            access: { isReviewerReadable: true },
+        const claim = await insertClaim(transaction, order, {
+            ...input,
+            type: "compensation",
+            state: "submitted",
+            requestedAmount: input.amount,
+            createdAt: now,
         });
         return claim.id;
     });

@@ -1,9 +1,10 @@
-import { and, asc, desc, eq, sql, type SQL } from "drizzle-orm";
+import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { localizeColumn } from "@/database/localized-column";
 import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
-import { decodeCursor, mapPage, timeSortKeySchema, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
+import { createPreparedKeyset, getKeysetParameters, type SortDirection } from "@/http/time-keyset";
 import type { Locale } from "@/locales/locale";
 import { users } from "@/modules/accounts/tables";
 import { clinics, doctors } from "@/modules/catalog/tables";
@@ -15,7 +16,7 @@ interface ListDefinition {
     /** May hold placeholders, whose values are passed with each call. */
     condition: SQL | undefined;
     sortField: "bookingAt" | "paidAt";
-    direction: "oldest_first" | "newest_first";
+    direction: SortDirection;
 }
 
 type ListProviderOrders<Values> = (
@@ -75,22 +76,19 @@ export function defineProviderOrderList<Values extends object>({
     sortField,
     direction,
 }: ListDefinition): ListProviderOrders<Values> {
-    const [sortBy, operator] = direction === "oldest_first" ? [asc, sql`>`] : [desc, sql`<`];
-    const isAfterCursor = sql`(${orders[sortField]}, ${orders.id}) ${operator} (${sql.placeholder("cursorTime")}, ${sql.placeholder("cursorId")})`;
-    const getQuery = prepareVariants(name, (database, variant: { locale: Locale; hasCursor: boolean }, statementName) =>
-        selectProviderOrders(database, variant.locale)
-            .where(and(condition, variant.hasCursor ? isAfterCursor : undefined))
-            .orderBy(sortBy(orders[sortField]), sortBy(orders.id))
-            .limit(sql.placeholder("limit"))
+    const keyset = createPreparedKeyset([orders[sortField], orders.id], direction);
+    const getQuery = prepareVariants(name, (database, locale: Locale, statementName) =>
+        selectProviderOrders(database, locale)
+            .where(and(condition, keyset.condition))
+            .orderBy(...keyset.orderBy)
+            .limit(keyset.limit)
             .prepare(statementName),
     );
 
-    return async (database, values, { cursor, limit }, locale) => {
-        const [cursorTime, cursorId] = cursor ? decodeCursor(cursor, timeSortKeySchema) : [];
-        const query = getQuery(database, { locale, hasCursor: Boolean(cursor) });
-        const rows = await query.execute({ ...values, cursorTime, cursorId, limit: limit + 1 });
+    return async (database, values, page, locale) => {
+        const rows = await getQuery(database, locale).execute({ ...values, ...getKeysetParameters(direction, page) });
         return mapPage(
-            toPage(rows, limit, (row) => [row[sortField], row.id]),
+            toPage(rows, page.limit, (row) => [row[sortField], row.id]),
             toProviderOrder,
         );
     };

@@ -1,4 +1,5 @@
 import { and, count, eq, gt, isNotNull, notInArray, or, sql } from "drizzle-orm";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { clinics } from "@/modules/catalog/tables";
 import { isClinicVisible } from "@/modules/catalog/visibility";
@@ -10,7 +11,7 @@ const POPULARITY_WINDOW_MS = 90 * DAY_MS;
 
 /** Recounts paid orders. One that was refunded without a visit is excluded, since buying and refunding costs nothing. */
 export function rebuildTreatmentPopularity({ database, clock }: Dependencies): Promise<void> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         // Serializes concurrent rebuilds; readers keep seeing the previous rows until the commit.
         await transaction.execute(sql`lock table ${treatmentPopularity} in exclusive mode`);
         await transaction.delete(treatmentPopularity);

@@ -1,9 +1,10 @@
 import { createRoute } from "@hono/zod-openapi";
 import { createRouter, describeJsonBody, describeJsonResponse } from "@/http/router";
 import { idParameters } from "@/http/schemas";
-import { declareAccess, getViewer } from "@/modules/accounts/access";
+import { declareAccess } from "@/modules/accounts/access";
 import { cityQuerySchema } from "@/modules/catalog/schemas";
 import { getOrder } from "../order-queries";
+import { getOwnOrder } from "../own-order";
 import { orderSchema } from "../schemas";
 import { getPaidPrices } from "./paid-prices";
 import { saveFeedback } from "./save-feedback";
@@ -22,9 +23,9 @@ feedbackRoutes.openapi(
     }),
     async (context) => {
         const { dependencies, locale } = context.var;
-        const [userId, orderId] = [getViewer(context).id, context.req.valid("param").id];
-        await saveFeedback(dependencies, userId, orderId, context.req.valid("json"));
-        return context.json(await getOrder(dependencies, { orderId, userId }, locale), 200);
+        const ownOrder = getOwnOrder(context);
+        await saveFeedback(dependencies, ownOrder, context.req.valid("json"));
+        return context.json(await getOrder(dependencies, ownOrder, locale), 200);
     },
 );
 

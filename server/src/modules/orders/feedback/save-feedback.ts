@@ -1,10 +1,12 @@
 import { and, eq, isNotNull, or } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { listOperatorUserIds } from "@/modules/catalog/staff";
 import { clinicDoctors, doctors } from "@/modules/catalog/tables";
 import { formatYuan } from "@/utils/money";
+import type { OwnOrder } from "../own-order";
 import type { OrderRow } from "../tables";
 import { lockOrder } from "../transitions";
 import type { FeedbackInput } from "./schemas";
@@ -42,11 +44,10 @@ async function isClinicStaff(database: Database, userId: string, order: OrderRow
 /** Stores the buyer's answer for a redeemed order, replacing any earlier one. A later refund does not affect it. */
 export function saveFeedback(
     { database, clock }: Dependencies,
-    userId: string,
-    orderId: string,
+    { userId, orderId }: OwnOrder,
     { rating, finalPrice = null, doctorMatched = null }: FeedbackInput,
 ): Promise<void> {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
         const order = await lockOrder(transaction, orderId, { userId });
         if (!order.redeemedAt) throw new ApiError("feedback_before_visit");
         if (await isClinicStaff(transaction, userId, order)) throw new ApiError("feedback_own_clinic");

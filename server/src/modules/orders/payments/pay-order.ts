@@ -9,9 +9,10 @@ import { toLocalizedText } from "@/locales/locale";
 import { clinics, listings } from "@/modules/catalog/tables";
 import { isListingVisible } from "@/modules/catalog/visibility";
 import { cancelOrderIfExpired } from "../cancellation";
+import type { OwnOrder } from "../own-order";
 import { getOnlineAmount, getPaymentDeadline } from "../rules";
 import { orders } from "../tables";
-import { createOrderStateError, type OwnOrder } from "../transitions";
+import { createOrderStateError } from "../transitions";
 import { settleCharge, type PaymentKey } from "./settlement";
 
 const { placeholder } = sql;

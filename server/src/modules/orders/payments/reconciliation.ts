@@ -3,9 +3,9 @@ import type { Dependencies } from "@/dependencies";
 import { enqueueJob, type Job } from "@/jobs/job";
 import { addMilliseconds, SECOND_MS } from "@/utils/time";
 import { cancelOrderIfExpired } from "../cancellation";
+import type { OwnOrder } from "../own-order";
 import { PAYMENT_WINDOW_MS } from "../rules";
 import { orders, payments, type PaymentRow } from "../tables";
-import type { OwnOrder } from "../transitions";
 import { settleCharge } from "./settlement";
 
 /** Exceeds the gateway timeout, so that a payment whose request is still in progress is skipped. */

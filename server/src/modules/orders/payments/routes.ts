@@ -1,8 +1,9 @@
 import { createRoute } from "@hono/zod-openapi";
 import { createRouter, describeJsonResponse } from "@/http/router";
 import { idParameters } from "@/http/schemas";
-import { declareAccess, getViewer } from "@/modules/accounts/access";
+import { declareAccess } from "@/modules/accounts/access";
 import { getOrder } from "../order-queries";
+import { getOwnOrder } from "../own-order";
 import { orderSchema } from "../schemas";
 import { payOrder } from "./pay-order";
 import { reconcileOwnOrder } from "./reconciliation";
@@ -23,7 +24,7 @@ paymentRoutes.openapi(
     }),
     async (context) => {
         const { dependencies, locale } = context.var;
-        const ownOrder = { orderId: context.req.valid("param").id, userId: getViewer(context).id };
+        const ownOrder = getOwnOrder(context);
         await payOrder(dependencies, ownOrder);
         return context.json(await getOrder(dependencies, ownOrder, locale), 200);
     },
@@ -40,7 +41,7 @@ paymentRoutes.openapi(
     }),
     async (context) => {
         const { dependencies, locale } = context.var;
-        const ownOrder = { orderId: context.req.valid("param").id, userId: getViewer(context).id };
+        const ownOrder = getOwnOrder(context);
         await reconcileOwnOrder(dependencies, ownOrder);
         return context.json(await getOrder(dependencies, ownOrder, locale), 200);
     },

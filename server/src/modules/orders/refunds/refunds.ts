@@ -1,23 +1,16 @@
-import { and, eq, inArray } from "drizzle-orm";
-import type { Database, Transaction } from "@/database/client";
-import { getSingleRow } from "@/database/rows";
+import { eq } from "drizzle-orm";
+import type { Transaction } from "@/database/client";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
-import { attachPhotos } from "@/modules/media/attachments";
+import { findOpenClaim, insertClaim } from "../claims/claim-records";
 import { notifyClinic } from "../order-notifications";
-import { getRefundMode, getReturnableAmount, OPEN_CLAIM_STATES } from "../rules";
+import type { OwnOrder } from "../own-order";
+import { getRefundMode, getReturnableAmount } from "../rules";
 import type { RefundInput } from "../schemas";
-import { claims, insurancePolicies, type ClaimRow, type OrderRow } from "../tables";
+import { claims, insurancePolicies, type OrderRow } from "../tables";
 import { createTransfer } from "../transfers/transfers";
-import { applyTransition, assertTransition, lockOrder, type OwnOrder } from "../transitions";
-
-export async function findOpenClaim(database: Database, orderId: string): Promise<ClaimRow | undefined> {
-    const [claim] = await database
-        .select()
-        .from(claims)
-        .where(and(eq(claims.orderId, orderId), inArray(claims.state, OPEN_CLAIM_STATES)));
-    return claim;
-}
+import { applyTransition, assertTransition, lockOrder } from "../transitions";
 
 /**
  * Sets the locked `order` to `refunded`, voids its policy, approves its open refund claim and transfers all that
@@ -41,40 +34,34 @@ export async function refundInFull(transaction: Transaction, order: OrderRow, no
     return { ...refundedOrder, refunded: order.refunded + amount };
 }
 
-/** Refunds the locked `order` at once, or opens a refund claim for review and returns it. */
+/** Refunds the locked `order` at once, or opens a refund claim for review. */
 export async function applyRefundRule(
     transaction: Transaction,
     order: OrderRow,
     input: RefundInput,
     now: Date,
-): Promise<ClaimRow | undefined> {
+): Promise<void> {
     const hasOpenClaim = (await findOpenClaim(transaction, order.id)) !== undefined;
     const refundMode = getRefundMode(order, hasOpenClaim, now);
     if (refundMode === "instant") {
         await refundInFull(transaction, order, now);
-        return undefined;
+        return;
     }
     assertTransition(order, "refund_requested");
     if (refundMode === "unavailable") throw new ApiError(hasOpenClaim ? "refund_claim_open" : "nothing_to_refund");
 
     await applyTransition(transaction, order, "refund_requested", now);
     const amount = getReturnableAmount(order);
-    return getSingleRow(
-        await transaction
-            .insert(claims)
-            .values({
-                ...input,
-                reason: input.reason || "other",
-                orderId: order.id,
-                type: "refund",
-                state: "reviewing",
-                requestedAmount: amount,
-                amount,
-                reviewingAt: now,
-                createdAt: now,
-            })
-            .returning(),
-    );
+    await insertClaim(transaction, order, {
+        ...input,
+        reason: input.reason || "other",
+        type: "refund",
+        state: "reviewing",
+        requestedAmount: amount,
+        amount,
+        reviewingAt: now,
+        createdAt: now,
+    });
 }
 
 export async function requestRefund(
@@ -82,15 +69,8 @@ export async function requestRefund(
     { userId, orderId }: OwnOrder,
     input: RefundInput,
 ): Promise<void> {
-    await database.transaction(async (transaction) => {
+    await runTransaction(database, async (transaction) => {
         const order = await lockOrder(transaction, orderId, { userId });
-        const claim = await applyRefundRule(transaction, order, input, clock.now());
-        if (!claim) return;
-        await attachPhotos(transaction, {
-            photoKeys: claim.photos,
-            uploaderId: userId,
-            owner: { type: "claim", id: claim.id },
-            access: { isReviewerReadable: true },
-        });
+        await applyRefundRule(transaction, order, input, clock.now());
     });
 }

@@ -1,6 +1,7 @@
 import { and, eq, lte, ne, sql } from "drizzle-orm";
 import type { Database, Transaction } from "@/database/client";
 import { getSingleRow, requireRow } from "@/database/rows";
+import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { enqueueJob, type Job } from "@/jobs/job";
 import { addMilliseconds, MINUTE_MS } from "@/utils/time";
@@ -55,7 +56,7 @@ export const sendTransferJob: Job<{ transferId: string }> = {
             amount,
         });
         if (result.status === "succeeded") {
-            await database.transaction((transaction) =>
+            await runTransaction(database, (transaction) =>
                 completeTransfer(transaction, transferId, result.reference, clock.now()),
             );
             return;

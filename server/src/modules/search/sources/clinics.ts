@@ -1,16 +1,17 @@
 import { eq, sql, type SQL } from "drizzle-orm";
+import { buildExists } from "@/database/exists";
 import { prepareVariants } from "@/database/prepare-variants";
 import { clinicListingClauses, selectClinicSummaries, toClinicSummary } from "@/modules/catalog/clinic-summary";
 import { clinics } from "@/modules/catalog/tables";
 import { isClinicVisible } from "@/modules/catalog/visibility";
 import { buildMatchCondition } from "../match-condition";
-import { buildListingFilters, buildOfferMatch, hasAnyRow } from "../offer-conditions";
+import { buildListingFilters, buildOfferMatch } from "../offer-conditions";
 import { placeholders, type SearchSource, type SearchVariant } from "../source";
 
 const orderBy = sql`${clinics.rating} desc, ${clinics.id} desc`;
 
 function hasOffer(listingCondition: SQL): SQL {
-    return hasAnyRow(sql`${clinicListingClauses} and (${listingCondition}) is true`);
+    return buildExists(sql`${clinicListingClauses} and (${listingCondition}) is true`);
 }
 
 const getQuery = prepareVariants("search_clinics", (database, variant: SearchVariant, statementName) => {

@@ -1,22 +1,23 @@
 import { asc, eq, gt, sql, type SQL } from "drizzle-orm";
+import { buildExists } from "@/database/exists";
 import { prepareVariants } from "@/database/prepare-variants";
 import { clinicListingClauses } from "@/modules/catalog/clinic-summary";
 import { doctorClinicClauses, selectDoctorSummaries } from "@/modules/catalog/doctor-summary";
 import { clinics, doctors, listings } from "@/modules/catalog/tables";
 import { isDoctorVisible } from "@/modules/catalog/visibility";
 import { buildMatchCondition } from "../match-condition";
-import { buildListingFilters, buildOfferMatch, hasAnyRow } from "../offer-conditions";
+import { buildListingFilters, buildOfferMatch } from "../offer-conditions";
 import { placeholders, type SearchSource, type SearchVariant } from "../source";
 
 const orderBy = asc(doctors.id);
 
-const practisesInCity = hasAnyRow(sql`${doctorClinicClauses} and ${eq(clinics.cityCode, placeholders.cityCode)}`);
+const practisesInCity = buildExists(sql`${doctorClinicClauses} and ${eq(clinics.cityCode, placeholders.cityCode)}`);
 
 function hasOffer(listingCondition: SQL): SQL {
-    const isOfferedAtClinic = hasAnyRow(
+    const isOfferedAtClinic = buildExists(
         sql`${clinicListingClauses} and ${doctors.id} = any(${listings.doctorIds}) and (${listingCondition}) is true`,
     );
-    return hasAnyRow(sql`${doctorClinicClauses} and ${isOfferedAtClinic}`);
+    return buildExists(sql`${doctorClinicClauses} and ${isOfferedAtClinic}`);
 }
 
 const getQuery = prepareVariants("search_doctors", (database, variant: SearchVariant, statementName) => {

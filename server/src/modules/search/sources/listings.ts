@@ -1,15 +1,16 @@
 import { asc, eq, gt, sql } from "drizzle-orm";
+import { buildExists } from "@/database/exists";
 import { prepareVariants } from "@/database/prepare-variants";
 import { selectListings, toListing } from "@/modules/catalog/listing-summary";
 import { clinics, listings } from "@/modules/catalog/tables";
 import { isListingVisible } from "@/modules/catalog/visibility";
 import { buildMatchCondition } from "../match-condition";
-import { buildListingFilters, hasAnyRow } from "../offer-conditions";
+import { buildListingFilters } from "../offer-conditions";
 import { placeholders, type SearchSource, type SearchVariant } from "../source";
 
 const orderBy = asc(listings.id);
 
-const isVisible = hasAnyRow(sql`from ${clinics} where ${clinics.id} = ${listings.clinicId} and ${isListingVisible}`);
+const isVisible = buildExists(sql`from ${clinics} where ${clinics.id} = ${listings.clinicId} and ${isListingVisible}`);
 
 const getQuery = prepareVariants("search_listings", (database, variant: SearchVariant, statementName) => {
     const specification = {

@@ -1,16 +1,17 @@
 import { asc, eq, gt, sql } from "drizzle-orm";
+import { buildExists } from "@/database/exists";
 import { prepareVariants } from "@/database/prepare-variants";
 import { listings, treatments } from "@/modules/catalog/tables";
 import { buildOfferClauses, selectTreatmentSummaries, toTreatmentSummary } from "@/modules/catalog/treatment-summary";
 import { buildMatchCondition } from "../match-condition";
-import { hasAnyRow, isInPriceRange } from "../offer-conditions";
+import { isInPriceRange } from "../offer-conditions";
 import { placeholders, type SearchSource, type SearchVariant } from "../source";
 
 const orderBy = asc(treatments.id);
 
 const getQuery = prepareVariants("search_treatments", (database, variant: SearchVariant, statementName) => {
     const offerCity = variant.hasCity ? sql.placeholder("cityCode") : undefined;
-    const hasOfferInRange = hasAnyRow(sql`${buildOfferClauses(offerCity)} and ${isInPriceRange(listings.priceCny)}`);
+    const hasOfferInRange = buildExists(sql`${buildOfferClauses(offerCity)} and ${isInPriceRange(listings.priceCny)}`);
     const specification = {
         table: treatments,
         orderBy,

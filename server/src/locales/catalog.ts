@@ -1,3 +1,0 @@
-import type { ErrorDefinitions } from "./definitions";
-
-export const catalogErrors = {} satisfies ErrorDefinitions;
