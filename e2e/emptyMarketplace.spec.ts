@@ -42,6 +42,7 @@ async function submitWithLicencePhoto(page: Page) {
         page.waitForResponse((response) => response.url().endsWith("/media") && response.status() === 200),
         pickFromLibrary(libraryButton, getArtworkPath("article-safety-checklist.webp")),
     ]);
+    await expect(page.getByRole("dialog")).toBeHidden();
     await clickButton(page, "Submit for review");
     await expect(page.getByRole("heading", { name: "In review" })).toBeVisible();
 }
@@ -52,6 +53,7 @@ async function applyForClinic(page: Page) {
     await clickButton(page, "City: Choose");
     await waitForSheet(page);
     await page.getByRole("radio", { name: /Shanghai/ }).click();
+    await expect(page.getByRole("dialog")).toBeHidden();
     await fillFields(page, {
         "Name on the licence": CLINIC_NAME,
         "Licence number": "pdy90017-x31010417d1542",
@@ -93,6 +95,7 @@ async function createListing(page: Page) {
     await clickButton(page, "Treatment: Choose");
     await waitForSheet(page);
     await page.getByRole("radio", { name: /Double eyelid surgery/ }).click();
+    await expect(page.getByRole("dialog")).toBeHidden();
     await fillFields(page, {
         "Listing title": LISTING_TITLE,
         "What the price includes": "Local anaesthetic and two follow-up visits",
