@@ -1,8 +1,9 @@
-import type { Route } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 import { screenCases } from "./screens";
 import { expect, test } from "./support/fixtures";
 import { resolveScreenCase, waitUntilSettled } from "./support/screens";
 
+const SKELETON_TIMEOUT_MS = 2000;
 const SERVER_ERROR = { code: "internal_error", message: "Something went wrong on our side. Please try again." };
 
 const isHealthCheck = (route: Route) => route.request().url().endsWith("/health");
@@ -17,7 +18,16 @@ const API_BEHAVIOURS = {
     offline: (route: Route) => route.abort("internetdisconnected"),
 };
 
-for (const screenCase of screenCases.filter(({ prepare, login }) => !prepare && login !== "new")) {
+/** A screen that renders without data has no skeleton, and is captured as it is. */
+async function waitForSkeleton(page: Page) {
+    await expect(page.getByRole("main").first()).toBeVisible();
+    const skeleton = page.getByRole("progressbar").first();
+    await skeleton.waitFor({ timeout: SKELETON_TIMEOUT_MS }).catch(() => waitUntilSettled(page));
+}
+
+for (const screenCase of screenCases.filter(
+    ({ prepare, login, skipsStates }) => !prepare && login !== "new" && !skipsStates,
+)) {
     for (const [state, handleRoute] of Object.entries(API_BEHAVIOURS)) {
         test(`${screenCase.name} ${state}`, async ({ api, openApp }) => {
             const { account, path } = await resolveScreenCase(screenCase, api);
@@ -25,7 +35,7 @@ for (const screenCase of screenCases.filter(({ prepare, login }) => !prepare && 
                 account,
                 beforeLoad: (page) => page.route(`${api.url}/**`, handleRoute),
             });
-            await (state === "loading" ? expect(page.getByRole("main").first()).toBeVisible() : waitUntilSettled(page));
+            await (state === "loading" ? waitForSkeleton(page) : waitUntilSettled(page));
             await page.screenshot({ path: `screenshots/${state}/${screenCase.name}.png`, scale: "css" });
         });
     }

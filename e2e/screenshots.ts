@@ -12,7 +12,8 @@ for (const screenCase of screenCases) {
 
         async function captureVariant(variant: string) {
             await waitUntilSettled(page);
-            await page.screenshot({ path: `screenshots/${variant}/${screenCase.name}.png` });
+            const scale = variant === "tall" || variant === "narrow" ? "css" : "device";
+            await page.screenshot({ path: `screenshots/${variant}/${screenCase.name}.png`, scale });
         }
 
         await captureVariant(isChinese ? "chinese" : "light");

@@ -2,7 +2,7 @@ import { createPhoneNumber } from "../support/api";
 import type { ScreenCase } from "../support/screens";
 
 export const accountScreens: ScreenCase[] = [
-    { name: "sign-in", path: "/sign-in" },
+    { name: "sign-in", skipsStates: true, isMain: true, path: "/sign-in" },
     {
         name: "sign-in-code",
         path: "/sign-in",
@@ -12,16 +12,16 @@ export const accountScreens: ScreenCase[] = [
             await page.getByRole("textbox", { name: text("Sign-in code", "验证码") }).fill("4827");
         },
     },
-    { name: "profile", login: "consumer", path: "/profile" },
-    { name: "profile-clinic", login: "clinic", path: "/profile" },
-    { name: "profile-signed-out", path: "/profile" },
-    { name: "edit-account", login: "consumer", path: "/account" },
+    { name: "profile", isMain: true, login: "consumer", path: "/profile" },
+    { name: "profile-clinic", skipsStates: true, login: "clinic", path: "/profile" },
+    { name: "profile-signed-out", skipsStates: true, path: "/profile" },
+    { name: "edit-account", skipsStates: true, login: "consumer", path: "/account" },
     { name: "delete-account", login: "consumer", path: "/account/deletion" },
-    { name: "notifications", login: "consumer", path: "/notifications" },
+    { name: "notifications", isMain: true, login: "consumer", path: "/notifications" },
     { name: "notifications-empty", login: "new", path: "/notifications" },
-    { name: "notifications-signed-out", path: "/notifications" },
+    { name: "notifications-signed-out", skipsStates: true, path: "/notifications" },
     { name: "blocked-users-empty", login: "new", path: "/blocked-users" },
-    { name: "language", path: "/language" },
-    { name: "privacy", login: "consumer", path: "/privacy" },
-    { name: "about", path: "/about" },
+    { name: "language", skipsStates: true, path: "/language" },
+    { name: "privacy", skipsStates: true, login: "consumer", path: "/privacy" },
+    { name: "about", skipsStates: true, path: "/about" },
 ];

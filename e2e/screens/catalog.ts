@@ -26,10 +26,10 @@ const treatmentPath = createDetailPath("treatments", "Double eyelid");
 const clinicPath = createDetailPath("clinics", "Lanting");
 
 export const catalogScreens: ScreenCase[] = [
-    { name: "home", path: "/home" },
+    { name: "home", isMain: true, path: "/home" },
     { name: "home-empty-city", path: "/home", prepare: moveToEmptyCity },
     { name: "treatment-list", path: "/treatments" },
-    { name: "treatment-detail", path: treatmentPath },
+    { name: "treatment-detail", isMain: true, path: treatmentPath },
     { name: "treatment-detail-empty-city", path: treatmentPath, prepare: moveToEmptyCity },
     {
         name: "offer-list",
@@ -45,8 +45,8 @@ export const catalogScreens: ScreenCase[] = [
     },
     { name: "clinic-list", path: "/clinics" },
     { name: "clinic-list-empty-city", path: "/clinics", prepare: moveToEmptyCity },
-    { name: "clinic-detail", path: clinicPath },
-    { name: "clinic-detail-low-match-rates", path: createDetailPath("clinics", "Xinglan") },
+    { name: "clinic-detail", isMain: true, path: clinicPath },
+    { name: "clinic-detail-low-match-rates", skipsStates: true, path: createDetailPath("clinics", "Xinglan") },
     {
         name: "clinic-detail-consult",
         path: clinicPath,
@@ -57,6 +57,6 @@ export const catalogScreens: ScreenCase[] = [
         path: clinicPath,
         prepare: (page, text) => page.getByText(text("Opening hours", "营业时间")).scrollIntoViewIfNeeded(),
     },
-    { name: "doctor-detail", path: createDetailPath("doctors", "Shen") },
+    { name: "doctor-detail", isMain: true, path: createDetailPath("doctors", "Shen") },
     { name: "eye-specialists", path: "/eye-specialists" },
 ];

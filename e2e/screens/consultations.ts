@@ -10,10 +10,10 @@ const patientChatPath: ScreenCase["path"] = ({ account }) => getChatPath(account
 const doctorChatPath: ScreenCase["path"] = ({ account }) => getChatPath(account, "/doctor/conversations", 0);
 
 export const consultationScreens: ScreenCase[] = [
-    { name: "messages", login: "consumer", path: "/messages" },
+    { name: "messages", isMain: true, login: "consumer", path: "/messages" },
     { name: "messages-empty", login: "new", path: "/messages" },
-    { name: "messages-signed-out", path: "/messages" },
-    { name: "chat", login: "consumer", path: patientChatPath },
+    { name: "messages-signed-out", skipsStates: true, path: "/messages" },
+    { name: "chat", isMain: true, login: "consumer", path: patientChatPath },
     {
         name: "chat-empty",
         login: "new",
@@ -39,7 +39,7 @@ export const consultationScreens: ScreenCase[] = [
             await page.getByText(text("Not sent", "发送失败")).waitFor();
         },
     },
-    { name: "chat-doctor", login: "doctor", path: doctorChatPath },
+    { name: "chat-doctor", skipsStates: true, login: "doctor", path: doctorChatPath },
     {
         name: "chat-treatment-picker",
         login: "doctor",
@@ -49,7 +49,7 @@ export const consultationScreens: ScreenCase[] = [
     },
     { name: "design-channel", path: "/design" },
     { name: "design-article", path: async ({ api }) => `/articles/${(await api.get("/articles")).items[0].id}` },
-    { name: "design-request-form", login: "consumer", path: "/design/requests/new" },
+    { name: "design-request-form", isMain: true, login: "consumer", path: "/design/requests/new" },
     { name: "design-requests", login: "consumer", path: "/design/requests" },
     { name: "design-requests-empty", login: "new", path: "/design/requests" },
     { name: "doctor-inbox", login: "doctor", path: "/doctor/inbox" },

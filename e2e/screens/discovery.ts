@@ -1,7 +1,5 @@
 import type { Page } from "@playwright/test";
-import type { ScreenCase } from "../support/screens";
-
-type SelectText = Parameters<NonNullable<ScreenCase["prepare"]>>[1];
+import type { ScreenCase, SelectText } from "../support/screens";
 
 const EYELID_SEARCH_PATH = "/search?query=double%20eyelid";
 
@@ -42,7 +40,7 @@ export const discoveryScreens: ScreenCase[] = [
             return "/search";
         },
     },
-    { name: "search-results", path: `${EYELID_SEARCH_PATH}&category=eye` },
+    { name: "search-results", isMain: true, path: `${EYELID_SEARCH_PATH}&category=eye` },
     {
         name: "search-offers",
         path: EYELID_SEARCH_PATH,
@@ -58,7 +56,7 @@ export const discoveryScreens: ScreenCase[] = [
         path: `${EYELID_SEARCH_PATH}&category=eye`,
         prepare: (page) => page.getByRole("button", { name: /^(Filters|筛选)/ }).click(),
     },
-    { name: "search-empty", path: "/search?query=zzzz" },
+    { name: "search-empty", skipsStates: true, path: "/search?query=zzzz" },
     {
         name: "compare",
         path: "/search?query=incisional",
@@ -69,7 +67,7 @@ export const discoveryScreens: ScreenCase[] = [
         path: EYELID_SEARCH_PATH,
         prepare: (page, text) => openCompare(page, text, text("Clinics", "机构"), [0, 4]),
     },
-    { name: "compare-empty", path: "/compare" },
+    { name: "compare-empty", skipsStates: true, path: "/compare" },
     {
         name: "favourites",
         login: "new",

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import type { Account, Api } from "../support/api";
-import type { ScreenCase } from "../support/screens";
+import type { ScreenCase, SelectText } from "../support/screens";
 
 async function getRedeemedOrderPath(account: Account) {
     const { items } = await account.get("/orders?state=redeemed");
@@ -12,7 +12,7 @@ async function getRecoveryPath({ api }: { api: Api }) {
     return `/recovery?treatmentId=${items[0].id}`;
 }
 
-async function reportOvercharge(page: Page, text: (english: string, chinese: string) => string) {
+async function reportOvercharge(page: Page, text: SelectText) {
     await page.getByRole("radio", { name: text("2 stars", "2 星") }).click();
     await page.getByRole("radio", { name: text("A different amount", "其他金额") }).click();
     await page.getByLabel(text("Total paid", "实付总额")).fill("3800");
@@ -42,5 +42,9 @@ export const evidenceScreens: ScreenCase[] = [
     },
     { name: "recovery-treatments", path: "/recovery" },
     { name: "recovery-by-day", path: getRecoveryPath },
-    { name: "recovery-empty", path: async (context) => `${await getRecoveryPath(context)}&dayNumber=400` },
+    {
+        name: "recovery-empty",
+        skipsStates: true,
+        path: async (context) => `${await getRecoveryPath(context)}&dayNumber=400`,
+    },
 ];

@@ -2,9 +2,7 @@ import type { Page } from "@playwright/test";
 import { getArtworkPath } from "../support/api";
 import { createFaceAnalysis, createTwoFacePhoto, PORTRAIT_FILE_NAME } from "../support/faceAnalyses";
 import { pickFromLibrary } from "../support/photoLibrary";
-import type { ScreenCase } from "../support/screens";
-
-type SelectText = (english: string, chinese: string) => string;
+import type { ScreenCase, SelectText } from "../support/screens";
 
 async function agreeAndPick(page: Page, text: SelectText, files: Parameters<typeof pickFromLibrary>[1]) {
     await page.getByRole("checkbox").click();
@@ -47,7 +45,7 @@ export const faceScreens: ScreenCase[] = [
             await page.getByRole("alert").waitFor();
         },
     },
-    { name: "face-result", login: "secondConsumer", path: resultPath },
+    { name: "face-result", isMain: true, login: "secondConsumer", path: resultPath },
     {
         name: "face-result-method",
         login: "new",

@@ -11,29 +11,30 @@ const getBookingPath: PathResolver = async ({ api, account }) =>
 function createOrderCase(name: string, state: string): ScreenCase {
     return {
         name,
+        skipsStates: true,
         login: "consumer",
         path: async ({ account }) => `/orders/${(await account.get(`/orders?state=${state}`)).items.at(-1).id}`,
     };
 }
 
 export const orderScreens: ScreenCase[] = [
-    { name: "checkout", login: "consumer", path: getCheckoutPath },
+    { name: "checkout", isMain: true, login: "consumer", path: getCheckoutPath },
     {
         name: "checkout-risks",
         login: "consumer",
         path: getCheckoutPath,
         prepare: (page, text) => page.getByRole("button", { name: text("Pay deposit", "支付定金") }).click(),
     },
-    { name: "orders", login: "consumer", path: "/orders" },
+    { name: "orders", isMain: true, login: "consumer", path: "/orders" },
     { name: "orders-empty", login: "new", path: "/orders" },
-    { name: "orders-signed-out", path: "/orders" },
+    { name: "orders-signed-out", skipsStates: true, path: "/orders" },
     {
         name: "order-unpaid",
         login: "new",
         path: async ({ api, account }) => `/orders/${(await createUnpaidOrder(api, account)).id}`,
     },
     createOrderCase("order-paid", "paid"),
-    createOrderCase("order-booked", "booked"),
+    { ...createOrderCase("order-booked", "booked"), isMain: true, skipsStates: false },
     createOrderCase("order-redeemed", "redeemed"),
     createOrderCase("order-refund-requested", "refund_requested"),
     createOrderCase("order-refunded", "refunded"),

@@ -1,5 +1,6 @@
 import { test as base, expect, type BrowserContext, type Page } from "@playwright/test";
 import { createApi, type Account, type Api } from "./api";
+import { trackPhotoRequests } from "./photoRequests";
 import { startApiServer, startPreviewServer } from "./servers";
 
 export { expect };
@@ -58,6 +59,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
             contexts.push(context);
 
             const page = await context.newPage();
+            trackPhotoRequests(page);
             page.on("dialog", (dialog) => dialog.accept());
             page.on("pageerror", (error) => consoleProblems.push(error.stack ?? error.message));
             page.on("console", (message) => {

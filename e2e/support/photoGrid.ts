@@ -1,8 +1,7 @@
 import type { Page } from "@playwright/test";
 import { getArtworkPath } from "./api";
 import { pickFromLibrary } from "./photoLibrary";
-
-type SelectText = (english: string, chinese: string) => string;
+import type { SelectText } from "./screens";
 
 export const DIARY_PHOTO_PATHS = ["diary-eye-a-before.webp", "diary-eye-a-day-30.webp"].map(getArtworkPath);
 

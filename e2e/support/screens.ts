@@ -1,17 +1,23 @@
 import type { Page } from "@playwright/test";
 import type { Account, Api, TestLogin } from "./api";
 import { expect } from "./fixtures";
+import { hasPendingPhotoRequests } from "./photoRequests";
+
+/** Selects the label in the current language. */
+export type SelectText = (english: string, chinese: string) => string;
 
 /** A screen, or one state of it, that `npm run screenshots` captures. */
 export interface ScreenCase {
     name: string;
     /** A main screen, which the end-to-end tests also scan for accessibility. */
     isMain?: boolean;
+    /** Omits the loading, error and offline pictures: the screen loads nothing, or another case captures them. */
+    skipsStates?: boolean;
     /** A test login, or "new" for a consumer without data. Omit for a guest. */
     login?: TestLogin | "new";
     path: string | ((context: { api: Api; account: Account }) => Promise<string>);
-    /** Reaches the state through the UI. `text` selects the label in the current language. */
-    prepare?: (page: Page, text: (english: string, chinese: string) => string) => Promise<void>;
+    /** Reaches the state through the UI. */
+    prepare?: (page: Page, text: SelectText) => Promise<void>;
 }
 
 export async function resolveScreenCase({ login, path }: ScreenCase, api: Api) {
@@ -32,11 +38,11 @@ export async function waitUntilSettled(page: Page) {
                     const isLoading = [...document.images].some((image) => image.loading !== "lazy" && !image.complete);
                     return isLoading ? "" : document.body.innerHTML;
                 });
-                const isStable = markup !== "" && markup === previousMarkup;
+                const isStable = markup !== "" && markup === previousMarkup && !hasPendingPhotoRequests(page);
                 previousMarkup = markup;
                 return isStable;
             },
-            { intervals: [400] },
+            { intervals: [300] },
         )
         .toBe(true);
 }
