@@ -3,6 +3,7 @@ import { getArtworkPath, type Api } from "./support/api";
 import { createPaidOrder } from "./support/orders";
 import { expect, setApiReachable, test } from "./support/fixtures";
 import { pickFromLibrary } from "./support/photoLibrary";
+import { waitForSheet } from "./support/sheets";
 
 async function createPatientWithRedeemedOrder(api: Api, nickname?: string) {
     const [patient, operator] = await Promise.all([api.createConsumer(nickname), api.signIn("clinic")]);
@@ -13,6 +14,7 @@ async function createPatientWithRedeemedOrder(api: Api, nickname?: string) {
 
 async function chooseFirstSubject(page: Page) {
     await page.getByRole("button", { name: "Choose an order or a treatment" }).click();
+    await waitForSheet(page);
     await page.getByRole("dialog").getByRole("radio").first().click();
 }
 
@@ -91,12 +93,15 @@ test("a reader comments on a diary, reports it and blocks its author", async ({ 
     await expect(page.getByText("How long did the bruising last?")).toBeInViewport();
 
     await page.getByRole("button", { name: "More options" }).click();
+    await waitForSheet(page);
     await page.getByRole("button", { name: "Report diary" }).click();
+    await expect(page.getByRole("button", { name: "Send report" })).toBeInViewport({ ratio: 1 });
     await page.getByRole("radio", { name: "Fake or misleading" }).click();
     await page.getByRole("button", { name: "Send report" }).click();
     await expect(page.getByText("A reviewer will look at this.")).toBeVisible();
 
     await page.getByRole("button", { name: "More options" }).click();
+    await waitForSheet(page);
     await page.getByRole("button", { name: `Block ${diary.author.nickname}` }).click();
     await expect(page.getByRole("heading", { name: "Diaries" })).toBeVisible();
     await expect(page.getByText(diary.title)).toHaveCount(0);

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { getArtworkPath, type Account, type Api } from "../support/api";
 import { pickFromLibrary } from "../support/photoLibrary";
 import type { ScreenCase } from "../support/screens";
@@ -48,7 +48,12 @@ export const diaryScreens: ScreenCase[] = [
         path: getCasePath,
         async prepare(page, text) {
             await page.getByRole("button", { name: text("More options", "更多操作") }).click();
-            await page.getByRole("button", { name: text("Report diary", "举报日记") }).click();
+            const reportOption = page.getByRole("button", { name: text("Report diary", "举报日记") });
+            await expect(reportOption).toBeInViewport({ ratio: 1 });
+            await reportOption.click();
+            await expect(page.getByRole("button", { name: text("Send report", "提交举报") })).toBeInViewport({
+                ratio: 1,
+            });
             await page.getByRole("radio", { name: text("Fake or misleading", "虚假或误导") }).click();
         },
     },
@@ -67,7 +72,7 @@ export const diaryScreens: ScreenCase[] = [
         login: "consumer",
         path: "/my-diaries",
         async prepare(page, text) {
-            await page.getByRole("button", { name: text("Write a diary", "写日记") }).click();
+            await page.getByRole("button", { name: text("Write a diary", "写日记"), exact: true }).click();
             await writeEntry(page, text);
             await page
                 .getByRole("button", { name: text("Close", "关闭") })

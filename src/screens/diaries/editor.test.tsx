@@ -1,4 +1,5 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { useSessionStore } from "@/stores/session";
 import type { Diary } from "@/types/diary";
 import { buildUser } from "../../../test/fixtures/accounts";
 import { buildDiary, buildDiaryEntry } from "../../../test/fixtures/diaries";
@@ -236,6 +237,23 @@ describe("a draft", () => {
 
         expect(await screen.findByText(/Your draft is safe. This order already has a diary/)).toBeOnTheScreen();
         expect(screen.getByText("Draft")).toBeOnTheScreen();
+    });
+
+    it("is deleted with its photo files when its author signs out", async () => {
+        const { adapters, unmount } = await openOrderEditor();
+        await writeText();
+        await addPhotos("a.jpg");
+        unmount();
+        const profileApp = await renderApp({ path: "profile", user, adapters });
+
+        await pressButton("Sign out");
+
+        await waitFor(() => expect(adapters.storedFiles.size).toBe(0));
+        profileApp.unmount();
+        // A restart also discards the in-memory session state.
+        useSessionStore.setState(useSessionStore.getInitialState());
+        await renderApp({ path: "my-diaries", user, adapters });
+        expect(await screen.findByText("No diaries yet")).toBeOnTheScreen();
     });
 
     it("is not shown offline to the next account on the phone", async () => {

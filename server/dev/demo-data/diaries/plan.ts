@@ -15,7 +15,7 @@ export interface DiaryPlan {
     authorId: string;
     treatmentId: string;
     orderId?: string;
-    /** The time of the last entry. */
+    treatedAt: Date;
     submittedAt: Date;
 }
 
@@ -71,16 +71,14 @@ export async function planDiaries(dependencies: Dependencies, stories: Story[]):
         // Earlier stories are newer, so the order of `stories` is the order of the feed.
         const submittedAt = addMilliseconds(clock.now(), -(storyIndex * 7 + 3) * HOUR_MS);
 
+        const plan = { story, treatmentId, submittedAt, treatedAt: addMilliseconds(submittedAt, -durationMs) };
+
         if (match && !story.isUnverified) {
             unusedOrders.delete(match);
-            return { story, treatmentId, submittedAt, authorId: match.buyer.id, orderId: match.order.id };
+            const { id: orderId, redeemedAt } = match.order;
+            return { ...plan, treatedAt: redeemedAt ?? plan.treatedAt, authorId: match.buyer.id, orderId };
         }
         const authors = story.isByTestConsumer ? possibleAuthors : possibleAuthors.filter(matchesLanguage);
-        return {
-            story,
-            treatmentId,
-            submittedAt,
-            authorId: getSingleRow(authors.slice(storyIndex % authors.length)).id,
-        };
+        return { ...plan, authorId: getSingleRow(authors.slice(storyIndex % authors.length)).id };
     });
 }

@@ -24,7 +24,7 @@ function interleaveStories(groups: Story[][]): Story[] {
 }
 
 async function seedDiary(dependencies: Dependencies, plan: DiaryPlan): Promise<SeededDiary> {
-    const { story, authorId, orderId, treatmentId, submittedAt } = plan;
+    const { story, authorId, orderId, treatmentId, treatedAt, submittedAt } = plan;
     const images = await loadStoryImages(story);
     const entries = await Promise.all(
         Object.entries(story.entries).map(async ([dayNumber, text], index) => ({
@@ -42,10 +42,9 @@ async function seedDiary(dependencies: Dependencies, plan: DiaryPlan): Promise<S
 
     await dependencies.database.transaction(async (transaction) => {
         const diary = await lockDiary(transaction, diaryId);
-        const daysBeforeLastEntry = sql`${entries.at(-1)?.dayNumber} - ${diaryEntries.dayNumber}`;
         await transaction
             .update(diaryEntries)
-            .set({ createdAt: sql`${diaryEntries.createdAt} - make_interval(days => ${daysBeforeLastEntry})` })
+            .set({ createdAt: sql`${treatedAt}::timestamptz + make_interval(days => ${diaryEntries.dayNumber})` })
             .where(eq(diaryEntries.diaryId, diaryId));
         if (story.reviewState === "rejected")
             await rejectPendingEntries(transaction, diary, REJECTION_REASON, submittedAt);

@@ -2,12 +2,12 @@ import { useState, type ReactNode } from "react";
 import { useController, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Badge } from "@/components/feedback/Badge";
 import { FieldMessage } from "@/components/input/FieldMessage";
 import { ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
 import type { DraftSubject, DraftValues } from "@/types/diaryDraft";
 import { hasDraftContent } from "@/utils/diaryDraft";
+import { joinDetails } from "@/utils/text";
 import { TreatmentThumbnail } from "../components/TreatmentThumbnail";
 import { SubjectSheet } from "./SubjectSheet";
 
@@ -33,14 +33,11 @@ export function SubjectField({ form, isFixed }: { form: UseFormReturn<DraftValue
                 {subject.treatmentId ? (
                     <ListRow
                         label={subject.title}
-                        detail={subject.detail || t("editor.withoutOrder")}
+                        detail={joinDetails(
+                            t(isVerified ? "verified" : "unverified"),
+                            subject.detail || t("editor.withoutOrder"),
+                        )}
                         leading={<TreatmentThumbnail photoKey={subject.photoKey} />}
-                        trailing={
-                            <Badge
-                                tone={isVerified ? "info" : "neutral"}
-                                label={t(isVerified ? "verified" : "unverified")}
-                            />
-                        }
                         onPress={isFixed ? undefined : openSheet}
                     />
                 ) : (
