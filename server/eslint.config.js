@@ -41,7 +41,7 @@ export default typescriptEslint.config(
         },
     },
     {
-        files: ["{src,dev,scripts,bench}/**/*.ts"],
+        files: ["{src,dev,scripts,bench,faults}/**/*.ts"],
         rules: {
             "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
         },
@@ -63,7 +63,7 @@ export default typescriptEslint.config(
                 "error",
                 {
                     zones: [
-                        { target: "./src", from: ["./dev", "./test", "./bench"] },
+                        { target: "./src", from: ["./dev", "./test", "./bench", "./faults"] },
                         {
                             target: ["./src/http", "./src/database", "./src/jobs", "./src/adapters", "./src/utils"],
                             from: ["./src/modules", "./src/use-cases"],

@@ -17,7 +17,7 @@ await runCommand(async () => {
         faceAnalyzer: createFaceAnalyzer(),
         photoStore: createDiskPhotoStore(environment.MEDIA_DIRECTORY),
     });
-    const server = await startServer(dependencies, createApp(dependencies), environment.PORT);
     if (environment.METRICS_PORT) await startMetricsServer(dependencies, environment.METRICS_PORT);
+    const server = await startServer(dependencies, createApp(dependencies), environment.PORT);
     stopOnSignal(server.stop);
 });

@@ -1,5 +1,6 @@
 import { purgeRateLimitsJob } from "@/http/rate-limit";
 import type { Job } from "@/jobs/job";
+import { unlockAbandonedJobsJob } from "@/jobs/unlock-abandoned-jobs";
 import { accountsModule } from "@/modules/accounts/module";
 import { articlesModule } from "@/modules/articles/module";
 import { catalogModule } from "@/modules/catalog/module";
@@ -47,4 +48,8 @@ export const serverModules: ServerModule[] = [
     profileModule,
 ];
 
-export const serverJobs: Job[] = [purgeRateLimitsJob, ...serverModules.flatMap(({ jobs = [] }) => jobs)];
+export const serverJobs: Job[] = [
+    purgeRateLimitsJob,
+    unlockAbandonedJobsJob,
+    ...serverModules.flatMap(({ jobs = [] }) => jobs),
+];

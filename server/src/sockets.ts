@@ -1,4 +1,5 @@
 import type { Dependencies } from "@/dependencies";
+import { toApiError } from "@/http/error-handler";
 import { getSessionRoom, getUserRoom } from "@/http/socket-server";
 import { selectLocale } from "@/locales/locale";
 import { findViewer } from "@/modules/accounts/sessions";
@@ -18,8 +19,7 @@ export function registerSocketHandlers(dependencies: Dependencies): void {
             socket.data = { userId: viewer.id, sessionId: viewer.sessionId, locale: selectLocale(acceptLanguage) };
             next();
         } catch (error) {
-            logger.error({ error }, "Socket authentication failed");
-            next(new Error("internal_error"));
+            next(new Error(toApiError(error, logger).code));
         }
     });
 

@@ -19,7 +19,7 @@ export function createDiskPhotoStore(mediaDirectory: string): PhotoStore {
             const temporaryPath = path.join(photoDirectory, `${crypto.randomUUID()}.tmp`);
             await mkdir(photoDirectory, { recursive: true });
             try {
-                await writeFile(temporaryPath, bytes);
+                await writeFile(temporaryPath, bytes, { flush: true });
                 await rename(temporaryPath, path.join(photoDirectory, variant));
             } finally {
                 await rm(temporaryPath, { force: true });

@@ -20,5 +20,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
 }
 
 export async function hasPendingMigrations(database: Database): Promise<boolean> {
+    const { rows } = await database.execute(sql`select where to_regclass('drizzle.__drizzle_migrations') is not null`);
+    if (rows.length === 0) return true;
     return (await database.$count(sql`drizzle.__drizzle_migrations`)) < journal.entries.length;
 }

@@ -1,6 +1,7 @@
 import type { Context } from "hono";
 import { HTTPException } from "hono/http-exception";
 import type { Logger } from "pino";
+import { isDatabaseUnavailable } from "@/database/unavailability";
 import { ApiError } from "./api-error";
 import { getRequestId } from "./request-listener";
 import type { AppEnvironment } from "./router";
@@ -9,6 +10,10 @@ import type { AppEnvironment } from "./router";
 export function toApiError(error: unknown, logger: Logger, requestId?: string): ApiError {
     if (error instanceof ApiError) return error;
     if (error instanceof HTTPException && error.status < 500) return new ApiError("malformed_request");
+    if (isDatabaseUnavailable(error)) {
+        logger.warn({ error, requestId }, "Database unavailable");
+        return new ApiError("service_unavailable");
+    }
     logger.error({ error, requestId }, "Request failed");
     return new ApiError("internal_error");
 }

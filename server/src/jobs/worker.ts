@@ -6,10 +6,14 @@ import {
     type RunnerOptions,
     type Task,
 } from "graphile-worker";
+import { isDatabaseUnavailable } from "@/database/unavailability";
 import type { Dependencies } from "@/dependencies";
 import type { Job } from "./job";
 
 const WORKER_CONCURRENCY = 4;
+
+/** Lower runs first. The recurring jobs enforce deadlines, so they precede a backlog of deliveries and transfers. */
+const CRON_OPTIONS = { backfillPeriod: 0, maxAttempts: 1, priority: -1 };
 
 function createTask(dependencies: Dependencies, job: Job): Task {
     return async (payload) => {
@@ -34,9 +38,21 @@ export function createWorkerOptions(dependencies: Dependencies, jobs: Job[]): Ru
     };
 }
 
+/**
+ * The queue does not await the statement that records a job's result, so its failure would terminate the process.
+ * The job stays locked, and `unlock_abandoned_jobs` releases it. Any other unhandled rejection remains fatal.
+ */
+function tolerateLostJobResults({ logger }: Dependencies): void {
+    process.on("unhandledRejection", (error) => {
+        if (!isDatabaseUnavailable(error)) throw error;
+        logger.warn({ error }, "Recording a job result failed");
+    });
+}
+
 export function startWorker(dependencies: Dependencies, jobs: Job[]): Promise<Runner> {
+    tolerateLostJobResults(dependencies);
     const cronItems = jobs.flatMap(({ name, schedule }) =>
-        schedule ? [{ task: name, match: schedule, options: { backfillPeriod: 0, maxAttempts: 1 } }] : [],
+        schedule ? [{ task: name, match: schedule, options: CRON_OPTIONS }] : [],
     );
     return run({
         ...createWorkerOptions(dependencies, jobs),

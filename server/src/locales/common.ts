@@ -48,6 +48,11 @@ export const commonErrors = {
         en: "Mingyan is being updated. Please try again shortly.",
         zh: "明颜正在更新，请稍后重试。",
     },
+    service_unavailable: {
+        status: 503,
+        en: "Mingyan is briefly unavailable. Please try again in a moment.",
+        zh: "明颜暂时无法访问，请稍后重试。",
+    },
     internal_error: {
         status: 500,
         en: "Something went wrong on our side. Please try again.",
