@@ -1,10 +1,9 @@
 import type { Page } from "@playwright/test";
 import { getArtworkPath } from "./support/api";
 import { createFaceAnalysis, createTwoFacePhoto, PORTRAIT_FILE_NAME } from "./support/faceAnalyses";
+import { getButton } from "./support/controls";
 import { expect, setApiReachable, test } from "./support/fixtures";
 import { pickFromLibrary } from "./support/photoLibrary";
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
 
 async function agreeAndPick(page: Page, files: Parameters<typeof pickFromLibrary>[1]) {
     await page.getByRole("checkbox", { name: /I agree/ }).click();

@@ -1,14 +1,9 @@
-import type { Page } from "@playwright/test";
 import { createPhoneNumber } from "./support/api";
+import { clickButton } from "./support/controls";
 import { expect, setApiReachable, test } from "./support/fixtures";
-import { createPaidOrder, findInsuredListing } from "./support/orders";
+import { createPaidOrder, findInsuredListing, REDEEM_CODE_PATTERN } from "./support/orders";
 
 const HOUR_MS = 3_600_000;
-const CODE_PATTERN = /^[2-9A-HJ-NP-Z]{4} [2-9A-HJ-NP-Z]{4}$/;
-
-function clickButton(page: Page, name: string | RegExp) {
-    return page.getByRole("button", { name, exact: true }).click();
-}
 
 /** Returns the Beijing time in `hourCount` hours as the value of a datetime-local input. */
 function formatBeijingInput(hourCount: number) {
@@ -29,7 +24,7 @@ test("acceptance check 4: buying an insured listing yields a paid order, a code 
     await page.getByRole("checkbox").click();
     await clickButton(page, "Pay deposit");
 
-    await expect(page.getByText(CODE_PATTERN)).toBeVisible();
+    await expect(page.getByText(REDEEM_CODE_PATTERN)).toBeVisible();
     await expect(page.getByText("Active", { exact: true })).toBeVisible();
     expect((await account.get("/orders")).items).toMatchObject([
         { state: "paid", insurancePolicy: { state: "active" } },
@@ -85,19 +80,19 @@ test("a declined payment can be repeated on the same order", async ({ api, openA
 
     await clickButton(page, /^Pay ¥/);
 
-    await expect(page.getByText(CODE_PATTERN)).toBeVisible();
+    await expect(page.getByText(REDEEM_CODE_PATTERN)).toBeVisible();
     expect((await account.get("/orders")).items).toHaveLength(1);
 });
 
 test("the code and its QR are shown after an offline restart", async ({ api, openApp }) => {
     const account = await api.createConsumer();
     const page = await openApp(`/orders/${(await createPaidOrder(api, account)).id}`, { account });
-    await expect(page.getByText(CODE_PATTERN)).toBeVisible();
+    await expect(page.getByText(REDEEM_CODE_PATTERN)).toBeVisible();
     await setApiReachable(page, api, false);
     await expect(page.getByText("You’re offline").last()).toBeVisible();
 
     await page.reload();
 
-    await expect(page.getByText(CODE_PATTERN)).toBeVisible();
+    await expect(page.getByText(REDEEM_CODE_PATTERN)).toBeVisible();
     await expect(page.getByRole("img", { name: "QR code for the front desk" })).toBeVisible();
 });

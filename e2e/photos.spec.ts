@@ -1,8 +1,7 @@
-import type { Locator, Page } from "@playwright/test";
+import type { Locator } from "@playwright/test";
 import { addLibraryPhotos, DIARY_PHOTO_PATHS } from "./support/photoGrid";
+import { getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-
-const getButton = (page: Page, name: string) => page.getByRole("button", { name });
 
 function getNaturalSize(image: Locator) {
     return image.evaluate(async (element: HTMLImageElement) => {

@@ -20,6 +20,15 @@ export const accountScreens: ScreenCase[] = [
     { name: "notifications", isMain: true, login: "consumer", path: "/notifications" },
     { name: "notifications-empty", login: "new", path: "/notifications" },
     { name: "notifications-signed-out", skipsStates: true, path: "/notifications" },
+    {
+        name: "blocked-users",
+        login: "new",
+        async path({ api, account }) {
+            const { session } = await api.createConsumer("Lucky Deals");
+            await account.put(`/me/blocks/${session.user.id}`);
+            return "/blocked-users";
+        },
+    },
     { name: "blocked-users-empty", login: "new", path: "/blocked-users" },
     { name: "language", skipsStates: true, path: "/language" },
     { name: "privacy", skipsStates: true, login: "consumer", path: "/privacy" },

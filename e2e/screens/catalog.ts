@@ -30,6 +30,7 @@ export const catalogScreens: ScreenCase[] = [
     { name: "home-empty-city", path: "/home", prepare: moveToEmptyCity },
     { name: "treatment-list", path: "/treatments" },
     { name: "treatment-detail", isMain: true, path: treatmentPath },
+    { name: "treatment-not-found", skipsStates: true, path: `/treatments/${crypto.randomUUID()}` },
     { name: "treatment-detail-empty-city", path: treatmentPath, prepare: moveToEmptyCity },
     {
         name: "offer-list",

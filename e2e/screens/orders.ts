@@ -20,6 +20,12 @@ function createOrderCase(name: string, state: string): ScreenCase {
 export const orderScreens: ScreenCase[] = [
     { name: "checkout", isMain: true, login: "consumer", path: getCheckoutPath },
     {
+        name: "checkout-birth-date",
+        login: "withoutBirthDate",
+        path: getCheckoutPath,
+        prepare: (page, text) => page.getByRole("button", { name: text("Pay deposit", "支付定金") }).click(),
+    },
+    {
         name: "checkout-risks",
         login: "consumer",
         path: getCheckoutPath,

@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import path from "node:path";
 
 /** Phone numbers of the demo data's test logins. */
-export const TEST_PHONES = {
+const TEST_PHONES = {
     consumer: "13800000001",
     secondConsumer: "13800000002",
     doctor: "13800000003",

@@ -8,6 +8,8 @@ interface Listing {
     insured: boolean;
 }
 
+export const REDEEM_CODE_PATTERN = /^[2-9A-HJ-NP-Z]{4} [2-9A-HJ-NP-Z]{4}$/;
+
 /** Returns an insured listing of the test clinic that takes a deposit. */
 export async function findInsuredListing(api: Api): Promise<Listing> {
     const accounts: { role: string; clinicId?: string }[] = (await api.get("/dev/accounts")).items;

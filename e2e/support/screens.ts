@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import type { Account, Api, TestLogin } from "./api";
+import { createPhoneNumber, type Account, type Api, type TestLogin } from "./api";
 import { expect } from "./fixtures";
 import { hasPendingPhotoRequests } from "./photoRequests";
 
@@ -13,16 +13,21 @@ export interface ScreenCase {
     isMain?: boolean;
     /** Omits the loading, error and offline pictures: the screen loads nothing, or another case captures them. */
     skipsStates?: boolean;
-    /** A test login, or "new" for a consumer without data. Omit for a guest. */
-    login?: TestLogin | "new";
+    /** A test login, "new" for a consumer without data, or "withoutBirthDate" for one who only signed in. Omit for a guest. */
+    login?: TestLogin | "new" | "withoutBirthDate";
     path: string | ((context: { api: Api; account: Account }) => Promise<string>);
     /** Reaches the state through the UI. */
     prepare?: (page: Page, text: SelectText) => Promise<void>;
 }
 
+function signInAs(login: NonNullable<ScreenCase["login"]>, api: Api) {
+    if (login === "new") return api.createConsumer();
+    if (login === "withoutBirthDate") return api.signInByPhone(createPhoneNumber());
+    return api.signIn(login);
+}
+
 export async function resolveScreenCase({ login, path }: ScreenCase, api: Api) {
-    let account: Account | undefined;
-    if (login) account = await (login === "new" ? api.createConsumer() : api.signIn(login));
+    const account = login && (await signInAs(login, api));
     return { account, path: typeof path === "string" ? path : await path({ api, account: account as Account }) };
 }
 

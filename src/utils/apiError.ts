@@ -17,3 +17,8 @@ export function hasErrorCode(error: unknown, code: string): boolean {
 export function isClientError(error: unknown): boolean {
     return error instanceof ApiError && error.status !== undefined && error.status < 500;
 }
+
+/** Returns the query's data, unless a refusal outranks it: the record was withdrawn, or is no longer this user's to see. */
+export function getAvailableData<Data>(query: { data: Data | undefined; error: unknown }): Data | undefined {
+    return isClientError(query.error) ? undefined : query.data;
+}

@@ -10,7 +10,7 @@ export const MIN_TEXT_LENGTH = 20;
 
 export const dayNumberSchema = createIntegerSchema({ min: 0, max: 3650 });
 
-export const EMPTY_SUBJECT: DraftSubject = { orderId: "", treatmentId: "", title: "", detail: "", photoKey: "" };
+const EMPTY_SUBJECT: DraftSubject = { orderId: "", treatmentId: "", title: "", detail: "", photoKey: "" };
 
 export function parseDayNumber(text: string): number | undefined {
     return dayNumberSchema.safeParse(text).data;

@@ -7,3 +7,8 @@ export function countCharacters(text: string): number {
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
     return parts.filter(Boolean).join(" · ");
 }
+
+/** Returns the space that follows `sentence`. Full-width punctuation includes its own. */
+export function getSentenceGap(sentence: string): string {
+    return /[。：！？]$/.test(sentence) ? "" : " ";
+}

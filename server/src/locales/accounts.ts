@@ -50,7 +50,7 @@ export const accountErrors = {
 
 export const signInCodeSms: LocalizedText = {
     en: "[Mingyan] Your sign-in code is {code}. It works for 5 minutes. Don’t share it.",
-    zh: "【明颜】您的登录验证码为 {code}，5 分钟内有效，请勿告知他人。",
+    zh: "【明颜】你的登录验证码为 {code}，5 分钟内有效，请勿告知他人。",
 };
 
 export const defaultNickname: LocalizedText = { en: "Member {suffix}", zh: "明颜用户{suffix}" };

@@ -17,7 +17,7 @@ export const moderationNotifications = {
     verification_approved: {
         category: "verification",
         title: { en: "Verification approved", zh: "认证已通过" },
-        body: { en: "You are now verified on Mingyan.", zh: "您已通过明颜认证。" },
+        body: { en: "You are now verified on Mingyan.", zh: "你已通过明颜认证。" },
     },
     verification_rejected: {
         category: "verification",
@@ -32,7 +32,7 @@ export const moderationNotifications = {
         title: { en: "Verification revoked", zh: "认证已撤销" },
         body: {
             en: "You are no longer listed, and open orders were refunded. Open your application to read the reason.",
-            zh: "您的主页已下架，未核销的订单已全额退款。请打开申请查看原因。",
+            zh: "你的主页已下架，未核销的订单已全额退款。请打开申请查看原因。",
         },
     },
     verification_reinstated: {
@@ -40,13 +40,13 @@ export const moderationNotifications = {
         title: { en: "Verification restored", zh: "认证已恢复" },
         body: {
             en: "You are listed again. Earlier listings stay inactive until the clinic turns them on.",
-            zh: "您的主页已恢复展示。原有项目需由机构重新上架。",
+            zh: "你的主页已恢复展示。原有项目需由机构重新上架。",
         },
     },
     identity_change_approved: {
         category: "verification",
         title: { en: "Your new details are verified", zh: "资质变更已通过" },
-        body: { en: "Your profile now shows the new name and licence.", zh: "您的主页已更新为新的姓名和证号。" },
+        body: { en: "Your profile now shows the new name and licence.", zh: "你的主页已更新为新的姓名和证号。" },
     },
     identity_change_rejected: {
         category: "verification",
@@ -61,11 +61,11 @@ export const moderationNotifications = {
         title: { en: "Order refunded in full", zh: "订单已全额退款" },
         body: {
             en: "The clinic or doctor of your order is no longer available. {amount} is on its way back to you.",
-            zh: "您订单中的机构或医生已无法提供服务，{amount} 将原路退回。",
+            zh: "你订单中的机构或医生已无法提供服务，{amount} 将原路退回。",
         },
         sms: {
             en: "[Mingyan] Your order can no longer be fulfilled and was refunded in full. Any booking is cancelled. Open the app for details.",
-            zh: "【明颜】您的订单已无法履约并已全额退款，相关预约已取消，详情请打开 App 查看。",
+            zh: "【明颜】你的订单已无法履约并已全额退款，相关预约已取消，详情请打开 App 查看。",
         },
     },
     withdrawn_order_cancelled: {
@@ -73,7 +73,7 @@ export const moderationNotifications = {
         title: { en: "Order cancelled", zh: "订单已取消" },
         body: {
             en: "The clinic or doctor of your unpaid order is no longer available.",
-            zh: "您待支付订单中的机构或医生已无法提供服务。",
+            zh: "你待支付订单中的机构或医生已无法提供服务。",
         },
     },
     clinic_doctor_withdrawn: {
@@ -87,6 +87,6 @@ export const moderationNotifications = {
     clinic_membership_ended: {
         category: "verification",
         title: { en: "Clinic membership ended", zh: "机构合作已结束" },
-        body: { en: "You are no longer listed at {clinic}.", zh: "您已不再在{clinic}出诊。" },
+        body: { en: "You are no longer listed at {clinic}.", zh: "你已不再在{clinic}出诊。" },
     },
 } satisfies NotificationDefinitions;

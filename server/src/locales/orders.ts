@@ -103,10 +103,10 @@ export const orderNotifications = {
     booking_confirmed: {
         category: "booking",
         title: { en: "Booking confirmed", zh: "预约已确认" },
-        body: { en: "{clinic} expects you on {time}.", zh: "{clinic}已确认您 {time} 的预约。" },
+        body: { en: "{clinic} expects you on {time}.", zh: "{clinic}已确认你 {time} 的预约。" },
         sms: {
             en: "[Mingyan] Your booking on {time} is confirmed. Open the app for details.",
-            zh: "【明颜】您 {time} 的预约已确认，详情请打开 App 查看。",
+            zh: "【明颜】你 {time} 的预约已确认，详情请打开 App 查看。",
         },
     },
     booking_declined: {
@@ -118,7 +118,7 @@ export const orderNotifications = {
         },
         sms: {
             en: "[Mingyan] Your booking on {time} was declined. Open the app to choose another time.",
-            zh: "【明颜】您 {time} 的预约未被接受，请打开 App 重新选择时间。",
+            zh: "【明颜】你 {time} 的预约未被接受，请打开 App 重新选择时间。",
         },
     },
     booking_released: {
@@ -126,11 +126,11 @@ export const orderNotifications = {
         title: { en: "The clinic cancelled your booking", zh: "机构已取消预约" },
         body: {
             en: "{clinic} cancelled {time}. Choose another time or get an instant refund.",
-            zh: "{clinic}取消了 {time} 的预约，您可重新预约或极速退款。",
+            zh: "{clinic}取消了 {time} 的预约，你可重新预约或极速退款。",
         },
         sms: {
             en: "[Mingyan] Your booking on {time} was cancelled. Open the app to choose another time.",
-            zh: "【明颜】您 {time} 的预约已取消，请打开 App 重新选择时间。",
+            zh: "【明颜】你 {time} 的预约已取消，请打开 App 重新选择时间。",
         },
     },
     booking_expired: {
@@ -138,11 +138,11 @@ export const orderNotifications = {
         title: { en: "Your booking wasn’t confirmed", zh: "预约未获确认" },
         body: {
             en: "{clinic} didn’t confirm {time}. Choose another time or get an instant refund.",
-            zh: "{clinic}未确认 {time} 的预约，您可重新预约或极速退款。",
+            zh: "{clinic}未确认 {time} 的预约，你可重新预约或极速退款。",
         },
         sms: {
             en: "[Mingyan] Your booking on {time} wasn’t confirmed. Open the app to choose another time.",
-            zh: "【明颜】您 {time} 的预约未获确认，请打开 App 重新选择时间。",
+            zh: "【明颜】你 {time} 的预约未获确认，请打开 App 重新选择时间。",
         },
     },
     booking_refunded: {
@@ -150,11 +150,11 @@ export const orderNotifications = {
         title: { en: "Booking cancelled and refunded", zh: "预约已取消并退款" },
         body: {
             en: "Your booking at {clinic} on {time} has ended, so your refund is approved.",
-            zh: "您在{clinic} {time} 的预约已取消，退款申请已通过。",
+            zh: "你在{clinic} {time} 的预约已取消，退款申请已通过。",
         },
         sms: {
             en: "[Mingyan] Your booking on {time} was cancelled and your refund is approved.",
-            zh: "【明颜】您 {time} 的预约已取消，退款申请已通过。",
+            zh: "【明颜】你 {time} 的预约已取消，退款申请已通过。",
         },
     },
     booking_reminder: {
@@ -166,7 +166,7 @@ export const orderNotifications = {
         },
         sms: {
             en: "[Mingyan] Reminder: you have a booking on {time}. Open the app for details.",
-            zh: "【明颜】提醒：您在 {time} 有一个预约，详情请打开 App 查看。",
+            zh: "【明颜】提醒：你在 {time} 有一个预约，详情请打开 App 查看。",
         },
     },
     clinic_booking_requested: {
@@ -175,7 +175,7 @@ export const orderNotifications = {
         body: { en: "{title} on {time}.", zh: "{title}，{time}。" },
         sms: {
             en: "[Mingyan] A booking on {time} needs your confirmation.",
-            zh: "【明颜】有一个 {time} 的预约待您确认。",
+            zh: "【明颜】有一个 {time} 的预约待你确认。",
         },
     },
     clinic_booking_rescheduled: {
@@ -184,7 +184,7 @@ export const orderNotifications = {
         body: { en: "{title} was moved to {time}.", zh: "{title}已改至 {time}。" },
         sms: {
             en: "[Mingyan] A booking was moved to {time} and needs your confirmation.",
-            zh: "【明颜】有一个预约改至 {time}，待您确认。",
+            zh: "【明颜】有一个预约改至 {time}，待你确认。",
         },
     },
     clinic_booking_cancelled: {
@@ -206,25 +206,25 @@ export const orderNotifications = {
         title: { en: "Your code was used", zh: "订单已核销" },
         body: {
             en: "{clinic} redeemed “{title}”. Tell others how it went when you’re ready.",
-            zh: "{clinic}已核销“{title}”，欢迎分享您的体验。",
+            zh: "{clinic}已核销“{title}”，欢迎分享你的体验。",
         },
     },
     refund_transferred: {
         category: "order",
         title: { en: "Refund sent", zh: "退款已退回" },
-        body: { en: "We’ve returned {amount} for “{title}”.", zh: "“{title}”的 {amount} 已退还给您。" },
+        body: { en: "We’ve returned {amount} for “{title}”.", zh: "“{title}”的 {amount} 已退还给你。" },
     },
     compensation_transferred: {
         category: "claim",
         title: { en: "Compensation paid", zh: "赔付已发放" },
-        body: { en: "We’ve paid you {amount} for “{title}”.", zh: "“{title}”的赔付款 {amount} 已支付给您。" },
+        body: { en: "We’ve paid you {amount} for “{title}”.", zh: "“{title}”的赔付款 {amount} 已支付给你。" },
     },
     surplus_transferred: {
         category: "order",
         title: { en: "Payment returned", zh: "款项已退回" },
         body: {
             en: "A late or duplicate payment of {amount} for “{title}” has been returned.",
-            zh: "“{title}”有一笔超时或重复支付的 {amount} 已退还给您。",
+            zh: "“{title}”有一笔超时或重复支付的 {amount} 已退还给你。",
         },
     },
 } satisfies NotificationDefinitions;

@@ -14,7 +14,7 @@ export const providerErrors = {
     application_under_review: {
         status: 409,
         en: "Your application is being reviewed. You can change it once we have answered.",
-        zh: "您的申请正在审核中，审核结束后方可修改。",
+        zh: "你的申请正在审核中，审核结束后方可修改。",
     },
     other_application_exists: {
         status: 409,
@@ -51,7 +51,7 @@ export const providerErrors = {
         en: "No verified doctor has this licence number. Ask the doctor to apply on Mingyan first.",
         zh: "未找到该证号的已认证医生，请先让医生在明颜完成认证。",
     },
-    doctor_already_member: { status: 409, en: "This doctor is already on your team.", zh: "该医生已在您的团队中。" },
+    doctor_already_member: { status: 409, en: "This doctor is already on your team.", zh: "该医生已在你的团队中。" },
     deposit_exceeds_price: { status: 400, en: "The deposit can’t be more than the price.", zh: "定金不能高于价格。" },
     listing_treatment_unknown: {
         status: 400,
@@ -61,27 +61,27 @@ export const providerErrors = {
     listing_doctor_not_in_team: {
         status: 409,
         en: "A doctor on this listing is not a verified member of your team. Edit the listing’s doctors first.",
-        zh: "该服务中有医生不是您团队的已认证成员，请先修改服务的医生。",
+        zh: "该服务中有医生不是你团队的已认证成员，请先修改服务的医生。",
     },
 } satisfies ErrorDefinitions;
 
 export const providerNotifications = {
     invitation_received: {
         category: "verification",
-        title: { en: "A clinic invited you", zh: "有机构邀请您加入" },
-        body: { en: "{clinic} would like to add you to its team.", zh: "{clinic}邀请您加入其医生团队。" },
+        title: { en: "A clinic invited you", zh: "有机构邀请你加入" },
+        body: { en: "{clinic} would like to add you to its team.", zh: "{clinic}邀请你加入其医生团队。" },
     },
     invitation_accepted: {
         category: "verification",
         title: { en: "Invitation accepted", zh: "邀请已接受" },
         body: {
             en: "A doctor joined your team and can now be added to listings.",
-            zh: "有医生加入了您的团队，现在可添加到服务中。",
+            zh: "有医生加入了你的团队，现在可添加到服务中。",
         },
     },
     invitation_declined: {
         category: "verification",
         title: { en: "Invitation declined", zh: "邀请被婉拒" },
-        body: { en: "A doctor declined to join your team.", zh: "有医生婉拒了您的邀请。" },
+        body: { en: "A doctor declined to join your team.", zh: "有医生婉拒了你的邀请。" },
     },
 } satisfies NotificationDefinitions;

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Icon, type IconName } from "@/components/icon/Icon";
 import { AppText } from "@/components/text/AppText";
 import { useColors } from "@/theme/useColors";
+import { getSentenceGap } from "@/utils/text";
 import { TONE_COLORS, type Tone } from "./tones";
 
 interface NoticeProps {
@@ -36,9 +37,10 @@ export function Notice({ tone = "info", icon, lead, text, isCompact, className }
             <AppText variant={variant} color={foreground} className="flex-1">
                 {lead ? (
                     <AppText variant={variant} weight={600} color={foreground}>
-                        {text ? `${lead} ` : lead}
+                        {lead}
                     </AppText>
                 ) : null}
+                {lead && text ? getSentenceGap(lead) : null}
                 {text}
             </AppText>
         </View>

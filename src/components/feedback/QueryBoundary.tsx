@@ -1,27 +1,20 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ApiError, isClientError } from "@/utils/apiError";
+import { ApiError, getAvailableData } from "@/utils/apiError";
 import { EmptyState } from "./EmptyState";
 import { RowsSkeleton } from "./Skeleton";
 
-interface QueryBoundaryProps<Data> {
-    query: Pick<UseQueryResult<Data>, "error" | "fetchStatus"> & { data: Data | undefined; refetch(): unknown };
+interface QueryFallbackProps {
+    query: Pick<UseQueryResult, "error" | "fetchStatus"> & { refetch(): unknown };
     skeleton?: ReactNode;
-    children(data: Data): ReactNode;
 }
 
-/** Renders the query's data, cached or fresh, or else its loading, offline or error state. */
-export function QueryBoundary<Data>({
-    query,
-    skeleton = <RowsSkeleton />,
-    children,
-}: QueryBoundaryProps<Data>): ReactNode {
+/** Renders the loading, offline or error state of a query that has no data to show. */
+export function QueryFallback({ query, skeleton = <RowsSkeleton /> }: QueryFallbackProps): ReactNode {
     const { t } = useTranslation();
-    const { data, error, fetchStatus, refetch } = query;
+    const { error, fetchStatus, refetch } = query;
 
-    // A refusal outranks cached data: the record was withdrawn, or is no longer this user's to see.
-    if (data !== undefined && !isClientError(error)) return children(data);
     if (error instanceof ApiError && error.status === 404) {
         return <EmptyState icon="search-outline" title={t("errors.notFoundTitle")} text={error.message} />;
     }
@@ -43,4 +36,15 @@ export function QueryBoundary<Data>({
             action={{ label: t("actions.retry"), onPress: refetch }}
         />
     );
+}
+
+interface QueryBoundaryProps<Data> extends QueryFallbackProps {
+    query: QueryFallbackProps["query"] & { data: Data | undefined };
+    children(data: Data): ReactNode;
+}
+
+/** Renders the query's data, cached or fresh, or else its loading, offline or error state. */
+export function QueryBoundary<Data>({ query, skeleton, children }: QueryBoundaryProps<Data>): ReactNode {
+    const data = getAvailableData(query);
+    return data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : children(data);
 }

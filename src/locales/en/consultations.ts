@@ -1,6 +1,4 @@
 export const consultations = {
-    doctorName: "Dr. {{name}}",
-    verifiedDoctor: "Verified doctor",
     noLongerListed: "No longer listed",
     patient: "Patient",
     days: { yesterday: "Yesterday", today: "Today", tomorrow: "Tomorrow" },

@@ -10,7 +10,6 @@ export const profile = {
         savedAnalyses: "Saved analyses",
         favourites: "Favourites",
         claims: "Refunds and claims",
-        aftercareReminders: "Aftercare reminders",
         clearSearchHistory: "Clear search history",
         openMarketplace: "Browse as a patient",
         openConsole: "Back to my console",

@@ -1,8 +1,6 @@
 import type { consultations as english } from "../en/consultations";
 
 export const consultations: typeof english = {
-    doctorName: "{{name}} 医生",
-    verifiedDoctor: "认证医生",
     noLongerListed: "已不在平台展示",
     patient: "咨询者",
     days: { yesterday: "昨天", today: "今天", tomorrow: "明天" },

@@ -2,7 +2,7 @@ import type { face as english } from "../en/face";
 
 export const face: typeof english = {
     title: "面部分析",
-    introduction: { title: "发现你的美型", text: "一张照片，测量八项面部比例。\n不打分，不排名。" },
+    introduction: { title: "发现你的美学类型", text: "一张照片，测量八项面部比例。\n不打分，不排名。" },
     tips: { front: "单人正脸", light: "光线柔和均匀", uncovered: "摘眼镜、露额头" },
     consent: {
         title: "我们如何处理你的照片",
@@ -28,11 +28,11 @@ export const face: typeof english = {
     cameraHint: "将面部对准轮廓，平视镜头。",
     progress: { uploading: "正在上传照片", measuring: "正在测量面部比例", duration: "只需几秒钟。" },
     failure: { deleted: "这张照片已删除，未保存任何结果。" },
-    reference: { lead: "仅供参考。", text: "没有任何五官需要改变。做医疗决定前请咨询医生。" },
+    reference: { lead: "仅供参考。", text: "五官没有标准答案。做医疗决定前请咨询医生。" },
     sample: { badge: "示例", lead: "示例结果。", text: "并非根据这张照片测量。" },
     result: {
-        ownType: "你的美型",
-        sharedType: "美型",
+        ownType: "你的美学类型",
+        sharedType: "美学类型",
         viewPhoto: "查看照片",
         profile: "五官特征",
         scaleLabel: "{{name}}：{{score}}，0 为{{low}}，100 为{{high}}",

@@ -11,8 +11,7 @@ export const profile: typeof english = {
         myDiaries: "我的日记",
         savedAnalyses: "已保存的分析",
         favourites: "我的收藏",
-        claims: "退款与理赔",
-        aftercareReminders: "术后护理提醒",
+        claims: "退款与赔付",
         clearSearchHistory: "清除搜索历史",
         openMarketplace: "切换到用户端",
         openConsole: "返回工作台",
@@ -47,7 +46,7 @@ export const profile: typeof english = {
     },
     blocked: {
         title: "已屏蔽的用户",
-        unblock: "取消屏蔽",
+        unblock: "解除屏蔽",
         emptyTitle: "还没有屏蔽任何人",
         emptyText: "可在日记、评论或咨询中屏蔽对方，之后不会再看到其内容和消息。",
     },
@@ -59,7 +58,7 @@ export const profile: typeof english = {
     privacy: {
         title: "隐私与条款",
         export: "导出我的数据",
-        exportDetail: "将我们保存的你的全部信息导出为一个文件",
+        exportDetail: "将你的全部信息导出为一个文件",
         noticeLabel: "我们保存什么，谁能看到",
         notice: {
             account: {
@@ -72,7 +71,7 @@ export const profile: typeof english = {
             },
             photos: {
                 title: "照片和消息",
-                text: "我们会去除每张照片的位置和设备信息。日记照片审核通过后才公开，理赔照片仅供审核员查看。咨询内容只有你和医生可见，被举报的消息除外。",
+                text: "我们会去除每张照片的位置和设备信息。日记照片审核通过后才公开，赔付照片仅供审核员查看。咨询内容只有你和医生可见，被举报的消息除外。",
             },
             location: { title: "你的位置", text: "位置不会离开你的手机，我们只知道你选择的城市。" },
             orders: { title: "订单和评价", text: "机构能看到你的昵称、项目和预约时间。你的评价只会以汇总形式展示。" },
@@ -89,7 +88,7 @@ export const profile: typeof english = {
             },
             purchases: {
                 title: "购买项目",
-                text: "你须年满 18 周岁。治疗由机构提供。到店前 24 小时之前可自动退款，之后需人工审核。",
+                text: "你须年满 18 周岁。治疗由机构提供。距到店 24 小时以上可自动退款，之后需人工审核。",
             },
             content: {
                 title: "你发布的内容",
@@ -124,7 +123,7 @@ export const profile: typeof english = {
             },
             orders: {
                 title: "未完成的订单将关闭",
-                text: "未付款订单会取消，未使用订单会退款；距到店不足 24 小时的由审核员决定。注销后无法再申请理赔。",
+                text: "未付款订单会取消，未使用订单会退款；距到店不足 24 小时的由审核员决定。注销后无法再申请赔付。",
             },
             records: { title: "交易记录依法保留", text: "我们依法保留金额和支付流水号，不含你的昵称和手机号。" },
         },

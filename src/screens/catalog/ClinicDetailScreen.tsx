@@ -19,6 +19,7 @@ import { DetailBoundary } from "./components/DetailBoundary";
 import { DetailTitle } from "./components/DetailTitle";
 import { DoctorTile } from "./components/DoctorTile";
 import { HeroLayout } from "./components/HeroLayout";
+import { HeroSkeleton } from "./components/HeroSkeleton";
 import { LicenceRow } from "./components/LicenceRow";
 import { ListingPreview } from "./components/ListingPreview";
 import { MatchRatesCard } from "./components/MatchRatesCard";
@@ -45,7 +46,7 @@ export function ClinicDetailScreen({ route }: ScreenProps<"ClinicDetail">): Reac
     const clinicQuery = useClinic(clinicId);
 
     return (
-        <DetailBoundary query={clinicQuery}>
+        <DetailBoundary query={clinicQuery} loadingScreen={<HeroSkeleton />}>
             {(clinic) => (
                 <HeroLayout
                     title={clinic.name}

@@ -18,6 +18,7 @@ import { ClinicLinkRow } from "./components/ClinicLinkRow";
 import { DetailBoundary } from "./components/DetailBoundary";
 import { DetailTitle } from "./components/DetailTitle";
 import { HeroLayout } from "./components/HeroLayout";
+import { HeroSkeleton } from "./components/HeroSkeleton";
 import { MatchRatesCard } from "./components/MatchRatesCard";
 import { ProtectionSection } from "./components/ProtectionSection";
 import { PurchaseBar } from "./components/PurchaseBar";
@@ -45,7 +46,7 @@ export function ListingDetailScreen({ route, navigation }: ScreenProps<"ListingD
     const listingQuery = useListing(route.params.listingId);
 
     return (
-        <DetailBoundary query={listingQuery}>
+        <DetailBoundary query={listingQuery} loadingScreen={<HeroSkeleton />}>
             {(listing) => (
                 <HeroLayout
                     title={listing.title}

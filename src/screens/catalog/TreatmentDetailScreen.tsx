@@ -21,6 +21,7 @@ import { AboutSection } from "./components/AboutSection";
 import { DetailBoundary } from "./components/DetailBoundary";
 import { DetailTitle } from "./components/DetailTitle";
 import { HeroLayout } from "./components/HeroLayout";
+import { HeroSkeleton } from "./components/HeroSkeleton";
 import { NoOffersState } from "./components/NoOffersState";
 import { OfferOption } from "./components/OfferOption";
 import { PurchaseBar } from "./components/PurchaseBar";
@@ -50,7 +51,7 @@ export function TreatmentDetailScreen({ route, navigation }: ScreenProps<"Treatm
     };
 
     return (
-        <DetailBoundary query={treatmentQuery}>
+        <DetailBoundary query={treatmentQuery} loadingScreen={<HeroSkeleton />}>
             {({ priceRange, ...treatment }) => (
                 <HeroLayout
                     title={treatment.name}

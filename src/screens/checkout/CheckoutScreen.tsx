@@ -1,19 +1,20 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/feedback/Notice";
-import { QueryBoundary } from "@/components/feedback/QueryBoundary";
+import { QueryFallback } from "@/components/feedback/QueryBoundary";
 import { DetailSkeleton } from "@/components/feedback/Skeleton";
 import { Screen } from "@/components/layout/Screen";
 import { useListing } from "@/hooks/useListings";
 import { useCheckout } from "@/hooks/usePayment";
 import type { ScreenProps } from "@/navigation/types";
 import type { OrderInput } from "@/types/orders";
-import { isClientError } from "@/utils/apiError";
+import { getAvailableData } from "@/utils/apiError";
 import { CheckoutForm } from "./components/CheckoutForm";
 
 export function CheckoutScreen({ route, navigation }: ScreenProps<"Checkout">): ReactNode {
     const { t } = useTranslation("orders");
     const listingQuery = useListing(route.params.listingId);
+    const listing = getAvailableData(listingQuery);
     const checkout = useCheckout();
     const errorNotice = checkout.error && (
         <Notice tone="danger" text={checkout.error.message} className="mx-4 mb-2.5" />
@@ -27,19 +28,17 @@ export function CheckoutScreen({ route, navigation }: ScreenProps<"Checkout">): 
         });
     }
 
-    if (!listingQuery.data || isClientError(listingQuery.error)) {
+    if (!listing) {
         return (
             <Screen title={t("checkout.title")}>
                 {errorNotice}
-                <QueryBoundary query={listingQuery} skeleton={<DetailSkeleton />}>
-                    {() => null}
-                </QueryBoundary>
+                <QueryFallback query={listingQuery} skeleton={<DetailSkeleton />} />
             </Screen>
         );
     }
     return (
         <CheckoutForm
-            listing={listingQuery.data}
+            listing={listing}
             initialDoctorId={route.params.doctorId}
             errorNotice={errorNotice}
             isSubmitting={checkout.isPending}

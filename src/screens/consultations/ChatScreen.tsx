@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { QueryBoundary } from "@/components/feedback/QueryBoundary";
+import { QueryFallback } from "@/components/feedback/QueryBoundary";
 import { Screen } from "@/components/layout/Screen";
 import { useUser } from "@/hooks/useAccount";
 import { useConversation, useDoctorConversationId } from "@/hooks/useConversations";
 import type { ScreenProps } from "@/navigation/types";
-import { isClientError } from "@/utils/apiError";
+import { getAvailableData } from "@/utils/apiError";
 import { ChatSkeleton } from "./components/chat/ChatSkeleton";
 import { ChatView } from "./components/chat/ChatView";
 import { PatientsOnlyState } from "./components/PatientsOnlyState";
@@ -22,12 +22,11 @@ function PlainChatScreen({ children }: { children: ReactNode }): ReactNode {
 
 function ChatByConversationId({ conversationId }: { conversationId: string }): ReactNode {
     const query = useConversation(conversationId);
-    if (query.data && !isClientError(query.error)) return <ChatView key={conversationId} conversation={query.data} />;
+    const conversation = getAvailableData(query);
+    if (conversation) return <ChatView key={conversationId} conversation={conversation} />;
     return (
         <PlainChatScreen>
-            <QueryBoundary query={query} skeleton={<ChatSkeleton />}>
-                {() => null}
-            </QueryBoundary>
+            <QueryFallback query={query} skeleton={<ChatSkeleton />} />
         </PlainChatScreen>
     );
 }
@@ -37,9 +36,7 @@ function ChatByDoctorId({ doctorId }: { doctorId: string }): ReactNode {
     if (query.data) return <ChatByConversationId conversationId={query.data} />;
     return (
         <PlainChatScreen>
-            <QueryBoundary query={query} skeleton={<ChatSkeleton />}>
-                {() => null}
-            </QueryBoundary>
+            <QueryFallback query={query} skeleton={<ChatSkeleton />} />
         </PlainChatScreen>
     );
 }

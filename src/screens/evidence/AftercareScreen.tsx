@@ -1,18 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { AftercareRemindersRow } from "@/components/evidence/AftercareRemindersRow";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { Notice } from "@/components/feedback/Notice";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
 import { DetailSkeleton } from "@/components/feedback/Skeleton";
 import { Card } from "@/components/layout/Card";
 import { ICON_ROW_INSET, ListGroup } from "@/components/layout/ListGroup";
-import { ListRow, SwitchRow } from "@/components/layout/ListRow";
+import { ListRow } from "@/components/layout/ListRow";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Separator } from "@/components/layout/Separator";
 import { GroupLabel } from "@/components/text/GroupLabel";
-import { useUpdateAccount, useUser } from "@/hooks/useAccount";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useOrder } from "@/hooks/useOrders";
 import type { ScreenProps } from "@/navigation/types";
@@ -101,25 +101,6 @@ function VisitActions({ order }: { order: Order }): ReactNode {
     );
 }
 
-function ReminderSwitch(): ReactNode {
-    const { t } = useTranslation("evidence");
-    const user = useUser();
-    const updateAccount = useUpdateAccount();
-    const settings = updateAccount.isPending ? updateAccount.variables : user;
-    return (
-        <ListGroup>
-            <SwitchRow
-                icon="notifications"
-                iconColor="coral"
-                label={t("aftercare.reminders")}
-                detail={t("aftercare.remindersDetail")}
-                isOn={settings?.aftercareRemindersEnabled ?? false}
-                onChange={(aftercareRemindersEnabled) => updateAccount.mutate({ aftercareRemindersEnabled })}
-            />
-        </ListGroup>
-    );
-}
-
 export function AftercareScreen({ route }: ScreenProps<"Aftercare">): ReactNode {
     const { t } = useTranslation("evidence");
     const orderQuery = useOrder(route.params.orderId);
@@ -140,7 +121,9 @@ export function AftercareScreen({ route }: ScreenProps<"Aftercare">): ReactNode 
                 <Notice tone="warning" lead={t("aftercare.emergencyLead")} text={t("aftercare.emergencyText")} />
                 <GroupLabel>{t("aftercare.visit")}</GroupLabel>
                 <VisitActions order={order} />
-                <ReminderSwitch />
+                <ListGroup>
+                    <AftercareRemindersRow showsSchedule />
+                </ListGroup>
             </ScrollContent>
         );
     }

@@ -13,7 +13,7 @@ import { useDateFormat } from "@/hooks/useDateFormat";
 import { useDeleteAnalysis, useFaceAnalysis } from "@/hooks/useFaceAnalyses";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import type { ScreenProps } from "@/navigation/types";
-import { isClientError } from "@/utils/apiError";
+import { getAvailableData } from "@/utils/apiError";
 import { BeautyTypeCard } from "./components/BeautyTypeCard";
 import { ProportionsCard } from "./components/ProportionsCard";
 import { ReferenceNotice } from "./components/ReferenceNotice";
@@ -40,7 +40,7 @@ export function FaceAnalysisResultScreen({ navigation, route }: ScreenProps<"Fac
     const userId = useUser()?.id;
     const query = useFaceAnalysis(analysisId);
     const deleteAnalysis = useDeleteAnalysis();
-    const analysis = isClientError(query.error) ? undefined : query.data;
+    const analysis = getAvailableData(query);
     const isOwner = analysis !== undefined && analysis.userId === userId;
 
     async function confirmDeletion(): Promise<void> {

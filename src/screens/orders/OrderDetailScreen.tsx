@@ -7,6 +7,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { useOrder } from "@/hooks/useOrders";
 import type { ScreenProps } from "@/navigation/types";
+import { getAvailableData } from "@/utils/apiError";
 import { OrderActions } from "./components/OrderActions";
 import { OrderAmounts } from "./components/OrderAmounts";
 import { OrderClaims } from "./components/OrderClaims";
@@ -20,7 +21,8 @@ import { OrderTicket } from "./components/OrderTicket";
 export function OrderDetailScreen({ route, navigation }: ScreenProps<"OrderDetail">): ReactNode {
     const { t } = useTranslation("orders");
     const query = useOrder(route.params.orderId);
-    const doctor = query.data?.doctor;
+    const availableOrder = getAvailableData(query);
+    const doctor = availableOrder?.doctor;
     const chatButton = doctor?.isListed && (
         <IconButton
             icon="chatbubble-outline"
@@ -33,7 +35,7 @@ export function OrderDetailScreen({ route, navigation }: ScreenProps<"OrderDetai
         <Screen
             title={t("detail.title")}
             headerRight={chatButton}
-            footer={query.data && <OrderActions order={query.data} />}
+            footer={availableOrder && <OrderActions order={availableOrder} />}
         >
             <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
                 {(order) => (

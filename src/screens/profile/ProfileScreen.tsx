@@ -23,7 +23,7 @@ export function ProfileScreen(): ReactNode {
             <Screen title={t("tabs.Profile")}>
                 <ScrollContent>
                     <GuestCard />
-                    <SettingsRows />
+                    <SettingsRows isPatientView />
                 </ScrollContent>
             </Screen>
         );
@@ -34,7 +34,7 @@ export function ProfileScreen(): ReactNode {
                 {isPatientView ? <PatientOverview user={user} /> : <AccountCard user={user} />}
                 {isPatientView && <PatientRows />}
                 <RoleRows role={user.role} />
-                <SettingsRows />
+                <SettingsRows isPatientView={isPatientView} />
                 <SessionRows />
             </ScrollContent>
         </Screen>

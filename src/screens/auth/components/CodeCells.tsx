@@ -30,9 +30,13 @@ export function CodeCells({ label, value, onChange, hasError }: CodeCellsProps):
                             getCellClassName(index),
                         )}
                     >
-                        <AppText variant="title1" weight={600} maxFontSizeMultiplier={1.2}>
-                            {value[index]}
-                        </AppText>
+                        {index === value.length ? (
+                            <View className="h-6 w-0.5 rounded-full bg-tint" />
+                        ) : (
+                            <AppText variant="title1" weight={600} maxFontSizeMultiplier={1.2}>
+                                {value[index]}
+                            </AppText>
+                        )}
                     </View>
                 ))}
             </View>

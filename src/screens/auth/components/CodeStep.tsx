@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/button/Button";
 import { FieldMessage } from "@/components/input/FieldMessage";
 import { useCreateSession, useRequestSignInCode } from "@/hooks/useAccount";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
 import type { Schemas } from "@/types/api";
 import { maskPhone } from "@/utils/phone";
 import { CODE_LENGTH, CodeCells } from "./CodeCells";
@@ -19,12 +20,8 @@ interface CodeStepProps {
 
 /** Counts against the clock, since timers stop while the user reads the SMS in another app. */
 function useResendCountdown(): { remainingSeconds: number; restart(): void } {
-    const [now, setNow] = useState(Date.now);
+    const now = useCurrentTime(1000);
     const [sentAt, setSentAt] = useState(now);
-    useEffect(() => {
-        const timer = setInterval(() => setNow(Date.now()), 1000);
-        return () => clearInterval(timer);
-    }, []);
     const elapsedMs = Math.max(0, now - sentAt);
     return {
         remainingSeconds: Math.max(0, Math.ceil((RESEND_INTERVAL_MS - elapsedMs) / 1000)),

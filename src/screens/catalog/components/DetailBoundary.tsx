@@ -1,24 +1,25 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { QueryBoundary } from "@/components/feedback/QueryBoundary";
+import { QueryFallback } from "@/components/feedback/QueryBoundary";
 import { DetailSkeleton } from "@/components/feedback/Skeleton";
 import { Screen } from "@/components/layout/Screen";
-import { isClientError } from "@/utils/apiError";
+import { getAvailableData } from "@/utils/apiError";
+
+interface DetailBoundaryProps<Data> {
+    query: UseQueryResult<Data>;
+    /** Replaces the plain frame while the record loads. */
+    loadingScreen?: ReactNode;
+    children(data: Data): ReactNode;
+}
 
 /** For a screen whose header and footer depend on its record: shows a plain frame with the query's state until then. */
-export function DetailBoundary<Data>({
-    query,
-    children,
-}: {
-    query: UseQueryResult<Data>;
-    children(data: Data): ReactNode;
-}): ReactNode {
-    if (query.data !== undefined && !isClientError(query.error)) return children(query.data);
+export function DetailBoundary<Data>({ query, loadingScreen, children }: DetailBoundaryProps<Data>): ReactNode {
+    const data = getAvailableData(query);
+    if (data !== undefined) return children(data);
+    if (loadingScreen && query.isFetching) return loadingScreen;
     return (
         <Screen>
-            <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
-                {() => null}
-            </QueryBoundary>
+            <QueryFallback query={query} skeleton={<DetailSkeleton />} />
         </Screen>
     );
 }

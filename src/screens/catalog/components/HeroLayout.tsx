@@ -18,8 +18,8 @@ interface HeroLayoutProps {
     /** Appears in the header once the photos have scrolled away. */
     title: string;
     photoKeys: string[];
-    headerRight: ReactNode;
-    footer: ReactNode;
+    headerRight?: ReactNode;
+    footer?: ReactNode;
     children: ReactNode;
 }
 

@@ -6,14 +6,14 @@ import { AppText } from "@/components/text/AppText";
 import type { Counterpart } from "./useCounterpart";
 
 export function CounterpartName({ counterpart }: { counterpart: Counterpart }): ReactNode {
-    const { t } = useTranslation("consultations");
+    const { t } = useTranslation("catalog");
     return (
         <View className="shrink flex-row items-center gap-1">
             <AppText variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.4} className="shrink">
                 {counterpart.name}
             </AppText>
             {counterpart.isVerifiedDoctor && (
-                <View accessible role="img" accessibilityLabel={t("verifiedDoctor")}>
+                <View accessible role="img" accessibilityLabel={t("badges.verifiedDoctor")}>
                     <Icon name="checkmark-circle" size={16} color="tint" />
                 </View>
             )}

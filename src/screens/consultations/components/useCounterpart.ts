@@ -33,7 +33,7 @@ export function useCounterpart({ patient, doctor }: Pick<Conversation, "patient"
         isDoctor: true,
         isVerifiedDoctor: doctor.verified,
         userId: doctor.userId,
-        name: t("doctorName", { name: doctor.name }),
+        name: t("doctor.name", { ns: "catalog", name: doctor.name }),
         plainName: doctor.name,
         detail: doctor.verified ? doctor.clinicName : t("noLongerListed"),
         photoKey: doctor.photoKey,

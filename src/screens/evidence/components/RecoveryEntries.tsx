@@ -11,6 +11,7 @@ import { useCity } from "@/hooks/useCity";
 import { useDayLabel } from "@/hooks/useDayLabel";
 import { useRecoveryEntries, useRecoverySummary } from "@/hooks/useEvidence";
 import { useTreatment } from "@/hooks/useTreatments";
+import { getSentenceGap } from "@/utils/text";
 import { RecoveryEntryCard } from "./RecoveryEntryCard";
 import { TreatmentOption } from "./TreatmentOption";
 
@@ -32,6 +33,7 @@ function DaySummary({ treatmentId, dayNumber }: { treatmentId: string; dayNumber
     const { data: summary } = useRecoverySummary({ treatmentId, dayNumber });
     if (!summary || dayNumber === 0) return null;
     const { diaryCount, isDiaryCountCapped, fromDayNumber, toDayNumber } = summary;
+    const dayRange = t("recovery.dayRange", { from: fromDayNumber, to: toDayNumber });
     return (
         <View className="gap-0.5 px-1 pb-3">
             <AppText variant="headline" role="heading">
@@ -40,7 +42,7 @@ function DaySummary({ treatmentId, dayNumber }: { treatmentId: string; dayNumber
                     : t("recovery.diaryCount", { count: diaryCount, dayNumber })}
             </AppText>
             <AppText variant="footnote" color="labelSecondary">
-                {t("recovery.dayRange", { from: fromDayNumber, to: toDayNumber })} {t("recovery.note")}
+                {dayRange + getSentenceGap(dayRange) + t("recovery.note")}
             </AppText>
         </View>
     );

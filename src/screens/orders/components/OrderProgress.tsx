@@ -25,7 +25,8 @@ function listSteps({ state, timeline, createdAt, paidAt, bookingAt, redeemedAt }
     ];
     const reachedSteps = steps.filter(({ reachedAt }) => reachedAt);
     if (state === "refund_requested" || state === "refunded" || state === "cancelled") {
-        return [...reachedSteps, { name: state, reachedAt: timeline.at(-1)?.createdAt }];
+        // More labels than the regular steps have would collide on a narrow phone.
+        return [...reachedSteps, { name: state, reachedAt: timeline.at(-1)?.createdAt }].slice(-steps.length);
     }
     return state === "redeemed" ? reachedSteps : steps;
 }

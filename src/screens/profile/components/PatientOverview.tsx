@@ -38,7 +38,7 @@ function NextVisitCard({ visit }: { visit: NonNullable<Schemas["ProfileSummary"]
                 <AppText variant="caption1" color="labelSecondary">
                     {joinDetails(t("nextVisit"), weekdayAndTime)}
                 </AppText>
-                <AppText variant="subhead" weight={600} numberOfLines={1}>
+                <AppText variant="subhead" weight={600} numberOfLines={2}>
                     {visit.title}
                 </AppText>
                 <AppText variant="caption1" color="labelSecondary" numberOfLines={1}>

@@ -2,27 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
+import { AftercareRemindersRow } from "@/components/evidence/AftercareRemindersRow";
 import { ICON_ROW_INSET, ListGroup } from "@/components/layout/ListGroup";
-import { ListRow, SwitchRow } from "@/components/layout/ListRow";
-import { useUpdateAccount, useUser } from "@/hooks/useAccount";
+import { ListRow } from "@/components/layout/ListRow";
+import { useUser } from "@/hooks/useAccount";
 import { useClearSearchHistory } from "@/hooks/useSearch";
 import { getLanguage } from "@/locales/i18n";
 
-function AftercareRow({ isEnabled }: { isEnabled: boolean }): ReactNode {
-    const { t } = useTranslation("profile");
-    const updateAccount = useUpdateAccount();
-    return (
-        <SwitchRow
-            icon="alarm"
-            iconColor="coral"
-            label={t("rows.aftercareReminders")}
-            isOn={updateAccount.isPending ? !isEnabled : isEnabled}
-            onChange={(aftercareRemindersEnabled) => updateAccount.mutate({ aftercareRemindersEnabled })}
-        />
-    );
-}
-
-export function SettingsRows(): ReactNode {
+/** A console omits the settings that only concern patients. */
+export function SettingsRows({ isPatientView }: { isPatientView: boolean }): ReactNode {
     const { t } = useTranslation("profile");
     const navigation = useNavigation();
     const user = useUser();
@@ -36,7 +24,7 @@ export function SettingsRows(): ReactNode {
                 value={t(`language.${getLanguage()}`)}
                 onPress={() => navigation.navigate("Language")}
             />
-            {user && <AftercareRow isEnabled={user.aftercareRemindersEnabled} />}
+            {user && isPatientView && <AftercareRemindersRow />}
             {user && (
                 <ListRow
                     icon="ban"
@@ -45,15 +33,19 @@ export function SettingsRows(): ReactNode {
                     onPress={() => navigation.navigate("BlockedUsers")}
                 />
             )}
-            <ListRow
-                icon="time"
-                iconColor="gray"
-                label={t("rows.clearSearchHistory")}
-                hasChevron={false}
-                onPress={() =>
-                    clearSearchHistory.mutate(undefined, { onSuccess: () => toast.success(t("searchHistoryCleared")) })
-                }
-            />
+            {isPatientView && (
+                <ListRow
+                    icon="time"
+                    iconColor="gray"
+                    label={t("rows.clearSearchHistory")}
+                    hasChevron={false}
+                    onPress={() =>
+                        clearSearchHistory.mutate(undefined, {
+                            onSuccess: () => toast.success(t("searchHistoryCleared")),
+                        })
+                    }
+                />
+            )}
             <ListRow icon="lock-closed" label={t("privacy.title")} onPress={() => navigation.navigate("Privacy")} />
             <ListRow
                 icon="information-circle"

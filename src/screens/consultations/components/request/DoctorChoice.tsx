@@ -21,10 +21,10 @@ interface DoctorOptionProps {
 }
 
 function DoctorOption({ doctor, isSelected, onPress }: DoctorOptionProps): ReactNode {
-    const { t } = useTranslation("consultations");
+    const { t } = useTranslation("catalog");
     return (
         <RadioRow
-            label={t("doctorName", { name: doctor.name })}
+            label={t("doctor.name", { name: doctor.name })}
             detail={doctor.clinicName ?? undefined}
             leading={<Avatar name={doctor.name} photoKey={doctor.photoKey} size={AVATAR_SIZE} />}
             isSelected={isSelected}
