@@ -10,7 +10,9 @@ import { DESIGN_ARTICLES } from "./design-articles";
 const ARTWORK_DIRECTORY = path.join(import.meta.dirname, "../artwork");
 const PUBLICATION_INTERVAL_MS = 5 * DAY_MS;
 
-export async function seedArticles(dependencies: Pick<Dependencies, "database" | "photoStore" | "clock">): Promise<void> {
+export async function seedArticles(
+    dependencies: Pick<Dependencies, "database" | "photoStore" | "clock">,
+): Promise<void> {
     for (const [index, { artworkName, ...texts }] of [...DESIGN_ARTICLES, ...CARE_ARTICLES].entries()) {
         const id = createUuidV7();
         const publishedAt = addMilliseconds(dependencies.clock.now(), -DAY_MS - index * PUBLICATION_INTERVAL_MS);

@@ -10,7 +10,10 @@ import { treatmentPopularity } from "./tables";
 const POPULARITY_WINDOW_MS = 90 * DAY_MS;
 
 /** Recounts paid orders. One that was refunded without a visit is excluded, since buying and refunding costs nothing. */
-export function rebuildTreatmentPopularity({ database, clock }: Pick<Dependencies, "database" | "clock">): Promise<void> {
+export function rebuildTreatmentPopularity({
+    database,
+    clock,
+}: Pick<Dependencies, "database" | "clock">): Promise<void> {
     return runTransaction(database, async (transaction) => {
         // Serializes concurrent rebuilds; readers keep seeing the previous rows until the commit.
         await transaction.execute(sql`lock table ${treatmentPopularity} in exclusive mode`);
