@@ -16,7 +16,7 @@ function getClaimPath(state: string) {
 }
 
 export const claimScreens: ScreenCase[] = [
-    { name: "claim-form", login: "consumer", path: getFormPath("compensation") },
+    { name: "claim-form", isMain: true, login: "consumer", path: getFormPath("compensation") },
     {
         name: "claim-form-errors",
         login: "consumer",
@@ -27,7 +27,7 @@ export const claimScreens: ScreenCase[] = [
         },
     },
     { name: "claim-form-refund", login: "consumer", path: getFormPath("refund") },
-    { name: "claim-reviewing", login: "consumer", path: getClaimPath("reviewing") },
+    { name: "claim-reviewing", isMain: true, login: "consumer", path: getClaimPath("reviewing") },
     { name: "claim-paid", login: "consumer", path: getClaimPath("paid") },
     { name: "claim-rejected", login: "consumer", path: getClaimPath("rejected") },
     { name: "claim-list", login: "consumer", path: "/claims" },

@@ -2,7 +2,7 @@ import { createPaidOrder } from "../support/orders";
 import type { ScreenCase } from "../support/screens";
 
 export const clinicScreens: ScreenCase[] = [
-    { name: "clinic-today", login: "clinic", path: "/clinic/today" },
+    { name: "clinic-today", isMain: true, login: "clinic", path: "/clinic/today" },
     {
         name: "clinic-booking-sheet",
         login: "clinic",
@@ -13,7 +13,7 @@ export const clinicScreens: ScreenCase[] = [
                 .first()
                 .click(),
     },
-    { name: "clinic-bookings", login: "clinic", path: "/clinic/bookings" },
+    { name: "clinic-bookings", isMain: true, login: "clinic", path: "/clinic/bookings" },
     { name: "clinic-listings", login: "clinic", path: "/clinic/listings" },
     {
         name: "clinic-listings-empty",
@@ -21,7 +21,7 @@ export const clinicScreens: ScreenCase[] = [
         path: "/clinic/listings",
         prepare: (page, text) => page.getByRole("tab", { name: text("Paused", "已下架") }).click(),
     },
-    { name: "clinic-new-listing", login: "clinic", path: "/clinic/new-listing" },
+    { name: "clinic-new-listing", isMain: true, login: "clinic", path: "/clinic/new-listing" },
     {
         name: "clinic-treatment-sheet",
         login: "clinic",

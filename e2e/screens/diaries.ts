@@ -33,7 +33,7 @@ async function writeEntry(page: Page, text: SelectText) {
 }
 
 export const diaryScreens: ScreenCase[] = [
-    { name: "diary-feed", path: "/diaries" },
+    { name: "diary-feed", isMain: true, path: "/diaries" },
     {
         name: "diary-feed-filtered",
         path: "/diaries",
@@ -41,7 +41,7 @@ export const diaryScreens: ScreenCase[] = [
     },
     { name: "diary-list-empty", path: "/diary-list?category=other&isCase=true" },
     { name: "diary-case-zone", path: "/cases" },
-    { name: "diary-detail", path: getCasePath },
+    { name: "diary-detail", isMain: true, path: getCasePath },
     {
         name: "diary-report",
         login: "consumer",
@@ -59,7 +59,7 @@ export const diaryScreens: ScreenCase[] = [
     },
     { name: "diary-detail-own", login: "consumer", path: ({ account }) => getOwnDiaryPath(account, "published") },
     { name: "diary-detail-hidden", login: "consumer", path: ({ account }) => getOwnDiaryPath(account, "hidden") },
-    { name: "diary-editor-new", login: "consumer", path: "/diary-editor" },
+    { name: "diary-editor-new", isMain: true, login: "consumer", path: "/diary-editor" },
     {
         name: "diary-editor-subject",
         login: "consumer",
@@ -82,4 +82,5 @@ export const diaryScreens: ScreenCase[] = [
         },
     },
     { name: "diary-own-list-empty", login: "new", path: "/my-diaries" },
+    { name: "diary-editor-provider", login: "clinic", path: "/diary-editor" },
 ];

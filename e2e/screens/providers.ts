@@ -14,7 +14,7 @@ async function applyAsDoctor(account: Account) {
 
 export const providerScreens: ScreenCase[] = [
     { name: "provider-introduction", login: "consumer", path: "/apply" },
-    { name: "provider-clinic-application", login: "consumer", path: "/apply/clinic" },
+    { name: "provider-clinic-application", isMain: true, login: "consumer", path: "/apply/clinic" },
     { name: "provider-doctor-application", login: "consumer", path: "/apply/doctor" },
     {
         name: "provider-application-pending",
@@ -33,6 +33,20 @@ export const providerScreens: ScreenCase[] = [
             await reviewer.post(`/review/doctors/${id}/decision`, {
                 decision: "reject",
                 reason: "The licence number can’t be read in the photo.",
+            });
+            return "/apply";
+        },
+    },
+    {
+        name: "provider-application-revoked",
+        login: "new",
+        async path({ api, account }) {
+            const { id } = await applyAsDoctor(account);
+            const reviewer = await api.signIn("reviewer");
+            await reviewer.post(`/review/doctors/${id}/decision`, { decision: "approve" });
+            await reviewer.post(`/review/doctors/${id}/decision`, {
+                decision: "reject",
+                reason: "The health commission suspended the licence.",
             });
             return "/apply";
         },

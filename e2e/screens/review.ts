@@ -17,7 +17,7 @@ const clinicPath = getItemPath("/review/providers?query=lanting&type=clinic", "/
 const claimPath = getItemPath("/review/claims", "/review/claims", 1);
 
 const cases: Omit<ScreenCase, "login">[] = [
-    { name: "review-verification", path: "/review/queues" },
+    { name: "review-verification", isMain: true, path: "/review/queues" },
     { name: "review-rejection", path: "/review/queues", prepare: pressControl("button", "Reject", "驳回") },
     { name: "review-diaries", path: "/review/queues", prepare: pressControl("tab", "Diaries", "日记") },
     { name: "review-reports", path: "/review/queues", prepare: pressControl("tab", "Reports", "举报") },
@@ -28,7 +28,7 @@ const cases: Omit<ScreenCase, "login">[] = [
     },
     { name: "review-diary", path: getItemPath("/review/diaries", "/review/diaries") },
     { name: "review-report", path: getItemPath("/review/reports", "/review/reports") },
-    { name: "review-claim", path: claimPath },
+    { name: "review-claim", isMain: true, path: claimPath },
     { name: "review-claim-approval", path: claimPath, prepare: pressControl("button", "Approve", "通过") },
     { name: "review-manage", path: "/review/manage" },
     { name: "review-providers", path: "/review/providers" },

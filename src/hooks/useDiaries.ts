@@ -13,12 +13,10 @@ import {
     listDiaries,
     listEligibleOrders,
     listOwnDiaries,
-    listTreatmentOptions,
     setLike,
 } from "@/services/diaries";
 import type { Schemas } from "@/types/api";
 import type { Diary, DiaryFilter, DiarySummary } from "@/types/diary";
-import { HOUR_MS } from "@/utils/time";
 import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
 import { useServices } from "./useServices";
 
@@ -30,7 +28,6 @@ export const diaryKeys = {
     comments: (diaryId: string) => ["diaries", "comments", diaryId] as const,
     own: ["diaries", "own"] as const,
     eligibleOrders: ["diaries", "eligibleOrders"] as const,
-    treatmentOptions: ["diaries", "treatmentOptions"] as const,
 };
 
 export function useDiaries(filter: DiaryFilter): PagedQuery<DiarySummary> {
@@ -57,16 +54,6 @@ export function useOwnDiaries(): PagedQuery<Diary> {
 export function useEligibleOrders(): UseQueryResult<Schemas["DiaryEligibleOrder"][]> {
     const { api } = useServices();
     return useQuery({ queryKey: diaryKeys.eligibleOrders, queryFn: () => listEligibleOrders(api), staleTime: 0 });
-}
-
-/** The whole catalogue in one query, so that the editor can offer it offline. */
-export function useTreatmentOptions(): UseQueryResult<Schemas["TreatmentSummary"][]> {
-    const { api } = useServices();
-    return useQuery({
-        queryKey: diaryKeys.treatmentOptions,
-        queryFn: () => listTreatmentOptions(api),
-        staleTime: HOUR_MS,
-    });
 }
 
 /** Diaries also appear on Home, in search, on orders and in the profile's counts, so every query is invalidated. */

@@ -2,9 +2,10 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { toast } from "sonner-native";
 import { ApiError, isClientError } from "@/utils/apiError";
-import { useEligibleOrders, useTreatmentOptions } from "./useDiaries";
+import { useEligibleOrders } from "./useDiaries";
 import { draftKeys, useDrafts, useDraftStorage, useSubmitDraft } from "./useDiaryDrafts";
 import { useIsOnline } from "./useIsOnline";
+import { useTreatmentOptions } from "./useTreatments";
 
 const RETRY_INTERVAL_MS = 30_000;
 

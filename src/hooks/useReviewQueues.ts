@@ -70,16 +70,16 @@ export function useQueueSummary(): UseQueryResult<Schemas["QueueSummary"]> {
     });
 }
 
-/** Reloads a queue on return to its tab, and when the polled summary counts cases that the loaded list lacks. */
+/** Reloads a queue on return to its tab, and when the polled summary disagrees with the fully loaded list. */
 export function useQueueRefresh(queueName: QueueName, { data, hasNextPage, refetch }: PagedQuery<unknown>): void {
     const summaryQuery = useQueueSummary();
-    const totalCount = summaryQuery.data?.[queueName].count ?? 0;
-    const hasNewCases = data !== undefined && !hasNextPage && totalCount > data.length;
+    const totalCount = summaryQuery.data?.[queueName].count;
+    const isOutdated = data !== undefined && totalCount !== undefined && !hasNextPage && totalCount !== data.length;
     useRefetchOnFocus(refetch);
     useRefetchOnFocus(summaryQuery.refetch);
     useEffect(() => {
-        if (hasNewCases) void refetch();
-    }, [hasNewCases, refetch]);
+        if (isOutdated) void refetch();
+    }, [isOutdated, totalCount, refetch]);
 }
 
 export function useDecisionLog(subjectType: DecisionSubjectType | undefined): PagedQuery<Schemas["DecisionLogEntry"]> {

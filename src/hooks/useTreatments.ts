@@ -1,11 +1,13 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { getTreatment, listTreatments } from "@/services/catalog";
+import { getTreatment, listAllTreatments, listTreatments } from "@/services/catalog";
 import type { Treatment, TreatmentQuery, TreatmentSummary } from "@/types/catalog";
+import { HOUR_MS } from "@/utils/time";
 import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
 import { useServices } from "./useServices";
 
 export const treatmentKeys = {
     list: (filter: TreatmentQuery) => ["treatments", "list", filter] as const,
+    options: ["treatments", "options"] as const,
     detail: (id: string, cityCode: string) => ["treatments", "detail", id, cityCode] as const,
 };
 
@@ -15,6 +17,12 @@ export function useTreatments(filter: TreatmentQuery = {}): PagedQuery<Treatment
         queryKey: treatmentKeys.list(filter),
         fetchPage: (cursor) => listTreatments(api, { ...filter, cursor }),
     });
+}
+
+/** The whole catalogue in one query, for pickers, which also work offline. */
+export function useTreatmentOptions(): UseQueryResult<TreatmentSummary[]> {
+    const { api } = useServices();
+    return useQuery({ queryKey: treatmentKeys.options, queryFn: () => listAllTreatments(api), staleTime: HOUR_MS });
 }
 
 export function useTreatment(id: string, cityCode: string): UseQueryResult<Treatment> {

@@ -24,6 +24,17 @@ export function listTreatments(api: Api, query: TreatmentQuery): Promise<Page<Tr
     return api.get("/treatments", { query });
 }
 
+export async function listAllTreatments(api: Api): Promise<TreatmentSummary[]> {
+    const treatments: TreatmentSummary[] = [];
+    let cursor: string | undefined;
+    do {
+        const page = await listTreatments(api, { limit: 100, cursor });
+        treatments.push(...page.items);
+        cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+    return treatments;
+}
+
 export function getTreatment(api: Api, id: string, cityCode: string): Promise<Treatment> {
     return api.get("/treatments/{id}", { path: { id }, query: { cityCode } });
 }

@@ -20,10 +20,6 @@ export async function listEligibleOrders(api: Api): Promise<Schemas["DiaryEligib
     return (await api.get("/me/diary-orders", { query: { limit: MAX_PAGE_SIZE } })).items;
 }
 
-export async function listTreatmentOptions(api: Api): Promise<Schemas["TreatmentSummary"][]> {
-    return (await api.get("/treatments", { query: { limit: MAX_PAGE_SIZE } })).items;
-}
-
 export function createDiary(api: Api, idempotencyKey: string, body: Schemas["DiaryInput"]): Promise<Diary> {
     return api.post("/diaries", { body, headers: { "Idempotency-Key": idempotencyKey } });
 }

@@ -9,7 +9,7 @@ export const moderationErrors = {
     curation_requires_verification: {
         status: 409,
         en: "Only a verified clinic can be curated.",
-        zh: "只有已认证的机构才能设为严选。",
+        zh: "只有已认证的机构才能设为精选。",
     },
 } satisfies ErrorDefinitions;
 

@@ -1,6 +1,5 @@
 export const clinic = {
     minutes: "{{count}} min",
-    doctorName: "Dr. {{name}}",
     deletedBuyer: "Deleted account",
     showMore: "Show more",
     beijingTime: "Beijing time",

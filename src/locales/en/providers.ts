@@ -36,7 +36,7 @@ export const providers = {
             text: "Correct what the reviewer found and send the application again.",
         },
         revoked: {
-            title: "Verification withdrawn",
+            title: "Verification revoked",
             text: "Your profile is hidden. You can apply again with current documents.",
         },
         reason: "Reviewer’s reason:",

@@ -2,7 +2,6 @@ import type { clinic as english } from "../en/clinic";
 
 export const clinic: typeof english = {
     minutes: "{{count}} 分钟",
-    doctorName: "{{name}}医生",
     deletedBuyer: "已注销用户",
     showMore: "显示更多",
     beijingTime: "北京时间",

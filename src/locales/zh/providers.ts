@@ -8,7 +8,7 @@ export const providers: typeof english = {
         stepsTitle: "入驻流程",
         steps: {
             apply: { title: "提交资质", text: "证号和清晰的证件照片" },
-            review: { title: "平台审核", text: "结果会通过通知告知您" },
+            review: { title: "平台审核", text: "审核结果将在通知中送达" },
             start: { title: "开通工作台", text: "使用本账号，在本 App 内操作" },
         },
     },
@@ -22,10 +22,10 @@ export const providers: typeof english = {
         },
     },
     status: {
-        pending: { title: "审核中", text: "审核员正在核验您的资料，有结果后会通知您。" },
-        verified: { badge: "已认证", title: "认证已通过", text: "您的主页已公开，工作台已开通。" },
+        pending: { title: "审核中", text: "审核员正在核验你的资料，有结果后会通知你。" },
+        verified: { badge: "已认证", title: "认证已通过", text: "你的主页已公开，工作台已开通。" },
         rejected: { title: "暂未通过", text: "请根据审核意见修改后重新提交。" },
-        revoked: { title: "认证已撤销", text: "您的主页已隐藏，可凭有效证件重新申请。" },
+        revoked: { title: "认证已撤销", text: "你的主页已隐藏，可凭有效证件重新申请。" },
         reason: "审核意见：",
         submitted: "提交时间",
         resubmit: "修改并重新提交",
@@ -108,7 +108,7 @@ export const providers: typeof english = {
         decline: "婉拒",
         emptyTitle: "尚未加入机构",
         emptyText: "收到机构邀请后，可在这里接受。",
-        howToJoin: "如需加入机构，请将您的证号告知对方：{{licenceNo}}。",
+        howToJoin: "如需加入机构，请将你的证号告知对方：{{licenceNo}}。",
     },
     membership: {
         clinic: { action: "移除", title: "将{{name}}移出团队？" },

@@ -14,6 +14,7 @@ import { GroupLabel } from "@/components/text/GroupLabel";
 import { useApplications } from "@/hooks/useProviders";
 import { artwork } from "@/theme/artwork";
 import type { Schemas } from "@/types/api";
+import { getProviderStatus } from "@/utils/providerStatus";
 import { APPLICATION_ROUTES, ApplicationStatusCard } from "./components/ApplicationStatusCard";
 
 const KINDS = ["doctor", "clinic"] as const;
@@ -77,15 +78,14 @@ function ApplicationOverview({ applications }: { applications: Schemas["Applicat
     if (submitted.length === 0) return <Introduction />;
 
     // An account may apply for the other kind only while it has no open, verified or revoked application.
-    const binding = submitted.filter(
-        ({ application }) => application.verification !== "rejected" || application.verifiedAt,
-    );
+    const exclusiveApplications = submitted.filter(({ application }) => getProviderStatus(application) !== "rejected");
+    const canApplyForOtherKind = exclusiveApplications.length === 0;
     return (
         <>
-            {(binding.length > 0 ? binding : submitted).map((entry) => (
+            {(canApplyForOtherKind ? submitted : exclusiveApplications).map((entry) => (
                 <ApplicationStatusCard key={entry.kind} {...entry} />
             ))}
-            {binding.length === 0 && <KindChoices kinds={KINDS.filter((kind) => !applications[kind])} />}
+            {canApplyForOtherKind && <KindChoices kinds={KINDS.filter((kind) => !applications[kind])} />}
         </>
     );
 }

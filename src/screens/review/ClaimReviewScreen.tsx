@@ -12,11 +12,11 @@ import { useClaimEvidence } from "@/hooks/useReviewQueues";
 import type { ScreenProps } from "@/navigation/types";
 import { formatYuan } from "@/utils/money";
 import { CaseFrame } from "./components/CaseFrame";
+import { CaseSummaryHeader } from "./components/CaseSummaryHeader";
 import { ClaimActions } from "./components/claims/ClaimActions";
 import { ClaimAmounts } from "./components/claims/ClaimAmounts";
 import { ClaimOrderEvidence } from "./components/claims/ClaimOrderEvidence";
 import { useClaimSummary } from "./components/claims/useClaimSummary";
-import { CaseSummaryHeader } from "./components/queues/QueueList";
 
 export function ClaimReviewScreen({ route, navigation }: ScreenProps<"ClaimReview">): ReactNode {
     const { t } = useTranslation("review");

@@ -4,10 +4,10 @@ import { Card } from "@/components/layout/Card";
 import { useDiaryReview } from "@/hooks/useReviewQueues";
 import type { ScreenProps } from "@/navigation/types";
 import { CaseFrame } from "./components/CaseFrame";
+import { CaseSummaryHeader } from "./components/CaseSummaryHeader";
 import { DiaryActions } from "./components/diaries/DiaryActions";
 import { DiaryEvidence } from "./components/diaries/DiaryEvidence";
 import { useDiarySummary } from "./components/diaries/useDiarySummary";
-import { CaseSummaryHeader } from "./components/queues/QueueList";
 
 export function DiaryReviewScreen({ route, navigation }: ScreenProps<"DiaryReview">): ReactNode {
     const { t } = useTranslation("review");

@@ -10,10 +10,9 @@ import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { useProviderSearch } from "@/hooks/useReviewCatalog";
 import type { ScreenProps } from "@/navigation/types";
 import type { ProviderType, ReviewProvider } from "@/types/review";
-import { CaseRow } from "./components/CaseRow";
+import { CaseRow, ROW_PICTURE_SIZE } from "./components/CaseRow";
 import { ProviderStatusBadge } from "./components/providers/ProviderStatusBadge";
 import { useProviderSummary } from "./components/providers/useProviderSummary";
-import { ROW_PICTURE_SIZE } from "./components/queues/QueueList";
 
 export function ProviderLookupScreen({ navigation }: ScreenProps<"ProviderLookup">): ReactNode {
     const { t } = useTranslation(["review", "common"]);

@@ -5,16 +5,17 @@ import { ICON_ROW_INSET, ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
 import { useReviewProvider } from "@/hooks/useReviewCatalog";
 import type { ScreenProps } from "@/navigation/types";
+import { getProviderStatus } from "@/utils/providerStatus";
 import { CaseFrame } from "./components/CaseFrame";
+import { CaseSummaryHeader } from "./components/CaseSummaryHeader";
 import { CurationSwitch } from "./components/providers/CurationSwitch";
 import { ProviderActions } from "./components/providers/ProviderActions";
 import { ProviderEvidence } from "./components/providers/ProviderEvidence";
-import { getProviderStatus, isAwaitingReview } from "./components/providers/providerStatus";
 import { ProviderStatusBadge } from "./components/providers/ProviderStatusBadge";
 import { ReinstatementButton } from "./components/providers/ReinstatementButton";
 import { RevocationButton } from "./components/providers/RevocationButton";
+import { isAwaitingReview } from "./components/providers/submission";
 import { useProviderSummary } from "./components/providers/useProviderSummary";
-import { CaseSummaryHeader } from "./components/queues/QueueList";
 
 export function ProviderReviewScreen({ route, navigation }: ScreenProps<"ProviderReview">): ReactNode {
     const { t } = useTranslation("review");

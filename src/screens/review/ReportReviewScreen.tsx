@@ -5,7 +5,7 @@ import { Card } from "@/components/layout/Card";
 import { useReport } from "@/hooks/useReviewQueues";
 import type { ScreenProps } from "@/navigation/types";
 import { CaseFrame } from "./components/CaseFrame";
-import { CaseSummaryHeader } from "./components/queues/QueueList";
+import { CaseSummaryHeader } from "./components/CaseSummaryHeader";
 import { ReportActions } from "./components/reports/ReportActions";
 import { ReportEvidence } from "./components/reports/ReportEvidence";
 import { useReportSummary } from "./components/reports/useReportSummary";

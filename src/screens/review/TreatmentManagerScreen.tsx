@@ -8,11 +8,12 @@ import { RemotePhoto } from "@/components/photo/RemotePhoto";
 import { useEditableTreatments } from "@/hooks/useReviewCatalog";
 import type { ScreenProps } from "@/navigation/types";
 import type { Schemas } from "@/types/api";
+import { selectText } from "@/utils/bilingualText";
 import { joinDetails } from "@/utils/text";
 import { CaseRow } from "./components/CaseRow";
 
 export function TreatmentManagerScreen({ navigation }: ScreenProps<"TreatmentManager">): ReactNode {
-    const { t, i18n } = useTranslation(["review", "common"]);
+    const { t } = useTranslation(["review", "common"]);
     const query = useEditableTreatments();
     const addAction = { label: t("treatment.add"), onPress: () => navigation.navigate("TreatmentEditor") };
 
@@ -26,7 +27,7 @@ export function TreatmentManagerScreen({ navigation }: ScreenProps<"TreatmentMan
                         className="h-11 w-11 rounded-thumbnail"
                     />
                 }
-                title={i18n.language === "zh" ? treatment.name : treatment.nameEn}
+                title={selectText(treatment.name, treatment.nameEn)}
                 detail={joinDetails(
                     t(`common:categories.${treatment.category}`),
                     t("treatment.recovery", { count: treatment.recoveryDays }),

@@ -62,6 +62,14 @@ describe("the verification queue", () => {
         expect(await screen.findByText("Qinghe Skin Clinic")).toBeOnTheScreen();
     });
 
+    it("drops a listed case that the summary no longer counts", async () => {
+        mockApi.onGet("/review/verifications").replyOnce(200, buildPage([buildReviewClinic()]));
+
+        await openConsole("queues", { "/review/verifications": buildPage([]) });
+
+        expect(await screen.findByText("All clear")).toBeOnTheScreen();
+    });
+
     it("says when it is empty", async () => {
         await openConsole("queues", { "/review/verifications": buildPage([]) });
 

@@ -24,9 +24,11 @@ interface BookingListProps {
 /** A card of bookings. A row opens a sheet with the details and the possible answers. */
 export function BookingList({ query, listDate, empty }: BookingListProps): ReactNode {
     const { t } = useTranslation("clinic");
-    const [selectedBooking, setSelectedBooking] = useState<ProviderOrder>();
+    const [selectedId, setSelectedId] = useState<string>();
+    // Read from the list, so that the sheet follows a change by the patient or another operator.
+    const selectedBooking = query.data?.find(({ id }) => id === selectedId);
     const shownBooking = useLastDefined(selectedBooking);
-    const closeSheet = (): void => setSelectedBooking(undefined);
+    const closeSheet = (): void => setSelectedId(undefined);
 
     function renderRow(booking: ProviderOrder): ReactNode {
         return (
@@ -34,7 +36,7 @@ export function BookingList({ query, listDate, empty }: BookingListProps): React
                 key={booking.id}
                 booking={booking}
                 listDate={listDate}
-                onPress={() => setSelectedBooking(booking)}
+                onPress={() => setSelectedId(booking.id)}
             />
         );
     }

@@ -19,7 +19,7 @@ interface BookingRowProps {
 }
 
 export function BookingRow({ booking, listDate, onPress }: BookingRowProps): ReactNode {
-    const { t } = useTranslation("clinic");
+    const { t } = useTranslation(["clinic", "catalog"]);
     const { formatDate } = useDateFormat();
     const answerBooking = useAnswerBooking();
     const { id: orderId, bookingAt } = booking;
@@ -55,7 +55,7 @@ export function BookingRow({ booking, listDate, onPress }: BookingRowProps): Rea
                             <AppText
                                 variant="caption1"
                                 color="labelSecondary"
-                            >{` · ${t("doctorName", { name: booking.doctorName })}`}</AppText>
+                            >{` · ${t("catalog:doctor.name", { name: booking.doctorName })}`}</AppText>
                         )}
                     </AppText>
                     <AppText variant="caption1" color="labelSecondary" numberOfLines={1}>

@@ -1,22 +1,15 @@
-import { useEffect, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { SelectField } from "@/components/input/SelectField";
-import { useTreatments } from "@/hooks/useTreatments";
+import { useTreatmentOptions } from "@/hooks/useTreatments";
 import type { ListingValues } from "../listingForm";
 
 export function TreatmentField({ isLocked }: { isLocked: boolean }): ReactNode {
     const { t } = useTranslation(["clinic", "common"]);
     const { field, fieldState } = useController<ListingValues, "treatmentId">({ name: "treatmentId" });
-    const treatments = useTreatments();
-    const { data, hasNextPage, isFetching, isError, fetchNextPage } = treatments;
-
-    // The catalogue is small and the sheet lists all of it.
-    useEffect(() => {
-        if (hasNextPage && !isFetching && !isError) void fetchNextPage();
-    }, [data, hasNextPage, isFetching, isError, fetchNextPage]);
-
-    const options = data?.map(({ id, name, category }) => ({
+    const treatments = useTreatmentOptions();
+    const options = treatments.data?.map(({ id, name, category }) => ({
         value: id,
         label: name,
         group: t(`common:categories.${category}`),

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Chip } from "@/components/button/Chip";
 import { HorizontalScroller } from "@/components/layout/HorizontalScroller";
-import { useTreatmentOptions } from "@/hooks/useDiaries";
+import { useTreatmentOptions } from "@/hooks/useTreatments";
 import { CATEGORIES } from "@/types/category";
 import type { DiaryFilter } from "@/types/diary";
 

@@ -11,6 +11,7 @@ import { AppText } from "@/components/text/AppText";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import type { OwnClinic, OwnDoctor } from "@/types/providers";
 import { selectText } from "@/utils/bilingualText";
+import { getProviderStatus } from "@/utils/providerStatus";
 import { OpenConsoleButton } from "./OpenConsoleButton";
 import { RejectionNotice } from "./RejectionNotice";
 
@@ -32,8 +33,7 @@ export function ApplicationStatusCard({ kind, application }: ApplicationStatusCa
     const { t } = useTranslation("providers");
     const navigation = useNavigation();
     const { formatDate } = useDateFormat();
-    const { verification, verifiedAt } = application;
-    const status = verification === "rejected" && verifiedAt ? "revoked" : verification;
+    const status = getProviderStatus(application);
     return (
         <>
             <Card className="items-center gap-1 px-6 py-7">
@@ -52,13 +52,13 @@ export function ApplicationStatusCard({ kind, application }: ApplicationStatusCa
                 <KeyValueRow label={t("status.submitted")} value={formatDate(application.submittedAt, "dateTime")} />
             </ListGroup>
             <View className="mb-2">
-                {verification === "rejected" && (
+                {application.verification === "rejected" && (
                     <Button
                         label={t("status.resubmit")}
                         onPress={() => navigation.navigate(APPLICATION_ROUTES[kind])}
                     />
                 )}
-                {verification === "verified" && <OpenConsoleButton />}
+                {application.verification === "verified" && <OpenConsoleButton />}
             </View>
         </>
     );

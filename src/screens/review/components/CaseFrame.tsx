@@ -1,10 +1,10 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
-import { DetailSkeleton } from "@/components/feedback/Skeleton";
 import { ActionBar } from "@/components/layout/ActionBar";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
+import { CaseSkeleton } from "./CaseSkeleton";
 
 interface CaseFrameProps<Case> {
     title: string;
@@ -18,7 +18,7 @@ interface CaseFrameProps<Case> {
 export function CaseFrame<Case>({ title, query, actions, children }: CaseFrameProps<Case>): ReactNode {
     return (
         <Screen title={title} footer={actions ? <ActionBar>{actions}</ActionBar> : undefined}>
-            <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
+            <QueryBoundary query={query} skeleton={<CaseSkeleton className="px-4" />}>
                 {(data) => <ScrollContent onRefresh={query.refetch}>{children(data)}</ScrollContent>}
             </QueryBoundary>
         </Screen>

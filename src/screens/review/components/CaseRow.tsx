@@ -4,6 +4,8 @@ import { Touchable } from "@/components/button/Touchable";
 import { Icon } from "@/components/icon/Icon";
 import { CaseHeader, type CaseHeaderProps } from "./CaseHeader";
 
+export const ROW_PICTURE_SIZE = 42;
+
 const ROW_CLASS_NAME = "flex-row items-center gap-2 px-3.5 py-2.5";
 
 export function CaseRow({ onPress, ...headerProps }: CaseHeaderProps & { onPress?: () => void }): ReactNode {

@@ -1,14 +1,9 @@
-import type { UseMutationResult } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 import { Button } from "@/components/button/Button";
 import { useConfirm } from "@/hooks/useConfirm";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import type { Schemas } from "@/types/api";
 import { ReasonSheet, type ReasonSheetTexts } from "./ReasonSheet";
-
-export type DecisionMutation = UseMutationResult<unknown, Error, Schemas["Decision"]>;
+import { useSendDecision, type DecisionMutation } from "./useSendDecision";
 
 interface DecisionButtonsProps {
     mutation: DecisionMutation;
@@ -16,20 +11,6 @@ interface DecisionButtonsProps {
     /** The texts of a confirmation dialog, or a handler that asks for the approval itself. */
     approval: { label: string } & ({ title: string; message: string } | { onPress(): void });
     onDecided?: () => void;
-}
-
-export function useSendDecision(
-    mutation: DecisionMutation,
-    onDecided?: () => void,
-): (decision: Schemas["Decision"]) => void {
-    const { t } = useTranslation("review");
-    return (decision) =>
-        mutation.mutate(decision, {
-            onSuccess() {
-                toast.success(t("decision.recorded"));
-                onDecided?.();
-            },
-        });
 }
 
 /** Reject and approve, for a row. Both ask first, so that a double tap cannot decide the next case in a queue. */

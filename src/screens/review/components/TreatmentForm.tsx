@@ -21,7 +21,7 @@ const TEXT_SECTIONS = [
 
 /** Creates a treatment when `treatment` is omitted. */
 export function TreatmentForm({ treatment }: { treatment?: Schemas["EditableTreatment"] }): ReactNode {
-    const { t } = useTranslation(["review", "common"]);
+    const { t } = useTranslation(["review", "common", "catalog"]);
     const uploads = usePhotoUploadStatus();
     const saveTreatment = useSaveTreatment(treatment?.id);
     const form = useForm({
@@ -64,8 +64,11 @@ export function TreatmentForm({ treatment }: { treatment?: Schemas["EditableTrea
                 onChange={(values) => categoryField.onChange(values.at(-1) ?? categoryField.value)}
             />
             <ChipsField
-                label={t("treatment.anaesthesia")}
-                options={ANAESTHESIA_TYPES.map((value) => ({ value, label: t(`treatment.anaesthesiaTypes.${value}`) }))}
+                label={t("catalog:treatment.anaesthesia")}
+                options={ANAESTHESIA_TYPES.map((value) => ({
+                    value,
+                    label: t(`catalog:treatment.anaesthesiaTypes.${value}`),
+                }))}
                 values={[anaesthesiaField.value]}
                 onChange={(values) => anaesthesiaField.onChange(values.at(-1) ?? anaesthesiaField.value)}
             />

@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { useDecideClaim } from "@/hooks/useReviewQueues";
 import type { Schemas } from "@/types/api";
 import { formatYuan } from "@/utils/money";
-import { DecisionButtons, useSendDecision } from "../DecisionButtons";
+import { DecisionButtons } from "../DecisionButtons";
+import { useSendDecision } from "../useSendDecision";
 import { CompensationSheet } from "./CompensationSheet";
 
 export function ClaimActions({ claim, onDecided }: { claim: Schemas["ClaimDetail"]; onDecided(): void }): ReactNode {

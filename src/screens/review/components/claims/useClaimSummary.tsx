@@ -3,7 +3,7 @@ import { RemotePhoto } from "@/components/photo/RemotePhoto";
 import type { Schemas } from "@/types/api";
 import { formatYuan } from "@/utils/money";
 import { joinDetails } from "@/utils/text";
-import type { CaseSummary } from "../queues/QueueList";
+import type { CaseSummary } from "../CaseSummaryHeader";
 
 export function useClaimSummary(): (claim: Schemas["ClaimDetail"]) => CaseSummary {
     const { t } = useTranslation("claims");

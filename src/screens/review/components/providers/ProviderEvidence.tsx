@@ -5,7 +5,7 @@ import type { ReviewProvider } from "@/types/review";
 import { joinDetails } from "@/utils/text";
 import { EvidenceSection } from "../EvidenceSection";
 import { FactTable } from "../FactTable";
-import { getIdentityChange } from "./providerStatus";
+import { getIdentityChange } from "./submission";
 
 export function ProviderEvidence({ provider }: { provider: ReviewProvider }): ReactNode {
     const { t } = useTranslation("review");

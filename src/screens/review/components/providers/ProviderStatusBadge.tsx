@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/feedback/Badge";
 import type { Tone } from "@/components/feedback/tones";
 import type { ReviewProvider } from "@/types/review";
-import { getProviderStatus, type ProviderStatus } from "./providerStatus";
+import { getProviderStatus, type ProviderStatus } from "@/utils/providerStatus";
 
 const STATUS_TONES: Record<ProviderStatus, Tone> = {
     pending: "warning",

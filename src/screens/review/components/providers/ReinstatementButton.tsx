@@ -4,7 +4,7 @@ import { Button } from "@/components/button/Button";
 import { useConfirm } from "@/hooks/useConfirm";
 import { useDecideProvider } from "@/hooks/useReviewCatalog";
 import type { ReviewProvider } from "@/types/review";
-import { useSendDecision } from "../DecisionButtons";
+import { useSendDecision } from "../useSendDecision";
 
 export function ReinstatementButton({ provider }: { provider: ReviewProvider }): ReactNode {
     const { t } = useTranslation("review");

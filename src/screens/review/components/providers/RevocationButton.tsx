@@ -9,8 +9,8 @@ import { ListGroup } from "@/components/layout/ListGroup";
 import { useDecideProvider, useRevocationPreview } from "@/hooks/useReviewCatalog";
 import type { ReviewProvider } from "@/types/review";
 import { formatYuan } from "@/utils/money";
-import { useSendDecision } from "../DecisionButtons";
 import { ReasonSheet } from "../ReasonSheet";
+import { useSendDecision } from "../useSendDecision";
 
 /** Revokes a verified provider, after showing the orders and the sum that this affects. */
 export function RevocationButton({ provider }: { provider: ReviewProvider }): ReactNode {

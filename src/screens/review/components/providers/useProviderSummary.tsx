@@ -3,7 +3,7 @@ import { Avatar } from "@/components/photo/Avatar";
 import { RemotePhoto } from "@/components/photo/RemotePhoto";
 import type { ReviewProvider } from "@/types/review";
 import { joinDetails } from "@/utils/text";
-import type { CaseSummary } from "../queues/QueueList";
+import type { CaseSummary } from "../CaseSummaryHeader";
 
 export function useProviderSummary(): (provider: ReviewProvider) => CaseSummary {
     const { t } = useTranslation(["review", "common"]);

@@ -10,19 +10,9 @@ import { useDateFormat } from "@/hooks/useDateFormat";
 import type { PagedQuery } from "@/hooks/usePagedQuery";
 import { useQueueRefresh } from "@/hooks/useReviewQueues";
 import type { QueueName } from "@/types/review";
-import { CaseHeader, WaitingBadge } from "../CaseHeader";
-import { CaseRow } from "../CaseRow";
-
-const HEADER_PICTURE_SIZE = 56;
-export const ROW_PICTURE_SIZE = 42;
-
-/** How a case is introduced, in a row or at the top of its card. */
-export interface CaseSummary {
-    renderPicture(size: number): ReactNode;
-    title: string;
-    detail: string;
-    waitingSince: string | null;
-}
+import { CaseRow, ROW_PICTURE_SIZE } from "../CaseRow";
+import { CaseSummaryHeader, type CaseSummary } from "../CaseSummaryHeader";
+import { CaseSkeleton } from "../CaseSkeleton";
 
 interface QueueListProps<Case> {
     queueName: QueueName;
@@ -32,15 +22,6 @@ interface QueueListProps<Case> {
     renderEvidence(item: Case): ReactNode;
     renderActions(item: Case): ReactNode;
     onOpen(item: Case): void;
-}
-
-/** `status` replaces the waiting time of a case that is no longer queued. */
-export function CaseSummaryHeader({ summary, status }: { summary: CaseSummary; status?: ReactNode }): ReactNode {
-    const { renderPicture, title, detail, waitingSince } = summary;
-    const trailing = status ?? (waitingSince && <WaitingBadge since={waitingSince} />);
-    return (
-        <CaseHeader picture={renderPicture(HEADER_PICTURE_SIZE)} title={title} detail={detail} trailing={trailing} />
-    );
 }
 
 /** A queue: the oldest case as a card with its evidence and buttons, then the others as rows. */
@@ -90,6 +71,7 @@ export function QueueList<Case extends { id: string }>(props: QueueListProps<Cas
             query={remainingQuery}
             layout="grouped"
             header={header}
+            skeleton={<CaseSkeleton className="pt-10" />}
             renderItem={renderRow}
             empty={oldestCase ? <View /> : emptyState}
         />

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Avatar } from "@/components/photo/Avatar";
 import type { Schemas } from "@/types/api";
 import { joinDetails } from "@/utils/text";
-import type { CaseSummary } from "../queues/QueueList";
+import type { CaseSummary } from "../CaseSummaryHeader";
 
 export function useReportSummary(): (report: Schemas["Report"]) => CaseSummary {
     const { t } = useTranslation("review");
