@@ -24,3 +24,8 @@ export function getDatabaseError(error: unknown): DatabaseError | undefined {
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {
     return getDatabaseError(error)?.constraint === constraintName;
 }
+
+/** True for a write that references an account that was deleted concurrently. */
+export function isMissingUserViolation(error: unknown): boolean {
+    return getDatabaseError(error)?.constraint?.endsWith("_users_id_fk") ?? false;
+}

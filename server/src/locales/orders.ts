@@ -201,6 +201,11 @@ export const orderNotifications = {
         title: { en: "Order cancelled", zh: "订单已取消" },
         body: { en: "“{title}” wasn’t paid within 30 minutes.", zh: "“{title}”超过 30 分钟未支付，已自动取消。" },
     },
+    order_paid: {
+        category: "order",
+        title: { en: "Payment received", zh: "支付成功" },
+        body: { en: "“{title}” is paid. You can now choose a time.", zh: "“{title}”已支付成功，现在可以预约时间了。" },
+    },
     order_redeemed: {
         category: "order",
         title: { en: "Your code was used", zh: "订单已核销" },

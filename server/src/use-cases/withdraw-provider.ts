@@ -2,6 +2,7 @@ import { and, eq, inArray, isNull, sql, type SQL } from "drizzle-orm";
 import type { Database, Transaction } from "@/database/client";
 import { getSingleRow } from "@/database/rows";
 import { toLocalizedText } from "@/locales/locale";
+import { findOwnDoctor } from "@/modules/catalog/management/own-providers";
 import { lockClinic, lockDoctor, rejectClinic, rejectDoctor } from "@/modules/catalog/management/verification";
 import {
     deactivateListings,
@@ -154,8 +155,9 @@ export async function endMembership(
 
 /** Withdraws the doctor whose account is `userId`, and the clinic whose last operator it is, before its deletion. */
 export async function withdrawProviderAccount(transaction: Transaction, userId: string, now: Date): Promise<void> {
-    const [ownDoctor] = await transaction.select({ id: doctors.id }).from(doctors).where(eq(doctors.userId, userId));
-    if (ownDoctor) await revokeDoctor(transaction, await lockDoctor(transaction, ownDoctor.id), null, now);
+    const ownDoctor = await findOwnDoctor(transaction, userId);
+    const doctor = ownDoctor && (await lockDoctor(transaction, ownDoctor.id));
+    if (doctor?.verification === "verified") await revokeDoctor(transaction, doctor, null, now);
 
     const [operator] = await transaction.select().from(clinicOperators).where(eq(clinicOperators.userId, userId));
     if (!operator) return;

@@ -46,6 +46,36 @@ describe("POST /clinic/bookings/:id/answer", () => {
         ]);
     });
 
+    it("confirms the time of another booking whose order was redeemed days early", async () => {
+        const listingFixture = await createListing();
+        const { operatorClient } = listingFixture;
+        const { order: earlyOrder } = await createBookedOrder({ listingFixture, isConfirmed: true });
+        await operatorClient.post("/clinic/redemptions", { redeemCode: earlyOrder.redeemCode });
+        const { order } = await createBookedOrder({ listingFixture });
+
+        const response = await operatorClient.post(`/clinic/bookings/${order.id}/answer`, {
+            answer: "confirm",
+            bookingAt: order.bookingAt,
+        });
+
+        expect(response.body.bookingStatus).toBe("confirmed");
+    });
+
+    it("keeps the time of a patient whose order was redeemed on arrival", async () => {
+        const listingFixture = await createListing();
+        const { operatorClient } = listingFixture;
+        const { order: arrivedOrder } = await createBookedOrder({ listingFixture, isConfirmed: true, hoursAhead: 1 });
+        await operatorClient.post("/clinic/redemptions", { redeemCode: arrivedOrder.redeemCode });
+        const { order } = await createBookedOrder({ listingFixture, hoursAhead: 1 });
+
+        const response = await operatorClient.post(`/clinic/bookings/${order.id}/answer`, {
+            answer: "confirm",
+            bookingAt: order.bookingAt,
+        });
+
+        expect(response.body.code).toBe("booking_overlap");
+    });
+
     it("confirms a booking that starts when the previous one ends", async () => {
         const listingFixture = await createListing({ durationMinutes: 60 });
         await createBookedOrder({ listingFixture, hoursAhead: 48, isConfirmed: true });

@@ -49,6 +49,19 @@ describe("routing", () => {
         expect(response.body).toMatchObject({ doctorId: idleDoctor.id, state: "open" });
     });
 
+    it("does not count a blocked conversation as unanswered", async () => {
+        const { doctor, doctorClient, patient, sendAsPatient } = await createConversation(
+            await createPractisingDoctor(),
+        );
+        await sendAsPatient("Hello");
+        await doctorClient.put(`/me/blocks/${patient.id}`);
+        await createPractisingDoctor();
+
+        const response = await postRequest((await createUser()).client);
+
+        expect(response.body.doctorId).toBe(doctor.id);
+    });
+
     it("prefers a doctor who covers every area", async () => {
         await createPractisingDoctor({ specialties: ["eye"] });
         const { doctor } = await createPractisingDoctor({ specialties: ["eye", "nose"] });

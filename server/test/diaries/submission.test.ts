@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { diaries } from "@/modules/diaries/tables";
-import { createUser } from "../factories/accounts";
-import { createClinic, createTreatment } from "../factories/catalog";
+import { createReviewer, createUser } from "../factories/accounts";
+import { createClinic, createListing, createTreatment } from "../factories/catalog";
 import { buildEntry, submitDiary, type EntryFields } from "../factories/diaries";
 import { createPaidOrder, createRedeemedOrder } from "../factories/orders";
 import { createPhoto } from "../factories/photos";
@@ -75,6 +75,19 @@ describe("POST /diaries", () => {
         const { client } = await createUser();
 
         expect((await submitDiary(client, { treatmentId })).body.code).toBe("diary_treatment_required");
+    });
+
+    it("refuses a revoked operator's diary about their own clinic", async () => {
+        const listingFixture = await createListing();
+        const { clinic, operator, operatorClient } = listingFixture;
+        const buyerFixture = { user: operator, client: operatorClient, token: "" };
+        const { order } = await createRedeemedOrder({ listingFixture, buyerFixture });
+        const reviewer = await createReviewer();
+        await reviewer.client.post(`/review/clinics/${clinic.id}/decision`, { decision: "reject", reason: "Expired." });
+
+        const response = await submitDiary(operatorClient, { orderId: order.id });
+
+        expect(response.body.code).toBe("diary_author_is_provider");
     });
 
     it("refuses a clinic operator as author", async () => {

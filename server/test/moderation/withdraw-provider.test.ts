@@ -135,6 +135,15 @@ describe("revoking a doctor", () => {
         expect((await reloadOrder(colleagueOrder.id)).state).toBe("paid");
     });
 
+    it("stops offering the doctor's withdrawn portrait on past orders", async () => {
+        const { doctor, doctorUser, doctorClient, order } = await createRedeemedOrder();
+        await doctorClient.patch("/doctor/profile", { photoKey: await createPhoto(doctorUser.id) });
+
+        await postDecision("doctors", doctor.id);
+
+        expect((await reloadOrder(order.id)).doctor).toMatchObject({ isListed: false, photoKey: null });
+    });
+
     it("ends the doctor's access to conversations", async () => {
         const { doctor, doctorClient } = await createDoctor();
         const { client } = await createUser();

@@ -6,6 +6,7 @@ import { HOUR_MS } from "@/utils/time";
 import { createUser } from "../factories/accounts";
 import { createDoctor, createListing } from "../factories/catalog";
 import { createPaidOrder, postOrder, reloadOrder } from "../factories/orders";
+import { raceRequests } from "../support/race-requests";
 import { database, dependencies } from "../support/test-server";
 
 async function createCheckout(listingOverrides = {}, userOverrides = {}) {
@@ -45,6 +46,21 @@ describe("POST /orders", () => {
         const { body } = await postOrder(client, listing, { doctorId: second.doctor.id });
 
         expect(body.doctorId).toBe(second.doctor.id);
+    });
+
+    it("rejects a doctor who is removed from the listing during the checkout", async () => {
+        const { listing, clinic, doctor, operatorClient } = await createListing();
+        const { doctor: colleague } = await createDoctor({ clinicId: clinic.id });
+        const { client } = await createUser();
+
+        // The edit reads `treatments` after it has updated the listing.
+        const [, response] = await raceRequests(
+            "lock table treatments",
+            () => operatorClient.patch(`/clinic/listings/${listing.id}`, { doctorIds: [colleague.id] }),
+            () => postOrder(client, listing, { doctorId: doctor.id }),
+        );
+
+        expect(response.body.code).toBe("listing_doctor_unavailable");
     });
 
     it("rejects a doctor whom the listing does not name", async () => {

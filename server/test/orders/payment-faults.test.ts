@@ -5,6 +5,7 @@ import { cancelExpiredOrders } from "@/modules/orders/cancellation";
 import { enqueuePendingPayments } from "@/modules/orders/payments/reconciliation";
 import { PAYMENT_WINDOW_MS } from "@/modules/orders/rules";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@/utils/time";
+import { listNotificationKinds } from "../factories/notification-kinds";
 import { createUnpaidOrder, reloadOrder } from "../factories/orders";
 import { createFakePaymentGateway } from "../support/fake-payment-gateway";
 import { dependencies, runQueuedJobs } from "../support/test-server";
@@ -38,6 +39,51 @@ describe("a lost gateway response", () => {
 
         expect([firstResponse.status, secondResponse.body.state]).toEqual([200, "paid"]);
         expect(dependencies.paymentGateway.listChargedAmounts()).toEqual([680_000]);
+    });
+
+    it("reports the earlier charge when Pay is tapped again after the listing closed", async () => {
+        const { order, listing, buyerClient, operatorClient } = await createUnpaidOrder();
+        dependencies.paymentGateway.setOutcome("lose_response");
+        await buyerClient.post(`/orders/${order.id}/payments`);
+        await operatorClient.patch(`/clinic/listings/${listing.id}`, { active: false });
+
+        const response = await buyerClient.post(`/orders/${order.id}/payments`);
+
+        expect(response).toMatchObject({ status: 200, body: { state: "paid" } });
+    });
+
+    it("reports the earlier charge when Pay is tapped again at the deadline", async () => {
+        const { order, buyerClient } = await createUnpaidOrder();
+        dependencies.paymentGateway.setOutcome("lose_response");
+        await buyerClient.post(`/orders/${order.id}/payments`);
+        dependencies.clock.advance(PAYMENT_WINDOW_MS);
+
+        const response = await buyerClient.post(`/orders/${order.id}/payments`);
+
+        expect(response).toMatchObject({ status: 200, body: { state: "paid" } });
+    });
+
+    it("notifies the buyer when reconciliation pays the order", async () => {
+        const { order, buyer, buyerClient } = await createUnpaidOrder();
+        dependencies.paymentGateway.setOutcome("lose_response");
+        await buyerClient.post(`/orders/${order.id}/payments`);
+        dependencies.clock.advance(MINUTE_MS);
+
+        await runReconciliation();
+
+        expect(await listNotificationKinds(buyer.id)).toEqual(["order_paid"]);
+    });
+
+    it("reports only the return of a charge that is reconciled after a cancellation", async () => {
+        const { order, buyer, buyerClient } = await createUnpaidOrder();
+        dependencies.paymentGateway.setOutcome("lose_response");
+        await buyerClient.post(`/orders/${order.id}/payments`);
+        await buyerClient.post(`/orders/${order.id}/cancellation`);
+        dependencies.clock.advance(MINUTE_MS);
+
+        await runReconciliation();
+
+        expect(await listNotificationKinds(buyer.id)).toEqual(["surplus_transferred"]);
     });
 
     it("is reconciled without the buyer", async () => {

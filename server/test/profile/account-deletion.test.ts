@@ -1,12 +1,14 @@
-import { readdir } from "node:fs/promises";
 import { describe, expect, it } from "vitest";
 import { upsertUser } from "@/modules/accounts/users";
+import { doctors } from "@/modules/catalog/tables";
 import { orders } from "@/modules/orders/tables";
 import { createReviewer, createUser } from "../factories/accounts";
-import { createDoctor } from "../factories/catalog";
-import { connectSocket } from "../factories/consultations";
+import { createClinic, createDoctor, createListing } from "../factories/catalog";
+import { createRefundClaim, postClaimDecision } from "../factories/claims";
+import { connectSocket, createConversation } from "../factories/consultations";
 import { approveDiary, buildEntry, createPublishedDiary, submitDiary } from "../factories/diaries";
 import { createFaceAnalysis } from "../factories/face-analyses";
+import { listNotificationKinds } from "../factories/notification-kinds";
 import {
     createBookedOrder,
     createPaidOrder,
@@ -15,7 +17,9 @@ import {
     reloadOrder,
 } from "../factories/orders";
 import { createPhoto } from "../factories/photos";
+import { createSolidImage, uploadPhoto } from "../media/uploads";
 import { guestClient } from "../support/api-client";
+import { listStoredFiles } from "../support/stored-files";
 import { database, dependencies, listenOnFreePort, runQueuedJobs } from "../support/test-server";
 
 const MARKER = "zebrafinch";
@@ -87,11 +91,6 @@ async function listTablesContaining(pattern: string) {
     return matchingNames;
 }
 
-async function listStoredFiles() {
-    const entries = await readdir(dependencies.mediaDirectory, { recursive: true, withFileTypes: true });
-    return entries.filter((entry) => entry.isFile());
-}
-
 describe("DELETE /me", () => {
     it("leaves the phone number, nickname and texts in no table", async () => {
         const { client } = await createActiveAccount();
@@ -152,6 +151,76 @@ describe("DELETE /me", () => {
         await doctorClient.delete("/me");
 
         expect(await listTablesContaining(`${MARKER}|987654321012345`)).toEqual([]);
+    });
+
+    it("removes a doctor's name from the search index of their patients' diaries", async () => {
+        const fixture = await createListing();
+        await database.update(doctors).set({ nameEn: MARKER });
+        const { order, buyerClient } = await createRedeemedOrder({ listingFixture: fixture });
+        await approveDiary((await submitDiary(buyerClient, { orderId: order.id })).body.id);
+
+        await fixture.doctorClient.delete("/me");
+        await runQueuedJobs();
+
+        expect(await listTablesContaining(MARKER)).toEqual([]);
+    });
+
+    it("removes the file name from a clinic photo that outlives its uploader", async () => {
+        const { operatorClient } = await createClinic();
+        const upload = await uploadPhoto(operatorClient, await createSolidImage().jpeg().toBuffer(), `${MARKER}.jpg`);
+        await expectSuccess(operatorClient.patch("/clinic/profile", { photoKeys: [upload.body.photoKey] }));
+
+        await operatorClient.delete("/me");
+
+        expect(await listTablesContaining(MARKER)).toEqual([]);
+    });
+
+    it("stores no reason that the clinic gives afterwards for releasing the booking", async () => {
+        const { order, buyerClient, operatorClient } = await createBookedOrder({ hoursAhead: 10 });
+        await buyerClient.delete("/me");
+
+        await expectSuccess(
+            operatorClient.post(`/clinic/bookings/${order.id}/answer`, {
+                answer: "release",
+                bookingAt: order.bookingAt,
+                reason: `Sorry, ${MARKER}.`,
+            }),
+        );
+
+        expect(await listTablesContaining(MARKER)).toEqual([]);
+    });
+
+    it("voids the policy of an order that a later rejection cancels", async () => {
+        const { order, claim, buyerClient } = await createRefundClaim();
+        await buyerClient.delete("/me");
+
+        await postClaimDecision(claim.id, { decision: "reject", reason: "Too late." });
+
+        expect(await reloadOrder(order.id)).toMatchObject({ state: "cancelled", insurancePolicy: { state: "void" } });
+    });
+
+    it("ends reviewers' access to a chat photo that only the deleted account reported", async () => {
+        const { patient, doctorClient, sendAsPatient } = await createConversation();
+        const photoKey = await createPhoto(patient.id);
+        const message = await sendAsPatient("Is this normal?", { photoKey });
+        await expectSuccess(
+            doctorClient.post("/reports", { targetType: "message", targetId: message.id, reason: "other" }),
+        );
+        const reviewer = await createReviewer();
+
+        await doctorClient.delete("/me");
+
+        expect((await reviewer.client.get(`/media/${photoKey}`)).status).toBe(404);
+    });
+
+    it("does not tell a clinic a second time about a doctor who was already revoked", async () => {
+        const { doctor, doctorClient, operator } = await createListing();
+        const reviewer = await createReviewer();
+        await reviewer.client.post(`/review/doctors/${doctor.id}/decision`, { decision: "reject", reason: "Expired." });
+
+        await doctorClient.delete("/me");
+
+        expect(await listNotificationKinds(operator.id)).toEqual(["clinic_doctor_withdrawn"]);
     });
 
     it("tells the account's other phones that it was deleted", async () => {

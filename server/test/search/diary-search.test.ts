@@ -1,9 +1,11 @@
 import { describe, expect, it } from "vitest";
-import { createUser } from "../factories/accounts";
+import { createReviewer, createUser } from "../factories/accounts";
 import { createTreatment } from "../factories/catalog";
 import { publishEntries } from "../evidence/publish-entries";
+import { createPublishedDiary, createVerifiedDiary } from "../factories/diaries";
 import { createRedeemedOrder } from "../factories/orders";
-import { BEIJING, dependencies, SHANGHAI } from "../support/test-server";
+import { createPhoto } from "../factories/photos";
+import { BEIJING, dependencies, runQueuedJobs, SHANGHAI } from "../support/test-server";
 import { searchAllPages, searchIds } from "./search-requests";
 
 const ENTRY = { dayNumber: 7, text: "我上周做了双眼皮手术，今天拆线，整体感觉比想象中轻松很多。" };
@@ -16,7 +18,7 @@ async function createUnverifiedDiary() {
     return { diaryId, author: user, treatment };
 }
 
-async function createVerifiedDiary(cityCode: string) {
+async function createDiaryInCity(cityCode: string) {
     const { order, buyerClient } = await createRedeemedOrder({ cityCode });
     return publishEntries(buyerClient, { orderId: order.id, entries: [ENTRY] });
 }
@@ -52,8 +54,8 @@ describe("GET /search: diaries", () => {
     });
 
     it("lists the filtered city's diaries before those without a city, and none of another city", async () => {
-        const shanghaiDiaryId = await createVerifiedDiary(SHANGHAI);
-        await createVerifiedDiary(BEIJING);
+        const shanghaiDiaryId = await createDiaryInCity(SHANGHAI);
+        await createDiaryInCity(BEIJING);
         const { diaryId } = await createUnverifiedDiary();
 
         const ids = await searchAllPages({ query: "拆线", type: "diary", cityCode: SHANGHAI, limit: 1 });
@@ -69,5 +71,34 @@ describe("GET /search: diaries", () => {
         }
 
         expect(await searchAllPages({ query: "拆线", type: "diary", limit: 1 })).toEqual(expectedIds);
+    });
+});
+
+describe("after a name changes", () => {
+    it("finds a diary by an alias that is added to its treatment", async () => {
+        const { diary } = await createPublishedDiary();
+        const reviewer = await createReviewer();
+
+        await reviewer.client.patch(`/review/treatments/${diary.treatmentId}`, { aliases: ["blepharoplasty"] });
+        await runQueuedJobs();
+
+        expect(await searchIds({ query: "blepharoplasty", type: "diary" })).toEqual([diary.id]);
+    });
+
+    it("finds a diary by its doctor's new name", async () => {
+        const { diary, doctor, doctorUser, doctorClient } = await createVerifiedDiary();
+        const licencePhotoKeys = [await createPhoto(doctorUser.id)];
+        await doctorClient.put("/doctor/identity-change", {
+            name: "沈若溪",
+            nameEn: "Shen Ruoxi",
+            licenceNo: doctor.licenceNo,
+            licencePhotoKeys,
+        });
+        const reviewer = await createReviewer();
+
+        await reviewer.client.post(`/review/doctors/${doctor.id}/identity-change/decision`, { decision: "approve" });
+        await runQueuedJobs();
+
+        expect(await searchIds({ query: "ruoxi", type: "diary" })).toEqual([diary.id]);
     });
 });

@@ -53,13 +53,15 @@ export async function planDiaries(dependencies: Dependencies, stories: Story[]):
     return stories.map((story, storyIndex) => {
         const treatmentId = getSingleRow(treatmentRows.filter(({ slug }) => slug === story.treatmentSlug)).id;
         const durationMs = Math.max(...Object.keys(story.entries).map(Number)) * DAY_MS;
+        // Earlier stories are newer, so the order of `stories` is the order of the feed.
+        const submittedAt = addMilliseconds(clock.now(), -(storyIndex * 7 + 3) * HOUR_MS);
         const possibleAuthors = story.isByTestConsumer ? [testConsumer] : consumers;
         const matchesLanguage = ({ nickname }: UserRow): boolean => isChinese(nickname) === isChinese(story.title);
         const candidates = [...unusedOrders].filter(
             ({ order, buyer }) =>
                 order.treatmentId === treatmentId &&
                 possibleAuthors.some(({ id }) => id === buyer.id) &&
-                Number(order.redeemedAt) + durationMs < Number(clock.now()),
+                Number(order.redeemedAt) + durationMs < Number(submittedAt),
         );
         const fittingClinicCandidates = candidates.filter(
             ({ clinicName }) => (clinicName === BADLY_RATED_CLINIC_NAME) === Boolean(story.isComplaint),
@@ -68,8 +70,6 @@ export async function planDiaries(dependencies: Dependencies, stories: Story[]):
             fittingClinicCandidates.find(({ buyer }) => matchesLanguage(buyer)) ??
             fittingClinicCandidates[0] ??
             candidates[0];
-        // Earlier stories are newer, so the order of `stories` is the order of the feed.
-        const submittedAt = addMilliseconds(clock.now(), -(storyIndex * 7 + 3) * HOUR_MS);
 
         const plan = { story, treatmentId, submittedAt, treatedAt: addMilliseconds(submittedAt, -durationMs) };
 

@@ -44,6 +44,9 @@ export function getClinicOverviewColumns(locale: Locale) {
 export function getClinicSummaryColumns(locale: Locale) {
     return {
         ...getClinicOverviewColumns(locale),
+        licenceNo: clinics.licenceNo,
+        verification: clinics.verification,
+        address: localizeColumn(locale, clinics.address, clinics.addressEn),
         minPrice: sql<number | null>`(select min(${listings.priceCny}) ${clinicListingClauses})`,
         insured: buildExists(sql`${clinicListingClauses} and ${listings.insured}`),
     };
@@ -60,7 +63,7 @@ export function selectClinicSummaries(database: Database, locale: Locale) {
 
 export type ClinicSummaryRow = Awaited<ReturnType<typeof selectClinicSummaries>>[number];
 
-export type ClinicOverviewRow = Omit<ClinicSummaryRow, "minPrice" | "insured">;
+export type ClinicOverviewRow = Pick<ClinicSummaryRow, keyof ReturnType<typeof getClinicOverviewColumns>>;
 
 function toMatchRate(matchCount: number, sampleCount: number): MatchRate {
     return sampleCount < MIN_SAMPLE_COUNT ? null : { matchCount, sampleCount };
@@ -85,5 +88,6 @@ export function toClinicOverview(row: ClinicOverviewRow): ClinicOverview {
 }
 
 export function toClinicSummary(row: ClinicSummaryRow): ClinicSummary {
-    return { ...toClinicOverview(row), minPrice: row.minPrice, insured: row.insured };
+    const { licenceNo, verification, address, minPrice, insured } = row;
+    return { ...toClinicOverview(row), licenceNo, verification, address, minPrice, insured };
 }

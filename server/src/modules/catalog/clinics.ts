@@ -50,11 +50,10 @@ const getDetailQuery = prepareVariants("get_clinic", (database, locale: Locale, 
     database
         .select({
             summary: getClinicSummaryColumns(locale),
-            licenceNo: clinics.licenceNo,
-            verification: clinics.verification,
+
             verifiedAt: clinics.verifiedAt,
             description: localizeColumn(locale, clinics.description, clinics.descriptionEn),
-            address: localizeColumn(locale, clinics.address, clinics.addressEn),
+
             openingHours: clinics.openingHours,
             photoKeys: clinics.photoKeys,
             listingCount: sql<number>`(select count(*)::integer ${clinicListingClauses})`,

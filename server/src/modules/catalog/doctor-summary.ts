@@ -19,6 +19,8 @@ export function getDoctorSummaryColumns(locale: Locale) {
     return {
         id: sql<string>`${doctors.id}`,
         name: localizeColumn(locale, doctors.name, doctors.nameEn),
+        licenceNo: sql<string>`${doctors.licenceNo}`,
+        verification: sql<DoctorSummary["verification"]>`${doctors.verification}`,
         title: localizeColumn(locale, doctors.title, doctors.titleEn),
         specialties: sql<Category[]>`${doctors.specialties}`,
         practiceStartYear: sql<number | null>`${doctors.practiceStartYear}`,

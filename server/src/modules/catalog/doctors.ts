@@ -91,8 +91,7 @@ const getDetailQuery = prepareVariants("get_doctor", (database, locale: Locale, 
     database
         .select({
             ...getDoctorSummaryColumns(locale),
-            licenceNo: doctors.licenceNo,
-            verification: doctors.verification,
+            userId: doctors.userId,
             verifiedAt: doctors.verifiedAt,
             biography: localizeColumn(locale, doctors.biography, doctors.biographyEn),
             diaryCount: sql<number>`(${verifiedDiaryCount})`,

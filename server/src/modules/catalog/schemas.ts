@@ -12,11 +12,7 @@ const coordinateFields = {
     lng: z.number().openapi({ description: "WGS-84" }),
 };
 
-const licenceFields = {
-    licenceNo: z.string(),
-    verification: z.enum(VERIFICATIONS),
-    verifiedAt: instantSchema.nullable(),
-};
+const licenceFields = { licenceNo: z.string(), verification: z.enum(VERIFICATIONS) };
 
 export const citySchema = z
     .object({
@@ -85,6 +81,8 @@ const clinicOverviewSchema = z
 export const clinicSummarySchema = z
     .object({
         ...clinicOverviewSchema.shape,
+        ...licenceFields,
+        address: z.string(),
         minPrice: fenSchema.nullable(),
         insured: z.boolean().openapi({ description: "At least one listing includes insurance" }),
     })
@@ -94,6 +92,7 @@ export const doctorSummarySchema = z
     .object({
         id: idSchema,
         name: z.string(),
+        ...licenceFields,
         title: z.string(),
         specialties: z.array(categorySchema),
         practiceStartYear: z.int().nullable(),
@@ -105,9 +104,9 @@ export const doctorSummarySchema = z
 export const clinicSchema = z
     .object({
         ...clinicSummarySchema.shape,
-        ...licenceFields,
+        verifiedAt: instantSchema.nullable(),
         description: z.string(),
-        address: z.string(),
+
         openingHours: z.array(z.object({ weekday: z.int(), opensAt: z.string(), closesAt: z.string() })),
         photoKeys: z.array(idSchema),
         listingCount: z.int(),
@@ -118,7 +117,8 @@ export const clinicSchema = z
 export const doctorSchema = z
     .object({
         ...doctorSummarySchema.shape,
-        ...licenceFields,
+        verifiedAt: instantSchema.nullable(),
+        userId: idSchema.nullable(),
         biography: z.string(),
         diaryCount: z.int().openapi({ description: "Published, verified diaries" }),
         clinicIds: z.array(idSchema),

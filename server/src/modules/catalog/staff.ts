@@ -1,8 +1,8 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, inArray, or, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { prepareQuery } from "@/database/prepare-query";
 import { ApiError } from "@/http/api-error";
-import { clinicOperators, clinics, doctors } from "./tables";
+import { clinicDoctors, clinicOperators, clinics, doctors } from "./tables";
 import { isClinicVisible, isDoctorVisible } from "./visibility";
 
 const getOperatedClinicQuery = prepareQuery((database) =>
@@ -39,4 +39,19 @@ export async function getOwnDoctorId(database: Database, userId: string): Promis
 export async function listOperatorUserIds(database: Database, clinicId: string): Promise<string[]> {
     const operators = await database.select().from(clinicOperators).where(eq(clinicOperators.clinicId, clinicId));
     return operators.map(({ userId }) => userId);
+}
+
+/** Whether `userId` operates `clinicId`, practises there or is `doctorId`, in any verification state. */
+export async function isClinicStaff(
+    database: Database,
+    userId: string,
+    { clinicId, doctorId }: { clinicId: string; doctorId: string | null },
+): Promise<boolean> {
+    if ((await listOperatorUserIds(database, clinicId)).includes(userId)) return true;
+    const memberIds = database
+        .select({ id: clinicDoctors.doctorId })
+        .from(clinicDoctors)
+        .where(eq(clinicDoctors.clinicId, clinicId));
+    const isInvolved = or(inArray(doctors.id, memberIds), doctorId ? eq(doctors.id, doctorId) : undefined);
+    return (await database.$count(doctors, and(eq(doctors.userId, userId), isInvolved))) > 0;
 }

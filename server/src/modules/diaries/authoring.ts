@@ -5,6 +5,7 @@ import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import type { Viewer } from "@/http/router";
+import { isClinicStaff } from "@/modules/catalog/staff";
 import { treatments } from "@/modules/catalog/tables";
 import { attachPhotos } from "@/modules/media/attachments";
 import { orders } from "@/modules/orders/tables";
@@ -33,6 +34,8 @@ async function resolveSubject(transaction: Transaction, authorId: string, input:
         const isOwnOrder = and(eq(orders.id, input.orderId), eq(orders.userId, authorId));
         const order = requireRow(await transaction.select().from(orders).where(isOwnOrder));
         if (order.state !== "redeemed") throw new ApiError("diary_order_not_redeemed");
+        // A revoked provider has the consumer role again.
+        if (await isClinicStaff(transaction, authorId, order)) throw new ApiError("diary_author_is_provider");
         const { treatmentId, clinicId, doctorId, cityCode } = order;
         return { verified: true, orderId: order.id, treatmentId, clinicId, doctorId, cityCode };
     }

@@ -1,13 +1,11 @@
 import { eq, sql } from "drizzle-orm";
 import type { Database, Transaction } from "@/database/client";
-import { getSingleRow, requireRow } from "@/database/rows";
-import { createSearchVector } from "@/database/search-vector";
+import { requireRow } from "@/database/rows";
 import { ApiError } from "@/http/api-error";
-import { listTreatmentKeywords } from "@/modules/catalog/search-index";
-import { clinics, doctors, treatments } from "@/modules/catalog/tables";
 import { listPublishedEntries, listSubmittedEntries } from "./entries";
 import { getAspectRatio, refreshEntryPhotos } from "./entry-photos";
-import { summarizeEntries, type EntryContent } from "./entry-rules";
+import { summarizeEntries } from "./entry-rules";
+import { buildSearchVector } from "./search-index";
 import { clinicDiaryTotals, diaries, type DiaryRow } from "./tables";
 
 /** Every change to a diary's entries holds this lock and ends with `refreshDiary`. */
@@ -36,30 +34,6 @@ export async function updateClinicTotal(
             target: clinicDiaryTotals.clinicId,
             set: { diaryCount: sql`${clinicDiaryTotals.diaryCount} + ${delta}` },
         });
-}
-
-async function buildSearchVector(database: Database, diaryId: string, entries: EntryContent[]): Promise<string> {
-    if (entries.length === 0) return "";
-    const { name, nameEn, aliases, category } = treatments;
-    const { treatment, ...providerNames } = getSingleRow(
-        await database
-            .select({
-                treatment: { name, nameEn, aliases, category },
-                clinicName: clinics.name,
-                clinicNameEn: clinics.nameEn,
-                doctorName: doctors.name,
-                doctorNameEn: doctors.nameEn,
-            })
-            .from(diaries)
-            .innerJoin(treatments, eq(treatments.id, diaries.treatmentId))
-            .leftJoin(clinics, eq(clinics.id, diaries.clinicId))
-            .leftJoin(doctors, eq(doctors.id, diaries.doctorId))
-            .where(eq(diaries.id, diaryId)),
-    );
-    return createSearchVector({
-        keywords: [...listTreatmentKeywords(treatment), ...Object.values(providerNames)],
-        texts: entries.flatMap(({ title, text }) => [title, text]),
-    });
 }
 
 /** Recomputes everything that follows from the entries of the locked `diary`, and increments its revision. */

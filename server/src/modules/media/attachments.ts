@@ -1,5 +1,6 @@
 import { and, eq, inArray, isNull, notInArray, or, type SQL } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { enqueueJob, type Job } from "@/jobs/job";
 import { photos, type PhotoOwnerType } from "./tables";
@@ -73,4 +74,12 @@ export async function deletePhotosWhere(database: Database, condition: SQL | und
 
 export function deletePhotos(database: Database, photoKeys: string[]): Promise<void> {
     return deletePhotosWhere(database, inArray(photos.key, photoKeys));
+}
+
+/** Call it after writing a file of `photoKey`: a deletion job that ran before the write has missed that file. */
+export async function deleteFilesOfDeletedPhoto(
+    { database, photoStore }: Dependencies,
+    photoKey: string,
+): Promise<void> {
+    if ((await database.$count(photos, eq(photos.key, photoKey))) === 0) await photoStore.delete(photoKey);
 }

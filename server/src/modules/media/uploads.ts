@@ -4,7 +4,7 @@ import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { addMilliseconds, DAY_MS } from "@/utils/time";
 import { ORIGINAL_VARIANT } from "./artwork";
-import { deletePhotos, deletePhotosWhere } from "./attachments";
+import { deleteFilesOfDeletedPhoto, deletePhotos, deletePhotosWhere } from "./attachments";
 import { normalizePhoto } from "./encoding";
 import { photos } from "./tables";
 
@@ -36,6 +36,7 @@ export async function storeUpload(dependencies: Dependencies, uploaderId: string
         logger.error({ error }, "Photo storage is full");
         throw new ApiError("photo_storage_full");
     }
+    await deleteFilesOfDeletedPhoto(dependencies, key);
     return key;
 }
 

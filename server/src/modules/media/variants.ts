@@ -1,9 +1,9 @@
-import { eq } from "drizzle-orm";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { ORIGINAL_VARIANT } from "./artwork";
+import { deleteFilesOfDeletedPhoto } from "./attachments";
 import { resizePhoto } from "./encoding";
-import { photos, type PhotoRow } from "./tables";
+import type { PhotoRow } from "./tables";
 
 /** A fixed set bounds the number of files and of resize operations per photo. */
 export const VARIANT_WIDTHS = [40, 160, 320, 480, 640, 960, 1280];
@@ -21,7 +21,7 @@ async function readOriginal({ photoStore }: Dependencies, photoKey: string): Pro
 
 /** Returns the variant of `width`, creating it on first use, or the original if `width` is undefined. */
 export async function readVariant(dependencies: Dependencies, photoKey: string, width?: number): Promise<Buffer> {
-    const { database, photoStore, logger } = dependencies;
+    const { photoStore, logger } = dependencies;
     if (width === undefined) return readOriginal(dependencies, photoKey);
     const variant = `${width}.webp`;
     const storedBytes = await photoStore.read(photoKey, variant);
@@ -31,7 +31,6 @@ export async function readVariant(dependencies: Dependencies, photoKey: string, 
     await photoStore
         .write(photoKey, variant, bytes)
         .catch((error: unknown) => logger.warn({ error, photoKey }, "Writing a photo variant failed"));
-    // A deletion during the resize would otherwise leave this variant on disk.
-    if ((await database.$count(photos, eq(photos.key, photoKey))) === 0) await photoStore.delete(photoKey);
+    await deleteFilesOfDeletedPhoto(dependencies, photoKey);
     return bytes;
 }

@@ -47,6 +47,14 @@ export const deliverNotificationJob: Job<{ notificationId: string }> = {
 
 /** Adds a notification to the user's inbox and enqueues its delivery by socket and, where the kind has one, SMS. */
 export async function createNotification(database: Database, input: NotificationInput, now: Date): Promise<void> {
+    // The lock waits for a deletion of the account in progress, after which there is no recipient.
+    const [recipient] = await database
+        .select({ id: users.id })
+        .from(users)
+        .where(eq(users.id, input.userId))
+        .for("key share");
+    if (!recipient) return;
+
     const { link, parameters = {}, ...columns } = input;
     const [notification] = await database
         .insert(notifications)

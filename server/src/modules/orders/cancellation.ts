@@ -39,6 +39,6 @@ export function cancelExpiredOrders(dependencies: Dependencies): Promise<void> {
     return cancelExpiredOrdersWhere(dependencies);
 }
 
-export function cancelOrderIfExpired(dependencies: Dependencies, orderId: string): Promise<void> {
-    return cancelExpiredOrdersWhere(dependencies, eq(orders.id, orderId));
+export function cancelOrderIfExpired(dependencies: Dependencies, { userId, orderId }: OwnOrder): Promise<void> {
+    return cancelExpiredOrdersWhere(dependencies, and(eq(orders.id, orderId), eq(orders.userId, userId)));
 }

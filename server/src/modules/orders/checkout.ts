@@ -44,7 +44,7 @@ const getCheckoutQuery = prepareQuery((database) =>
 type Checkout = Awaited<ReturnType<ReturnType<typeof getCheckoutQuery>["execute"]>>[number];
 
 /**
- * Inserts the order and its first event in one statement. The share lock serializes it with a price change or a
+ * Inserts the order and its first event in one statement. The share lock serializes it with an edit or a
  * withdrawal of the listing. It returns no row if either came first, or if the idempotency key is taken.
  */
 const getInsertOrderQuery = prepareQuery((database) => {
@@ -62,6 +62,7 @@ const getInsertOrderQuery = prepareQuery((database) => {
         from listings
         where id = ${placeholder("listingId")} and active
             and price_cny = ${placeholder("price")} and deposit_cny = ${placeholder("deposit")}
+            and (${placeholder("doctorId")}::uuid is null or ${placeholder("doctorId")} = any(doctor_ids))
         for share
         on conflict (user_id, idempotency_key) do nothing
         returning id, state, created_at`);

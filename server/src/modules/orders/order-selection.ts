@@ -75,7 +75,7 @@ export function createDetailSelection(locale: Locale) {
         doctor: sql<Order["doctor"]>`(
         select json_build_object(
             'id', ${doctors.id}, 'name', ${localizeColumn(locale, doctors.name, doctors.nameEn)},
-            'photoKey', ${doctors.photoKey}, 'isListed', ${isDoctorVisible}
+            'photoKey', case when ${isDoctorVisible} then ${doctors.photoKey} end, 'isListed', ${isDoctorVisible}
         )
         from ${doctors} where ${eq(doctors.id, orders.doctorId)}
     )`,

@@ -3,7 +3,7 @@ import type { Transaction } from "@/database/client";
 import { getSingleRow, requireRow } from "@/database/rows";
 import { ApiError } from "@/http/api-error";
 import { orderStateDescriptions } from "@/locales/orders";
-import { orderEvents, orders, type OrderEventType, type OrderRow, type OrderState } from "./tables";
+import { insurancePolicies, orderEvents, orders, type OrderEventType, type OrderRow, type OrderState } from "./tables";
 
 interface Transition {
     from: readonly OrderState[];
@@ -67,7 +67,10 @@ interface TransitionOptions {
     reason?: string;
 }
 
-/** Moves the locked `order` along the transition `type`, records the event and returns the updated row. */
+/**
+ * Moves the locked `order` along the transition `type`, records the event and returns the updated row.
+ * A refund or cancellation also voids the policy.
+ */
 export async function applyTransition(
     transaction: Transaction,
     order: OrderRow,
@@ -78,14 +81,23 @@ export async function applyTransition(
     assertTransition(order, type);
     const { to }: Transition = ORDER_TRANSITIONS[type];
     const state = typeof to === "function" ? to(order) : to;
-    const isBookingVoid = (state === "refunded" || state === "cancelled") && !order.redeemedAt;
+    const isClosed = state === "refunded" || state === "cancelled";
+    const isBookingVoid = isClosed && !order.redeemedAt;
+
+    if (isClosed && order.paidAt) {
+        await transaction
+            .update(insurancePolicies)
+            .set({ state: "void" })
+            .where(eq(insurancePolicies.orderId, order.id));
+    }
     await transaction.insert(orderEvents).values({
         orderId: order.id,
         type,
         fromState: order.state,
         toState: state,
         bookingAt: changes?.bookingAt ?? order.bookingAt,
-        reason,
+        // The order of a deleted account holds no free text.
+        reason: order.userId ? reason : null,
         createdAt: now,
     });
     return getSingleRow(

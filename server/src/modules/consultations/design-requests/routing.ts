@@ -4,6 +4,7 @@ import { ApiError } from "@/http/api-error";
 import { hasBlocked } from "@/modules/accounts/blocks";
 import { clinicDoctors, clinics, doctors, type Category } from "@/modules/catalog/tables";
 import { isClinicVisible, isDoctorVisible } from "@/modules/catalog/visibility";
+import { isUnblocked } from "../participants";
 import { conversations } from "../tables";
 
 /**
@@ -21,7 +22,7 @@ export async function selectLeastBusyDoctor(
         .where(and(eq(clinicDoctors.doctorId, doctors.id), eq(clinics.cityCode, cityCode), isClinicVisible));
     const unansweredCount = sql`(
         select count(*) from ${conversations}
-        where ${conversations.doctorId} = ${doctors.id} and ${conversations.unansweredSince} is not null
+        where ${conversations.doctorId} = ${doctors.id} and ${conversations.unansweredSince} is not null and ${isUnblocked}
     )`;
     const [doctor] = await database
         .select({ id: doctors.id })

@@ -19,6 +19,7 @@ import {
 } from "@/modules/catalog/management/verification";
 import { listOperatorUserIds } from "@/modules/catalog/staff";
 import { restoreDoctorConversationAccess } from "@/modules/consultations/doctor-access";
+import { enqueueDiaryIndexing } from "@/modules/diaries/search-index";
 import { createNotification } from "@/modules/notifications/create-notification";
 import { revokeClinic, revokeDoctor } from "@/use-cases/withdraw-provider";
 import { assertNotOwnCase } from "../conflict-of-interest";
@@ -112,8 +113,12 @@ export function decideIdentityChange(
         const isApproved = input.decision === "approve";
         const now = clock.now();
 
-        if (isApproved) await approveIdentityChange(transaction, doctor.id);
-        else await rejectIdentityChange(transaction, doctor.id, input.reason ?? "");
+        if (isApproved) {
+            await approveIdentityChange(transaction, doctor.id);
+            await enqueueDiaryIndexing(transaction, "doctorId", doctor.id);
+        } else {
+            await rejectIdentityChange(transaction, doctor.id, input.reason ?? "");
+        }
 
         const subject = { subjectType: "doctor", subjectId: doctor.id } as const;
         await recordDecision(transaction, { reviewerId, ...subject, action: input.decision, createdAt: now });

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { z } from "@hono/zod-openapi";
 import { asc, eq, gt } from "drizzle-orm";
 import type { Database } from "@/database/client";
@@ -12,7 +13,9 @@ import {
     updateTreatment,
     type TreatmentInput,
 } from "@/modules/catalog/management/treatments";
+import { listTreatmentKeywords } from "@/modules/catalog/search-index";
 import { treatments, type TreatmentRow } from "@/modules/catalog/tables";
+import { enqueueDiaryIndexing } from "@/modules/diaries/search-index";
 import { recordDecision } from "../decisions";
 
 /** A treatment in both languages. */
@@ -68,7 +71,11 @@ export function editTreatment(
     changes: Partial<TreatmentInput>,
 ): Promise<EditableTreatment> {
     return runTransaction(database, async (transaction) => {
+        const previousKeywords = listTreatmentKeywords(await getEditableTreatment(transaction, treatmentId));
         const treatment = await updateTreatment(transaction, treatmentId, changes, reviewerId);
+        if (!isDeepStrictEqual(listTreatmentKeywords(treatment), previousKeywords)) {
+            await enqueueDiaryIndexing(transaction, "treatmentId", treatmentId);
+        }
         const subject = { subjectType: "treatment", subjectId: treatment.id } as const;
         await recordDecision(transaction, { reviewerId, ...subject, action: "edit", createdAt: clock.now() });
         return toEditableTreatment(treatment);

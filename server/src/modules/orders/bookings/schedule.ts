@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, lt, ne, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, isNull, lt, ne, or, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { addMilliseconds, DAY_MS, MINUTE_MS } from "@/utils/time";
 import { orders, type BOOKING_STATUSES } from "../tables";
@@ -10,6 +10,9 @@ export interface Interval {
 
 /** Upper bound of a treatment's duration. It limits the index range that an overlap query scans. */
 const MAX_DURATION_MS = DAY_MS;
+
+/** An order that is redeemed at least this long before its booking was treated at another time. */
+const EARLY_REDEMPTION_INTERVAL = sql`interval '12 hours'`;
 
 export function createInterval(start: Date, durationMinutes: number): Interval {
     return { start, end: addMilliseconds(start, durationMinutes * MINUTE_MS) };
@@ -40,6 +43,10 @@ export async function listBookedIntervals(
                 eq(orders.doctorId, doctorId),
                 ne(orders.id, excludedOrderId),
                 inArray(orders.bookingStatus, statuses),
+                or(
+                    isNull(orders.redeemedAt),
+                    gt(orders.redeemedAt, sql`${orders.bookingAt} - ${EARLY_REDEMPTION_INTERVAL}`),
+                ),
                 gt(orders.bookingAt, addMilliseconds(within.start, -MAX_DURATION_MS)),
                 lt(orders.bookingAt, within.end),
             ),

@@ -112,7 +112,7 @@ export async function rejectClaim(
         .where(eq(claims.id, claim.id));
     await setDecisionReason(transaction, lockedClaim, reason);
     if (claim.type === "refund") {
-        await applyTransition(transaction, order, "refund_rejected", now, order.userId ? { reason } : {});
+        await applyTransition(transaction, order, "refund_rejected", now, { reason });
     }
     await notifyClaimant(transaction, lockedClaim, { outcome: "rejected" }, now);
 }

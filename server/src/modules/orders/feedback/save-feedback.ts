@@ -1,13 +1,9 @@
-import { and, eq, isNotNull, or } from "drizzle-orm";
-import type { Database } from "@/database/client";
 import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
-import { listOperatorUserIds } from "@/modules/catalog/staff";
-import { clinicDoctors, doctors } from "@/modules/catalog/tables";
+import { isClinicStaff } from "@/modules/catalog/staff";
 import { formatYuan } from "@/utils/money";
 import type { OwnOrder } from "../own-order";
-import type { OrderRow } from "../tables";
 import { lockOrder } from "../transitions";
 import type { FeedbackInput } from "./schemas";
 import { orderFeedback } from "./tables";
@@ -23,22 +19,6 @@ function assertPlausiblePrice(finalPrice: number, orderAmount: number): void {
     if (finalPrice < minPrice || finalPrice > maxPrice) {
         throw new ApiError("implausible_final_price", { minimum: formatYuan(minPrice), maximum: formatYuan(maxPrice) });
     }
-}
-
-/** Whether `userId` operates the order's clinic, practises there, or is the order's doctor. */
-async function isClinicStaff(database: Database, userId: string, order: OrderRow): Promise<boolean> {
-    const operatorUserIds = await listOperatorUserIds(database, order.clinicId);
-    if (operatorUserIds.includes(userId)) return true;
-    const isOrderDoctor = order.doctorId ? eq(doctors.id, order.doctorId) : undefined;
-    const matchingDoctors = await database
-        .select({ id: doctors.id })
-        .from(doctors)
-        .leftJoin(
-            clinicDoctors,
-            and(eq(clinicDoctors.doctorId, doctors.id), eq(clinicDoctors.clinicId, order.clinicId)),
-        )
-        .where(and(eq(doctors.userId, userId), or(isNotNull(clinicDoctors.clinicId), isOrderDoctor)));
-    return matchingDoctors.length > 0;
 }
 
 /** Stores the buyer's answer for a redeemed order, replacing any earlier one. A later refund does not affect it. */

@@ -13,6 +13,7 @@ import type { OwnOrder } from "../own-order";
 import { getOnlineAmount, getPaymentDeadline } from "../rules";
 import { orders } from "../tables";
 import { createOrderStateError } from "../transitions";
+import { reconcileOwnPayment } from "./reconciliation";
 import { settleCharge, type PaymentKey } from "./settlement";
 
 const { placeholder } = sql;
@@ -69,10 +70,23 @@ async function requestCharge(
     }
 }
 
+type PayableOrder = Awaited<ReturnType<ReturnType<typeof getPayableOrderQuery>["execute"]>>[number];
+
+/** An order that can no longer be charged may already have been, by an attempt whose response was lost. */
+async function getCurrentOrder(dependencies: Dependencies, ownOrder: OwnOrder): Promise<PayableOrder> {
+    const query = getPayableOrderQuery(dependencies.database);
+    const order = requireRow(await query.execute({ ...ownOrder }));
+    const isChargeable = order.isListingAvailable && dependencies.clock.now() < getPaymentDeadline(order);
+    if (order.state !== "pending_payment" || isChargeable) return order;
+
+    await reconcileOwnPayment(dependencies, ownOrder);
+    return requireRow(await query.execute({ ...ownOrder }));
+}
+
 /** Charges the buyer for an unpaid order, and does nothing for a paid one. No lock is held during the gateway call. */
 export async function payOrder(dependencies: Dependencies, { userId, orderId }: OwnOrder): Promise<void> {
     const { database, clock } = dependencies;
-    const order = requireRow(await getPayableOrderQuery(database).execute({ orderId, userId }));
+    const order = await getCurrentOrder(dependencies, { userId, orderId });
     if (order.state === "refunded") throw createOrderStateError(order.state);
     if (order.state !== "pending_payment" && order.state !== "cancelled") return;
     if (!order.isListingAvailable) {
@@ -83,7 +97,7 @@ export async function payOrder(dependencies: Dependencies, { userId, orderId }: 
     const now = clock.now();
     const deadline = getPaymentDeadline(order);
     if (now >= deadline) {
-        await cancelOrderIfExpired(dependencies, orderId);
+        await cancelOrderIfExpired(dependencies, { userId, orderId });
         throw new ApiError("order_expired");
     }
 

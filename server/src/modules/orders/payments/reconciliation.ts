@@ -3,6 +3,7 @@ import type { Dependencies } from "@/dependencies";
 import { enqueueJob, type Job } from "@/jobs/job";
 import { addMilliseconds, SECOND_MS } from "@/utils/time";
 import { cancelOrderIfExpired } from "../cancellation";
+import { notifyBuyer } from "../order-notifications";
 import type { OwnOrder } from "../own-order";
 import { PAYMENT_WINDOW_MS } from "../rules";
 import { orders, payments, type PaymentRow } from "../tables";
@@ -25,6 +26,16 @@ async function reconcilePayment(dependencies: Dependencies, payment: PaymentRow)
     }
 }
 
+/** The buyer has received no response that shows the result of `payment`. A surplus charge has its own notification. */
+async function notifyIfPaidBy({ database, clock }: Dependencies, payment: PaymentRow): Promise<void> {
+    const [row] = await database
+        .select({ order: orders })
+        .from(payments)
+        .innerJoin(orders, and(eq(orders.id, payments.orderId), eq(orders.paymentRef, payments.reference)))
+        .where(eq(payments.id, payment.id));
+    if (row) await notifyBuyer(database, row.order, "order_paid", clock.now());
+}
+
 export const reconcilePaymentJob: Job<{ paymentId: string }> = {
     name: "reconcile_payment",
     async run(dependencies, { paymentId }) {
@@ -32,7 +43,9 @@ export const reconcilePaymentJob: Job<{ paymentId: string }> = {
             .select()
             .from(payments)
             .where(and(eq(payments.id, paymentId), isPaymentPending));
-        if (payment) await reconcilePayment(dependencies, payment);
+        if (!payment) return;
+        await reconcilePayment(dependencies, payment);
+        await notifyIfPaidBy(dependencies, payment);
     },
 };
 
@@ -46,18 +59,23 @@ export async function enqueuePendingPayments({ database, clock }: Dependencies):
     }
 }
 
-/** Brings the buyer's unpaid order up to date without starting a charge. After a gateway error it stays pending. */
-export async function reconcileOwnOrder(dependencies: Dependencies, { userId, orderId }: OwnOrder): Promise<void> {
+/** Settles the order's pending payment, if any, without starting a charge. After a gateway error it stays pending. */
+export async function reconcileOwnPayment(dependencies: Dependencies, { userId, orderId }: OwnOrder): Promise<void> {
     const [row] = await dependencies.database
         .select({ payment: payments })
         .from(orders)
-        .leftJoin(payments, and(eq(payments.orderId, orders.id), isPaymentPending))
+        .innerJoin(payments, and(eq(payments.orderId, orders.id), isPaymentPending))
         .where(and(eq(orders.id, orderId), eq(orders.userId, userId)));
     if (!row) return;
     try {
-        if (row.payment) await reconcilePayment(dependencies, row.payment);
+        await reconcilePayment(dependencies, row.payment);
     } catch (error) {
         dependencies.logger.warn({ error, orderId }, "Payment reconciliation failed");
     }
-    await cancelOrderIfExpired(dependencies, orderId);
+}
+
+/** Brings the buyer's unpaid order up to date: its payment first, then its deadline. */
+export async function reconcileOwnOrder(dependencies: Dependencies, ownOrder: OwnOrder): Promise<void> {
+    await reconcileOwnPayment(dependencies, ownOrder);
+    await cancelOrderIfExpired(dependencies, ownOrder);
 }

@@ -8,7 +8,7 @@ import { notifyClinic } from "../order-notifications";
 import type { OwnOrder } from "../own-order";
 import { getRefundMode, getReturnableAmount } from "../rules";
 import type { RefundInput } from "../schemas";
-import { claims, insurancePolicies, type OrderRow } from "../tables";
+import { claims, type OrderRow } from "../tables";
 import { createTransfer } from "../transfers/transfers";
 import { applyTransition, assertTransition, lockOrder } from "../transitions";
 
@@ -18,7 +18,7 @@ import { applyTransition, assertTransition, lockOrder } from "../transitions";
  */
 export async function refundInFull(transaction: Transaction, order: OrderRow, now: Date): Promise<OrderRow> {
     const refundedOrder = await applyTransition(transaction, order, "refunded", now);
-    await transaction.update(insurancePolicies).set({ state: "void" }).where(eq(insurancePolicies.orderId, order.id));
+
     if (order.bookingStatus && !order.redeemedAt)
         await notifyClinic(transaction, order, "clinic_booking_cancelled", now);
 
