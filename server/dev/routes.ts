@@ -10,7 +10,7 @@ import { toUser, upsertUser } from "@/modules/accounts/users";
 import { clinicOperators, doctors } from "@/modules/catalog/tables";
 import type { FakePaymentGateway } from "../test/support/fake-payment-gateway";
 import type { FakeSmsSender } from "./fake-sms-sender";
-import { TEST_ACCOUNTS } from "./test-accounts";
+import { TEST_PHONES } from "./test-accounts";
 
 const phoneInputSchema = z.object({ phone: phoneSchema });
 
@@ -24,7 +24,6 @@ export function createDevRoutes(smsSender: FakeSmsSender, paymentGateway: FakePa
     const routes = createRouter();
 
     routes.get("/accounts", async (context) => {
-        const testPhones = Object.values(TEST_ACCOUNTS).map(({ phone }) => phone);
         const rows = await context.var.dependencies.database
             .select({
                 role: users.role,
@@ -36,7 +35,7 @@ export function createDevRoutes(smsSender: FakeSmsSender, paymentGateway: FakePa
             .from(users)
             .leftJoin(doctors, eq(doctors.userId, users.id))
             .leftJoin(clinicOperators, eq(clinicOperators.userId, users.id))
-            .where(inArray(users.phone, testPhones))
+            .where(inArray(users.phone, TEST_PHONES))
             .orderBy(users.phone);
         const items = rows.map((row) => ({
             ...row,

@@ -9,3 +9,5 @@ export const TEST_ACCOUNTS = {
     secondClinic: { role: "clinic", phone: "+8613800000005" },
     reviewer: { role: "reviewer", phone: "+8613800000006" },
 } satisfies Record<string, { role: Role; phone: string }>;
+
+export const TEST_PHONES = Object.values(TEST_ACCOUNTS).map(({ phone }) => phone);

@@ -36,7 +36,7 @@ export async function consumeRateLimit(database: PooledDatabase, policy: RateLim
 }
 
 /** Reverses one `consumeRateLimit` call, for a policy that counts failed attempts only. */
-export async function refundRateLimit(database: PooledDatabase, policy: RateLimitPolicy, key: string): Promise<void> {
+export async function revertRateLimit(database: PooledDatabase, policy: RateLimitPolicy, key: string): Promise<void> {
     await createLimiter(database, policy).reward(key);
 }
 

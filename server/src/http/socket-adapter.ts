@@ -12,6 +12,9 @@ export function attachSocketAdapter({ database, socketServer, logger }: Dependen
      */
     async function connectListener(): Promise<PoolClient> {
         const client = await pool.connect();
+        // The adapter releases the client with its subscription and listener in place, so it must not be reused.
+        const { release } = client;
+        client.release = () => release(true);
         for (const socket of socketServer.sockets.sockets.values()) socket.conn.close();
         return client;
     }

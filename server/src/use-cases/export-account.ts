@@ -7,7 +7,7 @@ import { exportConsultationData } from "@/modules/consultations/personal-data";
 import { exportDiaryData } from "@/modules/diaries/personal-data";
 import { exportFaceAnalysisData } from "@/modules/face-analyses/personal-data";
 import { exportReportData } from "@/modules/moderation/content/personal-data";
-import { exportNotificationData } from "@/modules/notifications/inbox";
+import { exportNotificationData } from "@/modules/notifications/personal-data";
 import { exportFeedbackData } from "@/modules/orders/feedback/personal-data";
 import { exportOrderData } from "@/modules/orders/personal-data";
 import { exportSearchData } from "@/modules/search/personal-data";

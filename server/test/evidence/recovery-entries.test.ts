@@ -1,9 +1,9 @@
 import { describe, expect, it } from "vitest";
 import { createUser } from "../factories/accounts";
 import { createListing } from "../factories/catalog";
+import { publishEntries } from "../factories/diaries";
 import { createRedeemedOrder } from "../factories/orders";
 import { guestClient } from "../support/api-client";
-import { publishEntries } from "./publish-entries";
 
 function createEntries(dayNumbers: number[]) {
     return dayNumbers.map((dayNumber) => ({ dayNumber, text: `The swelling is easing on day ${dayNumber}.` }));

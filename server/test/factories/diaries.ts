@@ -72,3 +72,9 @@ export async function listDiaryIds(client: ApiClient, query = "") {
     const response = await client.get(`/diaries?${query}`);
     return response.body.items.map(({ id }: { id: string }) => id);
 }
+
+/** Submits a diary, has a reviewer approve it, and returns its id. */
+export async function publishEntries(authorClient: ApiClient, input: object): Promise<string> {
+    const response = await submitDiary(authorClient, input);
+    return (await approveDiary(response.body.id)).id;
+}

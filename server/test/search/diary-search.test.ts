@@ -1,8 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { createReviewer, createUser } from "../factories/accounts";
 import { createTreatment } from "../factories/catalog";
-import { publishEntries } from "../evidence/publish-entries";
-import { createPublishedDiary, createVerifiedDiary } from "../factories/diaries";
+import { createPublishedDiary, createVerifiedDiary, publishEntries } from "../factories/diaries";
 import { createRedeemedOrder } from "../factories/orders";
 import { createPhoto } from "../factories/photos";
 import { BEIJING, dependencies, runQueuedJobs, SHANGHAI } from "../support/test-server";

@@ -12,7 +12,8 @@ import { submitCompensationClaim } from "@/modules/orders/claims/submit-claim";
 import { claims, orders, transfers, type OrderRow } from "@/modules/orders/tables";
 import { completeTransfer } from "@/modules/orders/transfers/transfers";
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from "@/utils/time";
-import { TEST_ACCOUNTS } from "../../test-accounts";
+import { TEST_ACCOUNTS, TEST_PHONES } from "../../test-accounts";
+import { freezeClock } from "../freeze-clock";
 import { CLAIM_PLANS, type ClaimPlan } from "./claim-plans";
 
 const MIN_ORDER_AGE_MS = 14 * DAY_MS;
@@ -29,10 +30,9 @@ async function getClaimableOrder(
     { database, clock }: Dependencies,
     plan: ClaimPlan,
 ): Promise<{ order: OrderRow; buyerId: string }> {
-    const testPhones = Object.values(TEST_ACCOUNTS).map(({ phone }) => phone);
     const condition = and(
         eq(treatments.slug, plan.slug),
-        plan.isTestConsumer ? eq(users.phone, TEST_ACCOUNTS.consumer.phone) : notInArray(users.phone, testPhones),
+        plan.isTestConsumer ? eq(users.phone, TEST_ACCOUNTS.consumer.phone) : notInArray(users.phone, TEST_PHONES),
         eq(orders.state, "redeemed"),
         lt(orders.redeemedAt, addMilliseconds(clock.now(), -MIN_ORDER_AGE_MS)),
         notExists(database.select().from(claims).where(eq(claims.orderId, orders.id))),
@@ -71,10 +71,8 @@ async function seedClaim(dependencies: Dependencies, reviewerId: string, plan: C
     const { database, clock } = dependencies;
     const { order, buyerId } = await getClaimableOrder(dependencies, plan);
     const submittedAt = addMilliseconds(clock.now(), -plan.hoursAgo * HOUR_MS);
-    const delayClock = (delayMs: number): Dependencies => ({
-        ...dependencies,
-        clock: { now: () => addMilliseconds(submittedAt, delayMs) },
-    });
+    const delayClock = (delayMs: number): Dependencies =>
+        freezeClock(dependencies, addMilliseconds(submittedAt, delayMs));
 
     const claimId = await submitCompensationClaim(delayClock(0), buyerId, {
         orderId: order.id,

@@ -6,9 +6,8 @@ import { clinics, treatments } from "@/modules/catalog/tables";
 import { orders } from "@/modules/orders/tables";
 import { addMilliseconds, DAY_MS, HOUR_MS } from "@/utils/time";
 import { TEST_ACCOUNTS } from "../../test-accounts";
+import { LOW_RATED_CLINIC_NAME } from "../marketplace/clinic-profiles";
 import type { Story } from "./story";
-
-const BADLY_RATED_CLINIC_NAME = "Xinglan Beauty Medical";
 
 export interface DiaryPlan {
     story: Story;
@@ -53,23 +52,23 @@ export async function planDiaries(dependencies: Dependencies, stories: Story[]):
     return stories.map((story, storyIndex) => {
         const treatmentId = getSingleRow(treatmentRows.filter(({ slug }) => slug === story.treatmentSlug)).id;
         const durationMs = Math.max(...Object.keys(story.entries).map(Number)) * DAY_MS;
-        // Earlier stories are newer, so the order of `stories` is the order of the feed.
-        const submittedAt = addMilliseconds(clock.now(), -(storyIndex * 7 + 3) * HOUR_MS);
         const possibleAuthors = story.isByTestConsumer ? [testConsumer] : consumers;
         const matchesLanguage = ({ nickname }: UserRow): boolean => isChinese(nickname) === isChinese(story.title);
         const candidates = [...unusedOrders].filter(
             ({ order, buyer }) =>
                 order.treatmentId === treatmentId &&
                 possibleAuthors.some(({ id }) => id === buyer.id) &&
-                Number(order.redeemedAt) + durationMs < Number(submittedAt),
+                Number(order.redeemedAt) + durationMs < Number(clock.now()),
         );
         const fittingClinicCandidates = candidates.filter(
-            ({ clinicName }) => (clinicName === BADLY_RATED_CLINIC_NAME) === Boolean(story.isComplaint),
+            ({ clinicName }) => (clinicName === LOW_RATED_CLINIC_NAME) === Boolean(story.isComplaint),
         );
         const match =
             fittingClinicCandidates.find(({ buyer }) => matchesLanguage(buyer)) ??
             fittingClinicCandidates[0] ??
             candidates[0];
+        // Earlier stories are newer, so the order of `stories` is the order of the feed.
+        const submittedAt = addMilliseconds(clock.now(), -(storyIndex * 7 + 3) * HOUR_MS);
 
         const plan = { story, treatmentId, submittedAt, treatedAt: addMilliseconds(submittedAt, -durationMs) };
 

@@ -6,13 +6,10 @@ import { createComment } from "@/modules/diaries/comments";
 import { diaries, diaryLikes } from "@/modules/diaries/tables";
 import { createReport } from "@/modules/moderation/content/report-submission";
 import { addMilliseconds, MINUTE_MS } from "@/utils/time";
+import { freezeClock } from "../freeze-clock";
 import { isChinese, type DiaryPlan } from "./plan";
 
 export type SeededDiary = DiaryPlan & { diaryId: string };
-
-export function freezeClock(dependencies: Dependencies, instant: Date): Dependencies {
-    return { ...dependencies, clock: { now: () => instant } };
-}
 
 export async function seedReactions(
     dependencies: Dependencies,

@@ -4,12 +4,13 @@ import { createDiary } from "@/modules/diaries/authoring";
 import { lockDiary } from "@/modules/diaries/publication";
 import { approvePendingEntries, rejectPendingEntries } from "@/modules/diaries/review";
 import { diaryEntries } from "@/modules/diaries/tables";
+import { freezeClock } from "../freeze-clock";
 import { EYE_STORIES } from "./eye-stories";
 import { NOSE_STORIES } from "./nose-stories";
 import { OTHER_STORIES } from "./other-stories";
 import { loadStoryImages, storeUpload } from "./photos";
 import { listDemoConsumers, planDiaries, type DiaryPlan } from "./plan";
-import { freezeClock, seedReactions, seedReports, type SeededDiary } from "./reactions";
+import { seedReactions, seedReports, type SeededDiary } from "./reactions";
 import { SKIN_STORIES } from "./skin-stories";
 import type { Story } from "./story";
 

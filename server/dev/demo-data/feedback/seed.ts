@@ -7,7 +7,8 @@ import { rebuildTreatmentPopularity } from "@/modules/orders/feedback/popularity
 import { orderFeedback } from "@/modules/orders/feedback/tables";
 import { applyFeedbackToTotals } from "@/modules/orders/feedback/totals";
 import { orders, type OrderRow } from "@/modules/orders/tables";
-import { TEST_ACCOUNTS } from "../../test-accounts";
+import { TEST_PHONES } from "../../test-accounts";
+import { LOW_RATED_CLINIC_NAME } from "../marketplace/clinic-profiles";
 
 /** How a clinic treats its patients. Shares and factors are fractions. */
 interface ClinicConduct {
@@ -17,8 +18,6 @@ interface ClinicConduct {
     /** Among patients who had neither an overcharge nor a substitution. */
     fiveStarShare: number;
 }
-
-const POOR_CLINIC_NAME = "Xinglan Beauty Medical";
 
 const POOR_CONDUCT = { overchargeShare: 0.62, maxSurchargeFactor: 1.2, substitutionShare: 0.35, fiveStarShare: 0.3 };
 const CURATED_CONDUCT = { overchargeShare: 0.04, maxSurchargeFactor: 0.15, substitutionShare: 0, fiveStarShare: 0.9 };
@@ -52,7 +51,6 @@ function buildAnswer(order: OrderRow, orderIndex: number, conduct: ClinicConduct
 /** Answers most redeemed orders, leaving those of the test logins for the developer to rate. */
 export async function seedFeedback(dependencies: Dependencies): Promise<void> {
     const { database } = dependencies;
-    const testPhones = Object.values(TEST_ACCOUNTS).map(({ phone }) => phone);
     const rows = await database
         .select({ order: orders, phone: users.phone, clinicName: clinics.nameEn, isCurated: clinics.curated })
         .from(orders)
@@ -62,9 +60,9 @@ export async function seedFeedback(dependencies: Dependencies): Promise<void> {
         .orderBy(orders.id);
 
     const answers = rows.flatMap(({ order, phone, clinicName, isCurated }, orderIndex) => {
-        if (testPhones.includes(phone) || sampleFraction(orderIndex, "response") >= RESPONSE_SHARE) return [];
+        if (TEST_PHONES.includes(phone) || sampleFraction(orderIndex, "response") >= RESPONSE_SHARE) return [];
         const honestConduct = isCurated ? CURATED_CONDUCT : USUAL_CONDUCT;
-        return buildAnswer(order, orderIndex, clinicName === POOR_CLINIC_NAME ? POOR_CONDUCT : honestConduct);
+        return buildAnswer(order, orderIndex, clinicName === LOW_RATED_CLINIC_NAME ? POOR_CONDUCT : honestConduct);
     });
     const answeredOrderIds = answers.map(({ orderId }) => orderId);
     await database.insert(orderFeedback).values(answers);

@@ -2,6 +2,9 @@ import type { LocalizedText } from "@/locales/locale";
 import type { Category } from "@/modules/catalog/tables";
 import { TEST_ACCOUNTS } from "../../test-accounts";
 
+/** English name of the clinic that gets the overcharges, substitutions and complaints. */
+export const LOW_RATED_CLINIC_NAME = "Xinglan Beauty Medical";
+
 export type Portrait = "woman-bob" | "woman-long" | "woman-senior" | "man-short" | "man-fringe" | "man-senior";
 
 export type DoctorProfile = [
@@ -103,7 +106,7 @@ export const CLINIC_PROFILES: ClinicProfile[] = [
         ],
     },
     {
-        name: { zh: "星澜医疗美容", en: "Xinglan Beauty Medical" },
+        name: { zh: "星澜医疗美容", en: LOW_RATED_CLINIC_NAME },
         cityCode: "310000",
         district: { zh: "虹口区", en: "Hongkou" },
         street: { zh: "锦帆路 409 号 6 层", en: "6F, 409 Jinfan Road" },

@@ -3,7 +3,7 @@ import type { Database } from "@/database/client";
 import { users, type UserRow } from "@/modules/accounts/tables";
 import { clinicOperators, listings, treatments, type ListingRow } from "@/modules/catalog/tables";
 import { addMilliseconds, DAY_MS, formatBeijingDate, parseBeijingTime } from "@/utils/time";
-import { TEST_ACCOUNTS } from "../../test-accounts";
+import { TEST_ACCOUNTS, TEST_PHONES } from "../../test-accounts";
 
 export type DemoListing = ListingRow & { slug: string | null };
 
@@ -38,7 +38,6 @@ export async function loadMarketplace(database: Database): Promise<Marketplace> 
         .orderBy(listings.id);
     const userRows = await database.select().from(users).orderBy(users.phone);
     const operators = await database.select().from(clinicOperators);
-    const testPhones = Object.values(TEST_ACCOUNTS).map(({ phone }) => phone);
 
     function getUserId(account: { phone: string }): string {
         return selectItem(
@@ -56,7 +55,7 @@ export async function loadMarketplace(database: Database): Promise<Marketplace> 
 
     return {
         listings: listingRows.map(({ listing, slug }) => ({ ...listing, slug })),
-        buyers: userRows.filter(({ role, phone }) => role === "consumer" && !testPhones.includes(phone)),
+        buyers: userRows.filter(({ role, phone }) => role === "consumer" && !TEST_PHONES.includes(phone)),
         consumerId: getUserId(TEST_ACCOUNTS.consumer),
         secondConsumerId: getUserId(TEST_ACCOUNTS.secondConsumer),
         clinicId: getClinicId(TEST_ACCOUNTS.clinic),

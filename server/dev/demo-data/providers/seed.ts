@@ -11,13 +11,13 @@ import { doctors } from "@/modules/catalog/tables";
 import { storeUpload } from "@/modules/media/uploads";
 import { addMilliseconds, HOUR_MS } from "@/utils/time";
 import { TEST_ACCOUNTS } from "../../test-accounts";
+import { freezeClock } from "../freeze-clock";
 import { CLINIC_APPLICANTS, DOCTOR_APPLICANTS } from "./applicants";
 import { drawCertificate, type Certificate } from "./certificates";
 
 /** Returns `dependencies` with a clock set `hourCount` hours back, so that the queue shows different waiting times. */
 function backdateClock(dependencies: Dependencies, hourCount: number): Dependencies {
-    const instant = addMilliseconds(dependencies.clock.now(), -hourCount * HOUR_MS);
-    return { ...dependencies, clock: { now: () => instant } };
+    return freezeClock(dependencies, addMilliseconds(dependencies.clock.now(), -hourCount * HOUR_MS));
 }
 
 async function uploadCertificate(

@@ -1,10 +1,10 @@
 import { eq } from "drizzle-orm";
 import type { Database } from "@/database/client";
-import { getUserRoom } from "@/http/socket-server";
-import { enqueueJob, type Job } from "@/jobs/job";
-import { notificationDefinitions, type NotificationKind } from "@/locales";
-import { renderText, type TextParameters } from "@/locales/locale";
+import { enqueueJob } from "@/jobs/job";
+import type { NotificationKind } from "@/locales";
+import type { TextParameters } from "@/locales/locale";
 import { users } from "@/modules/accounts/tables";
+import { deliverNotificationJob } from "./deliver-notification";
 import { notifications, type LinkType } from "./tables";
 
 export interface NotificationInput {
@@ -16,34 +16,6 @@ export interface NotificationInput {
     /** A second notification with the same key is not created. */
     deduplicationKey?: string;
 }
-
-export const deliverNotificationJob: Job<{ notificationId: string }> = {
-    name: "deliver_notification",
-    async run({ database, socketServer, smsSender }, { notificationId }) {
-        const [row] = await database
-            .select({ notification: notifications, phone: users.phone, locale: users.locale })
-            .from(notifications)
-            .innerJoin(users, eq(users.id, notifications.userId))
-            .where(eq(notifications.id, notificationId));
-        if (!row) return;
-        const { notification, phone, locale } = row;
-        socketServer.to(getUserRoom(notification.userId)).emit("notification:new", { id: notification.id });
-
-        const { sms } = notificationDefinitions[notification.kind];
-        if (!sms) return;
-        // Only the parameters that the SMS template names leave the server.
-        const usedNames = Object.keys(notification.parameters).filter((name) => sms[locale].includes(`{${name}}`));
-        const renderParameter = (name: string): string =>
-            renderText(locale, { en: `{${name}}`, zh: `{${name}}` }, notification.parameters);
-        await smsSender.send({
-            id: notification.id,
-            phone,
-            template: notification.kind,
-            parameters: Object.fromEntries(usedNames.map((name) => [name, renderParameter(name)])),
-            text: renderText(locale, sms, notification.parameters),
-        });
-    },
-};
 
 /** Adds a notification to the user's inbox and enqueues its delivery by socket and, where the kind has one, SMS. */
 export async function createNotification(database: Database, input: NotificationInput, now: Date): Promise<void> {

@@ -23,9 +23,9 @@ export const notificationSchema = z
     })
     .openapi("Notification");
 
-type Notification = z.infer<typeof notificationSchema>;
+export type Notification = z.infer<typeof notificationSchema>;
 
-function toNotification(row: typeof notifications.$inferSelect, locale: Locale): Notification {
+export function toNotification(row: typeof notifications.$inferSelect, locale: Locale): Notification {
     const { category, title, body } = notificationDefinitions[row.kind];
     return {
         id: row.id,
@@ -76,17 +76,4 @@ export async function markNotificationsRead(
                 notificationId ? eq(notifications.id, notificationId) : undefined,
             ),
         );
-}
-
-export async function exportNotificationData(
-    database: Database,
-    userId: string,
-    locale: Locale,
-): Promise<{ notifications: Notification[] }> {
-    const rows = await database
-        .select()
-        .from(notifications)
-        .where(eq(notifications.userId, userId))
-        .orderBy(notifications.createdAt);
-    return { notifications: rows.map((row) => toNotification(row, locale)) };
 }

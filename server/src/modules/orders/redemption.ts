@@ -2,7 +2,7 @@ import { and, eq } from "drizzle-orm";
 import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
-import { consumeRateLimit, refundRateLimit, type RateLimitPolicy } from "@/http/rate-limit";
+import { consumeRateLimit, revertRateLimit, type RateLimitPolicy } from "@/http/rate-limit";
 import { normalizeRedeemCode } from "./identifiers";
 import { notifyBuyer } from "./order-notifications";
 import { orders, type OrderRow } from "./tables";
@@ -32,7 +32,7 @@ export async function getRedeemableOrder(
         .from(orders)
         .where(and(eq(orders.redeemCode, normalizeRedeemCode(redeemCode)), eq(orders.clinicId, clinicId)));
     if (!order) throw new ApiError("redeem_code_unknown");
-    await refundRateLimit(database, FAILED_LOOKUP_LIMIT, clinicId);
+    await revertRateLimit(database, FAILED_LOOKUP_LIMIT, clinicId);
     assertRedeemable(order);
     return order;
 }
