@@ -1,7 +1,4 @@
 import type { ExpoConfig } from "expo/config";
-import path from "node:path";
-
-const resolveAsset = (fileName: string): string => path.join(__dirname, "assets", fileName);
 
 const permissionTexts = {
     en: {
@@ -20,74 +17,77 @@ const permissionTexts = {
 
 const androidMapsKey = process.env.ANDROID_MAPS_KEY;
 
-const config: ExpoConfig = {
-    name: "Mingyan",
-    slug: "mingyan",
-    scheme: "mingyan",
-    version: "1.0.0",
-    platforms: ["ios", "android"],
-    orientation: "portrait",
-    userInterfaceStyle: "automatic",
-    icon: resolveAsset("icon.png"),
-    locales: {
-        en: { ios: { CFBundleDisplayName: "Mingyan", ...permissionTexts.en }, android: { app_name: "Mingyan" } },
-        "zh-Hans": { ios: { CFBundleDisplayName: "明颜", ...permissionTexts.zh }, android: { app_name: "明颜" } },
-    },
-    ios: { bundleIdentifier: "cn.mingyan.app", supportsTablet: true, config: { usesNonExemptEncryption: false } },
-    android: {
-        package: "cn.mingyan.app",
-        allowBackup: false,
-        adaptiveIcon: { foregroundImage: resolveAsset("adaptive-icon.png"), backgroundColor: "#0A62D6" },
-        blockedPermissions: [
-            "android.permission.ACCESS_FINE_LOCATION",
-            "android.permission.READ_EXTERNAL_STORAGE",
-            "android.permission.RECORD_AUDIO",
-            "android.permission.SYSTEM_ALERT_WINDOW",
-            "android.permission.WRITE_EXTERNAL_STORAGE",
+/** `assetDirectory` is relative to the entry's project root. An absolute path would be embedded in the release. */
+export function createAppConfig(assetDirectory: string): ExpoConfig {
+    return {
+        name: "Mingyan",
+        slug: "mingyan",
+        scheme: "mingyan",
+        version: "1.0.0",
+        platforms: ["ios", "android"],
+        orientation: "portrait",
+        userInterfaceStyle: "automatic",
+        icon: `${assetDirectory}/icon.png`,
+        locales: {
+            en: { ios: { CFBundleDisplayName: "Mingyan", ...permissionTexts.en }, android: { app_name: "Mingyan" } },
+            "zh-Hans": { ios: { CFBundleDisplayName: "明颜", ...permissionTexts.zh }, android: { app_name: "明颜" } },
+        },
+        ios: { bundleIdentifier: "cn.mingyan.app", supportsTablet: true, config: { usesNonExemptEncryption: false } },
+        android: {
+            package: "cn.mingyan.app",
+            allowBackup: false,
+            adaptiveIcon: { foregroundImage: `${assetDirectory}/adaptive-icon.png`, backgroundColor: "#0A62D6" },
+            blockedPermissions: [
+                "android.permission.ACCESS_FINE_LOCATION",
+                "android.permission.READ_EXTERNAL_STORAGE",
+                "android.permission.RECORD_AUDIO",
+                "android.permission.SYSTEM_ALERT_WINDOW",
+                "android.permission.WRITE_EXTERNAL_STORAGE",
+            ],
+        },
+        plugins: [
+            "expo-sqlite",
+            "@react-native-community/datetimepicker",
+            ["expo-localization", { supportedLocales: ["en", "zh-Hans"] }],
+            ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+            [
+                "expo-camera",
+                {
+                    cameraPermission: permissionTexts.en.NSCameraUsageDescription,
+                    microphonePermission: false,
+                    recordAudioAndroid: false,
+                },
+            ],
+            [
+                "expo-image-picker",
+                {
+                    cameraPermission: permissionTexts.en.NSCameraUsageDescription,
+                    photosPermission: permissionTexts.en.NSPhotoLibraryUsageDescription,
+                    microphonePermission: false,
+                },
+            ],
+            [
+                "expo-location",
+                {
+                    locationWhenInUsePermission: permissionTexts.en.NSLocationWhenInUseUsageDescription,
+                    locationAlwaysAndWhenInUsePermission: false,
+                    locationAlwaysPermission: false,
+                    motionUsagePermission: false,
+                },
+            ],
+            ["react-native-maps", { androidGoogleMapsApiKey: androidMapsKey }],
+            [
+                "expo-splash-screen",
+                {
+                    image: `${assetDirectory}/splash-icon.png`,
+                    imageWidth: 120,
+                    backgroundColor: "#FFFFFF",
+                    dark: { backgroundColor: "#000000" },
+                },
+            ],
         ],
-    },
-    plugins: [
-        "expo-sqlite",
-        "@react-native-community/datetimepicker",
-        ["expo-localization", { supportedLocales: ["en", "zh-Hans"] }],
-        ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
-        [
-            "expo-camera",
-            {
-                cameraPermission: permissionTexts.en.NSCameraUsageDescription,
-                microphonePermission: false,
-                recordAudioAndroid: false,
-            },
-        ],
-        [
-            "expo-image-picker",
-            {
-                cameraPermission: permissionTexts.en.NSCameraUsageDescription,
-                photosPermission: permissionTexts.en.NSPhotoLibraryUsageDescription,
-                microphonePermission: false,
-            },
-        ],
-        [
-            "expo-location",
-            {
-                locationWhenInUsePermission: permissionTexts.en.NSLocationWhenInUseUsageDescription,
-                locationAlwaysAndWhenInUsePermission: false,
-                locationAlwaysPermission: false,
-                motionUsagePermission: false,
-            },
-        ],
-        ["react-native-maps", { androidGoogleMapsApiKey: androidMapsKey }],
-        [
-            "expo-splash-screen",
-            {
-                image: resolveAsset("splash-icon.png"),
-                imageWidth: 120,
-                backgroundColor: "#FFFFFF",
-                dark: { backgroundColor: "#000000" },
-            },
-        ],
-    ],
-    extra: { apiUrl: process.env.API_URL, hasAndroidMapsKey: Boolean(androidMapsKey) },
-};
+        extra: { apiUrl: process.env.API_URL, hasAndroidMapsKey: Boolean(androidMapsKey) },
+    };
+}
 
-export default config;
+export default createAppConfig("./assets");

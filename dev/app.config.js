@@ -1,5 +1,7 @@
 require("tsx/cjs");
-const { default: productionConfig } = require("../app.config.ts");
+const { createAppConfig } = require("../app.config.ts");
+
+const productionConfig = createAppConfig("../assets");
 
 module.exports = {
     ...productionConfig,

@@ -7,6 +7,7 @@ jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent:
 jest.mock("expo-constants", () => ({ expoConfig: { extra: { apiUrl: "https://api.test" } } }));
 jest.mock("expo-secure-store", () => ({ getItemAsync: async () => null }));
 jest.mock("react-native-maps", () => ({}));
+jest.mock("@react-native-community/datetimepicker", () => ({}));
 
 const [[RootComponent]] = jest.mocked(registerRootComponent).mock.calls;
 

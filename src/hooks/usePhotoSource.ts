@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { PixelRatio } from "react-native";
 import { useSessionStore } from "@/stores/session";
 import { useServices } from "./useServices";
@@ -14,12 +15,15 @@ export interface PhotoSource {
 export function usePhotoSource(): (photoKey: string, options?: { width?: number; isPrivate?: boolean }) => PhotoSource {
     const { apiUrl } = useServices();
     const token = useSessionStore((state) => state.session?.token);
-    return (photoKey, { width, isPrivate } = {}) => {
-        const requestWidth =
-            width && REQUEST_WIDTHS.find((candidate) => candidate >= width * Math.min(PixelRatio.get(), 2.5));
-        return {
-            uri: `${apiUrl}/media/${photoKey}${requestWidth ? `?width=${requestWidth}` : ""}`,
-            headers: isPrivate && token ? { Authorization: `Bearer ${token}` } : undefined,
-        };
-    };
+    return useCallback(
+        (photoKey, { width, isPrivate } = {}) => {
+            const requestWidth =
+                width && REQUEST_WIDTHS.find((candidate) => candidate >= width * Math.min(PixelRatio.get(), 2.5));
+            return {
+                uri: `${apiUrl}/media/${photoKey}${requestWidth ? `?width=${requestWidth}` : ""}`,
+                headers: isPrivate && token ? { Authorization: `Bearer ${token}` } : undefined,
+            };
+        },
+        [apiUrl, token],
+    );
 }

@@ -7,13 +7,13 @@ import { Touchable } from "@/components/button/Touchable";
 import { Icon } from "@/components/icon/Icon";
 import { FloatingBar } from "@/components/layout/FloatingBar";
 import { AppText } from "@/components/text/AppText";
-import { tabDefinitions } from "./features";
+import { tabDefinitions } from "./tabDefinitions";
 import { TABS } from "./tabs";
 import type { TabName } from "./types";
 
 function TabItem({ name, isSelected, onPress }: { name: TabName; isSelected: boolean; onPress(): void }): ReactNode {
     const { t } = useTranslation();
-    const Badge = tabDefinitions[name]?.Badge;
+    const { Badge } = tabDefinitions[name];
     const color = isSelected ? "tint" : "labelSecondary";
     return (
         <Touchable

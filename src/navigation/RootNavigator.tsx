@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
@@ -8,6 +7,7 @@ import { useColorScheme } from "react-native";
 import { CrashFallback } from "@/components/feedback/CrashFallback";
 import { SignedOutState } from "@/components/feedback/SignedOutState";
 import { Screen } from "@/components/layout/Screen";
+import { SheetHost } from "@/components/layout/SheetHost";
 import { useAccountRefresh, useUser } from "@/hooks/useAccount";
 import { useLanguageSync } from "@/hooks/useLanguageSync";
 import { useSocketConnection } from "@/hooks/useSocket";
@@ -62,7 +62,7 @@ export function RootNavigator({ onReady }: { onReady(): void }): ReactNode {
             documentTitle={{ formatter: () => t("appName") }}
             onReady={onReady}
         >
-            <BottomSheetModalProvider>
+            <SheetHost>
                 <Stack.Navigator screenOptions={{ headerShown: false }}>
                     <Stack.Screen name="Tabs" component={TabNavigator} />
                     {screenDefinitions.map(({ name, component, requiresAccount, isModal }) => (
@@ -78,7 +78,7 @@ export function RootNavigator({ onReady }: { onReady(): void }): ReactNode {
                         />
                     ))}
                 </Stack.Navigator>
-            </BottomSheetModalProvider>
+            </SheetHost>
             {userId &&
                 features.map(
                     ({ useBackgroundTask }, index) =>

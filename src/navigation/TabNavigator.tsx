@@ -2,8 +2,8 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useUser } from "@/hooks/useAccount";
 import { useSettingsStore } from "@/stores/settings";
-import { tabDefinitions } from "./features";
 import { FloatingTabBar } from "./FloatingTabBar";
+import { tabDefinitions } from "./tabDefinitions";
 import { TABS_BY_ROLE } from "./tabs";
 import type { TabParams } from "./types";
 
@@ -14,14 +14,9 @@ export function TabNavigator(): ReactNode {
     const role = useSettingsStore((state) => (state.isMarketplaceMode ? "consumer" : userRole));
     return (
         <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabBar {...props} />}>
-            {TABS_BY_ROLE[role].map((name) => {
-                const definition = tabDefinitions[name];
-                return (
-                    definition && (
-                        <Tab.Screen key={name} navigationKey={role} name={name} component={definition.component} />
-                    )
-                );
-            })}
+            {TABS_BY_ROLE[role].map((name) => (
+                <Tab.Screen key={name} navigationKey={role} name={name} component={tabDefinitions[name].component} />
+            ))}
         </Tab.Navigator>
     );
 }

@@ -1,5 +1,5 @@
 import type { ComponentType } from "react";
-import type { RootStackParams, ScreenProps, TabName } from "./types";
+import type { RootStackParams, ScreenProps } from "./types";
 
 interface ScreenDefinition<Name extends keyof RootStackParams> {
     component: ComponentType<ScreenProps<Name>>;
@@ -13,16 +13,9 @@ interface ScreenDefinition<Name extends keyof RootStackParams> {
     isModal?: boolean;
 }
 
-export interface TabDefinition {
-    component: ComponentType;
-    /** Drawn over the tab's icon. */
-    Badge?: ComponentType;
-}
-
 /** What an area of the app adds to the navigator. */
 export interface Feature {
     screens: { [Name in keyof RootStackParams]?: ScreenDefinition<Name> };
-    tabs?: Partial<Record<TabName, TabDefinition>>;
     /** A hook that runs while a user is signed in, whichever screen is open. */
     useBackgroundTask?: () => void;
 }

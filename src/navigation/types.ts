@@ -11,7 +11,6 @@ import type { DiscoveryParams } from "./params/discovery";
 import type { EvidenceParams } from "./params/evidence";
 import type { FaceParams } from "./params/face";
 import type { OrderParams } from "./params/orders";
-import type { PhotoParams } from "./params/photos";
 import type { ProviderParams } from "./params/providers";
 import type { ReviewParams } from "./params/review";
 
@@ -29,7 +28,6 @@ export type RootStackParams = { Tabs: NavigatorScreenParams<TabParams> | undefin
     EvidenceParams &
     FaceParams &
     OrderParams &
-    PhotoParams &
     ProviderParams &
     ReviewParams;
 

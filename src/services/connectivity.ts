@@ -16,9 +16,11 @@ export function watchConnectivity(apiUrl: string): () => void {
         // Null means that a probe is in progress.
         if (isInternetReachable !== null) onlineManager.setOnline(isInternetReachable);
     });
-    const appStateSubscription = AppState.addEventListener("change", (state) =>
-        focusManager.setFocused(state === "active"),
-    );
+    const appStateSubscription = AppState.addEventListener("change", (state) => {
+        focusManager.setFocused(state === "active");
+        // The system suspends networking in the background, so the last probe's result may be wrong.
+        if (state === "active") recheckConnectivity();
+    });
     return () => {
         unsubscribeNetInfo();
         appStateSubscription.remove();

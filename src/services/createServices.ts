@@ -3,10 +3,12 @@ import type { ComponentType } from "react";
 import { io, type Socket } from "socket.io-client";
 import { toast } from "sonner-native";
 import type { Adapters } from "@/adapters/types";
-import { getLanguage, i18n } from "@/locales/i18n";
+import { getLanguage, getSystemLanguage, i18n } from "@/locales/i18n";
 import { openLocalDatabase, type LocalDatabase } from "@/storage/database";
 import { persistQueryCache, restoreQueryCache } from "@/storage/queryCache";
+import { useCityStore } from "@/stores/city";
 import { useSessionStore } from "@/stores/session";
+import { useSettingsStore } from "@/stores/settings";
 import type { Schemas } from "@/types/api";
 import { createApi, type Api } from "./api";
 import { recheckConnectivity } from "./connectivity";
@@ -36,7 +38,14 @@ export interface Services extends AppOptions {
 
 const getSession = (): Schemas["Session"] | undefined => useSessionStore.getState().session;
 
-/** Builds the services and restores the stored session and query cache. */
+/** The first screen's request depends on the city and the language, so both are read before it renders. */
+async function restorePreferences(): Promise<void> {
+    await Promise.all([useCityStore.persist.rehydrate(), useSettingsStore.persist.rehydrate()]);
+    const { language } = useSettingsStore.getState();
+    await i18n.changeLanguage(language === "system" ? getSystemLanguage() : language);
+}
+
+/** Builds the services and restores the stored preferences, session and query cache. */
 export async function createServices(options: AppOptions): Promise<Services> {
     const { adapters, apiUrl } = options;
     const database = await openLocalDatabase();
@@ -59,7 +68,7 @@ export async function createServices(options: AppOptions): Promise<Services> {
         auth: (sendAuth) => sendAuth({ token: getSession()?.token, language: getLanguage() }),
     });
 
-    await sessionService.restoreSession();
+    await Promise.all([restorePreferences(), sessionService.restoreSession()]);
     await restoreQueryCache(database, queryClient, getSession()?.user.id);
     persistQueryCache(database, queryClient, () => getSession()?.user.id);
 

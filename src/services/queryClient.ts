@@ -27,8 +27,12 @@ export function createQueryClient(): QueryClient {
                 gcTime: Infinity,
                 retry: (failureCount, error) => failureCount < 1 && !isClientError(error),
             },
-            // Offline, a mutation fails at once with a message; the default would run it unannounced later.
-            mutations: { networkMode: "always", gcTime: 0 },
+            mutations: {
+                // Offline, a mutation fails at once with a message; the default would run it unannounced later.
+                networkMode: "always",
+                // A finite value restarts its timer for as long as an unobserved mutation is pending.
+                gcTime: Infinity,
+            },
         },
     });
 }

@@ -23,15 +23,28 @@ export function createSessionService(
 ): SessionService {
     const { secureStore, files } = adapters;
 
+    /** Android's keystore can lose the key of a stored item. The app then starts as a guest. */
+    async function readSession(): Promise<Schemas["Session"] | undefined> {
+        try {
+            const storedSession = await secureStore.getItem(SESSION_KEY);
+            return storedSession ? JSON.parse(storedSession) : undefined;
+        } catch (error) {
+            console.warn("Reading the session from the secure store failed", error);
+            return undefined;
+        }
+    }
+
+    /** If the secure store rejects the write, the session lasts until the app closes. */
     async function saveSession(session: Schemas["Session"]): Promise<void> {
         useSessionStore.setState({ session });
-        await secureStore.setItem(SESSION_KEY, JSON.stringify(session));
+        await secureStore
+            .setItem(SESSION_KEY, JSON.stringify(session))
+            .catch((error: unknown) => console.warn("Writing the session to the secure store failed", error));
     }
 
     return {
         async restoreSession() {
-            const storedSession = await secureStore.getItem(SESSION_KEY);
-            useSessionStore.setState({ session: storedSession ? JSON.parse(storedSession) : undefined });
+            useSessionStore.setState({ session: await readSession() });
         },
         async startSession(session) {
             await saveSession(session);

@@ -4,7 +4,7 @@ export type LocalDatabase = Pick<SQLiteDatabase, "runAsync" | "getAllAsync" | "g
 
 /** `PRAGMA user_version` counts the applied migrations. A released migration is never edited. */
 const MIGRATIONS = [
-    `CREATE TABLE cached_queries (query_hash TEXT PRIMARY KEY, user_id TEXT, content TEXT NOT NULL, updated_at INTEGER NOT NULL);
+    `CREATE TABLE cached_queries (query_hash TEXT PRIMARY KEY, user_id TEXT, app_version TEXT NOT NULL, content TEXT NOT NULL, updated_at INTEGER NOT NULL);
      CREATE TABLE diary_drafts (id TEXT PRIMARY KEY, user_id TEXT NOT NULL, content TEXT NOT NULL, updated_at INTEGER NOT NULL);
      CREATE TABLE saved_analyses (id TEXT PRIMARY KEY, user_id TEXT NOT NULL, content TEXT NOT NULL, photo_path TEXT);`,
 ];

@@ -1,3 +1,4 @@
+import { Portal, PortalProvider } from "@gorhom/portal";
 import { useImperativeHandle, useState, type ReactNode, type Ref } from "react";
 
 interface ModalProps {
@@ -6,7 +7,7 @@ interface ModalProps {
     children: ReactNode;
 }
 
-/** The library's own mock always renders a modal's content; this one renders it only while presented. */
+/** The library's own mock always renders a modal's content in place; this one uses a portal, and only while presented. */
 function BottomSheetModal({ ref, onDismiss, children }: ModalProps) {
     const [isPresented, setIsPresented] = useState(false);
     useImperativeHandle(ref, () => ({
@@ -16,7 +17,11 @@ function BottomSheetModal({ ref, onDismiss, children }: ModalProps) {
             onDismiss();
         },
     }));
-    return isPresented ? children : null;
+    return isPresented ? <Portal>{children}</Portal> : null;
 }
 
-module.exports = { ...jest.requireActual("@gorhom/bottom-sheet/mock"), BottomSheetModal };
+module.exports = {
+    ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+    BottomSheetModal,
+    BottomSheetModalProvider: PortalProvider,
+};

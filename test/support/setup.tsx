@@ -3,10 +3,12 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { notifyManager } from "@tanstack/react-query";
 import { act, configure } from "@testing-library/react-native";
 import { i18n } from "@/locales/i18n";
+import { useCityStore } from "@/stores/city";
 import { useSessionStore } from "@/stores/session";
 import { useSettingsStore } from "@/stores/settings";
+import { installConsoleGuard } from "./consoleGuard";
 import { mockApi } from "./mockApi";
-import { resetSqlite } from "./sqlite";
+import { loadSqlite, resetSqlite } from "./sqlite";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-reanimated", () => ({
@@ -40,14 +42,20 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 });
 
 configure({ asyncUtilTimeout: 10_000 });
+installConsoleGuard();
 
 // Query results arrive outside of user events.
 notifyManager.setNotifyFunction((notify) => void act(notify));
 
+beforeAll(loadSqlite);
+
 beforeEach(async () => {
+    // Library timers then fire only inside act, and a press or a retry takes no real time.
+    jest.useFakeTimers();
     jest.clearAllMocks();
     mockApi.reset();
     resetSqlite();
+    useCityStore.setState(useCityStore.getInitialState());
     useSessionStore.setState(useSessionStore.getInitialState());
     useSettingsStore.setState(useSettingsStore.getInitialState());
     await i18n.changeLanguage("en");

@@ -1,6 +1,12 @@
-import initSqlJs, { type BindParams, type Database } from "sql.js";
+import initSqlJs, { type BindParams, type Database, type SqlJsStatic } from "sql.js";
 
+let sqlJs: SqlJsStatic;
 let database: Database | undefined;
+
+/** Compiles the WebAssembly module, which takes real time that fake timers cannot advance. */
+export async function loadSqlite() {
+    sqlJs = await initSqlJs();
+}
 
 /** Discards the database. Until then it survives remounting the app, as a phone's file does. */
 export function resetSqlite() {
@@ -8,8 +14,8 @@ export function resetSqlite() {
 }
 
 /** The part of expo-sqlite's API that the app uses, on the sql.js build of SQLite. */
-export async function openDatabaseAsync() {
-    const connection = (database ??= new (await initSqlJs()).Database());
+export const openDatabaseAsync = jest.fn(async () => {
+    const connection = (database ??= new sqlJs.Database());
 
     async function getAllAsync(source: string, ...parameters: unknown[]) {
         const statement = connection.prepare(source, parameters.flat() as BindParams);
@@ -34,4 +40,4 @@ export async function openDatabaseAsync() {
             connection.exec("COMMIT");
         },
     };
-}
+});

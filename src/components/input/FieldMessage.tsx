@@ -8,6 +8,7 @@ export function FieldMessage({ error, hint }: { error?: string; hint?: string })
             variant="caption1"
             color={error ? "danger" : "labelSecondary"}
             role={error ? "alert" : undefined}
+            aria-live={error ? "polite" : undefined}
             className="min-h-4 px-3.5"
         >
             {error ?? hint}

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { clsx } from "clsx";
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { Button } from "@/components/button/Button";
@@ -12,11 +12,9 @@ import { GUTTER } from "@/theme/tokens";
 import { isClientError } from "@/utils/apiError";
 import { Separator } from "./Separator";
 
-interface PagedListProps<Item> extends Pick<
-    FlashListProps<Item>,
-    "masonry" | "numColumns" | "getItemType" | "extraData"
-> {
+interface PagedListProps<Item> extends Pick<FlashListProps<Item>, "masonry" | "numColumns" | "getItemType"> {
     query: PagedQuery<Item>;
+    /** While this function keeps its identity, only a row whose item changed renders again. */
     renderItem(item: Item, index: number): ReactElement;
     /** Defaults to the item's `id`. */
     getKey?: (item: Item) => string;
@@ -29,6 +27,30 @@ interface PagedListProps<Item> extends Pick<
     /** Room for a floating bar. */
     extraBottomInset?: number;
 }
+
+interface RowProps<Item> extends Pick<PagedListProps<Item>, "renderItem" | "layout"> {
+    item: Item;
+    index: number;
+    isLast: boolean;
+}
+
+function Row<Item>({ item, index, isLast, layout, renderItem }: RowProps<Item>): ReactNode {
+    if (layout === "spaced") return <View className="pb-2.5">{renderItem(item, index)}</View>;
+    const cardClassName = clsx(
+        "overflow-hidden bg-surface",
+        index === 0 && "rounded-t-card",
+        isLast && "rounded-b-card",
+    );
+    return (
+        <View className={layout === "grouped" ? cardClassName : undefined}>
+            {index > 0 && <Separator inset={layout === "grouped" ? 14 : 0} />}
+            {renderItem(item, index)}
+        </View>
+    );
+}
+
+// The assertion keeps the type parameter, which `memo` drops.
+const MemoizedRow = memo(Row) as typeof Row;
 
 function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }): ReactNode {
     const { t } = useTranslation();
@@ -57,18 +79,8 @@ export function PagedList<Item extends object>(props: PagedListProps<Item>): Rea
     const items = isClientError(query.error) && !query.isFetchNextPageError ? [] : (query.data ?? []);
 
     function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
-        if (layout === "spaced") return <View className="pb-2.5">{renderItem(item, index)}</View>;
-        const cardClassName = clsx(
-            "overflow-hidden bg-surface",
-            index === 0 && "rounded-t-card",
-            index === items.length - 1 && "rounded-b-card",
-        );
-        return (
-            <View className={layout === "grouped" ? cardClassName : undefined}>
-                {index > 0 && <Separator inset={layout === "grouped" ? 14 : 0} />}
-                {renderItem(item, index)}
-            </View>
-        );
+        const isLast = index === items.length - 1;
+        return <MemoizedRow item={item} index={index} isLast={isLast} layout={layout} renderItem={renderItem} />;
     }
 
     return (

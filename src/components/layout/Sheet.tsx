@@ -1,18 +1,22 @@
 import {
     BottomSheetBackdrop,
+    BottomSheetHandle,
     BottomSheetModal,
     BottomSheetScrollView,
     useBottomSheetSpringConfigs,
     type BottomSheetBackdropProps,
+    type BottomSheetBackgroundProps,
+    type BottomSheetHandleProps,
 } from "@gorhom/bottom-sheet";
 import { NavigationContext } from "@react-navigation/native";
-import { useContext, useEffect, useRef, type ReactNode } from "react";
+import { useContext, useEffect, useEffectEvent, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, useWindowDimensions, View, type TextInputProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/button/IconButton";
 import { AppText } from "@/components/text/AppText";
 import { useServices } from "@/hooks/useServices";
+import { registerOpenSheet } from "@/stores/sheets";
 import { GUTTER, MAX_CONTENT_WIDTH, radii } from "@/theme/tokens";
 import { useColors } from "@/theme/useColors";
 
@@ -28,11 +32,27 @@ interface SheetProps {
     children: ReactNode;
 }
 
-function renderBackdrop(props: BottomSheetBackdropProps): ReactNode {
-    return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.4} />;
+/** The sheet follows vertical drags only. Otherwise it takes horizontal scrolling from its content on Android. */
+const DRAG_THRESHOLDS: [number, number] = [-12, 12];
+
+// The library's backdrop, handle and background have English labels. Screen readers use the close button instead.
+const DECORATIVE_PROPS = { accessible: false, accessibilityRole: "none", accessibilityLabel: "" } as const;
+
+function renderHandle(props: BottomSheetHandleProps): ReactNode {
+    return <BottomSheetHandle {...props} {...DECORATIVE_PROPS} />;
 }
 
-/** A bottom sheet that is as tall as its content, on the grouped background. Android back closes it. */
+function renderBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+    return <View style={style} />;
+}
+
+function renderBackdrop(props: BottomSheetBackdropProps): ReactNode {
+    return (
+        <BottomSheetBackdrop {...props} {...DECORATIVE_PROPS} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.4} />
+    );
+}
+
+/** A bottom sheet that is as tall as its content, on the grouped background. Android back and navigation close it. */
 export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNode {
     const { t } = useTranslation();
     const colors = useColors();
@@ -47,6 +67,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNo
     });
     const modalRef = useRef<BottomSheetModal>(null);
     const isPresented = useRef(false);
+    const requestClose = useEffectEvent(onClose);
 
     useEffect(() => {
         const modal = modalRef.current;
@@ -58,26 +79,38 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNo
         Keyboard.dismiss();
         isPresented.current = true;
         modal?.present();
-        const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-            modal?.dismiss();
+        return registerOpenSheet();
+    }, [isOpen]);
+
+    useEffect(() => {
+        if (!isOpen) return;
+        const backSubscription = BackHandler.addEventListener("hardwareBackPress", () => {
+            requestClose();
             return true;
         });
-        return () => subscription.remove();
-    }, [isOpen]);
+        const unsubscribeBlur = navigation?.addListener("blur", () => requestClose());
+        return () => {
+            backSubscription.remove();
+            unsubscribeBlur?.();
+        };
+    }, [isOpen, navigation]);
 
     return (
         <BottomSheetModal
             ref={modalRef}
-            accessible={false}
-            accessibilityRole="none"
+            {...DECORATIVE_PROPS}
             onDismiss={() => {
                 isPresented.current = false;
                 onClose();
             }}
             topInset={insets.top + 8}
+            activeOffsetY={DRAG_THRESHOLDS}
+            failOffsetX={DRAG_THRESHOLDS}
             keyboardBlurBehavior="restore"
             animationConfigs={animationConfigs}
             backdropComponent={renderBackdrop}
+            backgroundComponent={renderBackground}
+            handleComponent={renderHandle}
             style={{ marginHorizontal: sideMargin }}
             backgroundStyle={{
                 backgroundColor: colors.grouped,
@@ -94,6 +127,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNo
                         role="dialog"
                         aria-modal
                         aria-label={title}
+                        onAccessibilityEscape={onClose}
                         className="gap-2.5 px-4"
                         style={{ paddingBottom: insets.bottom + GUTTER }}
                     >

@@ -56,7 +56,8 @@ export function BeforeAfterSlider(props: BeforeAfterSliderProps): ReactNode {
         <GestureDetector gesture={pan} touchAction="pan-y">
             <View
                 accessible
-                role="slider"
+                // On iOS, role="slider" does not set the trait that VoiceOver's swipe adjustment needs.
+                accessibilityRole="adjustable"
                 accessibilityLabel={t("slider", { before: before.label, after: after.label })}
                 aria-valuemin={0}
                 aria-valuemax={100}

@@ -61,7 +61,7 @@ export function GuidedCamera(props: GuidedCameraProps): ReactNode {
     );
 
     return (
-        <PhotoModal title={t("camera.title")} headerRight={overlayToggle} onClose={onClose}>
+        <PhotoModal title={t("camera.title")} headerRight={overlayToggle} isAnimated={false} onClose={onClose}>
             <View className="flex-1 items-center justify-center" onLayout={handleLayout}>
                 <View
                     className="overflow-hidden rounded-sheet"

@@ -1,5 +1,5 @@
 import { Image, type ImageProps } from "expo-image";
-import type { ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { usePhotoSource } from "@/hooks/usePhotoSource";
 import type { PhotoReference } from "@/utils/localPhoto";
@@ -24,10 +24,14 @@ export function PhotoImage({
 }: PhotoImageProps): ReactNode {
     const getPhotoSource = usePhotoSource();
     const { uri, photoKey } = photo;
+    const source = useMemo(
+        () => (uri || !photoKey ? { uri } : getPhotoSource(photoKey, { width: displayWidth, isPrivate })),
+        [getPhotoSource, uri, photoKey, displayWidth, isPrivate],
+    );
     return (
         <Image
             {...imageProps}
-            source={uri || !photoKey ? { uri } : getPhotoSource(photoKey, { width: displayWidth, isPrivate })}
+            source={source}
             cachePolicy={isPrivate ? "memory" : "memory-disk"}
             transition={200}
             accessible={alt !== ""}

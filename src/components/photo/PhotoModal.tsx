@@ -11,12 +11,14 @@ import { darkColors } from "@/theme/tokens";
 interface PhotoModalProps {
     title: string;
     headerRight?: ReactNode;
+    /** Set to false if another modal may open right after this one: iOS cannot present during a dismissal. */
+    isAnimated?: boolean;
     onClose(): void;
     children: ReactNode;
 }
 
 /** The black full-screen frame of the camera, the cropper and the viewer. */
-export function PhotoModal({ title, headerRight, onClose, children }: PhotoModalProps): ReactNode {
+export function PhotoModal({ title, headerRight, isAnimated = true, onClose, children }: PhotoModalProps): ReactNode {
     const { t } = useTranslation();
     const insets = useSafeAreaInsets();
     const rootStyle = {
@@ -27,7 +29,7 @@ export function PhotoModal({ title, headerRight, onClose, children }: PhotoModal
     };
     return (
         <Modal
-            animationType="fade"
+            animationType={isAnimated ? "fade" : "none"}
             statusBarTranslucent
             navigationBarTranslucent
             aria-label={title}

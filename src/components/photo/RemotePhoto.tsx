@@ -1,6 +1,6 @@
 import { clsx } from "clsx";
 import { Image, type ImageProps } from "expo-image";
-import type { ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { Icon, type IconName } from "@/components/icon/Icon";
 import { usePhotoSource } from "@/hooks/usePhotoSource";
@@ -31,12 +31,17 @@ export function RemotePhoto(props: RemotePhotoProps): ReactNode {
         ...imageProps
     } = props;
     const getPhotoSource = usePhotoSource();
+    // expo-image can load a photo again whenever the source object changes.
+    const source = useMemo(
+        () => (photoKey ? getPhotoSource(photoKey, { width: displayWidth, isPrivate }) : undefined),
+        [getPhotoSource, photoKey, displayWidth, isPrivate],
+    );
     return (
         <View className={clsx("items-center justify-center overflow-hidden bg-fillStrong", className)} style={style}>
-            {photoKey ? (
+            {source ? (
                 <Image
                     {...imageProps}
-                    source={getPhotoSource(photoKey, { width: displayWidth, isPrivate })}
+                    source={source}
                     recyclingKey={photoKey}
                     cachePolicy={isPrivate ? "memory" : "memory-disk"}
                     transition={200}

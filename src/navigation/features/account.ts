@@ -4,12 +4,10 @@ import { SignInScreen } from "@/screens/auth/SignInScreen";
 import { NotificationsScreen } from "@/screens/notifications/NotificationsScreen";
 import { AboutScreen } from "@/screens/profile/AboutScreen";
 import { BlockedUsersScreen } from "@/screens/profile/BlockedUsersScreen";
-import { ProfileTabBadge } from "@/screens/profile/components/NotificationsButton";
 import { DeleteAccountScreen } from "@/screens/profile/DeleteAccountScreen";
 import { EditAccountScreen } from "@/screens/profile/EditAccountScreen";
 import { LanguageScreen } from "@/screens/profile/LanguageScreen";
 import { PrivacyScreen } from "@/screens/profile/PrivacyScreen";
-import { ProfileScreen } from "@/screens/profile/ProfileScreen";
 import type { Feature } from "../feature";
 
 export const accountFeature: Feature = {
@@ -23,7 +21,6 @@ export const accountFeature: Feature = {
         Privacy: { component: PrivacyScreen, path: "privacy" },
         About: { component: AboutScreen, path: "about" },
     },
-    tabs: { Profile: { component: ProfileScreen, Badge: ProfileTabBadge } },
     useBackgroundTask() {
         useLiveNotifications();
         useAccountLocaleSync();

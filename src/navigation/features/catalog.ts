@@ -6,7 +6,6 @@ import { ListingDetailScreen } from "@/screens/catalog/ListingDetailScreen";
 import { OfferListScreen } from "@/screens/catalog/OfferListScreen";
 import { TreatmentDetailScreen } from "@/screens/catalog/TreatmentDetailScreen";
 import { TreatmentListScreen } from "@/screens/catalog/TreatmentListScreen";
-import { HomeScreen } from "@/screens/home/HomeScreen";
 import { CATEGORIES } from "@/types/category";
 import type { Feature } from "../feature";
 
@@ -25,5 +24,4 @@ export const catalogFeature: Feature = {
         DoctorDetail: { component: DoctorDetailScreen, path: "doctors/:doctorId" },
         EyeSpecialists: { component: EyeSpecialistsScreen, path: "eye-specialists" },
     },
-    tabs: { Home: { component: HomeScreen } },
 };

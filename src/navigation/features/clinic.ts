@@ -1,10 +1,7 @@
 import { ClinicBookingsScreen } from "@/screens/clinic/ClinicBookingsScreen";
 import { ClinicDoctorsScreen } from "@/screens/clinic/ClinicDoctorsScreen";
-import { ClinicListingsScreen } from "@/screens/clinic/ClinicListingsScreen";
 import { ClinicProfileEditorScreen } from "@/screens/clinic/ClinicProfileEditorScreen";
-import { ClinicRedeemScreen } from "@/screens/clinic/ClinicRedeemScreen";
 import { ClinicStatementScreen } from "@/screens/clinic/ClinicStatementScreen";
-import { ClinicTodayScreen } from "@/screens/clinic/ClinicTodayScreen";
 import { ListingEditorScreen } from "@/screens/clinic/ListingEditorScreen";
 import { NewListingScreen } from "@/screens/clinic/NewListingScreen";
 import type { Feature } from "../feature";
@@ -27,10 +24,5 @@ export const clinicFeature: Feature = {
             requiresAccount: true,
             isModal: true,
         },
-    },
-    tabs: {
-        ClinicToday: { component: ClinicTodayScreen },
-        ClinicListings: { component: ClinicListingsScreen },
-        ClinicRedeem: { component: ClinicRedeemScreen },
     },
 };

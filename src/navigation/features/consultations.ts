@@ -4,12 +4,8 @@ import { ArticleEditorScreen } from "@/screens/articles/ArticleEditorScreen";
 import { ArticleManagerScreen } from "@/screens/articles/ArticleManagerScreen";
 import { ArticleScreen } from "@/screens/articles/ArticleScreen";
 import { ChatScreen } from "@/screens/consultations/ChatScreen";
-import { InboxTabBadge, MessagesTabBadge } from "@/screens/consultations/components/TabBadges";
 import { DesignRequestFormScreen } from "@/screens/consultations/DesignRequestFormScreen";
 import { DesignRequestsScreen } from "@/screens/consultations/DesignRequestsScreen";
-import { DoctorInboxScreen } from "@/screens/consultations/DoctorInboxScreen";
-import { DoctorScheduleScreen } from "@/screens/consultations/DoctorScheduleScreen";
-import { MessagesScreen } from "@/screens/consultations/MessagesScreen";
 import type { Feature } from "../feature";
 
 export const consultationFeature: Feature = {
@@ -31,11 +27,6 @@ export const consultationFeature: Feature = {
             requiresAccount: true,
             isModal: true,
         },
-    },
-    tabs: {
-        Messages: { component: MessagesScreen, Badge: MessagesTabBadge },
-        DoctorInbox: { component: DoctorInboxScreen, Badge: InboxTabBadge },
-        DoctorSchedule: { component: DoctorScheduleScreen },
     },
     useBackgroundTask: useConsultationSync,
 };

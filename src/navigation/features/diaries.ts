@@ -2,7 +2,6 @@ import { useDraftQueue } from "@/hooks/useDraftQueue";
 import { CaseZoneScreen } from "@/screens/diaries/CaseZoneScreen";
 import { DiaryDetailScreen } from "@/screens/diaries/DiaryDetailScreen";
 import { DiaryEditorScreen } from "@/screens/diaries/DiaryEditorScreen";
-import { DiaryFeedScreen } from "@/screens/diaries/DiaryFeedScreen";
 import { DiaryListScreen } from "@/screens/diaries/DiaryListScreen";
 import { MyDiariesScreen } from "@/screens/diaries/MyDiariesScreen";
 import type { Feature } from "../feature";
@@ -23,6 +22,5 @@ export const diaryFeature: Feature = {
             isModal: true,
         },
     },
-    tabs: { Diaries: { component: DiaryFeedScreen } },
     useBackgroundTask: useDraftQueue,
 };

@@ -11,7 +11,6 @@ import { discoveryFeature } from "./discovery";
 import { evidenceFeature } from "./evidence";
 import { faceFeature } from "./face";
 import { orderFeature } from "./orders";
-import { photoFeature } from "./photos";
 import { providerFeature } from "./providers";
 import { reviewFeature } from "./review";
 
@@ -26,7 +25,6 @@ export const features: Feature[] = [
     evidenceFeature,
     faceFeature,
     orderFeature,
-    photoFeature,
     providerFeature,
     reviewFeature,
 ];
@@ -39,5 +37,3 @@ export const screenDefinitions = features.flatMap(({ screens }) =>
         component: definition.component as ComponentType,
     })),
 );
-
-export const tabDefinitions: NonNullable<Feature["tabs"]> = Object.assign({}, ...features.map(({ tabs }) => tabs));

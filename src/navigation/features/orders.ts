@@ -2,7 +2,6 @@ import { useOrderPrefetch } from "@/hooks/useOrders";
 import { BookingScreen } from "@/screens/booking/BookingScreen";
 import { CheckoutScreen } from "@/screens/checkout/CheckoutScreen";
 import { OrderDetailScreen } from "@/screens/orders/OrderDetailScreen";
-import { OrdersScreen } from "@/screens/orders/OrdersScreen";
 import type { Feature } from "../feature";
 
 export const orderFeature: Feature = {
@@ -11,6 +10,5 @@ export const orderFeature: Feature = {
         OrderDetail: { component: OrderDetailScreen, path: "orders/:orderId", requiresAccount: true },
         Booking: { component: BookingScreen, path: "orders/:orderId/booking", requiresAccount: true, isModal: true },
     },
-    tabs: { Orders: { component: OrdersScreen } },
     useBackgroundTask: useOrderPrefetch,
 };

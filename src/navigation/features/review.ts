@@ -1,12 +1,8 @@
 import { ClaimReviewScreen } from "@/screens/review/ClaimReviewScreen";
-import { FailedTransferBadge } from "@/screens/review/components/FailedTransferBadge";
-import { DecisionLogScreen } from "@/screens/review/DecisionLogScreen";
 import { DiaryReviewScreen } from "@/screens/review/DiaryReviewScreen";
 import { FailedTransfersScreen } from "@/screens/review/FailedTransfersScreen";
-import { ManageScreen } from "@/screens/review/ManageScreen";
 import { ProviderLookupScreen } from "@/screens/review/ProviderLookupScreen";
 import { ProviderReviewScreen } from "@/screens/review/ProviderReviewScreen";
-import { QueuesScreen } from "@/screens/review/QueuesScreen";
 import { ReportReviewScreen } from "@/screens/review/ReportReviewScreen";
 import { TreatmentEditorScreen } from "@/screens/review/TreatmentEditorScreen";
 import { TreatmentManagerScreen } from "@/screens/review/TreatmentManagerScreen";
@@ -31,10 +27,5 @@ export const reviewFeature: Feature = {
             requiresAccount: true,
             isModal: true,
         },
-    },
-    tabs: {
-        ReviewQueues: { component: QueuesScreen },
-        ReviewManage: { component: ManageScreen, Badge: FailedTransferBadge },
-        ReviewDecided: { component: DecisionLogScreen },
     },
 };

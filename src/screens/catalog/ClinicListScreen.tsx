@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { toast } from "sonner-native";
@@ -15,9 +15,14 @@ import { useClinics } from "@/hooks/useClinics";
 import { useCompareBarInset } from "@/hooks/useCompare";
 import { usePosition, useRequestPosition } from "@/hooks/usePosition";
 import type { ScreenProps } from "@/navigation/types";
+import type { ClinicSummary } from "@/types/catalog";
 import { CityButton } from "./components/CityButton";
 
 type SortOrder = "rating" | "distance";
+
+function renderClinic(clinic: ClinicSummary): ReactElement {
+    return <ClinicRow clinic={clinic} trailing={<CompareToggle clinic={clinic} />} />;
+}
 
 export function ClinicListScreen({ route, navigation }: ScreenProps<"ClinicList">): ReactNode {
     const { t } = useTranslation("catalog");
@@ -82,7 +87,7 @@ export function ClinicListScreen({ route, navigation }: ScreenProps<"ClinicList"
                 query={clinicsQuery}
                 layout="separated"
                 extraBottomInset={compareBarInset}
-                renderItem={(clinic) => <ClinicRow clinic={clinic} trailing={<CompareToggle clinic={clinic} />} />}
+                renderItem={renderClinic}
                 empty={<EmptyState artworkName="clinic" {...emptyState} />}
             />
             <CompareBar />

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useCallback, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ListingRow } from "@/components/cards/ListingRow";
 import { CompareBar } from "@/components/compare/CompareBar";
@@ -10,6 +10,7 @@ import { useCity } from "@/hooks/useCity";
 import { useCompareBarInset } from "@/hooks/useCompare";
 import { useListings } from "@/hooks/useListings";
 import type { ScreenProps } from "@/navigation/types";
+import type { Listing } from "@/types/catalog";
 import { CityButton } from "./components/CityButton";
 import { NoOffersState } from "./components/NoOffersState";
 
@@ -26,6 +27,13 @@ export function OfferListScreen({ route }: ScreenProps<"OfferList">): ReactNode 
         doctorId,
         cityCode: isCityList ? city.code : undefined,
     });
+    const photoSubject = treatmentId ? "clinic" : "treatment";
+    const renderListing = useCallback(
+        (listing: Listing) => (
+            <ListingRow listing={listing} photoSubject={photoSubject} trailing={<CompareToggle listing={listing} />} />
+        ),
+        [photoSubject],
+    );
 
     return (
         <Screen
@@ -38,13 +46,7 @@ export function OfferListScreen({ route }: ScreenProps<"OfferList">): ReactNode 
                 query={listingsQuery}
                 layout="separated"
                 extraBottomInset={compareBarInset}
-                renderItem={(listing) => (
-                    <ListingRow
-                        listing={listing}
-                        photoSubject={treatmentId ? "clinic" : "treatment"}
-                        trailing={<CompareToggle listing={listing} />}
-                    />
-                )}
+                renderItem={renderListing}
                 empty={
                     isCityList ? (
                         <NoOffersState />

@@ -53,9 +53,6 @@ const getMessageTexts = () =>
         .map(({ props }) => props.children)
         .reverse();
 
-// FlatList renders its cells from a timer, which only fake timers run inside act.
-jest.useFakeTimers();
-
 beforeEach(() => {
     fakeSocket.emitWithAck.mockReset().mockImplementation(async (_eventName, input) => toStoredMessage(input));
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/button/Button";
@@ -10,7 +10,7 @@ import { PagedList } from "@/components/layout/PagedList";
 import { Screen } from "@/components/layout/Screen";
 import { useDoctorInbox } from "@/hooks/useConversations";
 import { useDoctorDesignRequests } from "@/hooks/useDesignRequests";
-import type { DesignRequest, InboxFilter } from "@/types/consultations";
+import type { Conversation, DesignRequest, InboxFilter } from "@/types/consultations";
 import { ConversationRow } from "./components/ConversationRow";
 import { DesignRequestCard } from "./components/DesignRequestCard";
 
@@ -30,12 +30,16 @@ function EmptySection({ section }: { section: Section }): ReactNode {
     );
 }
 
+function renderConversation(conversation: Conversation): ReactElement {
+    return <ConversationRow conversation={conversation} />;
+}
+
 function ConversationList({ filter }: { filter: InboxFilter }): ReactNode {
     return (
         <PagedList
             query={useDoctorInbox(filter)}
             layout="grouped"
-            renderItem={(conversation) => <ConversationRow conversation={conversation} />}
+            renderItem={renderConversation}
             empty={<EmptySection section={filter} />}
         />
     );

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CountBadge } from "@/components/feedback/CountBadge";
@@ -15,7 +15,12 @@ import { SectionHeader } from "@/components/text/SectionHeader";
 import { useUser } from "@/hooks/useAccount";
 import { useConversations } from "@/hooks/useConversations";
 import { useUnreadNotificationCount } from "@/hooks/useNotifications";
+import type { Conversation } from "@/types/consultations";
 import { ConversationRow } from "./components/ConversationRow";
+
+function renderConversation(conversation: Conversation): ReactElement {
+    return <ConversationRow conversation={conversation} />;
+}
 
 function ListHeader(): ReactNode {
     const { t } = useTranslation("consultations");
@@ -52,7 +57,7 @@ function ConversationList(): ReactNode {
             query={useConversations()}
             layout="grouped"
             header={<ListHeader />}
-            renderItem={(conversation) => <ConversationRow conversation={conversation} />}
+            renderItem={renderConversation}
             empty={
                 <EmptyState
                     artworkName="consultation"

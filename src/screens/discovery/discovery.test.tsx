@@ -42,8 +42,6 @@ beforeEach(() => {
 });
 
 describe("city picker", () => {
-    afterEach(() => jest.useRealTimers());
-
     it("selects the nearest city", async () => {
         setPosition(39.95, 116.3);
         await renderApp({ path: "city" });
@@ -67,7 +65,6 @@ describe("city picker", () => {
         jest.mocked(Location.getCurrentPositionAsync).mockReturnValue(new Promise(() => undefined));
         await renderApp({ path: "city" });
         await screen.findByRole("button", { name: "Use my location" });
-        jest.useFakeTimers();
 
         await pressButton("Use my location");
         await act(() => jest.advanceTimersByTimeAsync(POSITION_TIMEOUT_MS));

@@ -1,4 +1,4 @@
-import { CameraView, useCameraPermissions } from "expo-camera";
+import { CameraView } from "expo-camera";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, StyleSheet, View } from "react-native";
@@ -6,6 +6,7 @@ import { Button } from "@/components/button/Button";
 import { IconTile } from "@/components/icon/IconTile";
 import { Card } from "@/components/layout/Card";
 import { AppText } from "@/components/text/AppText";
+import { useCameraPermission } from "@/hooks/useCameraPermission";
 
 interface CodeScannerProps {
     /** The camera runs only while this is true. */
@@ -16,7 +17,7 @@ interface CodeScannerProps {
 
 export function CodeScanner({ isActive, onScan }: CodeScannerProps): ReactNode {
     const { t } = useTranslation(["clinic", "common"]);
-    const [permission, requestPermission] = useCameraPermissions();
+    const [permission, requestPermission] = useCameraPermission();
     const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
     if (permission?.granted && !hasCameraFailed) {

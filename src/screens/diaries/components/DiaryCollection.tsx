@@ -8,7 +8,7 @@ import { Skeleton, SkeletonBlock } from "@/components/feedback/Skeleton";
 import { PagedList } from "@/components/layout/PagedList";
 import { useDiaries } from "@/hooks/useDiaries";
 import { GUTTER } from "@/theme/tokens";
-import type { DiaryFilter } from "@/types/diary";
+import type { DiaryFilter, DiarySummary } from "@/types/diary";
 
 const HALF_COLUMN_GAP = 5;
 
@@ -43,6 +43,18 @@ function CasesSkeleton(): ReactNode {
     );
 }
 
+function renderCase(diary: DiarySummary): ReactElement {
+    return <CaseCard diary={diary} />;
+}
+
+function renderDiary(diary: DiarySummary): ReactElement {
+    return (
+        <View style={{ paddingHorizontal: HALF_COLUMN_GAP }}>
+            <DiaryCard diary={diary} />
+        </View>
+    );
+}
+
 /** The diaries that match `filter`: cases in one column, other diaries as masonry. */
 export function DiaryCollection({ filter, header, onClearFilter }: DiaryCollectionProps): ReactNode {
     const { t } = useTranslation("diaries");
@@ -68,7 +80,7 @@ export function DiaryCollection({ filter, header, onClearFilter }: DiaryCollecti
                 header={header}
                 empty={empty}
                 skeleton={<CasesSkeleton />}
-                renderItem={(diary) => <CaseCard diary={diary} />}
+                renderItem={renderCase}
             />
         );
     }
@@ -82,11 +94,7 @@ export function DiaryCollection({ filter, header, onClearFilter }: DiaryCollecti
             empty={empty}
             skeleton={<MasonrySkeleton />}
             paddingHorizontal={GUTTER - HALF_COLUMN_GAP}
-            renderItem={(diary) => (
-                <View style={{ paddingHorizontal: HALF_COLUMN_GAP }}>
-                    <DiaryCard diary={diary} />
-                </View>
-            )}
+            renderItem={renderDiary}
         />
     );
 }

@@ -31,10 +31,11 @@ export function ChatView({ conversation }: { conversation: Conversation }): Reac
     const [areOptionsOpen, setAreOptionsOpen] = useState(false);
     const [selectedMessage, setSelectedMessage] = useState<Message>();
     const [reportedMessage, setReportedMessage] = useState<Message>();
-    const [openPhotoIndex, setOpenPhotoIndex] = useState<number>();
+    const [openPhotoKey, setOpenPhotoKey] = useState<string>();
 
     const receivedMessages = messages.filter((message) => message.senderId !== userId);
     const photoKeys = messages.flatMap((message) => message.photoKey ?? []);
+    const openPhotoIndex = photoKeys.findIndex((photoKey) => photoKey === openPhotoKey);
     useReadMark(conversation.id, receivedMessages.at(-1)?.sentAt);
 
     return (
@@ -51,7 +52,7 @@ export function ChatView({ conversation }: { conversation: Conversation }): Reac
                                 history={history}
                                 outbox={outbox}
                                 onSelectMessage={setSelectedMessage}
-                                onOpenPhoto={(photoKey) => setOpenPhotoIndex(photoKeys.indexOf(photoKey))}
+                                onOpenPhoto={setOpenPhotoKey}
                             />
                         )}
                     </QueryBoundary>
@@ -87,8 +88,8 @@ export function ChatView({ conversation }: { conversation: Conversation }): Reac
             />
             <PhotoViewer
                 photos={photoKeys.map((photoKey) => ({ photoKey }))}
-                index={openPhotoIndex}
-                onClose={() => setOpenPhotoIndex(undefined)}
+                index={openPhotoIndex === -1 ? undefined : openPhotoIndex}
+                onClose={() => setOpenPhotoKey(undefined)}
             />
         </Screen>
     );

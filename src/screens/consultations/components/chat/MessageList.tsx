@@ -84,7 +84,7 @@ export function MessageList({
                     Date.parse(message.sentAt) - Date.parse(previousMessage.sentAt) > TIME_LABEL_INTERVAL_MS
                 }
                 deliveryStatus={isOwn && index === 0 ? deliveryStatus : undefined}
-                onSelect={() => onSelectMessage(message)}
+                onSelect={onSelectMessage}
                 onOpenPhoto={onOpenPhoto}
             />
         );

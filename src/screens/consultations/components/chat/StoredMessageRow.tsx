@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Touchable, type TouchableProps } from "@/components/button/Touchable";
@@ -16,7 +16,7 @@ interface StoredMessageRowProps {
     isOwn: boolean;
     showsTime: boolean;
     deliveryStatus?: "sent" | "read";
-    onSelect(): void;
+    onSelect(message: Message): void;
     onOpenPhoto(photoKey: string): void;
 }
 
@@ -30,7 +30,7 @@ function TimeLabel({ sentAt }: { sentAt: string }): ReactNode {
     );
 }
 
-export function StoredMessageRow({
+export const StoredMessageRow = memo(function StoredMessageRow({
     message,
     senderName,
     isOwn,
@@ -43,9 +43,9 @@ export function StoredMessageRow({
     const { formatDate } = useDateFormat();
     const { text, photoKey, treatmentId, designRequestId } = message;
     const optionsProps: TouchableProps = {
-        onLongPress: onSelect,
+        onLongPress: () => onSelect(message),
         accessibilityActions: [{ name: "longpress", label: t("chat.messageOptions") }],
-        onAccessibilityAction: onSelect,
+        onAccessibilityAction: () => onSelect(message),
     };
     const hasPhotoOptions = !isOwn || text !== "";
 
@@ -95,4 +95,4 @@ export function StoredMessageRow({
             </BubbleColumn>
         </View>
     );
-}
+});

@@ -1,1 +1,0 @@
-export type PhotoParams = Record<never, never>;
