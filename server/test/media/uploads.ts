@@ -5,7 +5,7 @@ export function createSolidImage(width = 64, height = 48) {
     return sharp({ create: { width, height, channels: 3, background: "#c88" } });
 }
 
-function createUploadForm(bytes: Buffer, fileName = "photo.jpg") {
+export function createUploadForm(bytes: Buffer, fileName = "photo.jpg") {
     const form = new FormData();
     form.append("file", new File([new Uint8Array(bytes)], fileName));
     return form;
