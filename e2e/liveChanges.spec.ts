@@ -1,3 +1,4 @@
+import { clickButton, clickTab, getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { createPendingClinic } from "./support/providers";
 import { waitForSheet } from "./support/sheets";
@@ -6,12 +7,12 @@ test("a reviewer whose case was decided meanwhile is told and sees the outcome",
     const { clinicId } = await createPendingClinic(api, "Alder Clinic");
     const reviewer = await api.signIn("reviewer");
     const page = await openApp(`/review/providers/clinic/${clinicId}`, { account: reviewer });
-    await page.getByRole("button", { name: "Reject", exact: true }).click();
+    await clickButton(page, "Reject");
     await waitForSheet(page);
     await page.getByRole("checkbox", { name: "The licence has expired." }).click();
     await reviewer.post(`/review/clinics/${clinicId}/decision`, { decision: "approve" });
 
-    await page.getByRole("button", { name: "Reject application" }).click();
+    await getButton(page, "Reject application").click();
 
     await expect(page.getByText("Another reviewer has already decided this.")).toBeVisible();
     await expect(page.getByRole("dialog")).toBeHidden();
@@ -32,9 +33,9 @@ test("an operator who is revoked with the console open gets the patient tabs and
 
     await reviewer.post(`/review/clinics/${clinicId}/decision`, { decision: "reject", reason });
 
-    await page.getByRole("tab", { name: "Messages" }).click();
-    await page.getByRole("button", { name: "Notifications" }).click();
-    await page.getByRole("button", { name: "Verification revoked" }).click();
+    await clickTab(page, "Messages");
+    await getButton(page, "Notifications").click();
+    await getButton(page, "Verification revoked").click();
     await expect(page.getByRole("heading", { name: "Verification revoked" })).toBeVisible();
     await expect(page.getByText(`Reviewer’s reason: ${reason}`)).toBeVisible();
 });
@@ -54,9 +55,9 @@ test("an author follows a rejection from its notification and resubmits the diar
         revision,
     });
 
-    await page.getByRole("button", { name: "Your diary needs a change" }).click();
-    await page.getByRole("button", { name: "Edit and resubmit" }).click();
+    await getButton(page, "Your diary needs a change").click();
+    await getButton(page, "Edit and resubmit").click();
     await page.getByLabel("How is it going?").fill("Swollen, but it hardly hurts.");
-    await page.getByRole("button", { name: "Submit for review" }).click();
+    await getButton(page, "Submit for review").click();
     await expect(page.getByText("Only you and our reviewers can see this diary")).toBeVisible();
 });

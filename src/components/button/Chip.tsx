@@ -25,7 +25,7 @@ export function Chip({ label, onPress, isSelected, icon, trailingIcon, accessibi
             hitSlop={5}
             className={clsx(
                 "min-h-[34px] flex-row items-center gap-1 rounded-full border px-3.5",
-                isSelected ? "border-tintSoft bg-tintSoft" : "border-separator bg-surface",
+                isSelected ? "border-tint bg-tintSoft" : "border-separator bg-surface",
             )}
         >
             {icon && <Icon name={icon} size={15} color={color} />}

@@ -31,7 +31,7 @@ interface FormScreenProps<Values extends FieldValues, Output> {
 /** A modal editor. It provides `form` to its fields and asks before discarding changes. */
 export function FormScreen<Values extends FieldValues, Output>(props: FormScreenProps<Values, Output>): ReactNode {
     const { title, form, isSaving, isIncomplete = false, submitLabel, onSave, deleteAction, children } = props;
-    const { t } = useTranslation(["common", "providers"]);
+    const { t } = useTranslation();
     const navigation = useNavigation();
     const isOnline = useIsOnline();
     const { isDirty } = useFormState({ control: form.control });
@@ -47,7 +47,7 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
         disabled: isIncomplete || !isOnline,
         onPress: form.handleSubmit(
             (values) => onSave(values, close),
-            () => toast.error(t("providers:validation.checkFields")),
+            () => toast.error(t("validation.checkFields")),
         ),
     };
 

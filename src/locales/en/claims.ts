@@ -40,7 +40,6 @@ export const claims = {
         photosHint: "Only you and Mingyan’s reviewers can see your photos and description.",
         amount: "Amount you’re claiming",
         amountHint: "Up to {{amount}}, what remains of your online payment.",
-        incomplete: "Please check the fields marked in red.",
         refundAmount: "To refund",
         refunded: "Your order has been refunded.",
         openClaimTitle: "Already under review",

@@ -66,6 +66,7 @@ export const common = {
         keepEditing: "Keep editing",
     },
     validation: {
+        checkFields: "Please check the marked fields.",
         required: "Please fill this in.",
         tooShort: "Please write at least {{min}} characters.",
         tooLong: "Please keep this to {{max}} characters.",

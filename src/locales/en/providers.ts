@@ -130,7 +130,6 @@ export const providers = {
             "Listings taken off sale: {{activeListingCount}}\nUnpaid orders cancelled: {{unpaidOrderCount}}\nPaid orders refunded in full: {{paidOrderCount}} ({{refundAmount}})\n\nThe patients are told. This can’t be undone.",
     },
     validation: {
-        checkFields: "Please check the marked fields.",
         documents: "Please add a photo of the licence.",
         city: "Please choose a city.",
         coordinates: "Enter a longitude and latitude in China, such as 121.445, 31.223.",

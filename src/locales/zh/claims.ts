@@ -36,7 +36,6 @@ export const claims: typeof english = {
         photosHint: "照片和说明仅本人与明颜审核员可见。",
         amount: "申请金额",
         amountHint: "最多 {{amount}}，即线上实付的剩余部分。",
-        incomplete: "请检查标红的内容。",
         refundAmount: "退款金额",
         refunded: "订单已退款。",
         openClaimTitle: "已有申请在处理",

@@ -60,6 +60,7 @@ export const common: typeof english = {
     },
     unsavedChanges: { title: "放弃修改？", text: "你填写的内容还没有保存。", discard: "放弃", keepEditing: "继续编辑" },
     validation: {
+        checkFields: "请检查标红的内容。",
         required: "请填写此项。",
         tooShort: "请至少填写 {{min}} 个字。",
         tooLong: "请不要超过 {{max}} 个字。",

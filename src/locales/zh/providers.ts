@@ -117,7 +117,6 @@ export const providers: typeof english = {
             "将下架的服务：{{activeListingCount}} 项\n将取消的未付款订单：{{unpaidOrderCount}} 笔\n将全额退款的订单：{{paidOrderCount}} 笔（{{refundAmount}}）\n\n相关顾客会收到通知。此操作无法撤销。",
     },
     validation: {
-        checkFields: "请检查标红的内容。",
         documents: "请添加证件照片。",
         city: "请选择城市。",
         coordinates: "请输入中国境内的经纬度，如 121.445, 31.223。",

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { DiaryStrip } from "@/components/cards/DiaryStrip";
 import { DoctorRow } from "@/components/cards/DoctorRow";
+import { InclusionList } from "@/components/cards/InclusionList";
 import { InsuredBadge } from "@/components/cards/InsuredBadge";
 import { Notice } from "@/components/feedback/Notice";
 import { Icon } from "@/components/icon/Icon";
@@ -24,22 +25,6 @@ import { ProtectionSection } from "./components/ProtectionSection";
 import { PurchaseBar } from "./components/PurchaseBar";
 import { ShareButton } from "./components/ShareButton";
 import { TreatmentFigures } from "./components/TreatmentFigures";
-
-function InclusionsCard({ inclusions }: { inclusions: string }): ReactNode {
-    const lines = inclusions.split("\n").filter((line) => line.trim() !== "");
-    return (
-        <Card className="gap-2">
-            {lines.map((line, index) => (
-                <View key={index} className="flex-row gap-2">
-                    <Icon name="checkmark" size={18} color="success" />
-                    <AppText variant="subhead" className="flex-1">
-                        {line}
-                    </AppText>
-                </View>
-            ))}
-        </Card>
-    );
-}
 
 export function ListingDetailScreen({ route, navigation }: ScreenProps<"ListingDetail">): ReactNode {
     const { t } = useTranslation("catalog");
@@ -80,7 +65,9 @@ export function ListingDetailScreen({ route, navigation }: ScreenProps<"ListingD
                     <Notice tone="warning" lead={t("treatment.risks")} text={listing.risks} />
 
                     <SectionHeader title={t("listing.included")} />
-                    <InclusionsCard inclusions={listing.inclusions} />
+                    <Card>
+                        <InclusionList inclusions={listing.inclusions} />
+                    </Card>
 
                     {listing.doctors.length > 0 && (
                         <>

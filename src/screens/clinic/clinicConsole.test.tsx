@@ -66,14 +66,15 @@ describe("Today", () => {
     it("closes the sheet of a booking that the patient has withdrawn", async () => {
         await renderToday({ unconfirmed: [buildProviderOrder()] });
         await userEvent.press(await screen.findByText(/^Wenwen/));
+        await userEvent.press(await screen.findByRole("button", { name: "Decline" }));
         mockApi.onGet("/clinic/unconfirmed-bookings").reply(200, buildPage([]));
         mockApi
             .onPost("/clinic/bookings/order-1/answer")
             .reply(409, { code: "order_state_conflict", message: "This order has changed." });
 
-        await userEvent.press(await screen.findByRole("button", { name: "Confirm" }));
+        await userEvent.press(screen.getByRole("button", { name: "Decline booking" }));
 
-        await waitFor(() => expect(screen.queryByRole("button", { name: "Decline" })).not.toBeOnTheScreen());
+        await waitFor(() => expect(screen.queryByRole("button", { name: "Decline booking" })).not.toBeOnTheScreen());
     });
 
     it("warns that a release refunds an order with an open refund request", async () => {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/feedback/EmptyState";
-import { QueryBoundary } from "@/components/feedback/QueryBoundary";
+import { QueryFallback } from "@/components/feedback/QueryBoundary";
 import { DetailSkeleton } from "@/components/feedback/Skeleton";
 import { Screen } from "@/components/layout/Screen";
 import type { ScreenProps } from "@/navigation/types";
@@ -18,9 +18,7 @@ export function DiaryEditorScreen({ route: { params = {} } }: ScreenProps<"Diary
     return (
         <Screen isModal title={t(params.diaryId ? "editor.updateTitle" : "editor.newTitle")}>
             {canWrite ? (
-                <QueryBoundary query={diaryQuery} skeleton={<DetailSkeleton />}>
-                    {() => <DetailSkeleton />}
-                </QueryBoundary>
+                <QueryFallback query={diaryQuery} skeleton={<DetailSkeleton />} />
             ) : (
                 <EmptyState title={t("editor.providerTitle")} text={t("editor.providerText")} />
             )}

@@ -102,7 +102,10 @@ describe("the verification queue", () => {
         mockApi
             .onPost("/review/clinics/clinic-1/decision")
             .reply(409, { code: "already_decided", message: "Decided." });
-        await openConsole("queues", { "/review/verifications": buildPage([]) });
+        await openConsole("queues", {
+            "/review/verifications": buildPage([]),
+            "/review/queues": buildQueueSummary({ verifications: { count: 1, oldestAt: SUBMITTED_AT } }),
+        });
 
         await pressButton("Verify");
 

@@ -31,7 +31,7 @@ interface ClaimFormProps extends Omit<ClaimParams["ClaimForm"], "orderId"> {
 }
 
 export function ClaimForm({ order, type, prefill, amount, onSubmitted }: ClaimFormProps): ReactNode {
-    const { t } = useTranslation("claims");
+    const { t } = useTranslation(["claims", "common"]);
     const isOnline = useIsOnline();
     const uploads = usePhotoUploadStatus();
     const submitClaim = useSubmitClaim(type);
@@ -73,7 +73,7 @@ export function ClaimForm({ order, type, prefill, amount, onSubmitted }: ClaimFo
             )}
             <Button
                 label={t(`form.submit.${type}`)}
-                onPress={handleSubmit(sendClaim, () => toast.error(t("form.incomplete")))}
+                onPress={handleSubmit(sendClaim, () => toast.error(t("common:validation.checkFields")))}
                 isLoading={submitClaim.isPending}
                 disabled={!isOnline || uploads.isIncomplete}
                 className="flex-1"

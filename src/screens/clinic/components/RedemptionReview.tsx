@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/button/Button";
+import { InclusionList } from "@/components/cards/InclusionList";
 import { Notice } from "@/components/feedback/Notice";
 import { Icon } from "@/components/icon/Icon";
 import { Card } from "@/components/layout/Card";
@@ -56,11 +57,11 @@ export function RedemptionReview({ code, order, onClose }: RedemptionReviewProps
         <>
             <Notice tone="success" icon="qr-code" lead={t("redeem.validLead")} text={t("redeem.validText")} />
             <OrderDetails order={order} />
-            <Card className="gap-0.5">
+            <Card className="gap-1.5">
                 <AppText variant="footnote" color="labelSecondary">
                     {t("redeem.inclusions")}
                 </AppText>
-                <AppText variant="subhead">{order.inclusions}</AppText>
+                <InclusionList inclusions={order.inclusions} />
             </Card>
             {balanceNotice}
             {isBookedForAnotherDay && (

@@ -3,16 +3,19 @@ import { View } from "react-native";
 import { Badge } from "@/components/feedback/Badge";
 import { AppText } from "@/components/text/AppText";
 import { useDateFormat } from "@/hooks/useDateFormat";
+import { useIsNarrowScreen } from "./useIsNarrowScreen";
 
 export interface CaseHeaderProps {
     picture: ReactNode;
     title: string;
     detail: string;
+    /** Moves below the detail on a narrow screen. */
     trailing?: ReactNode;
     detailLineCount?: number;
 }
 
 export function CaseHeader({ picture, title, detail, trailing, detailLineCount }: CaseHeaderProps): ReactNode {
+    const isNarrow = useIsNarrowScreen();
     return (
         <View className="flex-row items-center gap-3">
             {picture}
@@ -23,8 +26,9 @@ export function CaseHeader({ picture, title, detail, trailing, detailLineCount }
                 <AppText variant="footnote" color="labelSecondary" numberOfLines={detailLineCount}>
                     {detail}
                 </AppText>
+                {isNarrow && trailing ? <View className="flex-row pt-1">{trailing}</View> : null}
             </View>
-            {trailing}
+            {!isNarrow && trailing}
         </View>
     );
 }

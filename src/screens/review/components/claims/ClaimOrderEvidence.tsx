@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { InclusionList } from "@/components/cards/InclusionList";
 import { Notice } from "@/components/feedback/Notice";
 import { Card } from "@/components/layout/Card";
+import { AppText } from "@/components/text/AppText";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import type { Schemas } from "@/types/api";
 import { formatYuan } from "@/utils/money";
-import { EvidenceSection } from "../EvidenceSection";
 import { FactTable } from "../FactTable";
 
 export function ClaimOrderEvidence({ claim }: { claim: Schemas["ClaimEvidence"] }): ReactNode {
@@ -32,7 +33,10 @@ export function ClaimOrderEvidence({ claim }: { claim: Schemas["ClaimEvidence"] 
                     [t("claim.filed"), formatDate(claim.createdAt, "dateTime")],
                 ]}
             />
-            <EvidenceSection label={t("claim.inclusions")} text={claim.inclusions} />
+            <AppText variant="footnote" weight={500} color="labelSecondary">
+                {t("claim.inclusions")}
+            </AppText>
+            <InclusionList inclusions={claim.inclusions} />
         </Card>
     );
 }

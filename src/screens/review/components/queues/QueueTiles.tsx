@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Touchable } from "@/components/button/Touchable";
 import type { IconName } from "@/components/icon/Icon";
 import { IconTile } from "@/components/icon/IconTile";
@@ -9,8 +9,8 @@ import { AppText } from "@/components/text/AppText";
 import type { ColorName } from "@/theme/tokens";
 import type { Schemas } from "@/types/api";
 import { QUEUE_NAMES, type QueueName } from "@/types/review";
+import { useIsNarrowScreen } from "../useIsNarrowScreen";
 
-const NARROW_SCREEN_WIDTH = 370;
 const MAX_DISPLAYED_COUNT = 99;
 
 const QUEUE_ICONS: Record<QueueName, { name: IconName; color: ColorName }> = {
@@ -33,7 +33,7 @@ function formatCount(count: number | undefined): string {
 
 export function QueueTiles({ summary, selectedName, onSelect }: QueueTilesProps): ReactNode {
     const { t } = useTranslation("review");
-    const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+    const isNarrow = useIsNarrowScreen();
     return (
         <View role="tablist" className="flex-row flex-wrap gap-1.5">
             {QUEUE_NAMES.map((queueName) => {
