@@ -67,7 +67,7 @@ export const catalog = {
         anaesthesiaTypes: { none: "None", topical: "Cream", local: "Local", sedation: "Sedation", general: "General" },
         risks: "Risks:",
         disclaimer: "General information, not medical advice. Consult a doctor before you decide.",
-        recoveryByDay: "Recovery day by day",
+        recoveryByDay: "Recovery by day",
         recoveryByDayText: "Entries from verified patients",
     },
     offers: {
