@@ -11,13 +11,14 @@ import { PhotoRow } from "./PhotoRow";
 interface DoctorRowProps {
     doctor: DoctorSummary;
     trailing?: ReactNode;
+    hasChevron?: boolean;
     /** Replaces the default action, which opens the doctor's profile. */
     onPress?: () => void;
     /** False where the screen already names the clinic. */
     showsClinic?: boolean;
 }
 
-export function DoctorRow({ doctor, trailing, onPress, showsClinic = true }: DoctorRowProps): ReactNode {
+export function DoctorRow({ doctor, trailing, hasChevron, onPress, showsClinic = true }: DoctorRowProps): ReactNode {
     const navigation = useNavigation();
     const { specialties, practiceYears } = useDoctorLabels(doctor);
     const affiliation = showsClinic ? doctor.clinicName : doctor.title;
@@ -25,9 +26,10 @@ export function DoctorRow({ doctor, trailing, onPress, showsClinic = true }: Doc
         <PhotoRow
             photo={<Avatar name={doctor.name} photoKey={doctor.photoKey} size={58} />}
             trailing={trailing}
+            hasChevron={hasChevron}
             onPress={onPress ?? (() => navigation.navigate("DoctorDetail", { doctorId: doctor.id }))}
         >
-            <DoctorName name={doctor.name} />
+            <DoctorName name={doctor.name} numberOfLines={2} />
             <AppText variant="footnote" color="labelSecondary" numberOfLines={1}>
                 {joinDetails(specialties, practiceYears)}
             </AppText>

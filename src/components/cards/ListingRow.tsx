@@ -10,6 +10,7 @@ import type { Listing } from "@/types/catalog";
 import { formatYuan } from "@/utils/money";
 import { joinDetails } from "@/utils/text";
 import { InsuredBadge } from "./InsuredBadge";
+import { LowPriceMatchNote } from "./LowPriceMatchNote";
 import { RatingLine } from "./RatingLine";
 
 interface ListingRowProps {
@@ -46,6 +47,7 @@ export function ListingRow({ listing, trailing, photoSubject = "treatment" }: Li
                         {clinic.name}
                     </AppText>
                     <RatingLine clinic={clinic} details={joinDetails(diaryCount, distance ?? clinic.district)} />
+                    <LowPriceMatchNote rate={clinic.priceMatchRate} />
                     <View className="mt-auto min-h-8 flex-row flex-wrap content-center items-center gap-x-2 pr-10">
                         <AppText variant="headline">{formatYuan(listing.priceCny)}</AppText>
                         {listing.insured && <InsuredBadge />}

@@ -1,7 +1,7 @@
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/button/Button";
+import { DecorativeImage } from "@/components/icon/DecorativeImage";
 import { Icon, type IconName } from "@/components/icon/Icon";
 import { AppText } from "@/components/text/AppText";
 import { artwork, type ArtworkName } from "@/theme/artwork";
@@ -24,9 +24,8 @@ export function EmptyState({ title, text, artworkName = "recovery", icon, action
                     <Icon name={icon} size={32} color="labelSecondary" />
                 </View>
             ) : (
-                <Image
+                <DecorativeImage
                     source={artwork[artworkName]}
-                    alt=""
                     style={{ width: 168, height: 104, borderRadius: radii.card }}
                 />
             )}

@@ -134,7 +134,7 @@ export const catalog = {
         title: "Eye Specialists",
         lead: "Read the recovery, then choose the surgeon",
         text: "Every doctor here has had their licence checked.",
-        doctors: "Specialists in {{city}}",
+        doctors: "Specialists",
         diaries: "Eye diaries",
         emptyTitle: "No eye specialists in {{city}} yet",
         emptyText: "Doctors in other cities can advise you online.",

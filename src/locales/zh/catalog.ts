@@ -138,7 +138,7 @@ export const catalog: typeof english = {
         title: "眼部专家",
         lead: "先看真实恢复，再选医生",
         text: "这里每位医生的执业资质都经过核验。",
-        doctors: "{{city}}的眼部医生",
+        doctors: "眼部医生",
         diaries: "眼部日记",
         emptyTitle: "{{city}}暂无眼部医生",
         emptyText: "其他城市的医生也可以在线解答。",

@@ -1,5 +1,5 @@
-import { Image } from "expo-image";
 import { useEffect, useState, type ReactNode } from "react";
+import { DecorativeImage } from "@/components/icon/DecorativeImage";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { useServices } from "@/hooks/useServices";
@@ -32,9 +32,8 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
     return (
         <Screen background="plain" isModal>
             <ScrollContent className="px-6">
-                <Image
+                <DecorativeImage
                     source={artwork.appIcon}
-                    alt=""
                     style={{ width: 76, height: 76, alignSelf: "center", marginBottom: 20 }}
                 />
                 {isCodeSent ? (

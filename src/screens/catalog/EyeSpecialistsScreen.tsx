@@ -1,4 +1,3 @@
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,6 +5,7 @@ import { Button } from "@/components/button/Button";
 import { DiaryStrip } from "@/components/cards/DiaryStrip";
 import { DoctorRow } from "@/components/cards/DoctorRow";
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { DecorativeImage } from "@/components/icon/DecorativeImage";
 import { Card } from "@/components/layout/Card";
 import { PagedList } from "@/components/layout/PagedList";
 import { Screen } from "@/components/layout/Screen";
@@ -18,12 +18,12 @@ import type { ScreenProps } from "@/navigation/types";
 import { categoryArtwork } from "@/theme/homeArtwork";
 import { CityButton } from "./components/CityButton";
 
-function ChannelIntroduction({ cityName }: { cityName: string }): ReactNode {
+function ChannelIntroduction(): ReactNode {
     const { t } = useTranslation("catalog", { keyPrefix: "eyeSpecialists" });
     return (
         <View className="gap-2.5 pb-2.5">
             <Card className="flex-row items-center gap-3.5">
-                <Image source={categoryArtwork.eye} alt="" style={{ width: 64, height: 64, borderRadius: 32 }} />
+                <DecorativeImage source={categoryArtwork.eye} style={{ width: 64, height: 64, borderRadius: 32 }} />
                 <View className="flex-1 gap-0.5">
                     <AppText variant="headline">{t("lead")}</AppText>
                     <AppText variant="footnote" color="labelSecondary">
@@ -32,7 +32,10 @@ function ChannelIntroduction({ cityName }: { cityName: string }): ReactNode {
                 </View>
             </Card>
             <DiaryStrip title={t("diaries")} filter={{ category: "eye" }} />
-            <SectionHeader title={t("doctors", { city: cityName })} />
+            <View className="flex-row items-end justify-between gap-3">
+                <SectionHeader title={t("doctors")} className="min-h-11 shrink" />
+                <CityButton />
+            </View>
         </View>
     );
 }
@@ -44,11 +47,11 @@ export function EyeSpecialistsScreen({ navigation }: ScreenProps<"EyeSpecialists
     const doctorsQuery = useDoctors({ specialty: "eye", cityCode: city.code });
 
     return (
-        <Screen title={t("eyeSpecialists.title")} headerRight={<CityButton />}>
+        <Screen title={t("eyeSpecialists.title")}>
             <PagedList
                 query={doctorsQuery}
                 layout="grouped"
-                header={<ChannelIntroduction cityName={city.name} />}
+                header={<ChannelIntroduction />}
                 renderItem={(doctor) => (
                     <View className="px-3.5">
                         <DoctorRow

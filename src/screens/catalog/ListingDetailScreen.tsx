@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { DiaryStrip } from "@/components/cards/DiaryStrip";
-import { DoctorRow } from "@/components/cards/DoctorRow";
 import { InclusionList } from "@/components/cards/InclusionList";
 import { InsuredBadge } from "@/components/cards/InsuredBadge";
 import { Notice } from "@/components/feedback/Notice";
@@ -18,6 +17,7 @@ import { formatYuan } from "@/utils/money";
 import { ClinicLinkRow } from "./components/ClinicLinkRow";
 import { DetailBoundary } from "./components/DetailBoundary";
 import { DetailTitle } from "./components/DetailTitle";
+import { DoctorGroup } from "./components/DoctorGroup";
 import { HeroLayout } from "./components/HeroLayout";
 import { HeroSkeleton } from "./components/HeroSkeleton";
 import { MatchRatesCard } from "./components/MatchRatesCard";
@@ -72,17 +72,7 @@ export function ListingDetailScreen({ route, navigation }: ScreenProps<"ListingD
                     {listing.doctors.length > 0 && (
                         <>
                             <SectionHeader title={t("listing.doctors")} />
-                            <ListGroup>
-                                {listing.doctors.map((doctor) => (
-                                    <View key={doctor.id} className="px-3.5">
-                                        <DoctorRow
-                                            doctor={doctor}
-                                            showsClinic={false}
-                                            trailing={<Icon name="chevron-forward" size={17} color="gray" />}
-                                        />
-                                    </View>
-                                ))}
-                            </ListGroup>
+                            <DoctorGroup doctors={listing.doctors} />
                         </>
                     )}
 

@@ -1,9 +1,9 @@
 import Constants from "expo-constants";
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { RiskBanner } from "@/components/feedback/RiskBanner";
+import { DecorativeImage } from "@/components/icon/DecorativeImage";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { AppText } from "@/components/text/AppText";
@@ -17,7 +17,7 @@ export function AboutScreen(): ReactNode {
         <Screen title={t("about.title")}>
             <ScrollContent>
                 <View className="items-center gap-1 py-3">
-                    <Image source={artwork.appIcon} alt="" style={{ width: 76, height: 76, marginBottom: 8 }} />
+                    <DecorativeImage source={artwork.appIcon} style={{ width: 76, height: 76, marginBottom: 8 }} />
                     <AppText variant="title2">{t("about.name")}</AppText>
                     <AppText variant="footnote" color="labelSecondary">
                         {t("about.version", { version: Constants.expoConfig?.version })}

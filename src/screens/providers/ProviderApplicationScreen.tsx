@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
+import { DecorativeImage } from "@/components/icon/DecorativeImage";
 import { ICON_ROW_INSET, ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
 import { Screen } from "@/components/layout/Screen";
@@ -47,7 +47,7 @@ function Introduction(): ReactNode {
     return (
         <>
             <View className="overflow-hidden rounded-card bg-surface">
-                <Image source={artwork.consultation} alt="" style={{ height: 150 }} />
+                <DecorativeImage source={artwork.consultation} style={{ height: 150 }} />
                 <View className="gap-1 p-3.5">
                     <AppText variant="title3" role="heading">
                         {t("join.headline")}

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/button/Button";
+import { DecorativeImage } from "@/components/icon/DecorativeImage";
 import { AppText } from "@/components/text/AppText";
 import { useRequireAccount } from "@/hooks/useRequireAccount";
 import { artwork } from "@/theme/artwork";
@@ -14,9 +14,8 @@ export function DesignInvitation(): ReactNode {
     const requireAccount = useRequireAccount();
     return (
         <View className="overflow-hidden rounded-card bg-tintSoft p-4">
-            <Image
+            <DecorativeImage
                 source={artwork.profile}
-                alt=""
                 contentFit="contain"
                 contentPosition="bottom right"
                 style={styles.artwork}

@@ -1,17 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Button } from "@/components/button/Button";
-import { DoctorRow } from "@/components/cards/DoctorRow";
 import { CompareButton } from "@/components/compare/CompareButton";
 import { Notice } from "@/components/feedback/Notice";
-import { Icon } from "@/components/icon/Icon";
 import { ActionBar } from "@/components/layout/ActionBar";
-import { ListGroup } from "@/components/layout/ListGroup";
 import { Sheet } from "@/components/layout/Sheet";
 import { useRequireAccount } from "@/hooks/useRequireAccount";
 import type { Clinic } from "@/types/catalog";
+import { DoctorGroup } from "./DoctorGroup";
 
 /** Compare, and Consult, which asks which of the clinic's doctors to write to. */
 export function ClinicActionBar({ clinic }: { clinic: Clinic }): ReactNode {
@@ -38,18 +35,7 @@ export function ClinicActionBar({ clinic }: { clinic: Clinic }): ReactNode {
             </ActionBar>
             <Sheet title={t("clinic.chooseDoctor")} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
                 {clinic.doctors.length === 0 && <Notice text={t("clinic.noDoctors")} />}
-                <ListGroup>
-                    {clinic.doctors.map((doctor) => (
-                        <View key={doctor.id} className="px-3.5">
-                            <DoctorRow
-                                doctor={doctor}
-                                showsClinic={false}
-                                onPress={() => openChat(doctor.id)}
-                                trailing={<Icon name="chevron-forward" size={17} color="gray" />}
-                            />
-                        </View>
-                    ))}
-                </ListGroup>
+                <DoctorGroup doctors={clinic.doctors} onSelect={openChat} />
             </Sheet>
         </>
     );

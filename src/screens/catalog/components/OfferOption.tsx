@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Button } from "@/components/button/Button";
 import { Touchable } from "@/components/button/Touchable";
 import { InsuredBadge } from "@/components/cards/InsuredBadge";
+import { LowPriceMatchNote } from "@/components/cards/LowPriceMatchNote";
 import { RatingLine } from "@/components/cards/RatingLine";
 import { Badge } from "@/components/feedback/Badge";
 import { SelectionMark } from "@/components/input/SelectionMark";
@@ -12,7 +13,6 @@ import { RemotePhoto } from "@/components/photo/RemotePhoto";
 import { AppText } from "@/components/text/AppText";
 import { useDistance } from "@/hooks/usePosition";
 import type { Listing } from "@/types/catalog";
-import { isMatchRateLow } from "@/utils/matchRate";
 import { formatYuan } from "@/utils/money";
 
 /** One clinic's offer of a treatment, as a radio option. The selected one links to its details. */
@@ -52,11 +52,7 @@ export function OfferOption({
                         {listing.title}
                     </AppText>
                     <RatingLine clinic={clinic} details={distance ?? clinic.district} />
-                    {clinic.priceMatchRate && isMatchRateLow(clinic.priceMatchRate) && (
-                        <AppText variant="caption1" weight={500} color="warning">
-                            {t("offers.lowPriceMatch", clinic.priceMatchRate)}
-                        </AppText>
-                    )}
+                    <LowPriceMatchNote rate={clinic.priceMatchRate} />
                 </View>
                 <AppText variant="subhead" weight={600}>
                     {formatYuan(listing.priceCny)}

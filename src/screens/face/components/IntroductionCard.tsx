@@ -1,8 +1,8 @@
-import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { DecorativeImage } from "@/components/icon/DecorativeImage";
 import { AppText } from "@/components/text/AppText";
 import { artwork } from "@/theme/artwork";
 import { BRAND_GRADIENT, radii } from "@/theme/tokens";
@@ -15,9 +15,8 @@ export function IntroductionCard(): ReactNode {
             end={{ x: 1, y: 1 }}
             style={{ borderRadius: radii.card, overflow: "hidden" }}
         >
-            <Image
+            <DecorativeImage
                 source={artwork.profile}
-                alt=""
                 contentFit="cover"
                 contentPosition="top"
                 style={{ position: "absolute", top: 0, right: 0, bottom: 0, width: "42%" }}

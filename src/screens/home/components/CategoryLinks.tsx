@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { Touchable } from "@/components/button/Touchable";
+import { DecorativeImage } from "@/components/icon/DecorativeImage";
 import { AppText } from "@/components/text/AppText";
 import { categoryArtwork } from "@/theme/homeArtwork";
 import { CATEGORIES } from "@/types/category";
@@ -20,9 +20,8 @@ export function CategoryLinks(): ReactNode {
                     onPress={() => navigation.navigate("TreatmentList", { category })}
                     className="items-center gap-1"
                 >
-                    <Image
+                    <DecorativeImage
                         source={categoryArtwork[category]}
-                        alt=""
                         style={{ width: size, height: size, borderRadius: size / 2 }}
                     />
                     <AppText variant="caption2" weight={500} maxFontSizeMultiplier={1.2}>

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useColorScheme, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 import { Touchable } from "@/components/button/Touchable";
+import { DecorativeImage } from "@/components/icon/DecorativeImage";
 import { Icon } from "@/components/icon/Icon";
 import { AppText } from "@/components/text/AppText";
 import { artwork } from "@/theme/artwork";
@@ -32,7 +32,7 @@ export function FaceAnalysisBanner(): ReactNode {
                     <Circle cx={95} cy={72} r={68} stroke={ring} fill="none" />
                     <Circle cx={95} cy={72} r={92} stroke={ring} fill="none" />
                 </Svg>
-                <Image source={artwork.profile} alt="" style={styles.portrait} />
+                <DecorativeImage source={artwork.profile} style={styles.portrait} />
             </View>
             <View className="max-w-[66%] items-start p-4">
                 <AppText variant="title2" maxFontSizeMultiplier={1.3}>

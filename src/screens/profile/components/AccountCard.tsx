@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/button/Button";
 import { Touchable } from "@/components/button/Touchable";
+import { DecorativeImage } from "@/components/icon/DecorativeImage";
 import { Icon } from "@/components/icon/Icon";
 import { Card } from "@/components/layout/Card";
 import { ListGroup } from "@/components/layout/ListGroup";
@@ -54,7 +54,7 @@ export function GuestCard(): ReactNode {
     return (
         <Card className="gap-3.5">
             <View className="flex-row items-center gap-3">
-                <Image source={artwork.appIcon} alt="" style={{ width: 58, height: 58 }} />
+                <DecorativeImage source={artwork.appIcon} style={{ width: 58, height: 58 }} />
                 <View className="flex-1">
                     <AppText variant="title3">{t("guestTitle")}</AppText>
                     <AppText variant="footnote" color="labelSecondary">

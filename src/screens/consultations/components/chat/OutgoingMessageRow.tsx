@@ -21,7 +21,8 @@ export function OutgoingMessageRow({ message, outbox }: { message: OutgoingMessa
             {photo && (
                 <Image
                     source={{ uri: photo.uri }}
-                    alt={t("preview.photo")}
+                    accessible
+                    accessibilityLabel={t("preview.photo")}
                     style={{ width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: radii.card }}
                 />
             )}

@@ -1,8 +1,8 @@
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "@/components/button/IconButton";
+import { DecorativeImage } from "@/components/icon/DecorativeImage";
 import { radii } from "@/theme/tokens";
 import type { LocalPhoto } from "@/utils/localPhoto";
 
@@ -20,9 +20,8 @@ export function PhotoAttachments({
         <View className="flex-row gap-2 px-4 pt-2.5">
             {photos.map((photo, index) => (
                 <View key={photo.uri}>
-                    <Image
+                    <DecorativeImage
                         source={{ uri: photo.uri }}
-                        alt=""
                         style={{ width: 66, height: 66, borderRadius: radii.notice }}
                     />
                     <View className="absolute -right-2 -top-2">
