@@ -6,6 +6,7 @@ import { Button } from "@/components/button/Button";
 import { Chip } from "@/components/button/Chip";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { SegmentedControl } from "@/components/input/SegmentedControl";
+import { HorizontalScroller } from "@/components/layout/HorizontalScroller";
 import { PagedList } from "@/components/layout/PagedList";
 import { Screen } from "@/components/layout/Screen";
 import { useDoctorInbox } from "@/hooks/useConversations";
@@ -52,7 +53,7 @@ function RequestList(): ReactNode {
         <PagedList
             query={useDoctorDesignRequests(selectedState)}
             header={
-                <View className="flex-row flex-wrap gap-2 pb-2.5">
+                <HorizontalScroller className="gap-2 pb-2.5">
                     {REQUEST_STATES.map((state) => (
                         <Chip
                             key={state}
@@ -61,7 +62,7 @@ function RequestList(): ReactNode {
                             onPress={() => setSelectedState(state)}
                         />
                     ))}
-                </View>
+                </HorizontalScroller>
             }
             renderItem={(request) => <DesignRequestCard request={request} />}
             empty={<EmptySection section="requests" />}
