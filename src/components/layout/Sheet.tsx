@@ -9,7 +9,7 @@ import {
     type BottomSheetHandleProps,
 } from "@gorhom/bottom-sheet";
 import { NavigationContext } from "@react-navigation/native";
-import { useContext, useEffect, useEffectEvent, useRef, type ReactNode } from "react";
+import { useContext, useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, useWindowDimensions, View, type TextInputProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -66,21 +66,20 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNo
         overshootClamping: true,
     });
     const modalRef = useRef<BottomSheetModal>(null);
-    const isPresented = useRef(false);
+    const [hasSlidIn, setHasSlidIn] = useState(false);
     const requestClose = useEffectEvent(onClose);
 
     useEffect(() => {
-        const modal = modalRef.current;
-        if (!isOpen) {
-            // Dismissing a modal that is not presented prevents its next presentation.
-            if (isPresented.current) modal?.dismiss();
-            return;
-        }
+        if (!isOpen) return;
         Keyboard.dismiss();
-        isPresented.current = true;
-        modal?.present();
+        modalRef.current?.present();
         return registerOpenSheet();
     }, [isOpen]);
+
+    // Dismissing a modal that has not finished sliding in can leave it mounted, so the dismissal waits.
+    useEffect(() => {
+        if (!isOpen && hasSlidIn) modalRef.current?.dismiss();
+    }, [isOpen, hasSlidIn]);
 
     useEffect(() => {
         if (!isOpen) return;
@@ -99,8 +98,11 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNo
         <BottomSheetModal
             ref={modalRef}
             {...DECORATIVE_PROPS}
+            onChange={(index) => {
+                if (index >= 0) setHasSlidIn(true);
+            }}
             onDismiss={() => {
-                isPresented.current = false;
+                setHasSlidIn(false);
                 onClose();
             }}
             topInset={insets.top + 8}
