@@ -2,7 +2,9 @@ import { execFile } from "node:child_process";
 import { promisify } from "node:util";
 import type { Page } from "@playwright/test";
 import { createPhoneNumber, getArtworkPath } from "./support/api";
+import { clickButton, clickTab } from "./support/controls";
 import { expect, test } from "./support/fixtures";
+import { REDEEM_CODE_PATTERN } from "./support/orders";
 import { pickFromLibrary } from "./support/photoLibrary";
 import { waitForSheet } from "./support/sheets";
 
@@ -11,15 +13,6 @@ test.use({ hasDemoData: false });
 const CLINIC_NAME = "Spruce Clinic";
 const DOCTOR_NAME = "Lin Zhixia";
 const LISTING_TITLE = "Three-point suture eyelid";
-const CODE_PATTERN = /^[2-9A-HJ-NP-Z]{4} [2-9A-HJ-NP-Z]{4}$/;
-
-function clickButton(page: Page, name: string | RegExp) {
-    return page.getByRole("button", { name, exact: true }).click();
-}
-
-function clickTab(page: Page, name: string | RegExp) {
-    return page.getByRole("tab", { name }).click();
-}
 
 async function fillFields(page: Page, valuesByLabel: Record<string, string>) {
     for (const [label, value] of Object.entries(valuesByLabel)) {
@@ -113,7 +106,7 @@ async function buyListing(page: Page) {
     await clickButton(page, "Buy");
     await page.getByRole("checkbox").click();
     await clickButton(page, "Pay in full");
-    return page.getByText(CODE_PATTERN).innerText();
+    return page.getByText(REDEEM_CODE_PATTERN).innerText();
 }
 
 async function redeemCode(page: Page, code: string) {

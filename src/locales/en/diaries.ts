@@ -150,7 +150,7 @@ export const diaries = {
         photosHint: "Crop a photo to the treated area if you’d rather not show your whole face.",
         photoSaveFailed: "We couldn’t save that photo. Check that your phone has free space.",
         addEntry: "Add another day",
-        reviewLead: "Honest is what helps.",
+        reviewLead: "Honesty helps most.",
         reviewText:
             "We check each entry for ads and other people’s details before it’s public, never for a negative opinion.",
         submit: "Submit for review",

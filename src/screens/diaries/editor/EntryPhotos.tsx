@@ -79,7 +79,7 @@ export function EntryPhotos({ form, draft, entryIndex, uploadStates, onRetry }: 
     });
 
     return (
-        <View className="gap-1">
+        <View className="mt-2 gap-1">
             <AppText variant="footnote" weight={500} color="labelSecondary" className="px-3.5">
                 {t("editor.photosLabel")}
             </AppText>

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Badge } from "@/components/feedback/Badge";
 import { AppText } from "@/components/text/AppText";
 import { useDateFormat } from "@/hooks/useDateFormat";
-import { useIsNarrowScreen } from "./useIsNarrowScreen";
+import { useIsNarrowWindow } from "./useIsNarrowWindow";
 
 export interface CaseHeaderProps {
     picture: ReactNode;
@@ -15,7 +15,7 @@ export interface CaseHeaderProps {
 }
 
 export function CaseHeader({ picture, title, detail, trailing, detailLineCount }: CaseHeaderProps): ReactNode {
-    const isNarrow = useIsNarrowScreen();
+    const isNarrow = useIsNarrowWindow();
     return (
         <View className="flex-row items-center gap-3">
             {picture}

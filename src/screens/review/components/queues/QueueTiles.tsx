@@ -9,7 +9,7 @@ import { AppText } from "@/components/text/AppText";
 import type { ColorName } from "@/theme/tokens";
 import type { Schemas } from "@/types/api";
 import { QUEUE_NAMES, type QueueName } from "@/types/review";
-import { useIsNarrowScreen } from "../useIsNarrowScreen";
+import { useIsNarrowWindow } from "../useIsNarrowWindow";
 
 const MAX_DISPLAYED_COUNT = 99;
 
@@ -33,7 +33,7 @@ function formatCount(count: number | undefined): string {
 
 export function QueueTiles({ summary, selectedName, onSelect }: QueueTilesProps): ReactNode {
     const { t } = useTranslation("review");
-    const isNarrow = useIsNarrowScreen();
+    const isNarrow = useIsNarrowWindow();
     return (
         <View role="tablist" className="flex-row flex-wrap gap-1.5">
             {QUEUE_NAMES.map((queueName) => {

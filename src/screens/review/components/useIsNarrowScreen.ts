@@ -1,7 +1,0 @@
-import { useWindowDimensions } from "react-native";
-
-const NARROW_SCREEN_WIDTH = 370;
-
-export function useIsNarrowScreen(): boolean {
-    return useWindowDimensions().width < NARROW_SCREEN_WIDTH;
-}
