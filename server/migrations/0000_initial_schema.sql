@@ -625,10 +625,15 @@ CREATE INDEX "clinic_invitations_doctor_id_index" ON "clinic_invitations" USING 
 CREATE INDEX "clinic_doctors_doctor_id_index" ON "clinic_doctors" USING btree ("doctor_id");--> statement-breakpoint
 CREATE INDEX "clinic_doctors_city_code_doctor_id_index" ON "clinic_doctors" USING btree ("city_code","doctor_id");--> statement-breakpoint
 CREATE INDEX "clinic_operators_clinic_id_index" ON "clinic_operators" USING btree ("clinic_id");--> statement-breakpoint
+CREATE INDEX "clinics_licence_no_index" ON "clinics" USING btree ("licence_no");--> statement-breakpoint
+CREATE INDEX "clinics_pending" ON "clinics" USING btree ("submitted_at","id") WHERE "clinics"."verification" = 'pending';--> statement-breakpoint
+CREATE INDEX "clinics_locations" ON "clinics" USING btree ("city_code","id","curated","lat","lng") WHERE "clinics"."verification" = 'verified';--> statement-breakpoint
 CREATE UNIQUE INDEX "clinics_verified_licence" ON "clinics" USING btree ("licence_no") WHERE "clinics"."verification" = 'verified';--> statement-breakpoint
 CREATE INDEX "clinics_city_code_rating_id_index" ON "clinics" USING btree ("city_code","rating","id");--> statement-breakpoint
 CREATE INDEX "clinics_rating_id_index" ON "clinics" USING btree ("rating","id");--> statement-breakpoint
 CREATE INDEX "clinics_search_vector_index" ON "clinics" USING gin ("search_vector");--> statement-breakpoint
+CREATE INDEX "doctors_licence_no_index" ON "doctors" USING btree ("licence_no");--> statement-breakpoint
+CREATE INDEX "doctors_pending" ON "doctors" USING btree ("submitted_at","id") WHERE "doctors"."verification" = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "doctors_verified_licence" ON "doctors" USING btree ("licence_no") WHERE "doctors"."verification" = 'verified';--> statement-breakpoint
 CREATE INDEX "doctors_search_vector_index" ON "doctors" USING gin ("search_vector");--> statement-breakpoint
 CREATE INDEX "listing_price_history_listing_id_replaced_at_index" ON "listing_price_history" USING btree ("listing_id","replaced_at");--> statement-breakpoint
@@ -639,7 +644,7 @@ CREATE INDEX "listings_by_treatment" ON "listings" USING btree ("treatment_id","
 CREATE INDEX "listings_city_search" ON "listings" USING btree ("city_code","id") WHERE "listings"."active";--> statement-breakpoint
 CREATE INDEX "listings_offers" ON "listings" USING btree ("treatment_id","city_code","price_cny","id") WHERE "listings"."active";--> statement-breakpoint
 CREATE INDEX "listings_doctor_ids_index" ON "listings" USING gin ("doctor_ids");--> statement-breakpoint
-CREATE INDEX "listings_search_vector_index" ON "listings" USING gin ("search_vector");--> statement-breakpoint
+CREATE INDEX "listings_search" ON "listings" USING gin (("search_vector" || array_to_tsvector(array[('#' || coalesce(("treatment_id")::text, 'none')), ('#' || coalesce(("city_code")::text, 'none')), ('#' || coalesce((floor(log("price_cny" + 1) * 4)::integer)::text, 'none'))])));--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_user_id_doctor_id_index" ON "conversations" USING btree ("user_id","doctor_id");--> statement-breakpoint
 CREATE INDEX "conversations_doctor_id_last_message_at_id_index" ON "conversations" USING btree ("doctor_id","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "conversations_unanswered" ON "conversations" USING btree ("doctor_id","unanswered_since","id") WHERE "conversations"."unanswered_since" is not null;--> statement-breakpoint
@@ -658,7 +663,7 @@ CREATE INDEX "diaries_doctor_feed" ON "diaries" USING btree ("doctor_id","publis
 CREATE INDEX "diaries_city_feed" ON "diaries" USING btree ("city_code","published_at","id") WHERE "diaries"."status" = 'published';--> statement-breakpoint
 CREATE INDEX "diaries_verified_last_day" ON "diaries" USING btree ("treatment_id","last_day_number") WHERE "diaries"."status" = 'published' and "diaries"."verified";--> statement-breakpoint
 CREATE INDEX "diaries_queue" ON "diaries" USING btree ("submitted_at","id") WHERE "diaries"."submitted_at" is not null;--> statement-breakpoint
-CREATE INDEX "diaries_search_vector_index" ON "diaries" USING gin ("search_vector");--> statement-breakpoint
+CREATE INDEX "diaries_search" ON "diaries" USING gin (("search_vector" || array_to_tsvector(array[('#' || coalesce(("treatment_id")::text, 'none')), ('#' || coalesce(("city_code")::text, 'none'))])));--> statement-breakpoint
 CREATE INDEX "diary_comments_diary_id_created_at_id_index" ON "diary_comments" USING btree ("diary_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "diary_comments_author_id_index" ON "diary_comments" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "diary_entries_diary_id_index" ON "diary_entries" USING btree ("diary_id");--> statement-breakpoint

@@ -1,6 +1,9 @@
 import { DrizzleQueryError } from "drizzle-orm";
 import { DatabaseError } from "pg";
-import { pino, type DestinationStream, type Logger } from "pino";
+import { destination, pino, type DestinationStream, type Logger } from "pino";
+
+const OUTPUT_BUFFER_BYTES = 8192;
+const OUTPUT_FLUSH_INTERVAL_MS = 100;
 
 /** Database errors quote query parameters and row values, which can hold personal data; only their structure is kept. */
 function serializeError(error: unknown): object {
@@ -17,7 +20,12 @@ function serializeError(error: unknown): object {
     return { type: typeof error };
 }
 
+/** Writes to standard output in batches, which saves a system call per request. The rest is written on exit. */
+function createBufferedOutput(): DestinationStream {
+    return destination({ sync: false, minLength: OUTPUT_BUFFER_BYTES, periodicFlush: OUTPUT_FLUSH_INTERVAL_MS });
+}
+
 /** Log errors under the `error` key, so that they pass through `serializeError`. */
-export function createLogger(level: string, destination?: DestinationStream): Logger {
-    return pino({ level, serializers: { error: serializeError }, redact: ["phone", "token"] }, destination);
+export function createLogger(level: string, output: DestinationStream = createBufferedOutput()): Logger {
+    return pino({ level, serializers: { error: serializeError }, redact: ["phone", "token"] }, output);
 }

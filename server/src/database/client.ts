@@ -7,6 +7,8 @@ import { ReclaimingPool } from "./reclaiming-pool";
 const STATEMENT_TIMEOUT_MS = 10_000;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+/** A new connection has to plan every prepared statement again. */
+const IDLE_CONNECTION_TIMEOUT_MS = 30 * 60_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
 export type PooledDatabase = NodePgDatabase & { $client: pg.Pool };
@@ -22,6 +24,7 @@ export function createDatabase(databaseUrl: string, options: { logger: Logger; p
         max: options.poolSize,
         statement_timeout: STATEMENT_TIMEOUT_MS,
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+        idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
         // A host that loses power closes no connection: these release its row locks and detect a dead LISTEN connection.
         idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
         keepAlive: true,

@@ -1,7 +1,8 @@
 import { z } from "@hono/zod-openapi";
-import { asc, desc, sql, type Placeholder, type SQL } from "drizzle-orm";
+import { asc, desc, sql, type SQL } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
 import { MAX as MAX_UUID, NIL as MIN_UUID } from "uuid";
+import { createOpaquePlaceholder } from "@/database/opaque-placeholder";
 import { decodeCursor, type PageQuery } from "./pagination";
 import { idSchema, instantInputSchema } from "./schemas";
 
@@ -42,16 +43,19 @@ export function createTimeKeyset(columns: SortColumns, direction: SortDirection,
     return buildKeyset(columns, direction, decodeSortKey(direction, cursor));
 }
 
-/** WHERE, ORDER BY and LIMIT clauses for a prepared statement, which is executed with `getKeysetParameters`. */
-export function createPreparedKeyset(columns: SortColumns, direction: SortDirection): Keyset & { limit: Placeholder } {
-    const sortKey = [sql.placeholder("cursorTime"), sql.placeholder("cursorId")] as const;
-    return { ...buildKeyset(columns, direction, sortKey), limit: sql.placeholder("rowLimit") };
+/** WHERE and ORDER BY clauses for `preparePageQuery`, which is executed with `getKeysetParameters`. */
+export function createPreparedKeyset(columns: SortColumns, direction: SortDirection): Keyset {
+    const sortKey = [
+        createOpaquePlaceholder("cursorTime", "timestamptz"),
+        createOpaquePlaceholder("cursorId", "uuid"),
+    ] as const;
+    return buildKeyset(columns, direction, sortKey);
 }
 
 export function getKeysetParameters(
     direction: SortDirection,
-    { cursor, limit }: PageQuery,
-): { cursorTime: Date | string; cursorId: string; rowLimit: number } {
+    { cursor }: Pick<PageQuery, "cursor">,
+): { cursorTime: Date | string; cursorId: string } {
     const [cursorTime, cursorId] = decodeSortKey(direction, cursor);
-    return { cursorTime, cursorId, rowLimit: limit + 1 };
+    return { cursorTime, cursorId };
 }

@@ -1,9 +1,10 @@
 import { and, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { preparePageQuery } from "@/database/prepare-page-query";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
-import { createTimeKeyset } from "@/http/time-keyset";
+import { createPreparedKeyset, getKeysetParameters } from "@/http/time-keyset";
 import type { PublicUser } from "./schemas";
 import { userBlocks, users } from "./tables";
 import { getUser, publicUserColumns } from "./users";
@@ -32,22 +33,26 @@ export async function unblockUser(database: Database, blockerId: string, blocked
         .where(and(eq(userBlocks.blockerId, blockerId), eq(userBlocks.blockedId, blockedId)));
 }
 
-export async function listBlockedUsers(
-    database: Database,
-    blockerId: string,
-    query: PageQuery,
-): Promise<Page<PublicUser>> {
-    const keyset = createTimeKeyset([userBlocks.createdAt, userBlocks.blockedId], "newest_first", query.cursor);
-    const rows = await database
+const getListQuery = preparePageQuery("list_blocked_users", (database) => {
+    const keyset = createPreparedKeyset([userBlocks.createdAt, userBlocks.blockedId], "newest_first");
+    return database
         .select({
             user: publicUserColumns,
             createdAt: userBlocks.createdAt,
         })
         .from(userBlocks)
         .innerJoin(users, eq(users.id, userBlocks.blockedId))
-        .where(and(eq(userBlocks.blockerId, blockerId), keyset.condition))
-        .orderBy(...keyset.orderBy)
-        .limit(query.limit + 1);
+        .where(and(eq(userBlocks.blockerId, sql.placeholder("blockerId")), keyset.condition))
+        .orderBy(...keyset.orderBy);
+});
+
+export async function listBlockedUsers(
+    database: Database,
+    blockerId: string,
+    query: PageQuery,
+): Promise<Page<PublicUser>> {
+    const parameters = { blockerId, ...getKeysetParameters("newest_first", query) };
+    const rows = await getListQuery(database, undefined, query.limit).execute(parameters);
     const page = toPage(rows, query.limit, (row) => [row.createdAt, row.user.id]);
     return mapPage(page, (row) => row.user);
 }

@@ -1,6 +1,7 @@
 import { randomInt } from "node:crypto";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { prepareQuery } from "@/database/prepare-query";
 import { getSingleRow, requireRow } from "@/database/rows";
 import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
@@ -26,8 +27,16 @@ export function toUser(row: UserRow): User {
     };
 }
 
+const getUserQuery = prepareQuery((database) =>
+    database
+        .select()
+        .from(users)
+        .where(eq(users.id, sql.placeholder("userId")))
+        .prepare("get_user"),
+);
+
 export async function getUser(database: Database, userId: string): Promise<UserRow> {
-    return requireRow(await database.select().from(users).where(eq(users.id, userId)));
+    return requireRow(await getUserQuery(database).execute({ userId }));
 }
 
 /** Serializes the commands of one account until `transaction` ends. */

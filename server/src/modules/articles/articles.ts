@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { preparePageQuery } from "@/database/prepare-page-query";
 import { prepareQuery } from "@/database/prepare-query";
-import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
 import { mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
 import { createPreparedKeyset, getKeysetParameters } from "@/http/time-keyset";
@@ -35,15 +35,13 @@ function toArticleSummary(row: Pick<ArticleRow, keyof typeof summaryColumns>, lo
 const getTimeColumnName = (includeDrafts: boolean): "updatedAt" | "publishedAt" =>
     includeDrafts ? "updatedAt" : "publishedAt";
 
-const getListQuery = prepareVariants("list_articles", (database, includeDrafts: boolean, statementName) => {
+const getListQuery = preparePageQuery("list_articles", (database, includeDrafts: boolean) => {
     const keyset = createPreparedKeyset([articles[getTimeColumnName(includeDrafts)], articles.id], "newest_first");
     return database
         .select(summaryColumns)
         .from(articles)
         .where(and(includeDrafts ? undefined : isPublished, keyset.condition))
-        .orderBy(...keyset.orderBy)
-        .limit(keyset.limit)
-        .prepare(statementName);
+        .orderBy(...keyset.orderBy);
 });
 
 /** Lists published articles by publication time, or with `includeDrafts` all articles by the latest edit. */
@@ -52,7 +50,9 @@ export async function listArticles(
     { locale, includeDrafts }: { locale: Locale; includeDrafts: boolean },
     query: PageQuery,
 ): Promise<Page<ArticleSummary>> {
-    const rows = await getListQuery(database, includeDrafts).execute(getKeysetParameters("newest_first", query));
+    const rows = await getListQuery(database, includeDrafts, query.limit).execute(
+        getKeysetParameters("newest_first", query),
+    );
     const page = toPage(rows, query.limit, (row) => [row[getTimeColumnName(includeDrafts)], row.id]);
     return mapPage(page, (row) => toArticleSummary(row, locale));
 }

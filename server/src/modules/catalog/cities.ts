@@ -1,9 +1,9 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { buildExists } from "@/database/exists";
 import { prepareQuery } from "@/database/prepare-query";
 import { selectText, type Locale } from "@/locales/locale";
-import type { City, ClinicLocation } from "./schemas";
+import type { City } from "./schemas";
 import { cities, clinics } from "./tables";
 import { isClinicVisible } from "./visibility";
 
@@ -25,19 +25,7 @@ const getCityListQuery = prepareQuery((database) =>
         .prepare("list_cities"),
 );
 
-const getClinicLocationQuery = prepareQuery((database) =>
-    database
-        .select({ id: clinics.id, curated: clinics.curated, lat: clinics.lat, lng: clinics.lng })
-        .from(clinics)
-        .where(and(eq(clinics.cityCode, sql.placeholder("cityCode")), isClinicVisible))
-        .prepare("list_clinic_locations"),
-);
-
 export async function listCities(database: Database, locale: Locale): Promise<City[]> {
     const rows = await getCityListQuery(database).execute();
     return rows.map((row) => ({ ...row, name: selectText(locale, row.nameZh, row.nameEn) }));
-}
-
-export function listClinicLocations(database: Database, cityCode: string): Promise<ClinicLocation[]> {
-    return getClinicLocationQuery(database).execute({ cityCode });
 }

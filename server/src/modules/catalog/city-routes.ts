@@ -1,10 +1,12 @@
 import { createRoute, z } from "@hono/zod-openapi";
-import { createPageSchema } from "@/http/pagination";
+import type { TypedResponse } from "hono";
+import { createPageSchema, type Page } from "@/http/pagination";
 import { createRouter, describeJsonResponse } from "@/http/router";
 import { cityCodeSchema } from "@/http/schemas";
 import { declareAccess } from "@/modules/accounts/access";
-import { listCities, listClinicLocations } from "./cities";
-import { citySchema, clinicLocationSchema } from "./schemas";
+import { listCities } from "./cities";
+import { getClinicLocationsJson } from "./clinic-locations";
+import { citySchema, clinicLocationSchema, type ClinicLocation } from "./schemas";
 
 export const cityRoutes = createRouter();
 
@@ -32,7 +34,8 @@ cityRoutes.openapi(
         responses: describeJsonResponse(createPageSchema(clinicLocationSchema)),
     }),
     async (context) => {
-        const items = await listClinicLocations(context.var.dependencies.database, context.req.valid("param").code);
-        return context.json({ items, nextCursor: null }, 200);
+        const page = await getClinicLocationsJson(context.var.dependencies.database, context.req.valid("param").code);
+        const response: Response = context.body(page, 200, { "content-type": "application/json" });
+        return response as Response & TypedResponse<Page<ClinicLocation>, 200, "json">;
     },
 );

@@ -2,6 +2,7 @@ import { and, desc, eq, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Database } from "@/database/client";
 import { localizeColumn } from "@/database/localized-column";
+import { preparePageQuery } from "@/database/prepare-page-query";
 import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
 import { decodeCursor, mapPage, toPage, type Page } from "@/http/pagination";
@@ -38,12 +39,10 @@ const filterConditions = {
 const isMemberOfClinic = sql`${doctors.id} in
     (select ${clinicDoctors.doctorId} from ${clinicDoctors} where ${clinicDoctors.clinicId} = ${clinics.id})`;
 
-const getListQuery = prepareVariants("list_clinics", (database, variant: ListVariant, statementName) =>
+const getListQuery = preparePageQuery("list_clinics", (database, variant: ListVariant) =>
     selectClinicSummaries(database, variant.locale)
         .where(and(isClinicVisible, combineFilters(filterConditions, variant)))
-        .orderBy(desc(clinics.rating), desc(clinics.id))
-        .limit(sql.placeholder("limit"))
-        .prepare(statementName),
+        .orderBy(desc(clinics.rating), desc(clinics.id)),
 );
 
 const getDetailQuery = prepareVariants("get_clinic", (database, locale: Locale, statementName) =>
@@ -73,8 +72,10 @@ export async function listClinics(
     query: ClinicQuery,
 ): Promise<Page<ClinicSummary>> {
     const [cursorRating, cursorId] = query.cursor ? decodeCursor(query.cursor, sortKeySchema) : [];
-    const values = { ...query, cursorRating, cursorId, limit: query.limit + 1 };
-    const rows = await getListQuery(database, getListVariant(locale, filterConditions, values)).execute(values);
+    const values = { ...query, cursorRating, cursorId };
+    const rows = await getListQuery(database, getListVariant(locale, filterConditions, values), query.limit).execute(
+        values,
+    );
     const page = toPage(rows, query.limit, (row) => [row.rating, row.id]);
     return mapPage(page, toClinicSummary);
 }

@@ -3,6 +3,7 @@ import type { Database } from "@/database/client";
 import { buildExists } from "@/database/exists";
 import { buildJsonArray } from "@/database/json-array";
 import { localizeColumn } from "@/database/localized-column";
+import { preparePageQuery } from "@/database/prepare-page-query";
 import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
 import { decodeIdCursor, toPage, type Page } from "@/http/pagination";
@@ -46,16 +47,14 @@ function aggregateDoctorClinics(locale: Locale): SQL<ClinicOverviewRow[]> {
     return sql`(${subquery})`;
 }
 
-const getListQuery = prepareVariants("list_doctors", (database, variant: ListVariant, statementName) =>
+const getListQuery = preparePageQuery("list_doctors", (database, variant: ListVariant) =>
     selectDoctorSummaries(database, variant.locale)
         .where(and(isDoctorVisible, combineFilters(filterConditions, variant)))
-        .orderBy(doctors.id)
-        .limit(sql.placeholder("limit"))
-        .prepare(statementName),
+        .orderBy(doctors.id),
 );
 
 /** Reads the city's memberships in index order and looks up each doctor, so that a small city scans no other doctors. */
-const getCityListQuery = prepareVariants("list_city_doctors", (database, variant: ListVariant, statementName) => {
+const getCityListQuery = preparePageQuery("list_city_doctors", (database, variant: ListVariant) => {
     const members = database
         .selectDistinct({ doctorId: clinicDoctors.doctorId })
         .from(clinicDoctors)
@@ -82,9 +81,7 @@ const getCityListQuery = prepareVariants("list_city_doctors", (database, variant
         .select(getDoctorSummaryColumns(variant.locale))
         .from(members)
         .crossJoinLateral(memberDoctor)
-        .orderBy(members.doctorId)
-        .limit(sql.placeholder("limit"))
-        .prepare(statementName);
+        .orderBy(members.doctorId);
 });
 
 const getDetailQuery = prepareVariants("get_doctor", (database, locale: Locale, statementName) =>
@@ -109,9 +106,11 @@ export async function listDoctors(
     query: DoctorQuery,
 ): Promise<Page<DoctorSummary>> {
     const cursorId = decodeIdCursor(query.cursor);
-    const values = { ...query, specialty: query.specialty ?? query.category, cursorId, limit: query.limit + 1 };
+    const values = { ...query, specialty: query.specialty ?? query.category, cursorId };
     const getStatement = query.cityCode ? getCityListQuery : getListQuery;
-    const rows = await getStatement(database, getListVariant(locale, filterConditions, values)).execute(values);
+    const rows = await getStatement(database, getListVariant(locale, filterConditions, values), query.limit).execute(
+        values,
+    );
     return toPage(rows, query.limit, (row) => [row.id]);
 }
 

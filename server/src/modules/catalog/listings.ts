@@ -2,6 +2,7 @@ import { and, eq, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Database } from "@/database/client";
 import { localizeColumn } from "@/database/localized-column";
+import { preparePageQuery } from "@/database/prepare-page-query";
 import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
 import type { Dependencies } from "@/dependencies";
@@ -39,12 +40,10 @@ const lowestRecentPrice = sql<number | null>`(select min(${listingPriceHistory.p
         and ${listingPriceHistory.replacedAt} >= ${sql.placeholder("windowStart")}
         and ${listingPriceHistory.priceCny} < ${listings.priceCny})`;
 
-const getListQuery = prepareVariants("list_listings", (database, variant: ListVariant, statementName) =>
+const getListQuery = preparePageQuery("list_listings", (database, variant: ListVariant) =>
     selectListings(database, variant.locale)
         .where(and(isListingVisible, combineFilters(filterConditions, variant)))
-        .orderBy(listings.priceCny, listings.id)
-        .limit(sql.placeholder("limit"))
-        .prepare(statementName),
+        .orderBy(listings.priceCny, listings.id),
 );
 
 const getDetailQuery = prepareVariants("get_listing", (database, locale: Locale, statementName) =>
@@ -70,8 +69,10 @@ const getDetailQuery = prepareVariants("get_listing", (database, locale: Locale,
 /** Lists visible listings, the cheapest first. */
 export async function listListings(database: Database, locale: Locale, query: ListingQuery): Promise<Page<Listing>> {
     const [cursorPrice, cursorId] = query.cursor ? decodeCursor(query.cursor, sortKeySchema) : [];
-    const values = { ...query, cursorPrice, cursorId, limit: query.limit + 1 };
-    const rows = await getListQuery(database, getListVariant(locale, filterConditions, values)).execute(values);
+    const values = { ...query, cursorPrice, cursorId };
+    const rows = await getListQuery(database, getListVariant(locale, filterConditions, values), query.limit).execute(
+        values,
+    );
     const page = toPage(rows, query.limit, (row) => [row.priceCny, row.id]);
     return mapPage(page, toListing);
 }

@@ -20,6 +20,7 @@ import {
     defineTextArray,
     isOneOf,
 } from "@/database/columns";
+import { buildFacetedVector } from "@/database/search-facets";
 import { users } from "@/modules/accounts/tables";
 
 // A column `x` holds the text as entered, normally Chinese; `xEn` holds its English version. See `selectText`.
@@ -101,6 +102,13 @@ export const clinics = pgTable(
     },
     (table) => [
         check("clinics_verification", isOneOf(table.verification, VERIFICATIONS)),
+        index().on(table.licenceNo),
+        index("clinics_pending")
+            .on(table.submittedAt, table.id)
+            .where(sql`${table.verification} = 'pending'`),
+        index("clinics_locations")
+            .on(table.cityCode, table.id, table.curated, table.lat, table.lng)
+            .where(sql`${table.verification} = 'verified'`),
         uniqueIndex("clinics_verified_licence")
             .on(table.licenceNo)
             .where(sql`${table.verification} = 'verified'`),
@@ -153,6 +161,10 @@ export const doctors = pgTable(
     },
     (table) => [
         check("doctors_verification", isOneOf(table.verification, VERIFICATIONS)),
+        index().on(table.licenceNo),
+        index("doctors_pending")
+            .on(table.submittedAt, table.id)
+            .where(sql`${table.verification} = 'pending'`),
         uniqueIndex("doctors_verified_licence")
             .on(table.licenceNo)
             .where(sql`${table.verification} = 'verified'`),
@@ -226,7 +238,7 @@ export const listings = pgTable(
             .on(table.treatmentId, table.cityCode, table.priceCny, table.id)
             .where(sql`${table.active}`),
         index().using("gin", table.doctorIds),
-        index().using("gin", table.searchVector),
+        index("listings_search").using("gin", buildFacetedVector(table)),
     ],
 );
 

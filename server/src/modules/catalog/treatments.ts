@@ -3,6 +3,7 @@ import { z } from "zod";
 import type { Database } from "@/database/client";
 import { buildExists } from "@/database/exists";
 import { localizeColumn } from "@/database/localized-column";
+import { preparePageQuery } from "@/database/prepare-page-query";
 import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
 import { decodeCursor, mapPage, toPage, type Page } from "@/http/pagination";
@@ -32,7 +33,7 @@ const filterConditions = {
         or (${orderCount} = ${sql.placeholder("cursorCount")} and ${treatments.id} > ${sql.placeholder("cursorId")}))`,
 };
 
-const getListQuery = prepareVariants("list_treatments", (database, variant: ListVariant & CityVariant, statementName) =>
+const getListQuery = preparePageQuery("list_treatments", (database, variant: ListVariant & CityVariant) =>
     database
         .select({
             ...getTreatmentSummaryColumns(variant.locale, variant.hasCity ? cityPlaceholder : undefined),
@@ -44,9 +45,7 @@ const getListQuery = prepareVariants("list_treatments", (database, variant: List
             and(eq(treatmentPopularity.treatmentId, treatments.id), eq(treatmentPopularity.cityCode, cityPlaceholder)),
         )
         .where(combineFilters(filterConditions, variant))
-        .orderBy(desc(orderCount), asc(treatments.id))
-        .limit(sql.placeholder("limit"))
-        .prepare(statementName),
+        .orderBy(desc(orderCount), asc(treatments.id)),
 );
 
 const getDetailQuery = prepareVariants(
@@ -73,9 +72,9 @@ export async function listTreatments(
     query: TreatmentQuery,
 ): Promise<Page<TreatmentSummary>> {
     const [cursorCount, cursorId] = query.cursor ? decodeCursor(query.cursor, sortKeySchema) : [];
-    const values = { ...query, cityCode: query.cityCode ?? null, cursorCount, cursorId, limit: query.limit + 1 };
+    const values = { ...query, cityCode: query.cityCode ?? null, cursorCount, cursorId };
     const variant = { ...getListVariant(locale, filterConditions, values), hasCity: query.cityCode !== undefined };
-    const rows = await getListQuery(database, variant).execute(values);
+    const rows = await getListQuery(database, variant, query.limit).execute(values);
     const page = toPage(rows, query.limit, (row) => [row.orderCount, row.id]);
     return mapPage(page, toTreatmentSummary);
 }

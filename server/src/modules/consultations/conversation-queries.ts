@@ -1,8 +1,8 @@
 import { and, eq, getTableColumns, isNotNull, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Database } from "@/database/client";
+import { preparePageQuery } from "@/database/prepare-page-query";
 import { prepareQuery } from "@/database/prepare-query";
-import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
 import { mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
 import { createPreparedKeyset, getKeysetParameters } from "@/http/time-keyset";
@@ -108,7 +108,7 @@ const LIST_SORTS = {
 
 type ListName = keyof typeof LIST_SORTS;
 
-const getListQuery = prepareVariants("list_conversations", (database, list: ListName, statementName) => {
+const getListQuery = preparePageQuery("list_conversations", (database, list: ListName) => {
     const { columnName, direction } = LIST_SORTS[list];
     const keyset = createPreparedKeyset([conversations[columnName], conversations.id], direction);
     const condition = and(
@@ -116,10 +116,7 @@ const getListQuery = prepareVariants("list_conversations", (database, list: List
         list === "unanswered" ? and(isNotNull(conversations.unansweredSince), isUnblocked) : undefined,
         keyset.condition,
     );
-    return selectConversations(database, condition)
-        .orderBy(...keyset.orderBy)
-        .limit(keyset.limit)
-        .prepare(statementName);
+    return selectConversations(database, condition).orderBy(...keyset.orderBy);
 });
 
 /** Lists conversations that have a message. `ownerId` is a user id for `patient`, and a doctor id for `all` and `unanswered`. */
@@ -131,7 +128,7 @@ export async function listConversations(
 ): Promise<Page<Conversation>> {
     const { columnName, direction } = LIST_SORTS[list];
     const parameters = { ownerId, viewerId: reader.viewerId, ...getKeysetParameters(direction, query) };
-    const rows = await getListQuery(database, list).execute(parameters);
+    const rows = await getListQuery(database, list, query.limit).execute(parameters);
     const page = toPage(rows, query.limit, ({ conversation }) => [conversation[columnName], conversation.id]);
     return mapPage(page, (row) => toConversation(row, reader));
 }

@@ -1,8 +1,8 @@
 import { and, asc, desc, eq, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Database } from "@/database/client";
+import { preparePageQuery } from "@/database/prepare-page-query";
 import { prepareQuery } from "@/database/prepare-query";
-import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
 import { decodeCursor, mapPage, toPage, type Page } from "@/http/pagination";
 import { instantInputSchema } from "@/http/schemas";
@@ -47,7 +47,7 @@ export function getReachableCounterpartId(participants: Participants, viewerId: 
     return viewerId === participants.patientId ? participants.doctorUserId : participants.patientId;
 }
 
-const getMessagesQuery = prepareVariants("list_messages", (database, order: MessageQuery["order"], statementName) =>
+const getMessagesQuery = preparePageQuery("list_messages", (database, order: MessageQuery["order"]) =>
     database
         .select()
         .from(messages)
@@ -57,9 +57,7 @@ const getMessagesQuery = prepareVariants("list_messages", (database, order: Mess
                 sql`${messages.sentAt} > ${sql.placeholder("after")} and ${messages.sentAt} < ${sql.placeholder("before")}`,
             ),
         )
-        .orderBy(order === "oldest_first" ? asc(messages.sentAt) : desc(messages.sentAt))
-        .limit(sql.placeholder("limit"))
-        .prepare(statementName),
+        .orderBy(order === "oldest_first" ? asc(messages.sentAt) : desc(messages.sentAt)),
 );
 
 export async function listMessages(
@@ -70,11 +68,10 @@ export async function listMessages(
     await getParticipants(database, conversationId, viewerId);
     const [cursorSentAt] = cursor ? decodeCursor(cursor, z.tuple([instantInputSchema])) : [];
     const isOldestFirst = order === "oldest_first";
-    const rows = await getMessagesQuery(database, order).execute({
+    const rows = await getMessagesQuery(database, order, limit).execute({
         conversationId,
         after: (isOldestFirst ? (cursorSentAt ?? since) : since) ?? "-infinity",
         before: (isOldestFirst ? undefined : cursorSentAt) ?? "infinity",
-        limit: limit + 1,
     });
     return mapPage(
         toPage(rows, limit, (row) => [row.sentAt]),

@@ -1,7 +1,7 @@
 import { and, eq, or, sql } from "drizzle-orm";
 import { v7 as createUuidV7 } from "uuid";
 import type { Database, Transaction } from "@/database/client";
-import { prepareQuery } from "@/database/prepare-query";
+import { preparePageQuery } from "@/database/prepare-page-query";
 import { requireRow } from "@/database/rows";
 import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
@@ -30,7 +30,7 @@ function toComment(row: Omit<Comment, "createdAt"> & { createdAt: Date }): Comme
     return { ...row, createdAt: row.createdAt.toISOString() };
 }
 
-const getCommentPageQuery = prepareQuery((database) =>
+const getCommentPageQuery = preparePageQuery("diary_comment_page", (database) =>
     database
         .select(commentColumns)
         .from(diaryComments)
@@ -44,9 +44,7 @@ const getCommentPageQuery = prepareQuery((database) =>
                 keyset.condition,
             ),
         )
-        .orderBy(...keyset.orderBy)
-        .limit(keyset.limit)
-        .prepare("diary_comment_page"),
+        .orderBy(...keyset.orderBy),
 );
 
 /** Lists comments newest first. The list is empty for a diary that `viewerId` cannot read. */
@@ -56,7 +54,7 @@ export async function listComments(
     query: PageQuery,
 ): Promise<Page<Comment>> {
     const parameters = { diaryId, viewerId, ...getKeysetParameters("newest_first", query) };
-    const rows = await getCommentPageQuery(database).execute(parameters);
+    const rows = await getCommentPageQuery(database, undefined, query.limit).execute(parameters);
     return mapPage(
         toPage(rows, query.limit, (row) => [row.createdAt, row.id]),
         toComment,

@@ -1,12 +1,13 @@
 import { and, eq, getTableColumns, isNotNull, sql, type SQL } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { buildJsonArray } from "@/database/json-array";
+import { preparePageQuery } from "@/database/prepare-page-query";
 import { prepareQuery } from "@/database/prepare-query";
 import { requireRow } from "@/database/rows";
 import { ApiError } from "@/http/api-error";
 import { mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
 import type { Viewer } from "@/http/router";
-import { createTimeKeyset } from "@/http/time-keyset";
+import { createPreparedKeyset, getKeysetParameters } from "@/http/time-keyset";
 import { selectText, type Locale } from "@/locales/locale";
 import { users } from "@/modules/accounts/tables";
 import { clinics, doctors, treatments } from "@/modules/catalog/tables";
@@ -108,18 +109,21 @@ export async function getDiaryReview(database: Database, diaryId: string, locale
     return toDiaryReview(row, await listSubmittedEntries(database, [diaryId]), locale);
 }
 
+const getOwnDiariesQuery = preparePageQuery("list_own_diaries", (database) => {
+    const keyset = createPreparedKeyset([diaries.createdAt, diaries.id], "newest_first");
+    return selectDiaryDetails(database)
+        .where(and(eq(diaries.authorId, sql.placeholder("viewerId")), keyset.condition))
+        .orderBy(...keyset.orderBy);
+});
+
 export async function listOwnDiaries(
     database: Database,
     authorId: string,
     { cursor, limit }: PageQuery,
     locale: Locale,
 ): Promise<Page<Diary>> {
-    const keyset = createTimeKeyset([diaries.createdAt, diaries.id], "newest_first", cursor);
-    const rows = await selectDiaryDetails(database)
-        .where(and(eq(diaries.authorId, authorId), keyset.condition))
-        .orderBy(...keyset.orderBy)
-        .limit(limit + 1)
-        .execute({ viewerId: authorId });
+    const parameters = { viewerId: authorId, ...getKeysetParameters("newest_first", { cursor }) };
+    const rows = await getOwnDiariesQuery(database, undefined, limit).execute(parameters);
     const page = toPage(rows, limit, (row) => [row.createdAt, row.id]);
     const submittedEntries = await listSubmittedEntries(
         database,
@@ -128,18 +132,21 @@ export async function listOwnDiaries(
     return mapPage(page, (row) => toPrivateDiary(row, submittedEntries, locale));
 }
 
+const getReviewQueueQuery = preparePageQuery("list_diaries_awaiting_review", (database) => {
+    const keyset = createPreparedKeyset([diaries.submittedAt, diaries.id], "oldest_first");
+    return selectDiaryDetails(database)
+        .where(and(isNotNull(diaries.submittedAt), keyset.condition))
+        .orderBy(...keyset.orderBy);
+});
+
 /** Lists the diaries that have a pending entry, longest waiting first. */
 export async function listDiariesAwaitingReview(
     database: Database,
     { cursor, limit }: PageQuery,
     locale: Locale,
 ): Promise<Page<DiaryReview>> {
-    const keyset = createTimeKeyset([diaries.submittedAt, diaries.id], "oldest_first", cursor);
-    const rows = await selectDiaryDetails(database)
-        .where(and(isNotNull(diaries.submittedAt), keyset.condition))
-        .orderBy(...keyset.orderBy)
-        .limit(limit + 1)
-        .execute({ viewerId: null });
+    const parameters = { viewerId: null, ...getKeysetParameters("oldest_first", { cursor }) };
+    const rows = await getReviewQueueQuery(database, undefined, limit).execute(parameters);
     const page = toPage(rows, limit, (row) => [row.submittedAt, row.id]);
     const submittedEntries = await listSubmittedEntries(
         database,

@@ -1,15 +1,21 @@
-import { inArray } from "drizzle-orm";
+import { inArray, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { prepareQuery } from "@/database/prepare-query";
 import type { DiaryEntry } from "./schemas";
 import { diaryEntries, publishedDiaryEntries, type DiaryEntryRow, type PublishedDiaryEntryRow } from "./tables";
 
-/** Returns the latest submitted version of each entry, in day order. Only for the author and reviewers. */
-export function listSubmittedEntries(database: Database, diaryIds: string[]): Promise<DiaryEntryRow[]> {
-    return database
+const getSubmittedEntriesQuery = prepareQuery((database) =>
+    database
         .select()
         .from(diaryEntries)
-        .where(inArray(diaryEntries.diaryId, diaryIds))
-        .orderBy(diaryEntries.dayNumber, diaryEntries.createdAt, diaryEntries.id);
+        .where(sql`${diaryEntries.diaryId} = any(${sql.placeholder("diaryIds")})`)
+        .orderBy(diaryEntries.dayNumber, diaryEntries.createdAt, diaryEntries.id)
+        .prepare("list_submitted_entries"),
+);
+
+/** Returns the latest submitted version of each entry, in day order. Only for the author and reviewers. */
+export function listSubmittedEntries(database: Database, diaryIds: string[]): Promise<DiaryEntryRow[]> {
+    return getSubmittedEntriesQuery(database).execute({ diaryIds });
 }
 
 export function listPublishedEntries(database: Database, diaryIds: string[]): Promise<PublishedDiaryEntryRow[]> {

@@ -1,6 +1,6 @@
 import { and, eq, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
-import { prepareVariants } from "@/database/prepare-variants";
+import { preparePageQuery } from "@/database/prepare-page-query";
 import { mapPage, toPage, type Page } from "@/http/pagination";
 import { createPreparedKeyset, getKeysetParameters } from "@/http/time-keyset";
 import type { Locale } from "@/locales/locale";
@@ -28,12 +28,10 @@ const CONDITION_NAMES = Object.keys(FEED_CONDITIONS) as ConditionName[];
 
 const keyset = createPreparedKeyset([diaries.publishedAt, diaries.id], "newest_first");
 
-const getFeedQuery = prepareVariants("diary_feed", (database, conditionNames: ConditionName[], statementName) =>
+const getFeedQuery = preparePageQuery("diary_feed", (database, conditionNames: ConditionName[]) =>
     selectDiarySummaries(database)
         .where(and(isDiaryPublished, keyset.condition, ...conditionNames.map((name) => FEED_CONDITIONS[name])))
-        .orderBy(...keyset.orderBy)
-        .limit(keyset.limit)
-        .prepare(statementName),
+        .orderBy(...keyset.orderBy),
 );
 
 /** Lists published diaries, most recently updated first, without those of authors whom `viewerId` has blocked. */
@@ -42,9 +40,9 @@ export async function listDiaries(
     { cursor, limit, ...filters }: DiaryFeedQuery,
     { locale, viewerId }: { locale: Locale; viewerId?: string },
 ): Promise<Page<DiarySummary>> {
-    const parameters = { ...filters, viewerId, ...getKeysetParameters("newest_first", { cursor, limit }) };
+    const parameters = { ...filters, viewerId, ...getKeysetParameters("newest_first", { cursor }) };
     const conditionNames = CONDITION_NAMES.filter((name) => parameters[name] !== undefined);
-    const rows = await getFeedQuery(database, conditionNames).execute(parameters);
+    const rows = await getFeedQuery(database, conditionNames, limit).execute(parameters);
     const page = toPage(rows, limit, (row) => [row.publishedAt, row.id]);
     return mapPage(page, (row) => toDiarySummary(row, locale));
 }

@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import { boolean, check, index, integer, pgTable, primaryKey, real, text, unique, uuid } from "drizzle-orm/pg-core";
 import { defineId, defineInstant, definePhotoKeys, defineSearchVector, isOneOf } from "@/database/columns";
+import { buildFacetedVector } from "@/database/search-facets";
 import { users } from "@/modules/accounts/tables";
 import { clinics, doctors, treatments } from "@/modules/catalog/tables";
 import { orders } from "@/modules/orders/tables";
@@ -64,7 +65,7 @@ export const diaries = pgTable(
             index("diaries_queue")
                 .on(table.submittedAt, table.id)
                 .where(sql`${table.submittedAt} is not null`),
-            index().using("gin", table.searchVector),
+            index("diaries_search").using("gin", buildFacetedVector(table)),
         ];
     },
 );

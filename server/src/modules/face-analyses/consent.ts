@@ -1,11 +1,20 @@
-import { eq, ne } from "drizzle-orm";
+import { eq, ne, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { prepareQuery } from "@/database/prepare-query";
 import { deleteAnalysesWhere } from "./retention";
 import { CONSENT_VERSION, type FaceConsent } from "./schemas";
 import { faceAnalyses, faceConsents } from "./tables";
 
+const getConsentQuery = prepareQuery((database) =>
+    database
+        .select()
+        .from(faceConsents)
+        .where(eq(faceConsents.userId, sql.placeholder("userId")))
+        .prepare("get_face_consent"),
+);
+
 export async function getConsent(database: Database, userId: string): Promise<FaceConsent> {
-    const [consent] = await database.select().from(faceConsents).where(eq(faceConsents.userId, userId));
+    const [consent] = await getConsentQuery(database).execute({ userId });
     return { version: consent?.version ?? null, grantedAt: consent?.grantedAt.toISOString() ?? null };
 }
 

@@ -1,8 +1,9 @@
-import { and, eq, exists, inArray, or } from "drizzle-orm";
+import { and, eq, exists, inArray, or, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { preparePageQuery } from "@/database/prepare-page-query";
 import { getSingleRow, requireRow } from "@/database/rows";
 import { toPage, type Page, type PageQuery } from "@/http/pagination";
-import { createTimeKeyset } from "@/http/time-keyset";
+import { createPreparedKeyset, getKeysetParameters } from "@/http/time-keyset";
 import { selectText, type Locale } from "@/locales/locale";
 import { doctors, treatments } from "@/modules/catalog/tables";
 import { isDoctorVisible } from "@/modules/catalog/visibility";
@@ -58,19 +59,23 @@ export async function getReadableAnalysis(
     );
 }
 
+const getSavedAnalysesQuery = preparePageQuery("list_saved_analyses", (database) => {
+    const keyset = createPreparedKeyset([faceAnalyses.createdAt, faceAnalyses.id], "newest_first");
+    return database
+        .select()
+        .from(faceAnalyses)
+        .where(and(eq(faceAnalyses.userId, sql.placeholder("userId")), eq(faceAnalyses.saved, true), keyset.condition))
+        .orderBy(...keyset.orderBy);
+});
+
 export async function listSavedAnalyses(
     database: Database,
     userId: string,
     query: PageQuery,
     locale: Locale,
 ): Promise<Page<FaceAnalysis>> {
-    const keyset = createTimeKeyset([faceAnalyses.createdAt, faceAnalyses.id], "newest_first", query.cursor);
-    const rows = await database
-        .select()
-        .from(faceAnalyses)
-        .where(and(eq(faceAnalyses.userId, userId), eq(faceAnalyses.saved, true), keyset.condition))
-        .orderBy(...keyset.orderBy)
-        .limit(query.limit + 1);
+    const parameters = { userId, ...getKeysetParameters("newest_first", query) };
+    const rows = await getSavedAnalysesQuery(database, undefined, query.limit).execute(parameters);
     const page = toPage(rows, query.limit, (row) => [row.createdAt, row.id]);
     return { ...page, items: await describeAnalyses(database, page.items, locale) };
 }

@@ -1,10 +1,13 @@
 import { z } from "@hono/zod-openapi";
-import { and, eq, isNull } from "drizzle-orm";
+import { and, count, eq, isNull, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { preparePageQuery } from "@/database/prepare-page-query";
+import { prepareQuery } from "@/database/prepare-query";
+import { getSingleRow } from "@/database/rows";
 import type { Dependencies } from "@/dependencies";
 import { mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
 import { idSchema, instantSchema } from "@/http/schemas";
-import { createTimeKeyset } from "@/http/time-keyset";
+import { createPreparedKeyset, getKeysetParameters } from "@/http/time-keyset";
 import { notificationDefinitions } from "@/locales";
 import { NOTIFICATION_CATEGORIES } from "@/locales/definitions";
 import { renderText, type Locale } from "@/locales/locale";
@@ -39,25 +42,39 @@ export function toNotification(row: typeof notifications.$inferSelect, locale: L
     };
 }
 
+const keyset = createPreparedKeyset([notifications.createdAt, notifications.id], "newest_first");
+const isOfUser = eq(notifications.userId, sql.placeholder("userId"));
+
+const getListQuery = preparePageQuery("list_notifications", (database) =>
+    database
+        .select()
+        .from(notifications)
+        .where(and(isOfUser, keyset.condition))
+        .orderBy(...keyset.orderBy),
+);
+
+const getUnreadCountQuery = prepareQuery((database) =>
+    database
+        .select({ count: count() })
+        .from(notifications)
+        .where(and(isOfUser, isNull(notifications.readAt)))
+        .prepare("count_unread_notifications"),
+);
+
 export async function listNotifications(
     database: Database,
     userId: string,
     query: PageQuery,
     locale: Locale,
 ): Promise<Page<Notification>> {
-    const keyset = createTimeKeyset([notifications.createdAt, notifications.id], "newest_first", query.cursor);
-    const rows = await database
-        .select()
-        .from(notifications)
-        .where(and(eq(notifications.userId, userId), keyset.condition))
-        .orderBy(...keyset.orderBy)
-        .limit(query.limit + 1);
+    const parameters = { userId, ...getKeysetParameters("newest_first", query) };
+    const rows = await getListQuery(database, undefined, query.limit).execute(parameters);
     const page = toPage(rows, query.limit, (row) => [row.createdAt, row.id]);
     return mapPage(page, (row) => toNotification(row, locale));
 }
 
-export function countUnreadNotifications(database: Database, userId: string): Promise<number> {
-    return database.$count(notifications, and(eq(notifications.userId, userId), isNull(notifications.readAt)));
+export async function countUnreadNotifications(database: Database, userId: string): Promise<number> {
+    return getSingleRow(await getUnreadCountQuery(database).execute({ userId })).count;
 }
 
 /** Marks the notification `notificationId` as read, or all of the user's when it is omitted. */

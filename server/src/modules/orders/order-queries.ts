@@ -1,6 +1,7 @@
 import { and, eq, sql } from "drizzle-orm";
 import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
 import type { Database } from "@/database/client";
+import { preparePageQuery } from "@/database/prepare-page-query";
 import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
 import type { Dependencies } from "@/dependencies";
@@ -51,7 +52,7 @@ function toOrderSummary(row: SummaryRow): OrderSummary {
 
 const keyset = createPreparedKeyset([orders.createdAt, orders.id], "newest_first");
 
-const getOrderListQuery = prepareVariants("list_orders", (database, locale: Locale, statementName) =>
+const getOrderListQuery = preparePageQuery("list_orders", (database, locale: Locale) =>
     database
         .select(createSummarySelection(locale))
         .from(orders)
@@ -64,9 +65,7 @@ const getOrderListQuery = prepareVariants("list_orders", (database, locale: Loca
                 keyset.condition,
             ),
         )
-        .orderBy(...keyset.orderBy)
-        .limit(keyset.limit)
-        .prepare(statementName),
+        .orderBy(...keyset.orderBy),
 );
 
 export async function listOrders(
@@ -78,8 +77,8 @@ export async function listOrders(
     const states = ORDER_STATES.filter(
         (candidate) => (!group || GROUP_BY_STATE[candidate] === group) && (!state || candidate === state),
     );
-    const parameters = { userId, states, ...getKeysetParameters("newest_first", { cursor, limit }) };
-    const rows = await getOrderListQuery(database, locale).execute(parameters);
+    const parameters = { userId, states, ...getKeysetParameters("newest_first", { cursor }) };
+    const rows = await getOrderListQuery(database, locale, limit).execute(parameters);
     return mapPage(
         toPage(rows, limit, (row) => [row.createdAt, row.id]),
         toOrderSummary,

@@ -1,17 +1,23 @@
-import { and, desc, eq, notInArray } from "drizzle-orm";
+import { and, desc, eq, notInArray, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { prepareQuery } from "@/database/prepare-query";
 import type { Dependencies } from "@/dependencies";
 import { searchHistory, type SearchHistoryRow } from "./tables";
 
 const MAX_HISTORY_LENGTH = 20;
 
-/** Returns the whole history of `userId`, newest first. */
-export function listSearchHistory(database: Database, userId: string): Promise<SearchHistoryRow[]> {
-    return database
+const getHistoryQuery = prepareQuery((database) =>
+    database
         .select()
         .from(searchHistory)
-        .where(eq(searchHistory.userId, userId))
-        .orderBy(desc(searchHistory.at), desc(searchHistory.id));
+        .where(eq(searchHistory.userId, sql.placeholder("userId")))
+        .orderBy(desc(searchHistory.at), desc(searchHistory.id))
+        .prepare("list_search_history"),
+);
+
+/** Returns the whole history of `userId`, newest first. */
+export function listSearchHistory(database: Database, userId: string): Promise<SearchHistoryRow[]> {
+    return getHistoryQuery(database).execute({ userId });
 }
 
 /** Moves `query` to the top of the history and drops the entries beyond `MAX_HISTORY_LENGTH`. */

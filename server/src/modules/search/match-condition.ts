@@ -1,9 +1,12 @@
 import { and, not, sql, type SQL } from "drizzle-orm";
 import type { AnyPgColumn, PgTable } from "drizzle-orm/pg-core";
+import { buildExists } from "@/database/exists";
 import { matchSearchVector } from "@/database/search-vector";
 import { placeholders, type SearchVariant } from "./source";
 
-/** A term is common when at least one row in this many matches it. */
+/** A search without a match among this many rows in sort order is rare. */
+const SAMPLE_ROW_COUNT = sql.raw("100");
+/** The scan in sort order gives up when fewer than one row in this many match. */
 const PROBE_ROWS_PER_RESULT = 80;
 
 export interface MatchSpecification {
@@ -15,6 +18,8 @@ export interface MatchSpecification {
     scope?: (SQL | undefined)[];
     /** Other conditions. They are evaluated only for matching rows, and only until the page is full. */
     filters: (SQL | undefined)[];
+    /** For a table whose search index has facets: its expression, and the tsqueries that repeat `scope` and `filters`. */
+    facets?: { vector: SQL; queries: SQL[] };
     /** Required by the `offer` match mode. */
     offersMatchingTreatment?: SQL;
 }
@@ -27,11 +32,12 @@ function combineConditions(conditions: (SQL | undefined)[]): SQL {
  * Condition that a row of `table` is among the first `rowLimit` matches.
  *
  * The GIN index must read and sort every match, which is slow for a common term; a scan in sort order is slow for
- * a rare one. So a bounded scan runs first, and the index is used only if that did not fill the page.
+ * a rare one. So a bounded scan runs first, unless a short sample shows that the term is rare.
+ * The index is used only if the scan did not fill the page.
  * Subqueries take the table's own name as their alias, so that its column references resolve at every level.
  */
 export function buildMatchCondition(specification: MatchSpecification, variant: SearchVariant): SQL {
-    const { table, orderBy, isAfterCursor, offersMatchingTreatment } = specification;
+    const { table, orderBy, isAfterCursor, facets, offersMatchingTreatment } = specification;
     const scope = combineConditions([...(specification.scope ?? []), variant.hasCursor ? isAfterCursor : undefined]);
     const filters = combineConditions(specification.filters);
     const isMatch = matchSearchVector(table.searchVector, placeholders.tsquery);
@@ -46,20 +52,24 @@ export function buildMatchCondition(specification: MatchSpecification, variant: 
             order by ${orderBy} limit ${rowLimit}))`;
     }
 
+    const indexQuery = sql`(select ${sql.join([placeholders.tsquery, ...(facets?.queries ?? [])], sql` && `)})`;
+    const isIndexMatch = matchSearchVector(facets?.vector ?? table.searchVector, indexQuery);
+    const scanInOrder = (scanLimit: SQL): SQL =>
+        sql`from (select * from ${table} where ${scope} order by ${orderBy} limit ${scanLimit}) as ${table}
+            where ${isMatch} and ${filters}`;
+
     // OFFSET 0 stops the planner from merging a subquery into its parent, which fixes the order of the steps.
     return sql`${table.id} = any(array(
         with probed as materialized (
-            select ${table.id}
-            from (select * from ${table} where ${scope} order by ${orderBy} limit ${probeLimit}) as ${table}
-            where ${isMatch} and ${filters}
+            select ${table.id} ${scanInOrder(probeLimit)} and ${buildExists(scanInOrder(SAMPLE_ROW_COUNT))}
             order by ${orderBy} limit ${rowLimit}
         )
         select id from probed
         union all (
             select ${table.id}
             from (
-                select * from (select * from ${table} where ${scope} and ${isMatch} offset 0) as ${table}
-                order by ${orderBy} offset 0
+                select * from (select * from ${table} where ${isIndexMatch} offset 0) as ${table}
+                where ${scope} order by ${orderBy} offset 0
             ) as ${table}
             where (select count(*) from probed) < ${rowLimit} and ${filters}
             order by ${orderBy} limit ${rowLimit}

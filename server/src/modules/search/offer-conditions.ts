@@ -1,13 +1,24 @@
 import { and, between, eq, sql, type SQL } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
 import { buildExists } from "@/database/exists";
+import { matchAnyFacet, matchPriceFacets } from "@/database/search-facets";
 import { matchSearchVector } from "@/database/search-vector";
 import { listings, treatments } from "@/modules/catalog/tables";
 import { placeholders, type SearchVariant } from "./source";
 
+const categoryTreatmentIds = sql`select ${treatments.id} from ${treatments} where ${eq(treatments.category, placeholders.category)}`;
+
 export function isInCategory(treatmentId: AnyPgColumn): SQL {
-    return sql`${treatmentId} = any(array(
-        select ${treatments.id} from ${treatments} where ${eq(treatments.category, placeholders.category)}))`;
+    return sql`${treatmentId} = any(array(${categoryTreatmentIds}))`;
+}
+
+/** The city, category and price filters as tsqueries over the facets of `buildFacetedVector`. */
+export function listFacetQueries({ hasCity, isCityNull, hasCategory, hasPriceRange }: SearchVariant): SQL[] {
+    return [
+        hasCity ? matchAnyFacet(sql`select ${isCityNull ? sql`null` : placeholders.cityCode}`) : undefined,
+        hasCategory ? matchAnyFacet(categoryTreatmentIds) : undefined,
+        hasPriceRange ? matchPriceFacets(placeholders.minPrice, placeholders.maxPrice) : undefined,
+    ].filter((facetQuery) => facetQuery !== undefined);
 }
 
 export function isInPriceRange(price: AnyPgColumn): SQL {

@@ -1,5 +1,6 @@
-import { sql, type SQL } from "drizzle-orm";
+import { type SQL } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { createOpaquePlaceholder } from "@/database/opaque-placeholder";
 import type { Locale } from "@/locales/locale";
 import type { Category } from "@/modules/catalog/tables";
 import type { SearchResult } from "./schemas";
@@ -33,11 +34,6 @@ export type SearchValues = {
     cursorId: string | undefined;
     rowLimit: number;
 };
-
-/** The subquery hides the value from the planner, so that one cached plan serves common and rare values. */
-function createOpaquePlaceholder(name: keyof SearchValues, sqlType: string): SQL {
-    return sql`(select ${sql.placeholder(name)}::${sql.raw(sqlType)})`;
-}
 
 export const placeholders: Record<keyof SearchValues, SQL> = {
     tsquery: createOpaquePlaceholder("tsquery", "tsquery"),

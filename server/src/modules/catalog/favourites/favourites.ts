@@ -1,9 +1,11 @@
-import { and, eq, sql, type SQL } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { preparePageQuery } from "@/database/prepare-page-query";
+import { prepareQuery } from "@/database/prepare-query";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { toPage, type Page } from "@/http/pagination";
-import { createTimeKeyset } from "@/http/time-keyset";
+import { createPreparedKeyset, getKeysetParameters } from "@/http/time-keyset";
 import type { Locale } from "@/locales/locale";
 import { listClinics } from "../clinics";
 import { listDoctors } from "../doctors";
@@ -19,9 +21,15 @@ const isFavouriteVisible = sql<boolean>`case ${favourites.type}
     when 'doctor' then (select ${isDoctorVisible} from ${doctors} where ${doctors.id} = ${favourites.targetId})
     else true end`;
 
-function matchFavourite(userId: string, { type, id }: FavouriteTarget): SQL | undefined {
-    return and(eq(favourites.userId, userId), eq(favourites.type, type), eq(favourites.targetId, id));
-}
+const isTargetFavourite = and(
+    eq(favourites.userId, sql.placeholder("userId")),
+    eq(favourites.type, sql.placeholder("type")),
+    eq(favourites.targetId, sql.placeholder("id")),
+);
+
+const getFavouriteQuery = prepareQuery((database) =>
+    database.select({ id: favourites.targetId }).from(favourites).where(isTargetFavourite).prepare("get_favourite"),
+);
 
 /** Loads the visible records among `ids`, in no particular order. */
 async function loadTargets(
@@ -43,6 +51,22 @@ async function loadTargets(
     }
 }
 
+const getListQuery = preparePageQuery("list_favourites", (database) => {
+    const keyset = createPreparedKeyset([favourites.createdAt, favourites.targetId], "newest_first");
+    return database
+        .select()
+        .from(favourites)
+        .where(
+            and(
+                eq(favourites.userId, sql.placeholder("userId")),
+                eq(favourites.type, sql.placeholder("type")),
+                isFavouriteVisible,
+                keyset.condition,
+            ),
+        )
+        .orderBy(...keyset.orderBy);
+});
+
 /** Lists the favourites of one type, most recently added first. */
 export async function listFavourites(
     database: Database,
@@ -50,13 +74,8 @@ export async function listFavourites(
     userId: string,
     { type, cityCode, cursor, limit }: FavouriteQuery,
 ): Promise<Page<Favourite>> {
-    const keyset = createTimeKeyset([favourites.createdAt, favourites.targetId], "newest_first", cursor);
-    const rows = await database
-        .select()
-        .from(favourites)
-        .where(and(eq(favourites.userId, userId), eq(favourites.type, type), isFavouriteVisible, keyset.condition))
-        .orderBy(...keyset.orderBy)
-        .limit(limit + 1);
+    const parameters = { userId, type, ...getKeysetParameters("newest_first", { cursor }) };
+    const rows = await getListQuery(database, undefined, limit).execute(parameters);
     const page = toPage(rows, limit, (row) => [row.createdAt, row.targetId]);
     const ids = page.items.map(({ targetId }) => targetId);
     const targets = ids.length > 0 ? await loadTargets(database, locale, { type, ids, cityCode }) : [];
@@ -65,7 +84,7 @@ export async function listFavourites(
 }
 
 export async function hasFavourite(database: Database, userId: string, target: FavouriteTarget): Promise<boolean> {
-    return (await database.$count(favourites, matchFavourite(userId, target))) > 0;
+    return (await getFavouriteQuery(database).execute({ userId, ...target })).length > 0;
 }
 
 export async function addFavourite(
@@ -82,5 +101,8 @@ export async function addFavourite(
 }
 
 export async function removeFavourite(database: Database, userId: string, target: FavouriteTarget): Promise<void> {
-    await database.delete(favourites).where(matchFavourite(userId, target));
+    await database
+        .delete(favourites)
+        .where(isTargetFavourite)
+        .execute({ userId, ...target });
 }

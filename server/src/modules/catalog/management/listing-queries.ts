@@ -1,7 +1,7 @@
 import { and, desc, eq, getTableColumns, isNull, sql } from "drizzle-orm";
 import { MAX as MAX_UUID } from "uuid";
 import type { Database } from "@/database/client";
-import { prepareQuery } from "@/database/prepare-query";
+import { preparePageQuery } from "@/database/prepare-page-query";
 import { requireRow } from "@/database/rows";
 import { decodeIdCursor, mapPage, toPage, type Page } from "@/http/pagination";
 import { selectText, type Locale } from "@/locales/locale";
@@ -18,7 +18,7 @@ const ownListingColumns = {
 };
 
 // Ids are UUIDv7, so descending id order is newest first.
-const getOwnListingsQuery = prepareQuery((database) =>
+const getOwnListingsQuery = preparePageQuery("list_own_listings", (database) =>
     database
         .select(ownListingColumns)
         .from(listings)
@@ -31,9 +31,7 @@ const getOwnListingsQuery = prepareQuery((database) =>
                 sql`${listings.id} < ${sql.placeholder("beforeId")}`,
             ),
         )
-        .orderBy(desc(listings.id))
-        .limit(sql.placeholder("limit"))
-        .prepare("list_own_listings"),
+        .orderBy(desc(listings.id)),
 );
 
 type OwnListingRow = Awaited<ReturnType<ReturnType<typeof getOwnListingsQuery>["execute"]>>[number];
@@ -53,11 +51,10 @@ export async function listOwnListings(
     locale: Locale,
 ): Promise<Page<OwnListing>> {
     const beforeId = decodeIdCursor(cursor) ?? MAX_UUID;
-    const rows = await getOwnListingsQuery(database).execute({
+    const rows = await getOwnListingsQuery(database, undefined, limit).execute({
         clinicId,
         active: active ?? null,
         beforeId,
-        limit: limit + 1,
     });
     return mapPage(
         toPage(rows, limit, ({ id }) => [id]),

@@ -1,5 +1,6 @@
-import { eq, inArray } from "drizzle-orm";
+import { eq, getTableColumns, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { prepareQuery } from "@/database/prepare-query";
 import { ApiError } from "@/http/api-error";
 import { toBeijingCalendar } from "@/utils/time";
 import { getOperatedClinicId, getOwnDoctorId } from "../staff";
@@ -32,19 +33,32 @@ export function toOwnDoctor(
     };
 }
 
+const getOwnClinicQuery = prepareQuery((database) =>
+    database
+        .select(getTableColumns(clinics))
+        .from(clinicOperators)
+        .innerJoin(clinics, eq(clinics.id, clinicOperators.clinicId))
+        .where(eq(clinicOperators.userId, sql.placeholder("userId")))
+        .prepare("find_own_clinic"),
+);
+
 /** Returns the clinic that `userId` operates or applied for, in any verification state. */
 export async function findOwnClinic(database: Database, userId: string): Promise<ClinicRow | undefined> {
-    const operatedClinicIds = database
-        .select({ id: clinicOperators.clinicId })
-        .from(clinicOperators)
-        .where(eq(clinicOperators.userId, userId));
-    const [clinic] = await database.select().from(clinics).where(inArray(clinics.id, operatedClinicIds));
+    const [clinic] = await getOwnClinicQuery(database).execute({ userId });
     return clinic;
 }
 
+const getOwnDoctorQuery = prepareQuery((database) =>
+    database
+        .select()
+        .from(doctors)
+        .where(eq(doctors.userId, sql.placeholder("userId")))
+        .prepare("find_own_doctor"),
+);
+
 /** Returns the doctor record of `userId`, in any verification state. */
 export async function findOwnDoctor(database: Database, userId: string): Promise<DoctorRow | undefined> {
-    const [doctor] = await database.select().from(doctors).where(eq(doctors.userId, userId));
+    const [doctor] = await getOwnDoctorQuery(database).execute({ userId });
     return doctor;
 }
 

@@ -1,7 +1,7 @@
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { preparePageQuery } from "@/database/prepare-page-query";
 import { prepareQuery } from "@/database/prepare-query";
-import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
 import { mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
 import { createPreparedKeyset, getKeysetParameters, type SortDirection } from "@/http/time-keyset";
@@ -46,9 +46,9 @@ export async function getDesignRequest(database: Database, requestId: string, re
     return toDesignRequest(requireRow(rows), reader.locale);
 }
 
-const getListQuery = prepareVariants(
+const getListQuery = preparePageQuery(
     "list_design_requests",
-    (database, { isForDoctor, direction }: { isForDoctor: boolean; direction: SortDirection }, statementName) => {
+    (database, { isForDoctor, direction }: { isForDoctor: boolean; direction: SortDirection }) => {
         const keyset = createPreparedKeyset([designRequests.createdAt, designRequests.id], direction);
         const isInScope = isForDoctor
             ? and(
@@ -56,10 +56,7 @@ const getListQuery = prepareVariants(
                   eq(designRequests.state, sql.placeholder("state")),
               )
             : eq(designRequests.userId, sql.placeholder("userId"));
-        return selectDesignRequests(database, and(isInScope, keyset.condition))
-            .orderBy(...keyset.orderBy)
-            .limit(keyset.limit)
-            .prepare(statementName);
+        return selectDesignRequests(database, and(isInScope, keyset.condition)).orderBy(...keyset.orderBy);
     },
 );
 
@@ -73,7 +70,7 @@ export async function listDesignRequests(
     const isForDoctor = "doctorId" in scope;
     const direction = isForDoctor && scope.state === "open" ? "oldest_first" : "newest_first";
     const parameters = { ...scope, ...getKeysetParameters(direction, query) };
-    const rows = await getListQuery(database, { isForDoctor, direction }).execute(parameters);
+    const rows = await getListQuery(database, { isForDoctor, direction }, query.limit).execute(parameters);
     const page = toPage(rows, query.limit, ({ request }) => [request.createdAt, request.id]);
     return mapPage(page, (row) => toDesignRequest(row, locale));
 }

@@ -3,13 +3,12 @@ import { and, eq, ne, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { localizeColumn } from "@/database/localized-column";
 import { getSingleRow } from "@/database/rows";
-import type { Page, PageQuery } from "@/http/pagination";
 import { fenSchema } from "@/http/schemas";
 import type { Locale } from "@/locales/locale";
 import { users } from "@/modules/accounts/tables";
 import { doctors } from "@/modules/catalog/tables";
-import { getClaim, listClaims } from "@/modules/orders/claims/claim-queries";
-import { claimDetailSchema, type ClaimDetail } from "@/modules/orders/claims/schemas";
+import { defineClaimList, getClaim } from "@/modules/orders/claims/claim-queries";
+import { claimDetailSchema } from "@/modules/orders/claims/schemas";
 import { orderFeedback } from "@/modules/orders/feedback/tables";
 import { claimSchema, toClaim } from "@/modules/orders/schemas";
 import { BOOKING_STATUSES, claims, orders } from "@/modules/orders/tables";
@@ -32,9 +31,7 @@ export const claimEvidenceSchema = z
 
 type ClaimEvidence = z.infer<typeof claimEvidenceSchema>;
 
-export function listClaimQueue(database: Database, locale: Locale, query: PageQuery): Promise<Page<ClaimDetail>> {
-    return listClaims(database, locale, { ...query, condition: isClaimQueued, direction: "oldest_first" });
-}
+export const listClaimQueue = defineClaimList("list_claim_queue", isClaimQueued, "oldest_first");
 
 export async function getClaimEvidence(database: Database, locale: Locale, claimId: string): Promise<ClaimEvidence> {
     const claim = await getClaim(database, locale, { claimId });

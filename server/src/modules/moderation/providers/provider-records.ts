@@ -1,5 +1,6 @@
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { buildExists } from "@/database/exists";
 import { requireRow } from "@/database/rows";
 import { selectText, type Locale } from "@/locales/locale";
 import { doctorIdentityChanges } from "@/modules/catalog/management/tables";
@@ -13,7 +14,9 @@ export interface ProviderSelection {
 }
 
 function hasDuplicateLicence(table: typeof clinics | typeof doctors): SQL<boolean> {
-    return sql`exists (select from ${table} other where other.licence_no = ${table.licenceNo} and other.id <> ${table.id})`;
+    return buildExists(
+        sql`from ${table} other where other.licence_no = ${table.licenceNo} and other.id <> ${table.id}`,
+    );
 }
 
 /** Reads clinics in any verification state, with their licence evidence. */

@@ -20,7 +20,7 @@ export function createInterval(start: Date, durationMinutes: number): Interval {
 
 /** Intervals are half-open: one may start when the other ends. */
 export function isOverlapping(first: Interval, second: Interval): boolean {
-    return first.start < second.end && second.start < first.end;
+    return first.start.getTime() < second.end.getTime() && second.start.getTime() < first.end.getTime();
 }
 
 interface BookingFilter {

@@ -1,4 +1,5 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
+import { prepareQuery } from "@/database/prepare-query";
 import { requireRow } from "@/database/rows";
 import type { Dependencies } from "@/dependencies";
 import { clinics, type OpeningHours } from "@/modules/catalog/tables";
@@ -34,21 +35,26 @@ function listOpenSlots(openingHours: OpeningHours, day: Date, durationMinutes: n
     return slots;
 }
 
+const getBookingTermsQuery = prepareQuery((database) =>
+    database
+        .select({
+            doctorId: orders.doctorId,
+            durationMinutes: orders.durationMinutes,
+            openingHours: clinics.openingHours,
+        })
+        .from(orders)
+        .innerJoin(clinics, eq(clinics.id, orders.clinicId))
+        .where(and(eq(orders.id, sql.placeholder("orderId")), eq(orders.userId, sql.placeholder("userId"))))
+        .prepare("get_booking_terms"),
+);
+
 /** Suggests appointment times from today on. A slot is taken if the order's doctor has any booking in it. */
 export async function listBookingDays(
     { database, clock }: Dependencies,
     { userId, orderId }: OwnOrder,
 ): Promise<BookingDay[]> {
     const { doctorId, durationMinutes, openingHours } = requireRow(
-        await database
-            .select({
-                doctorId: orders.doctorId,
-                durationMinutes: orders.durationMinutes,
-                openingHours: clinics.openingHours,
-            })
-            .from(orders)
-            .innerJoin(clinics, eq(clinics.id, orders.clinicId))
-            .where(and(eq(orders.id, orderId), eq(orders.userId, userId))),
+        await getBookingTermsQuery(database).execute({ orderId, userId }),
     );
     const now = clock.now();
     const within = { start: now, end: addMilliseconds(now, SUGGESTED_DAY_COUNT * DAY_MS) };

@@ -1,9 +1,11 @@
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { localizeColumn } from "@/database/localized-column";
+import { preparePageQuery } from "@/database/prepare-page-query";
+import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
 import { toPage, type Page, type PageQuery } from "@/http/pagination";
-import { createTimeKeyset, type SortDirection } from "@/http/time-keyset";
+import { createPreparedKeyset, getKeysetParameters, type SortDirection } from "@/http/time-keyset";
 import type { Locale } from "@/locales/locale";
 import { clinics, treatments } from "@/modules/catalog/tables";
 import { getReturnableAmount } from "../rules";
@@ -21,12 +23,9 @@ function buildTimeline({ state, createdAt, reviewingAt, decidedAt, paidAt }: Cla
     return steps.flatMap(([stepState, at]) => (at ? [{ state: stepState, at }] : []));
 }
 
-async function selectClaimDetails(
-    database: Database,
-    locale: Locale,
-    { condition, orderBy = [], limit }: { condition: SQL | undefined; orderBy?: SQL[]; limit: number },
-): Promise<ClaimDetail[]> {
-    const rows = await database
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle derives the row type from the inferred builder type.
+function selectClaimDetails(database: Database, locale: Locale) {
+    return database
         .select({
             claim: claims,
             order: {
@@ -49,26 +48,34 @@ async function selectClaimDetails(
         .innerJoin(orders, eq(orders.id, claims.orderId))
         .innerJoin(clinics, eq(clinics.id, orders.clinicId))
         .innerJoin(treatments, eq(treatments.id, orders.treatmentId))
-        .leftJoin(transfers, eq(transfers.claimId, claims.id))
-        .where(condition)
-        .orderBy(...orderBy)
-        .limit(limit);
-    return rows.map((row) => {
-        const claim = toClaim(row.claim);
-        const { refunded, compensated, bookingAt, redeemedAt, ...order } = row.order;
-        return {
-            ...claim,
-            order: {
-                ...order,
-                returnableAmount: getReturnableAmount(row.order),
-                bookingAt: bookingAt?.toISOString() ?? null,
-                redeemedAt: redeemedAt?.toISOString() ?? null,
-            },
-            transferState: row.transferState,
-            timeline: buildTimeline(claim),
-        };
-    });
+        .leftJoin(transfers, eq(transfers.claimId, claims.id));
 }
+
+function toClaimDetail(row: Awaited<ReturnType<typeof selectClaimDetails>>[number]): ClaimDetail {
+    const claim = toClaim(row.claim);
+    const { refunded, compensated, bookingAt, redeemedAt, ...order } = row.order;
+    return {
+        ...claim,
+        order: {
+            ...order,
+            returnableAmount: getReturnableAmount(row.order),
+            bookingAt: bookingAt?.toISOString() ?? null,
+            redeemedAt: redeemedAt?.toISOString() ?? null,
+        },
+        transferState: row.transferState,
+        timeline: buildTimeline(claim),
+    };
+}
+
+const isOfBuyer = eq(orders.userId, sql.placeholder("userId"));
+
+const getDetailQuery = prepareVariants(
+    "get_claim",
+    (database, { locale, hasBuyer }: { locale: Locale; hasBuyer: boolean }, statementName) =>
+        selectClaimDetails(database, locale)
+            .where(and(eq(claims.id, sql.placeholder("claimId")), hasBuyer ? isOfBuyer : undefined))
+            .prepare(statementName),
+);
 
 /** With `userId`, another buyer's claim throws `not_found`. */
 export async function getClaim(
@@ -76,25 +83,27 @@ export async function getClaim(
     locale: Locale,
     { claimId, userId }: { claimId: string; userId?: string },
 ): Promise<ClaimDetail> {
-    const condition = and(eq(claims.id, claimId), userId ? eq(orders.userId, userId) : undefined);
-    return requireRow(await selectClaimDetails(database, locale, { condition, limit: 1 }));
+    const query = getDetailQuery(database, { locale, hasBuyer: userId !== undefined });
+    return toClaimDetail(requireRow(await query.execute({ claimId, userId })));
 }
 
-/** `condition` may refer to `claims` and `orders`. */
-export async function listClaims(
-    database: Database,
-    locale: Locale,
-    { condition, direction, cursor, limit }: PageQuery & { condition: SQL; direction: SortDirection },
-): Promise<Page<ClaimDetail>> {
-    const keyset = createTimeKeyset([claims.createdAt, claims.id], direction, cursor);
-    const selection = { condition: and(condition, keyset.condition), orderBy: keyset.orderBy, limit: limit + 1 };
-    return toPage(await selectClaimDetails(database, locale, selection), limit, ({ createdAt, id }) => [createdAt, id]);
+/** Returns a function that reads one page of the claims that match `condition`, which may refer to `claims` and `orders`. */
+export function defineClaimList(
+    name: string,
+    condition: SQL,
+    direction: SortDirection,
+): (database: Database, locale: Locale, query: PageQuery & { userId?: string }) => Promise<Page<ClaimDetail>> {
+    const keyset = createPreparedKeyset([claims.createdAt, claims.id], direction);
+    const getQuery = preparePageQuery(name, (database, locale: Locale) =>
+        selectClaimDetails(database, locale)
+            .where(and(condition, keyset.condition))
+            .orderBy(...keyset.orderBy),
+    );
+    return async (database, locale, query) => {
+        const parameters = { userId: query.userId, ...getKeysetParameters(direction, query) };
+        const rows = await getQuery(database, locale, query.limit).execute(parameters);
+        return toPage(rows.map(toClaimDetail), query.limit, ({ createdAt, id }) => [createdAt, id]);
+    };
 }
 
-export function listOwnClaims(
-    database: Database,
-    locale: Locale,
-    { userId, ...query }: PageQuery & { userId: string },
-): Promise<Page<ClaimDetail>> {
-    return listClaims(database, locale, { ...query, condition: eq(orders.userId, userId), direction: "newest_first" });
-}
+export const listOwnClaims = defineClaimList("list_own_claims", isOfBuyer, "newest_first");

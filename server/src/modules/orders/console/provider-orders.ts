@@ -1,7 +1,7 @@
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { localizeColumn } from "@/database/localized-column";
-import { prepareVariants } from "@/database/prepare-variants";
+import { preparePageQuery } from "@/database/prepare-page-query";
 import { requireRow } from "@/database/rows";
 import { mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
 import { createPreparedKeyset, getKeysetParameters, type SortDirection } from "@/http/time-keyset";
@@ -77,16 +77,17 @@ export function defineProviderOrderList<Values extends object>({
     direction,
 }: ListDefinition): ListProviderOrders<Values> {
     const keyset = createPreparedKeyset([orders[sortField], orders.id], direction);
-    const getQuery = prepareVariants(name, (database, locale: Locale, statementName) =>
+    const getQuery = preparePageQuery(name, (database, locale: Locale) =>
         selectProviderOrders(database, locale)
             .where(and(condition, keyset.condition))
-            .orderBy(...keyset.orderBy)
-            .limit(keyset.limit)
-            .prepare(statementName),
+            .orderBy(...keyset.orderBy),
     );
 
     return async (database, values, page, locale) => {
-        const rows = await getQuery(database, locale).execute({ ...values, ...getKeysetParameters(direction, page) });
+        const rows = await getQuery(database, locale, page.limit).execute({
+            ...values,
+            ...getKeysetParameters(direction, page),
+        });
         return mapPage(
             toPage(rows, page.limit, (row) => [row[sortField], row.id]),
             toProviderOrder,

@@ -1,10 +1,11 @@
 import { eq, isNull, sql } from "drizzle-orm";
 import { prepareVariants } from "@/database/prepare-variants";
+import { buildFacetedVector } from "@/database/search-facets";
 import { selectDiarySummaries, toDiarySummary } from "@/modules/diaries/summaries";
 import { diaries } from "@/modules/diaries/tables";
 import { isDiaryPublished, isNotBlockedBy } from "@/modules/diaries/visibility";
 import { buildMatchCondition } from "../match-condition";
-import { isInCategory } from "../offer-conditions";
+import { isInCategory, listFacetQueries } from "../offer-conditions";
 import { placeholders, type SearchSource, type SearchVariant } from "../source";
 
 const newestFirst = sql`${diaries.publishedAt} desc, ${diaries.id} desc`;
@@ -24,6 +25,10 @@ const getQuery = prepareVariants("search_diaries", (database, variant: SearchVar
             variant.hasCategory ? isInCategory(diaries.treatmentId) : undefined,
             isNotBlockedBy(placeholders.viewerId, diaries.authorId),
         ],
+        facets: {
+            vector: buildFacetedVector(diaries),
+            queries: listFacetQueries({ ...variant, hasPriceRange: false }),
+        },
     };
     return selectDiarySummaries(database)
         .where(buildMatchCondition(specification, variant))

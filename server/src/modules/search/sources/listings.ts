@@ -1,11 +1,12 @@
 import { asc, eq, gt, sql } from "drizzle-orm";
 import { buildExists } from "@/database/exists";
 import { prepareVariants } from "@/database/prepare-variants";
+import { buildFacetedVector } from "@/database/search-facets";
 import { selectListings, toListing } from "@/modules/catalog/listing-summary";
 import { clinics, listings } from "@/modules/catalog/tables";
 import { isListingVisible } from "@/modules/catalog/visibility";
 import { buildMatchCondition } from "../match-condition";
-import { buildListingFilters } from "../offer-conditions";
+import { buildListingFilters, listFacetQueries } from "../offer-conditions";
 import { placeholders, type SearchSource, type SearchVariant } from "../source";
 
 const orderBy = asc(listings.id);
@@ -19,6 +20,7 @@ const getQuery = prepareVariants("search_listings", (database, variant: SearchVa
         isAfterCursor: gt(listings.id, placeholders.cursorId),
         scope: [sql`${listings.active}`, variant.hasCity ? eq(listings.cityCode, placeholders.cityCode) : undefined],
         filters: [buildListingFilters({ ...variant, hasCity: false }), isVisible],
+        facets: { vector: buildFacetedVector(listings), queries: listFacetQueries(variant) },
     };
     return selectListings(database, variant.locale)
         .where(buildMatchCondition(specification, variant))
