@@ -102,7 +102,7 @@ export const clinic: typeof english = {
         titleEn: "英文标题",
         inclusions: "价格包含",
         inclusionsEn: "价格包含（英文）",
-        inclusionsHint: "请写明品牌、剂量、麻醉和复诊。",
+        inclusionsHint: "每行一项，请写明品牌、剂量、麻醉和复诊。",
         pricing: "价格",
         price: "全价",
         deposit: "定金",

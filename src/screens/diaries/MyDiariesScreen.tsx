@@ -33,7 +33,10 @@ export function MyDiariesScreen({ navigation }: ScreenProps<"MyDiaries">): React
     );
 
     return (
-        <Screen title={t("own.title")} headerRight={writeAction && <IconButton icon="add" {...writeAction} />}>
+        <Screen
+            title={t("own.title")}
+            headerRight={writeAction && <IconButton icon="add" variant="filled" {...writeAction} />}
+        >
             <PagedList
                 query={query}
                 header={drafts.length > 0 ? draftSection : undefined}

@@ -49,15 +49,16 @@ export function BookingRow({ booking, listDate, onPress }: BookingRowProps): Rea
                     )}
                 </View>
                 <View className="flex-1">
-                    <AppText variant="subhead" weight={600} numberOfLines={1}>
-                        {buyerName}
+                    <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+                        <AppText variant="subhead" weight={600} numberOfLines={1}>
+                            {buyerName}
+                        </AppText>
                         {booking.doctorName && (
-                            <AppText
-                                variant="caption1"
-                                color="labelSecondary"
-                            >{` · ${t("catalog:doctor.name", { name: booking.doctorName })}`}</AppText>
+                            <AppText variant="caption1" color="labelSecondary" numberOfLines={1}>
+                                {t("catalog:doctor.name", { name: booking.doctorName })}
+                            </AppText>
                         )}
-                    </AppText>
+                    </View>
                     <AppText variant="caption1" color="labelSecondary" numberOfLines={1}>
                         {booking.title}
                     </AppText>
