@@ -35,12 +35,19 @@ export function Skeleton({ children, className }: { children: ReactNode; classNa
     );
 }
 
-export function RowsSkeleton({ rowCount = 4, className }: { rowCount?: number; className?: string }): ReactNode {
+interface RowsSkeletonProps {
+    rowCount?: number;
+    /** For rows that lie directly on the screen's background, without a card. */
+    isPlain?: boolean;
+    className?: string;
+}
+
+export function RowsSkeleton({ rowCount = 4, isPlain = false, className }: RowsSkeletonProps): ReactNode {
     return (
-        <Skeleton className={clsx("rounded-card bg-surface px-3.5 py-1", className)}>
+        <Skeleton className={clsx(!isPlain && "rounded-card bg-surface px-3.5 py-1", className)}>
             {Array.from({ length: rowCount }, (_, index) => (
                 <View key={index} className="flex-row items-center gap-3 py-2.5">
-                    <SkeletonBlock className="h-16 w-16 rounded-image" />
+                    <SkeletonBlock className={clsx("rounded-image", isPlain ? "h-20 w-24" : "h-16 w-16")} />
                     <View className="flex-1 gap-2.5">
                         <SkeletonBlock className="h-3.5 w-3/4 rounded-full" />
                         <SkeletonBlock className="h-2.5 w-1/2 rounded-full" />

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { Button } from "@/components/button/Button";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
+import { RowsSkeleton } from "@/components/feedback/Skeleton";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import type { PagedQuery } from "@/hooks/usePagedQuery";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
@@ -99,7 +100,7 @@ export function PagedList<Item extends object>(props: PagedListProps<Item>): Rea
             contentContainerStyle={{ paddingHorizontal, paddingBottom }}
             ListHeaderComponent={header}
             ListEmptyComponent={
-                <QueryBoundary query={query} skeleton={skeleton}>
+                <QueryBoundary query={query} skeleton={skeleton ?? <RowsSkeleton isPlain={layout === "separated"} />}>
                     {() => empty}
                 </QueryBoundary>
             }

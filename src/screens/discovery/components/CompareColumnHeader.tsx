@@ -11,6 +11,8 @@ import type { CompareColumn } from "@/hooks/useComparedRecords";
 import { removeCompareItem } from "@/stores/compare";
 
 const MIN_WIDTH_FOR_LARGER_NAME = 380;
+/** Lets a ten-letter word fit one of four columns on a narrow phone. */
+const NAME_LETTER_SPACING = -0.35;
 
 export function CompareColumnHeader({ column: { item, record } }: { column: CompareColumn }): ReactNode {
     const { t } = useTranslation("discovery");
@@ -33,7 +35,7 @@ export function CompareColumnHeader({ column: { item, record } }: { column: Comp
                     placeholderIcon="business-outline"
                     className={clsx("mx-0.5 mb-1.5 h-[76px] rounded-image", !record && "opacity-60")}
                 />
-                <AppText {...textProps} variant={nameVariant} weight={600} numberOfLines={2}>
+                <AppText {...textProps} variant={nameVariant} weight={600} numberOfLines={2} style={{ letterSpacing: NAME_LETTER_SPACING }}>
                     {name}
                 </AppText>
                 <AppText

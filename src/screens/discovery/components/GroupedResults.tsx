@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { DiaryCard } from "@/components/cards/DiaryCard";
 import { DoctorCard } from "@/components/cards/DoctorCard";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
+import { RowsSkeleton } from "@/components/feedback/Skeleton";
 import { HorizontalScroller } from "@/components/layout/HorizontalScroller";
 import { Separator } from "@/components/layout/Separator";
 import { SectionHeader } from "@/components/text/SectionHeader";
@@ -19,8 +20,6 @@ const ORDER_FOR_TREATMENT_QUERY: ResultType[] = ["treatment", "listing", "doctor
 /** Without a matching treatment, the query most likely names a provider. */
 const ORDER_FOR_OTHER_QUERY: ResultType[] = ["clinic", "doctor", "listing", "diary"];
 
-/** Aligns a separator with the text beside a row's photo. */
-const SEPARATOR_INSET = 112;
 
 function Preview({ type, results }: { type: ResultType; results: SearchResult[] }): ReactNode {
     if (type === "doctor" || type === "diary") {
@@ -41,7 +40,7 @@ function Preview({ type, results }: { type: ResultType; results: SearchResult[] 
     }
     return results.slice(0, type === "treatment" ? 2 : 3).map((result, index) => (
         <Fragment key={result.id}>
-            {index > 0 && <Separator inset={SEPARATOR_INSET} />}
+            {index > 0 && <Separator />}
             <ResultItem result={result} photoSubject={selectPhotoSubject(results)} />
         </Fragment>
     ));
@@ -78,7 +77,7 @@ export function GroupedResults({ request, empty, onSelectType }: GroupedResultsP
 
     return (
         <ResultScrollView key={JSON.stringify(request)}>
-            <QueryBoundary query={query}>{renderGroups}</QueryBoundary>
+            <QueryBoundary query={query} skeleton={<RowsSkeleton isPlain />}>{renderGroups}</QueryBoundary>
         </ResultScrollView>
     );
 }
