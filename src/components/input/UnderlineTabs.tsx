@@ -22,7 +22,12 @@ export function UnderlineTabs<Value extends string>({ options, value, onChange }
 
     return (
         <View className="border-b-hairline border-separator" onLayout={handleViewportLayout}>
-            <ScrollView ref={scrollViewRef} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+            <ScrollView
+                ref={scrollViewRef}
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                keyboardShouldPersistTaps="handled"
+            >
                 <View role="tablist" className="flex-row px-1" onLayout={handleContentLayout}>
                     {options.map((option) => {
                         const isSelected = option.value === value;

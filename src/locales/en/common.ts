@@ -85,5 +85,11 @@ export const common = {
         weekdayDate: "ddd D MMM",
         dateTime: "ddd D MMM, HH:mm",
     },
-    elapsed: { now: "Just now", minutes: "{{count}} min", hours: "{{count}} h", days: "{{count}} d" },
+    elapsed: {
+        now: "Just now",
+        minutes: "{{count}} min",
+        hours: "{{count}} h",
+        days: "{{count}} d",
+        ago: "{{duration}} ago",
+    },
 };

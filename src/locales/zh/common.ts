@@ -37,7 +37,7 @@ export const common: typeof english = {
     all: "全部",
     loading: "加载中",
     unreadCount: "{{count}} 条未读",
-    risk: { lead: "医美有风险，决定需谨慎。", text: "做任何医疗决定前，请先咨询医生。" },
+    risk: { lead: "医美有风险，决定需谨慎。", text: "做医疗决定前请咨询医生。" },
     offline: {
         title: "当前处于离线状态",
         text: "下单、咨询和面部分析暂不可用。",
@@ -79,5 +79,11 @@ export const common: typeof english = {
         weekdayDate: "M月D日 ddd",
         dateTime: "M月D日 ddd HH:mm",
     },
-    elapsed: { now: "刚刚", minutes: "{{count}} 分钟", hours: "{{count}} 小时", days: "{{count}} 天" },
+    elapsed: {
+        now: "刚刚",
+        minutes: "{{count}} 分钟",
+        hours: "{{count}} 小时",
+        days: "{{count}} 天",
+        ago: "{{duration}}前",
+    },
 };

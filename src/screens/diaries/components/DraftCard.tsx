@@ -16,7 +16,7 @@ import { joinDetails } from "@/utils/text";
 export function DraftCard({ draft }: { draft: StoredDraft }): ReactNode {
     const { t } = useTranslation("diaries");
     const navigation = useNavigation();
-    const { formatElapsed } = useDateFormat();
+    const { formatTimeAgo } = useDateFormat();
     const confirmDeleteDraft = useConfirmDeleteDraft();
     const isSubmitting = useIsSubmittingDraft(draft.id);
     const { subject, entries } = draft.values;
@@ -45,7 +45,7 @@ export function DraftCard({ draft }: { draft: StoredDraft }): ReactNode {
                         {joinDetails(
                             subject.title,
                             photoCount > 0 && t("own.photoCount", { count: photoCount }),
-                            formatElapsed(draft.updatedAt),
+                            formatTimeAgo(draft.updatedAt),
                         )}
                     </AppText>
                 </Touchable>

@@ -22,7 +22,7 @@ interface CommentSectionProps {
 
 function CommentRow({ diary, comment, onOpenMenu }: CommentSectionProps & { comment: Schemas["Comment"] }): ReactNode {
     const { t } = useTranslation("diaries");
-    const { formatElapsed } = useDateFormat();
+    const { formatTimeAgo } = useDateFormat();
     const { nickname, avatarKey } = comment.author;
     return (
         <View className="flex-row gap-2.5">
@@ -30,7 +30,7 @@ function CommentRow({ diary, comment, onOpenMenu }: CommentSectionProps & { comm
             <View className="flex-1 gap-0.5">
                 <View className="flex-row items-center gap-1.5">
                     <AppText variant="caption1" color="labelSecondary" numberOfLines={1} className="shrink">
-                        {joinDetails(nickname, formatElapsed(comment.createdAt))}
+                        {joinDetails(nickname, formatTimeAgo(comment.createdAt))}
                     </AppText>
                     {comment.authorId === diary.authorId && <Badge label={t("comments.author")} />}
                 </View>

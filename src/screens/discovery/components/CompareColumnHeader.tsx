@@ -35,7 +35,13 @@ export function CompareColumnHeader({ column: { item, record } }: { column: Comp
                     placeholderIcon="business-outline"
                     className={clsx("mx-0.5 mb-1.5 h-[76px] rounded-image", !record && "opacity-60")}
                 />
-                <AppText {...textProps} variant={nameVariant} weight={600} numberOfLines={2} style={{ letterSpacing: NAME_LETTER_SPACING }}>
+                <AppText
+                    {...textProps}
+                    variant={nameVariant}
+                    weight={600}
+                    numberOfLines={2}
+                    style={{ letterSpacing: NAME_LETTER_SPACING }}
+                >
                     {name}
                 </AppText>
                 <AppText

@@ -20,7 +20,6 @@ const ORDER_FOR_TREATMENT_QUERY: ResultType[] = ["treatment", "listing", "doctor
 /** Without a matching treatment, the query most likely names a provider. */
 const ORDER_FOR_OTHER_QUERY: ResultType[] = ["clinic", "doctor", "listing", "diary"];
 
-
 function Preview({ type, results }: { type: ResultType; results: SearchResult[] }): ReactNode {
     if (type === "doctor" || type === "diary") {
         return (
@@ -77,7 +76,9 @@ export function GroupedResults({ request, empty, onSelectType }: GroupedResultsP
 
     return (
         <ResultScrollView key={JSON.stringify(request)}>
-            <QueryBoundary query={query} skeleton={<RowsSkeleton isPlain />}>{renderGroups}</QueryBoundary>
+            <QueryBoundary query={query} skeleton={<RowsSkeleton isPlain />}>
+                {renderGroups}
+            </QueryBoundary>
         </ResultScrollView>
     );
 }

@@ -23,7 +23,7 @@ const CATEGORY_TILES: Record<Notification["category"], { name: IconName; color: 
 
 export function NotificationRow({ notification, onPress }: { notification: Notification; onPress(): void }): ReactNode {
     const { t } = useTranslation("notifications");
-    const { formatElapsed } = useDateFormat();
+    const { formatTimeAgo } = useDateFormat();
     return (
         <Touchable feedback="fade" onPress={onPress} className="flex-row gap-3 p-3.5">
             <IconTile {...CATEGORY_TILES[notification.category]} size={36} />
@@ -33,7 +33,7 @@ export function NotificationRow({ notification, onPress }: { notification: Notif
                         {notification.title}
                     </AppText>
                     <AppText variant="caption1" color="labelSecondary">
-                        {formatElapsed(notification.createdAt)}
+                        {formatTimeAgo(notification.createdAt)}
                     </AppText>
                     {!notification.isRead && (
                         <View role="img" accessibilityLabel={t("unread")} className="h-2 w-2 rounded-full bg-tint" />
