@@ -44,7 +44,7 @@ export const discoveryScreens: ScreenCase[] = [
     {
         name: "search-offers",
         path: EYELID_SEARCH_PATH,
-        prepare: (page, text) => selectForCompare(page, text("Offers", "商品"), [0, 2]),
+        prepare: (page, text) => selectForCompare(page, text("Offers", "服务"), [0, 2]),
     },
     {
         name: "search-diaries",
@@ -60,7 +60,7 @@ export const discoveryScreens: ScreenCase[] = [
     {
         name: "compare",
         path: "/search?query=incisional",
-        prepare: (page, text) => openCompare(page, text, text("Offers", "商品"), [0, 1, 2, 3]),
+        prepare: (page, text) => openCompare(page, text, text("Offers", "服务"), [0, 1, 2, 3]),
     },
     {
         name: "compare-clinics",
