@@ -69,12 +69,13 @@ export async function runFaults(run: FaultRun): Promise<Check[]> {
     );
     console.log(`The longest job lock lasted ${stopLockMonitor()} s`);
 
-    const internalErrors = servers.listLogLines().filter((line) => JSON.parse(line).msg === "Request failed");
+    const internalErrors = servers.listLogLines().filter((line) => line.includes('"msg":"Request failed"'));
     for (const text of [...internalErrors.slice(0, 5), ...servers.crashes]) console.error(text);
 
     return [
         ...(await checkUnfinishedRows(database)),
         expectZero("Requests and chat events with an internal error", internalErrors.length),
+        expectZero("Responses with status 500", servers.responses.getCounts()["500 internal_error"] ?? 0),
         expectZero("Processes that crashed", servers.crashes.length),
         expectZero("Processes that failed to stop on SIGTERM", await servers.stopGracefully()),
         ...(await checkLedger(database, endpoints.gateway)),

@@ -6,8 +6,6 @@ import { createInterface } from "node:readline";
 import { text as readText } from "node:stream/consumers";
 import { promisify } from "node:util";
 
-const PINO_INFO_LEVEL = 30;
-
 type Environment = Record<string, string>;
 
 /** The child receives `environment` alone, and no variable of this process. */
@@ -28,9 +26,9 @@ async function startServerProcess(filePath: string, environment: Environment) {
     const logLines: string[] = [];
     const port = await new Promise<number>((resolve, reject) => {
         createInterface(child.stdout).on("line", (line) => {
-            const entry = JSON.parse(line);
-            if (entry.msg === "Server listening") resolve(entry.port);
-            if (entry.level > PINO_INFO_LEVEL || entry.msg !== "Request completed") logLines.push(line);
+            // SIGKILL can truncate the last line, so not every line is valid JSON.
+            if (line.includes('"msg":"Server listening"')) resolve(JSON.parse(line).port);
+            if (!line.includes('"msg":"Request completed"')) logLines.push(line);
         });
         void exit.then((result) => reject(new Error(`The server exited on startup: ${result.stderr}`)));
     });
