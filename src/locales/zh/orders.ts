@@ -168,7 +168,7 @@ export const orders: typeof english = {
         },
     },
     followUp: {
-        rate: "评价本次服务",
+        rate: "评价本次就诊",
         yourRating: "我的评价",
         rating: "{{rating}} 分",
         aftercare: "术后护理与恢复",
