@@ -107,7 +107,8 @@ export const providers = {
         biographyEn: "About you, in English",
     },
     change: {
-        title: "Change name or licence",
+        action: "Change name or licence",
+        title: "Name and licence",
         explanation: "A reviewer checks every change. Patients see your verified details until it is approved.",
         pendingLead: "Change in review.",
         pendingText: "You asked for {{name}}, {{licenceNo}}. The details above stay public until then.",

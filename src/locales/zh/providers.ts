@@ -94,7 +94,8 @@ export const providers: typeof english = {
         biographyEn: "英文简介",
     },
     change: {
-        title: "变更姓名或证号",
+        action: "变更姓名或证号",
+        title: "姓名与证号",
         explanation: "每次变更都需审核。通过前，顾客看到的仍是已认证的信息。",
         pendingLead: "变更审核中。",
         pendingText: "申请变更为：{{name}}，{{licenceNo}}。通过前仍展示以上信息。",

@@ -36,7 +36,7 @@ function IdentityChangeStatus({ change }: { change: OwnDoctor["identityChange"] 
             <Button
                 variant="tinted"
                 size="medium"
-                label={t("change.title")}
+                label={t("change.action")}
                 onPress={() => navigation.navigate("DoctorIdentityEditor")}
             />
         </>
