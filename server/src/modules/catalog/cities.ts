@@ -1,4 +1,4 @@
-import { and, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { buildExists } from "@/database/exists";
 import { prepareQuery } from "@/database/prepare-query";

@@ -1,6 +1,7 @@
-import { and, eq, exists, inArray, or, sql } from "drizzle-orm";
+import { and, eq, exists, or, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { preparePageQuery } from "@/database/prepare-page-query";
+import { prepareQuery } from "@/database/prepare-query";
 import { getSingleRow, requireRow } from "@/database/rows";
 import { toPage, type Page, type PageQuery } from "@/http/pagination";
 import { createPreparedKeyset, getKeysetParameters } from "@/http/time-keyset";
@@ -10,13 +11,19 @@ import { isDoctorVisible } from "@/modules/catalog/visibility";
 import type { FaceAnalysis } from "./schemas";
 import { faceAnalyses, faceAnalysisShares, type FaceAnalysisRow } from "./tables";
 
-async function describeAnalyses(database: Database, rows: FaceAnalysisRow[], locale: Locale): Promise<FaceAnalysis[]> {
-    if (rows.length === 0) return [];
+const getSuggestedTreatmentsQuery = prepareQuery((database) => {
     const { id, slug, name, nameEn, summary, summaryEn, photoKey } = treatments;
-    const treatmentRows = await database
+    return database
         .select({ id, slug, name, nameEn, summary, summaryEn, photoKey })
         .from(treatments)
-        .where(inArray(slug, [...new Set(rows.flatMap((row) => row.suggestions))]));
+        .where(sql`${slug} = any(${sql.placeholder("slugs")})`)
+        .prepare("list_suggested_treatments");
+});
+
+async function describeAnalyses(database: Database, rows: FaceAnalysisRow[], locale: Locale): Promise<FaceAnalysis[]> {
+    if (rows.length === 0) return [];
+    const slugs = [...new Set(rows.flatMap((row) => row.suggestions))];
+    const treatmentRows = await getSuggestedTreatmentsQuery(database).execute({ slugs });
     return rows.map(({ consentVersion, createdAt, ...analysis }) => ({
         ...analysis,
         createdAt: createdAt.toISOString(),
@@ -39,24 +46,29 @@ export async function describeAnalysis(
     return getSingleRow(await describeAnalyses(database, [row], locale));
 }
 
-/** Returns the analysis to its owner or to a verified doctor it is shared with, and otherwise throws `not_found`. */
-export async function getReadableAnalysis(
-    database: Database,
-    viewerId: string,
-    analysisId: string,
-): Promise<FaceAnalysisRow> {
+const getReadableAnalysisQuery = prepareQuery((database) => {
+    const analysisId = sql.placeholder("analysisId");
+    const viewerId = sql.placeholder("viewerId");
     const shareWithViewer = database
         .select({ doctorId: doctors.id })
         .from(faceAnalysisShares)
         .innerJoin(doctors, eq(doctors.id, faceAnalysisShares.doctorId))
         .where(and(eq(faceAnalysisShares.analysisId, analysisId), eq(doctors.userId, viewerId), isDoctorVisible));
     const isReadable = or(eq(faceAnalyses.userId, viewerId), exists(shareWithViewer));
-    return requireRow(
-        await database
-            .select()
-            .from(faceAnalyses)
-            .where(and(eq(faceAnalyses.id, analysisId), isReadable)),
-    );
+    return database
+        .select()
+        .from(faceAnalyses)
+        .where(and(eq(faceAnalyses.id, analysisId), isReadable))
+        .prepare("get_readable_analysis");
+});
+
+/** Returns the analysis to its owner or to a verified doctor it is shared with, and otherwise throws `not_found`. */
+export async function getReadableAnalysis(
+    database: Database,
+    viewerId: string,
+    analysisId: string,
+): Promise<FaceAnalysisRow> {
+    return requireRow(await getReadableAnalysisQuery(database).execute({ analysisId, viewerId }));
 }
 
 const getSavedAnalysesQuery = preparePageQuery("list_saved_analyses", (database) => {

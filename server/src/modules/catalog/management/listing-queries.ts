@@ -2,6 +2,7 @@ import { and, desc, eq, getTableColumns, isNull, sql } from "drizzle-orm";
 import { MAX as MAX_UUID } from "uuid";
 import type { Database } from "@/database/client";
 import { preparePageQuery } from "@/database/prepare-page-query";
+import { prepareQuery } from "@/database/prepare-query";
 import { requireRow } from "@/database/rows";
 import { decodeIdCursor, mapPage, toPage, type Page } from "@/http/pagination";
 import { selectText, type Locale } from "@/locales/locale";
@@ -62,15 +63,26 @@ export async function listOwnListings(
     );
 }
 
+const getOwnListingQuery = prepareQuery((database) =>
+    database
+        .select(ownListingColumns)
+        .from(listings)
+        .innerJoin(treatments, eq(treatments.id, listings.treatmentId))
+        .where(
+            and(
+                eq(listings.id, sql.placeholder("id")),
+                eq(listings.clinicId, sql.placeholder("clinicId")),
+                isNull(listings.archivedAt),
+            ),
+        )
+        .prepare("get_own_listing"),
+);
+
 export async function getOwnListing(
     database: Database,
     { clinicId, id }: { clinicId: string; id: string },
     locale: Locale,
 ): Promise<OwnListing> {
-    const rows = await database
-        .select(ownListingColumns)
-        .from(listings)
-        .innerJoin(treatments, eq(treatments.id, listings.treatmentId))
-        .where(and(eq(listings.id, id), eq(listings.clinicId, clinicId), isNull(listings.archivedAt)));
+    const rows = await getOwnListingQuery(database).execute({ id, clinicId });
     return toOwnListing(requireRow(rows), locale);
 }

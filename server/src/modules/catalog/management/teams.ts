@@ -1,9 +1,11 @@
 import { z } from "@hono/zod-openapi";
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
+import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
 import type { Database } from "@/database/client";
+import { prepareVariants } from "@/database/prepare-variants";
 import { idSchema, instantSchema } from "@/http/schemas";
 import { selectText, type Locale } from "@/locales/locale";
-import { clinicDoctors, clinics, doctors, type ClinicRow, type DoctorRow } from "../tables";
+import { clinicDoctors, clinics, doctors } from "../tables";
 import { isClinicVisible, isDoctorVisible } from "../visibility";
 import { clinicInvitations } from "./tables";
 
@@ -23,7 +25,7 @@ type TeamParty = z.infer<typeof teamPartySchema>;
 
 export type Team = z.infer<typeof teamSchema>;
 
-function toDoctorParty(doctor: DoctorRow, locale: Locale): TeamParty {
+function toDoctorParty(doctor: PartyRow["doctor"], locale: Locale): TeamParty {
     return {
         id: doctor.id,
         name: selectText(locale, doctor.name, doctor.nameEn),
@@ -32,7 +34,7 @@ function toDoctorParty(doctor: DoctorRow, locale: Locale): TeamParty {
     };
 }
 
-function toClinicParty(clinic: ClinicRow, locale: Locale): TeamParty {
+function toClinicParty(clinic: PartyRow["clinic"], locale: Locale): TeamParty {
     return {
         id: clinic.id,
         name: selectText(locale, clinic.name, clinic.nameEn),
@@ -41,25 +43,60 @@ function toClinicParty(clinic: ClinicRow, locale: Locale): TeamParty {
     };
 }
 
-async function loadTeam(
-    database: Database,
-    conditions: { membership: SQL; invitation: SQL },
-    toParty: (row: { clinic: ClinicRow; doctor: DoctorRow }) => TeamParty,
-): Promise<Team> {
-    const memberships = await database
-        .select({ clinic: clinics, doctor: doctors })
+/** The column that identifies the provider whose team is read. */
+type OwnerColumn = "clinicId" | "doctorId";
+
+const partyColumns = {
+    doctor: {
+        id: doctors.id,
+        name: doctors.name,
+        nameEn: doctors.nameEn,
+        title: doctors.title,
+        titleEn: doctors.titleEn,
+        photoKey: doctors.photoKey,
+    },
+    clinic: {
+        id: clinics.id,
+        name: clinics.name,
+        nameEn: clinics.nameEn,
+        address: clinics.address,
+        addressEn: clinics.addressEn,
+        photoKeys: clinics.photoKeys,
+    },
+};
+
+type PartyRow = SelectResultFields<typeof partyColumns>;
+
+const getMembershipsQuery = prepareVariants("list_memberships", (database, ownerColumn: OwnerColumn, statementName) =>
+    database
+        .select(partyColumns)
         .from(clinicDoctors)
         .innerJoin(clinics, eq(clinics.id, clinicDoctors.clinicId))
         .innerJoin(doctors, eq(doctors.id, clinicDoctors.doctorId))
-        .where(and(conditions.membership, isClinicVisible, isDoctorVisible))
-        .orderBy(clinics.id, doctors.id);
-    const invitations = await database
-        .select({ id: clinicInvitations.id, createdAt: clinicInvitations.createdAt, clinic: clinics, doctor: doctors })
+        .where(and(eq(clinicDoctors[ownerColumn], sql.placeholder("ownerId")), isClinicVisible, isDoctorVisible))
+        .orderBy(clinics.id, doctors.id)
+        .prepare(statementName),
+);
+
+const getInvitationsQuery = prepareVariants("list_invitations", (database, ownerColumn: OwnerColumn, statementName) =>
+    database
+        .select({ id: clinicInvitations.id, createdAt: clinicInvitations.createdAt, ...partyColumns })
         .from(clinicInvitations)
         .innerJoin(clinics, eq(clinics.id, clinicInvitations.clinicId))
         .innerJoin(doctors, eq(doctors.id, clinicInvitations.doctorId))
-        .where(and(conditions.invitation, isClinicVisible, isDoctorVisible))
-        .orderBy(clinicInvitations.id);
+        .where(and(eq(clinicInvitations[ownerColumn], sql.placeholder("ownerId")), isClinicVisible, isDoctorVisible))
+        .orderBy(clinicInvitations.id)
+        .prepare(statementName),
+);
+
+async function loadTeam(
+    database: Database,
+    ownerColumn: OwnerColumn,
+    ownerId: string,
+    toParty: (row: PartyRow) => TeamParty,
+): Promise<Team> {
+    const memberships = await getMembershipsQuery(database, ownerColumn).execute({ ownerId });
+    const invitations = await getInvitationsQuery(database, ownerColumn).execute({ ownerId });
     return {
         members: memberships.map(toParty),
         invitations: invitations.map((row) => ({
@@ -71,17 +108,9 @@ async function loadTeam(
 }
 
 export function getClinicTeam(database: Database, clinicId: string, locale: Locale): Promise<Team> {
-    const conditions = {
-        membership: eq(clinicDoctors.clinicId, clinicId),
-        invitation: eq(clinicInvitations.clinicId, clinicId),
-    };
-    return loadTeam(database, conditions, ({ doctor }) => toDoctorParty(doctor, locale));
+    return loadTeam(database, "clinicId", clinicId, ({ doctor }) => toDoctorParty(doctor, locale));
 }
 
 export function getDoctorClinics(database: Database, doctorId: string, locale: Locale): Promise<Team> {
-    const conditions = {
-        membership: eq(clinicDoctors.doctorId, doctorId),
-        invitation: eq(clinicInvitations.doctorId, doctorId),
-    };
-    return loadTeam(database, conditions, ({ clinic }) => toClinicParty(clinic, locale));
+    return loadTeam(database, "doctorId", doctorId, ({ clinic }) => toClinicParty(clinic, locale));
 }
