@@ -37,7 +37,6 @@ export function PaymentActions({ order }: { order: Order }): ReactNode {
                 onPress={confirmCancellation}
             />
             <Button
-                icon="lock-closed"
                 label={t("payment.pay", { amount: formatYuan(order.onlineAmount) })}
                 disabled={!isOnline || cancelOrder.isPending}
                 isLoading={payOrder.isPending}
