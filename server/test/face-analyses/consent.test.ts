@@ -18,6 +18,15 @@ describe("face consent", () => {
         expect(response.body.code).toBe("face_consent_required");
     });
 
+    it("deletes a photo that was sent with an outdated consent version", async () => {
+        const { user, client } = await createUser();
+        const photoKey = await createPhoto(user.id);
+
+        await client.post("/face-analyses", { photoKey, consentVersion: 0 });
+
+        expect((await client.get(`/media/${photoKey}`)).status).toBe(404);
+    });
+
     it("records the version and the time of the first acceptance", async () => {
         const account = await createUser();
         await createFaceAnalysis({ account });

@@ -8,10 +8,10 @@ import type { ApiClient } from "../support/api-client";
 import { database } from "../support/test-server";
 
 async function createSharedAnalysis({ saved = true } = {}) {
-    const { analysis, user } = await createFaceAnalysis({ saved });
+    const { analysis, user, client } = await createFaceAnalysis({ saved });
     const { doctor, doctorClient } = await createDoctor();
     await shareFaceAnalysis(database, { analysisId: analysis.id, doctorId: doctor.id, ownerId: user.id });
-    return { analysis, doctor, doctorClient };
+    return { analysis, doctor, doctorClient, ownerClient: client };
 }
 
 async function getReadStatuses(client: ApiClient, analysis: { id: string; photoKey: string }) {
@@ -24,6 +24,14 @@ describe("sharing an analysis", () => {
         const { analysis, doctorClient } = await createSharedAnalysis();
 
         expect(await getReadStatuses(doctorClient, analysis)).toEqual([200, 200]);
+    });
+
+    it("grants nothing while the owner has blocked the doctor", async () => {
+        const { analysis, doctor, doctorClient, ownerClient } = await createSharedAnalysis();
+
+        await ownerClient.put(`/me/blocks/${doctor.userId}`);
+
+        expect(await getReadStatuses(doctorClient, analysis)).toEqual([404, 404]);
     });
 
     it("grants nothing to another doctor", async () => {

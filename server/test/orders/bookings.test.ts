@@ -210,3 +210,12 @@ describe("sendBookingReminders", () => {
         },
     );
 });
+
+it("refuses a 21st booking request for one order within an hour", async () => {
+    const { order, buyerClient } = await createPaidOrder();
+    const bookInHours = (hourCount: number) =>
+        buyerClient.put(`/orders/${order.id}/booking`, { bookingAt: getTimeInHours(hourCount) });
+    for (let requestIndex = 0; requestIndex < 20; requestIndex++) await bookInHours(48 + requestIndex);
+
+    expect((await bookInHours(100)).body.code).toBe("rate_limited");
+});

@@ -21,7 +21,7 @@ analysisRoutes.openapi(
     }),
     async (context) => {
         const { dependencies, locale } = context.var;
-        const row = await createAnalysis(dependencies, getViewer(context).id, context.req.valid("json").photoKey);
+        const row = await createAnalysis(dependencies, getViewer(context).id, context.req.valid("json"));
         return context.json(await describeAnalysis(dependencies.database, row, locale), 200);
     },
 );

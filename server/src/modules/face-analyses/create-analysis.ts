@@ -47,7 +47,7 @@ async function analyzeUpload(dependencies: Dependencies, userId: string, photoKe
 export async function createAnalysis(
     dependencies: Dependencies,
     userId: string,
-    photoKey: string,
+    { photoKey, consentVersion }: { photoKey: string; consentVersion?: number },
 ): Promise<FaceAnalysisRow> {
     const [existingAnalysis] = await dependencies.database
         .select()
@@ -55,6 +55,7 @@ export async function createAnalysis(
         .where(and(eq(faceAnalyses.photoKey, photoKey), eq(faceAnalyses.userId, userId)));
     if (existingAnalysis) return existingAnalysis;
     try {
+        if (consentVersion !== CONSENT_VERSION) throw new ApiError("face_consent_required");
         return await analyzeUpload(dependencies, userId, photoKey);
     } catch (error) {
         await deleteUpload(dependencies, userId, photoKey);

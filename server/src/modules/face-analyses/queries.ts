@@ -1,4 +1,4 @@
-import { and, eq, exists, or, sql } from "drizzle-orm";
+import { and, eq, exists, not, or, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { preparePageQuery } from "@/database/prepare-page-query";
 import { prepareQuery } from "@/database/prepare-query";
@@ -6,6 +6,7 @@ import { getSingleRow, requireRow } from "@/database/rows";
 import { toPage, type Page, type PageQuery } from "@/http/pagination";
 import { createPreparedKeyset, getKeysetParameters } from "@/http/time-keyset";
 import { selectText, type Locale } from "@/locales/locale";
+import { hasBlocked } from "@/modules/accounts/blocks";
 import { doctors, treatments } from "@/modules/catalog/tables";
 import { isDoctorVisible } from "@/modules/catalog/visibility";
 import type { FaceAnalysis } from "./schemas";
@@ -53,7 +54,14 @@ const getReadableAnalysisQuery = prepareQuery((database) => {
         .select({ doctorId: doctors.id })
         .from(faceAnalysisShares)
         .innerJoin(doctors, eq(doctors.id, faceAnalysisShares.doctorId))
-        .where(and(eq(faceAnalysisShares.analysisId, analysisId), eq(doctors.userId, viewerId), isDoctorVisible));
+        .where(
+            and(
+                eq(faceAnalysisShares.analysisId, analysisId),
+                eq(doctors.userId, viewerId),
+                isDoctorVisible,
+                not(hasBlocked(faceAnalyses.userId, doctors.userId)),
+            ),
+        );
     const isReadable = or(eq(faceAnalyses.userId, viewerId), exists(shareWithViewer));
     return database
         .select()
@@ -62,7 +70,7 @@ const getReadableAnalysisQuery = prepareQuery((database) => {
         .prepare("get_readable_analysis");
 });
 
-/** Returns the analysis to its owner or to a verified doctor it is shared with, and otherwise throws `not_found`. */
+/** Returns the analysis to its owner or to a verified, unblocked doctor it is shared with, or throws `not_found`. */
 export async function getReadableAnalysis(
     database: Database,
     viewerId: string,

@@ -8,7 +8,10 @@ export const CONSENT_VERSION = 1;
 
 export const faceAnalysisInputSchema = z.object({
     photoKey: idSchema,
-    consentVersion: z.literal(CONSENT_VERSION, "face_consent_required"),
+    consentVersion: z
+        .int()
+        .optional()
+        .openapi({ description: `Any value other than ${CONSENT_VERSION} is refused, and the photo is deleted` }),
 });
 
 export const faceAnalysisSchema = z

@@ -1,8 +1,9 @@
-import { and, eq, isNotNull, ne, sql } from "drizzle-orm";
+import { and, eq, not, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { prepareQuery } from "@/database/prepare-query";
 import { ApiError } from "@/http/api-error";
 import type { Viewer } from "@/http/router";
+import { hasBlocked } from "@/modules/accounts/blocks";
 import { doctors } from "@/modules/catalog/tables";
 import { photos, type PhotoOwnerType, type PhotoRow } from "./tables";
 
@@ -16,9 +17,11 @@ const getPhotoQuery = prepareQuery((database) =>
         .prepare("get_photo"),
 );
 
-async function isRevokedDoctor(database: Database, userId: string): Promise<boolean> {
-    const isRevoked = and(ne(doctors.verification, "verified"), isNotNull(doctors.verifiedAt));
-    return (await database.$count(doctors, and(eq(doctors.userId, userId), isRevoked))) > 0;
+/** A shared face photo is readable only while its reader is a verified doctor whom the uploader has not blocked. */
+async function isShareInEffect(database: Database, photo: PhotoRow, readerId: string): Promise<boolean> {
+    const isBlocked = hasBlocked(sql`${photo.uploaderId}`, doctors.userId);
+    const isPermittedReader = and(eq(doctors.userId, readerId), eq(doctors.verification, "verified"), not(isBlocked));
+    return (await database.$count(doctors, isPermittedReader)) > 0;
 }
 
 async function canReadPhoto(database: Database, photo: PhotoRow, viewer: Viewer | undefined): Promise<boolean> {
@@ -26,7 +29,7 @@ async function canReadPhoto(database: Database, photo: PhotoRow, viewer: Viewer 
     if (!viewer) return false;
     if (photo.uploaderId === viewer.id || (photo.isReviewerReadable && viewer.role === "reviewer")) return true;
     if (!photo.readerIds.includes(viewer.id)) return false;
-    return !(photo.ownerType === "face_analysis" && (await isRevokedDoctor(database, viewer.id)));
+    return photo.ownerType !== "face_analysis" || isShareInEffect(database, photo, viewer.id);
 }
 
 /** Returns the photo's row, or throws `not_found` if it does not exist or `viewer` may not read it. */

@@ -1,4 +1,5 @@
 import { createRoute } from "@hono/zod-openapi";
+import { consumeRateLimit, type RateLimitPolicy } from "@/http/rate-limit";
 import { createRouter, describeJsonBody, describeJsonResponse } from "@/http/router";
 import { idParameters } from "@/http/schemas";
 import { declareAccess } from "@/modules/accounts/access";
@@ -8,6 +9,9 @@ import { orderSchema } from "../schemas";
 import { bookOrder } from "./book-order";
 import { bookingInputSchema, bookingSlotsSchema } from "./schemas";
 import { listBookingDays } from "./slots";
+
+/** Each booking sends the clinic an SMS. */
+const BOOKING_RATE_LIMIT: RateLimitPolicy = { name: "booking", maxCount: 20, windowSeconds: 3600 };
 
 export const bookingRoutes = createRouter();
 
@@ -38,6 +42,7 @@ bookingRoutes.openapi(
     async (context) => {
         const { dependencies, locale } = context.var;
         const ownOrder = getOwnOrder(context);
+        await consumeRateLimit(dependencies.database, BOOKING_RATE_LIMIT, `${ownOrder.userId}:${ownOrder.orderId}`);
         await bookOrder(dependencies, ownOrder, context.req.valid("json").bookingAt);
         return context.json(await getOrder(dependencies, ownOrder, locale), 200);
     },
