@@ -45,13 +45,13 @@ export function WeekPicker({ date, currentDate, onChange }: WeekPickerProps): Re
     }
 
     return (
-        <View className="rounded-card bg-surface pb-2">
+        <View className="rounded-card bg-surface pb-2 max-[359px]:-mx-2.5">
             <PeriodStepper
                 title={formatDate(parseBeijingTime(date), "monthYear")}
                 unit="week"
                 onStep={(direction) => onChange(addDays(date, direction * 7))}
             />
-            <View role="tablist" className="flex-row px-2">
+            <View role="tablist" className="flex-row px-2 max-[359px]:px-0">
                 {listWeekDates(date).map(renderDay)}
             </View>
         </View>
