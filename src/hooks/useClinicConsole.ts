@@ -6,7 +6,6 @@ import {
     type UseQueryResult,
 } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 import {
     answerBooking,
     getClinicToday,
@@ -20,6 +19,7 @@ import {
 import type { Schemas } from "@/types/api";
 import type { BookingAnswer, ProviderOrder } from "@/types/providers";
 import { MINUTE_MS } from "@/utils/time";
+import { toast } from "@/utils/toast";
 import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
 import { useServices } from "./useServices";
 

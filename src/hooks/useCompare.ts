@@ -1,6 +1,5 @@
 import { NotificationFeedbackType, notificationAsync, selectionAsync } from "expo-haptics";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 import {
     addCompareItem,
     clearCompareItems,
@@ -11,6 +10,7 @@ import {
 } from "@/stores/compare";
 import { GUTTER, TAB_BAR_HEIGHT } from "@/theme/tokens";
 import type { Schemas } from "@/types/api";
+import { toast } from "@/utils/toast";
 import { useConfirm } from "./useConfirm";
 
 export type CompareTarget = { listing: Schemas["Listing"] } | { clinic: Schemas["ClinicOverview"] };

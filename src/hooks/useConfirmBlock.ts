@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
+import { toast } from "@/utils/toast";
 import { useSetBlocked } from "./useBlocks";
 import { useConfirm } from "./useConfirm";
 

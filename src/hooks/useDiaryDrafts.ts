@@ -8,11 +8,11 @@ import {
 } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 import { submitDraft, type SubmissionContext } from "@/services/draftSubmission";
 import { createDraftStorage, type DraftStorage } from "@/storage/diaryDrafts";
 import type { Diary } from "@/types/diary";
 import type { StoredDraft } from "@/types/diaryDraft";
+import { toast } from "@/utils/toast";
 import { useUser } from "./useAccount";
 import { useConfirm } from "./useConfirm";
 import { diaryKeys } from "./useDiaries";

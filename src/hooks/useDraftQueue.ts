@@ -1,7 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useRef } from "react";
-import { toast } from "sonner-native";
 import { ApiError, isClientError } from "@/utils/apiError";
+import { toast } from "@/utils/toast";
 import { useEligibleOrders } from "./useDiaries";
 import { draftKeys, useDrafts, useDraftStorage, useSubmitDraft } from "./useDiaryDrafts";
 import { useIsOnline } from "./useIsOnline";

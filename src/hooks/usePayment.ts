@@ -3,12 +3,12 @@ import { randomUUID } from "expo-crypto";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useRef } from "react";
 import { Linking } from "react-native";
-import { toast } from "sonner-native";
 import { i18n } from "@/locales/i18n";
 import type { Api } from "@/services/api";
 import { payOrder, placeOrder } from "@/services/orders";
 import type { Order, OrderInput } from "@/types/orders";
 import { ApiError } from "@/utils/apiError";
+import { toast } from "@/utils/toast";
 import { useOrderMutation } from "./useOrders";
 import { useServices } from "./useServices";
 

@@ -2,8 +2,8 @@ import { Camera } from "expo-camera";
 import { getPendingResultAsync, launchImageLibraryAsync, type ImagePickerAsset } from "expo-image-picker";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 import { preparePhoto, type LocalPhoto, type PickedPhoto } from "@/utils/localPhoto";
+import { toast } from "@/utils/toast";
 import { useDiscardCacheFile } from "./useDiscardCacheFile";
 
 const DEFAULT_FILE_NAME = "photo.jpg";

@@ -1,7 +1,6 @@
 import type { QueryClient } from "@tanstack/react-query";
 import type { ComponentType } from "react";
 import { io, type Socket } from "socket.io-client";
-import { toast } from "sonner-native";
 import type { Adapters } from "@/adapters/types";
 import { getLanguage, getSystemLanguage, i18n } from "@/locales/i18n";
 import { openLocalDatabase, type LocalDatabase } from "@/storage/database";
@@ -10,6 +9,7 @@ import { useCityStore } from "@/stores/city";
 import { useSessionStore } from "@/stores/session";
 import { useSettingsStore } from "@/stores/settings";
 import type { Schemas } from "@/types/api";
+import { toast } from "@/utils/toast";
 import { createApi, type Api } from "./api";
 import { recheckConnectivity } from "./connectivity";
 import { createHttpClient } from "./httpClient";

@@ -1,7 +1,7 @@
 import { MutationCache, QueryClient } from "@tanstack/react-query";
-import { toast } from "sonner-native";
 import { i18n } from "@/locales/i18n";
 import { ApiError, isClientError } from "@/utils/apiError";
+import { toast } from "@/utils/toast";
 
 declare module "@tanstack/react-query" {
     interface Register {

@@ -12,9 +12,9 @@ import { BEIJING, database, SHANGHAI } from "../support/test-server";
 /** Creates one ¥6,800 listing, and for each answer a redeemed order with that answer. */
 async function submitAnswers(answers: Partial<FeedbackInput>[]) {
     const listingFixture = await createListing();
-    for (const answer of answers) {
+    for (const feedback of answers) {
         const { order, buyerClient } = await createRedeemedOrder({ listingFixture });
-        await buyerClient.post(`/orders/${order.id}/feedback`, { rating: 5, ...answer });
+        await buyerClient.post(`/orders/${order.id}/feedback`, { rating: 5, ...feedback });
     }
     return listingFixture;
 }
@@ -34,11 +34,11 @@ async function getPaidPrices(treatmentId: string, cityCode = SHANGHAI) {
 describe("POST /orders/:id/feedback", () => {
     it("returns the order with the answer", async () => {
         const { order, buyerClient } = await createRedeemedOrder();
-        const answer = { rating: 4, finalPrice: 700_000, doctorMatched: true };
+        const feedback = { rating: 4, finalPrice: 700_000, doctorMatched: true };
 
-        const response = await buyerClient.post(`/orders/${order.id}/feedback`, answer);
+        const response = await buyerClient.post(`/orders/${order.id}/feedback`, feedback);
 
-        expect(response.body.feedback).toEqual(answer);
+        expect(response.body.feedback).toEqual(feedback);
     });
 
     it("replaces the earlier answer in the clinic's rating", async () => {

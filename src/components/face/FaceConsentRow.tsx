@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 import { Button } from "@/components/button/Button";
 import { ListRow } from "@/components/layout/ListRow";
 import { useConfirm } from "@/hooks/useConfirm";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useFaceConsent, useWithdrawFaceConsent } from "@/hooks/useFaceAnalyses";
+import { toast } from "@/utils/toast";
 
 /** Shows whether the user has consented to face analysis, and lets them withdraw. */
 export function FaceConsentRow(): ReactNode {

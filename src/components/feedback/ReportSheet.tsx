@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { toast } from "sonner-native";
 import { z } from "zod";
 import { Button } from "@/components/button/Button";
 import { FormTextField } from "@/components/input/FormTextField";
@@ -16,6 +15,7 @@ import { useLastDefined } from "@/hooks/useLastDefined";
 import { useCreateReport } from "@/hooks/useReports";
 import type { Schemas } from "@/types/api";
 import { createTextSchema } from "@/utils/formSchemas";
+import { toast } from "@/utils/toast";
 
 const REPORT_REASONS = ["advertising", "misleading", "privacy", "harassment", "explicit", "other"] as const;
 

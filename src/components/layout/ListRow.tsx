@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Switch, View } from "react-native";
+import { Pressable, Switch, View } from "react-native";
 import { Touchable } from "@/components/button/Touchable";
 import { Icon, type IconName } from "@/components/icon/Icon";
 import { IconTile } from "@/components/icon/IconTile";
@@ -103,7 +103,15 @@ export function SwitchRow({
     const colors = useColors();
     return (
         <View className={ROW_CLASS_NAME}>
-            <RowContent {...content} />
+            {/* The label also toggles the switch. Screen readers use the switch itself. */}
+            <Pressable
+                accessible={false}
+                tabIndex={-1}
+                onPress={() => onChange(!isOn)}
+                className="-my-2 min-h-12 flex-1 flex-row items-center gap-3 py-2"
+            >
+                <RowContent {...content} />
+            </Pressable>
             <Switch
                 accessibilityLabel={content.label}
                 value={isOn}

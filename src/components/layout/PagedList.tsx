@@ -13,8 +13,11 @@ import { GUTTER } from "@/theme/tokens";
 import { isClientError } from "@/utils/apiError";
 import { Separator } from "./Separator";
 
+/** A paged query whose `data` may be derived from the loaded items, such as sections. */
+type ListQuery<Item> = Omit<PagedQuery<unknown>, "data"> & { data: Item[] | undefined };
+
 interface PagedListProps<Item> extends Pick<FlashListProps<Item>, "masonry" | "numColumns" | "getItemType"> {
-    query: PagedQuery<Item>;
+    query: ListQuery<Item>;
     /** While this function keeps its identity, only a row whose item changed renders again. */
     renderItem(item: Item, index: number): ReactElement;
     /** Defaults to the item's `id`. */
@@ -53,7 +56,7 @@ function Row<Item>({ item, index, isLast, layout, renderItem }: RowProps<Item>):
 // The assertion keeps the type parameter, which `memo` drops.
 const MemoizedRow = memo(Row) as typeof Row;
 
-function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }): ReactNode {
+function NextPageStatus<Item>({ query }: { query: ListQuery<Item> }): ReactNode {
     const { t } = useTranslation();
     if (query.isFetchingNextPage) return <ActivityIndicator accessibilityLabel={t("loading")} className="py-4" />;
     if (query.isFetchNextPageError)

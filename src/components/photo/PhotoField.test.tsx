@@ -1,5 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
-import { toast } from "sonner-native";
+import { toast } from "@/utils/toast";
 import { buildUser } from "../../../test/fixtures/accounts";
 import { buildOrder } from "../../../test/fixtures/orders";
 import { mockLibraryPick } from "../../../test/support/photoLibrary";

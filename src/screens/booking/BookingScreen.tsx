@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { toast } from "sonner-native";
 import { Button } from "@/components/button/Button";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { Notice } from "@/components/feedback/Notice";
@@ -17,6 +16,7 @@ import { useDateFormat } from "@/hooks/useDateFormat";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useBookingDays, useBookOrder, useOrder } from "@/hooks/useOrders";
 import type { ScreenProps } from "@/navigation/types";
+import { toast } from "@/utils/toast";
 import { AppointmentCard } from "./components/AppointmentCard";
 import { OtherTimeSheet } from "./components/OtherTimeSheet";
 import { SlotPicker } from "./components/SlotPicker";

@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { toast } from "sonner-native";
 import { Chip } from "@/components/button/Chip";
 import { ClinicRow } from "@/components/cards/ClinicRow";
 import { CompareBar } from "@/components/compare/CompareBar";
@@ -16,6 +15,7 @@ import { useCompareBarInset } from "@/hooks/useCompare";
 import { usePosition, useRequestPosition } from "@/hooks/usePosition";
 import type { ScreenProps } from "@/navigation/types";
 import type { ClinicSummary } from "@/types/catalog";
+import { toast } from "@/utils/toast";
 import { CityButton } from "./components/CityButton";
 
 type SortOrder = "rating" | "distance";

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/feedback/Notice";
 import { QueryFallback } from "@/components/feedback/QueryBoundary";
-import { DetailSkeleton } from "@/components/feedback/Skeleton";
 import { Screen } from "@/components/layout/Screen";
 import { useListing } from "@/hooks/useListings";
 import { useCheckout } from "@/hooks/usePayment";
@@ -10,6 +9,7 @@ import type { ScreenProps } from "@/navigation/types";
 import type { OrderInput } from "@/types/orders";
 import { getAvailableData } from "@/utils/apiError";
 import { CheckoutForm } from "./components/CheckoutForm";
+import { CheckoutSkeleton } from "./components/CheckoutSkeleton";
 
 export function CheckoutScreen({ route, navigation }: ScreenProps<"Checkout">): ReactNode {
     const { t } = useTranslation("orders");
@@ -32,7 +32,7 @@ export function CheckoutScreen({ route, navigation }: ScreenProps<"Checkout">): 
         return (
             <Screen title={t("checkout.title")}>
                 {errorNotice}
-                <QueryFallback query={listingQuery} skeleton={<DetailSkeleton />} />
+                <QueryFallback query={listingQuery} skeleton={<CheckoutSkeleton />} />
             </Screen>
         );
     }

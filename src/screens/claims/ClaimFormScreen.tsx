@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
 import { DetailSkeleton } from "@/components/feedback/Skeleton";
@@ -8,6 +7,7 @@ import { Screen } from "@/components/layout/Screen";
 import { useOrder } from "@/hooks/useOrders";
 import type { ScreenProps } from "@/navigation/types";
 import type { Schemas } from "@/types/api";
+import { toast } from "@/utils/toast";
 import { ClaimForm } from "./components/ClaimForm";
 
 export function ClaimFormScreen({ route, navigation }: ScreenProps<"ClaimForm">): ReactNode {

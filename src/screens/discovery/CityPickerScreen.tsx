@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { toast } from "sonner-native";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
 import { SearchField } from "@/components/input/SearchField";
@@ -13,6 +12,7 @@ import { GroupLabel } from "@/components/text/GroupLabel";
 import { selectCity, useCities, useCity, useCityName } from "@/hooks/useCity";
 import type { ScreenProps } from "@/navigation/types";
 import type { Schemas } from "@/types/api";
+import { toast } from "@/utils/toast";
 import { LocationCard } from "./components/LocationCard";
 
 type City = Schemas["City"];

@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { toast } from "sonner-native";
 import { IconButton } from "@/components/button/IconButton";
 import { ClinicRow } from "@/components/cards/ClinicRow";
 import { DoctorRow } from "@/components/cards/DoctorRow";
@@ -13,6 +12,7 @@ import { Screen } from "@/components/layout/Screen";
 import { useFavourites, useSetFavourite, type FavouriteTarget } from "@/hooks/useFavourites";
 import type { ScreenProps } from "@/navigation/types";
 import type { Schemas } from "@/types/api";
+import { toast } from "@/utils/toast";
 
 const FAVOURITE_TYPES = ["treatment", "clinic", "doctor"] as const;
 
@@ -28,7 +28,7 @@ export function FavouritesScreen({ navigation }: ScreenProps<"Favourites">): Rea
             setFavourite.mutate({ type, id, isFavourite: true });
         };
         const offerUndo = (): void =>
-            void toast(t("favourites.removed", { name }), {
+            void toast.info(t("favourites.removed", { name }), {
                 action: { label: t("favourites.undo"), onClick: undoRemoval },
             });
         setFavourite.mutate({ type, id, isFavourite: false }, { onSuccess: offerUndo });

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 import { IconButton } from "@/components/button/IconButton";
 import { Notice } from "@/components/feedback/Notice";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
@@ -14,6 +13,7 @@ import { useDeleteAnalysis, useFaceAnalysis } from "@/hooks/useFaceAnalyses";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import type { ScreenProps } from "@/navigation/types";
 import { getAvailableData } from "@/utils/apiError";
+import { toast } from "@/utils/toast";
 import { BeautyTypeCard } from "./components/BeautyTypeCard";
 import { ProportionsCard } from "./components/ProportionsCard";
 import { ReferenceNotice } from "./components/ReferenceNotice";

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { toast } from "sonner-native";
 import { z } from "zod";
 import { Button } from "@/components/button/Button";
 import { Notice } from "@/components/feedback/Notice";
@@ -20,6 +19,7 @@ import { usePhotoUploadStatus } from "@/hooks/usePhotoUpload";
 import type { Language } from "@/locales/i18n";
 import type { Schemas } from "@/types/api";
 import { createTextSchema } from "@/utils/formSchemas";
+import { toast } from "@/utils/toast";
 import { ArticleBody } from "./ArticleBody";
 
 const articleFormSchema = z.object({

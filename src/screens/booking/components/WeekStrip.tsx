@@ -82,7 +82,7 @@ export function WeekStrip({ days, selectedIndex, onSelect }: WeekStripProps): Re
                     onPress={() => onSelect(endIndex)}
                 />
             </View>
-            <View role="tablist" className="flex-row">
+            <View role="tablist" className="flex-row max-[359px]:-mx-2.5">
                 {days.slice(startIndex, endIndex).map((day, offset) => (
                     <DayButton
                         key={day.date}

@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { toast } from "sonner-native";
 import { IconButton } from "@/components/button/IconButton";
 import { AppText } from "@/components/text/AppText";
 import { useDistance } from "@/hooks/usePosition";
 import { useServices } from "@/hooks/useServices";
 import type { Clinic } from "@/types/catalog";
+import { toast } from "@/utils/toast";
 
 /** The map pin and the address. The address, distance and copy button need no map. */
 export function ClinicAddress({ clinic }: { clinic: Clinic }): ReactNode {

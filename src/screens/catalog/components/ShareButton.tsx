@@ -3,8 +3,8 @@ import { createURL } from "expo-linking";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Share } from "react-native";
-import { toast } from "sonner-native";
 import { IconButton } from "@/components/button/IconButton";
+import { toast } from "@/utils/toast";
 
 /** Shares the deep link to `path`. Where the share sheet cannot open, it copies the link. */
 export function ShareButton({ title, path }: { title: string; path: string }): ReactNode {

@@ -2,7 +2,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 import { z } from "zod";
 import { Button } from "@/components/button/Button";
 import { FormTextField } from "@/components/input/FormTextField";
@@ -10,6 +9,7 @@ import { Sheet, SheetTextInput } from "@/components/layout/Sheet";
 import { AppText } from "@/components/text/AppText";
 import { useInviteDoctor } from "@/hooks/useTeams";
 import { licenceNoSchema } from "@/utils/providerForms";
+import { toast } from "@/utils/toast";
 
 const invitationSchema = z.object({ licenceNo: licenceNoSchema });
 

@@ -2,13 +2,13 @@ import { createURL } from "expo-linking";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Share, View } from "react-native";
-import { toast } from "sonner-native";
 import { BackButton } from "@/components/button/BackButton";
 import { IconButton } from "@/components/button/IconButton";
 import { Icon } from "@/components/icon/Icon";
 import { Avatar } from "@/components/photo/Avatar";
 import { AppText } from "@/components/text/AppText";
 import type { Diary } from "@/types/diary";
+import { toast } from "@/utils/toast";
 
 export function DiaryHeader({ diary, onOpenMenu }: { diary: Diary; onOpenMenu(): void }): ReactNode {
     const { t } = useTranslation(["diaries", "common"]);

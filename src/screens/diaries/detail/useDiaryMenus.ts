@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 import type { ReportTarget } from "@/components/feedback/ReportSheet";
 import { useUser } from "@/hooks/useAccount";
 import { useDeleteComment } from "@/hooks/useComments";
@@ -11,6 +10,7 @@ import { useDeleteDiary, useDeleteEntry } from "@/hooks/useDiaries";
 import { useRequireAccount } from "@/hooks/useRequireAccount";
 import type { Schemas } from "@/types/api";
 import type { Diary, DiaryEntry } from "@/types/diary";
+import { toast } from "@/utils/toast";
 import type { OptionMenu } from "./OptionsSheet";
 
 type MenuOption = OptionMenu["options"][number];

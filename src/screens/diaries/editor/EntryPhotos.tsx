@@ -3,7 +3,6 @@ import { useState, type ReactNode } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { toast } from "sonner-native";
 import { FieldMessage } from "@/components/input/FieldMessage";
 import { PhotoCropper } from "@/components/photo/PhotoCropper";
 import { PhotoGrid } from "@/components/photo/PhotoGrid";
@@ -14,6 +13,7 @@ import { usePhotoPicker } from "@/hooks/usePhotoPicker";
 import { useServices } from "@/hooks/useServices";
 import type { DiaryDraft, DraftPhoto, DraftValues, PhotoUploadState } from "@/types/diaryDraft";
 import type { LocalPhoto, PhotoReference } from "@/utils/localPhoto";
+import { toast } from "@/utils/toast";
 import { MAX_PHOTO_COUNT } from "./draftSchema";
 
 export interface EntryPhotosProps {

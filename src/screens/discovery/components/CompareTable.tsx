@@ -2,7 +2,6 @@ import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { toast } from "sonner-native";
 import { Button } from "@/components/button/Button";
 import { Icon } from "@/components/icon/Icon";
 import { ListGroup } from "@/components/layout/ListGroup";
@@ -10,6 +9,7 @@ import { AppText } from "@/components/text/AppText";
 import type { CompareColumn } from "@/hooks/useComparedRecords";
 import { usePosition, useRequestPosition } from "@/hooks/usePosition";
 import { joinDetails } from "@/utils/text";
+import { toast } from "@/utils/toast";
 import { buildCompareRows, type CompareRow } from "../compareRows";
 
 /** Four columns leave little room for larger text. */

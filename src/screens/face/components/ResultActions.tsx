@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 import { Button } from "@/components/button/Button";
 import { ActionBar } from "@/components/layout/ActionBar";
 import { useConfirm } from "@/hooks/useConfirm";
 import { useSaveAnalysis } from "@/hooks/useFaceAnalyses";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import type { FaceAnalysis } from "@/types/face";
+import { toast } from "@/utils/toast";
 
 export function ResultActions({ analysis: { id, saved } }: { analysis: FaceAnalysis }): ReactNode {
     const { t } = useTranslation(["face", "common"]);

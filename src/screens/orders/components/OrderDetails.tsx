@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { setStringAsync } from "expo-clipboard";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 import { Icon } from "@/components/icon/Icon";
 import { ICON_ROW_INSET, ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
 import { Avatar } from "@/components/photo/Avatar";
 import { GroupLabel } from "@/components/text/GroupLabel";
 import type { Order } from "@/types/orders";
+import { toast } from "@/utils/toast";
 
 export function OrderDetails({ order }: { order: Order }): ReactNode {
     const { t } = useTranslation("orders");

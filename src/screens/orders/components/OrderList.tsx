@@ -7,7 +7,6 @@ import { ListGroup } from "@/components/layout/ListGroup";
 import { PagedList } from "@/components/layout/PagedList";
 import { GroupLabel } from "@/components/text/GroupLabel";
 import { useOrders } from "@/hooks/useOrders";
-import type { PagedQuery } from "@/hooks/usePagedQuery";
 import { useRefetchOnFocus } from "@/hooks/useRefetchOnFocus";
 import type { OrderGroup, OrderSummary } from "@/types/orders";
 import { OrderRow } from "./OrderRow";
@@ -33,7 +32,7 @@ export function OrderList({ segment }: { segment: Segment }): ReactNode {
     const navigation = useNavigation();
     const query = useOrders(segment === "all" ? {} : { group: segment });
     useRefetchOnFocus(query.refetch);
-    const sectionQuery = { ...query, data: query.data && groupOrders(query.data) } as unknown as PagedQuery<Section>;
+    const sectionQuery = { ...query, data: query.data && groupOrders(query.data) };
 
     function renderSection({ id, orders }: Section): ReactElement {
         return (

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 import { AftercareRemindersRow } from "@/components/evidence/AftercareRemindersRow";
 import { ICON_ROW_INSET, ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
 import { useUser } from "@/hooks/useAccount";
 import { useClearSearchHistory } from "@/hooks/useSearch";
 import { getLanguage } from "@/locales/i18n";
+import { toast } from "@/utils/toast";
 
 /** A console omits the settings that only concern patients. */
 export function SettingsRows({ isPatientView }: { isPatientView: boolean }): ReactNode {

@@ -2,7 +2,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { Fragment, type ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 import { ChipsField } from "@/components/input/ChipsField";
 import { FormTextField } from "@/components/input/FormTextField";
 import { FormScreen } from "@/components/layout/FormScreen";
@@ -12,6 +11,7 @@ import { usePhotoUploadStatus } from "@/hooks/usePhotoUpload";
 import { useSaveTreatment } from "@/hooks/useReviewCatalog";
 import type { Schemas } from "@/types/api";
 import { CATEGORIES } from "@/types/category";
+import { toast } from "@/utils/toast";
 import { ANAESTHESIA_TYPES, toTreatmentFormValues, treatmentFormSchema } from "../treatmentFormSchema";
 
 const TEXT_SECTIONS = [

@@ -1,7 +1,7 @@
 import type { UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 import type { Schemas } from "@/types/api";
+import { toast } from "@/utils/toast";
 
 export type DecisionMutation = UseMutationResult<unknown, Error, Schemas["Decision"]>;
 

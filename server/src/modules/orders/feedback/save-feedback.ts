@@ -34,12 +34,12 @@ export function saveFeedback(
         if (finalPrice !== null) assertPlausiblePrice(finalPrice, order.amount);
 
         const { clinicId, treatmentId, cityCode } = order;
-        const answer = { rating, finalPrice, doctorMatched, updatedAt: clock.now() };
+        const values = { rating, finalPrice, doctorMatched, updatedAt: clock.now() };
         await applyFeedbackToTotals(transaction, [orderId], -1);
         await transaction
             .insert(orderFeedback)
-            .values({ orderId, clinicId, treatmentId, cityCode, ...answer })
-            .onConflictDoUpdate({ target: orderFeedback.orderId, set: answer });
+            .values({ orderId, clinicId, treatmentId, cityCode, ...values })
+            .onConflictDoUpdate({ target: orderFeedback.orderId, set: values });
         await applyFeedbackToTotals(transaction, [orderId], 1);
     });
 }

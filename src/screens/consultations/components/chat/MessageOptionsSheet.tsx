@@ -1,13 +1,13 @@
 import { setStringAsync as copyText } from "expo-clipboard";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 import { ICON_ROW_INSET, ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
 import { Sheet } from "@/components/layout/Sheet";
 import { useUser } from "@/hooks/useAccount";
 import { useLastDefined } from "@/hooks/useLastDefined";
 import type { Message } from "@/types/consultations";
+import { toast } from "@/utils/toast";
 
 interface MessageOptionsSheetProps {
     /** The sheet is closed while undefined. */

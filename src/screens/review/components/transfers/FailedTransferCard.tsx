@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { toast } from "sonner-native";
 import { Button } from "@/components/button/Button";
 import { IconTile } from "@/components/icon/IconTile";
 import { Card } from "@/components/layout/Card";
@@ -9,6 +8,7 @@ import { useRetryTransfer } from "@/hooks/useReviewQueues";
 import type { Schemas } from "@/types/api";
 import { formatYuan } from "@/utils/money";
 import { joinDetails } from "@/utils/text";
+import { toast } from "@/utils/toast";
 import { CaseHeader, WaitingBadge } from "../CaseHeader";
 import { FactTable } from "../FactTable";
 import { ManualPaymentSheet } from "./ManualPaymentSheet";

@@ -2,7 +2,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 import { z } from "zod";
 import { Button } from "@/components/button/Button";
 import { Notice } from "@/components/feedback/Notice";
@@ -12,6 +11,7 @@ import { useRecordManualTransfer } from "@/hooks/useReviewQueues";
 import type { Schemas } from "@/types/api";
 import { createTextSchema } from "@/utils/formSchemas";
 import { formatYuan } from "@/utils/money";
+import { toast } from "@/utils/toast";
 
 const manualPaymentSchema = z.object({ reference: createTextSchema({ max: 100 }) });
 
