@@ -2,6 +2,7 @@ import { and, desc, eq, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Database } from "@/database/client";
 import { localizeColumn } from "@/database/localized-column";
+import { isInIdParameter } from "@/database/opaque-placeholder";
 import { preparePageQuery } from "@/database/prepare-page-query";
 import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
@@ -27,7 +28,7 @@ import { isClinicVisible } from "./visibility";
 const sortKeySchema = z.tuple([z.number().min(0).max(5), idSchema]);
 
 const filterConditions = {
-    ids: sql`${clinics.id} = any(${sql.placeholder("ids")})`,
+    ids: isInIdParameter(clinics.id, "ids"),
     cityCode: eq(clinics.cityCode, sql.placeholder("cityCode")),
     curated: eq(clinics.curated, sql.placeholder("curated")),
     treatmentId: sql`exists (select ${clinicListingClauses} and ${listings.treatmentId} = ${sql.placeholder("treatmentId")})`,

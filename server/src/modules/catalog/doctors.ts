@@ -3,6 +3,7 @@ import type { Database } from "@/database/client";
 import { buildExists } from "@/database/exists";
 import { buildJsonArray } from "@/database/json-array";
 import { localizeColumn } from "@/database/localized-column";
+import { isInIdParameter } from "@/database/opaque-placeholder";
 import { preparePageQuery } from "@/database/prepare-page-query";
 import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
@@ -25,7 +26,7 @@ import { clinicDoctors, clinics, doctors, listings } from "./tables";
 import { isClinicVisible, isDoctorVisible } from "./visibility";
 
 const filterConditions = {
-    ids: sql`${doctors.id} = any(${sql.placeholder("ids")})`,
+    ids: isInIdParameter(doctors.id, "ids"),
     specialty: sql`${sql.placeholder("specialty")} = any(${doctors.specialties})`,
     clinicId: sql`exists (select ${doctorClinicClauses} and ${clinics.id} = ${sql.placeholder("clinicId")})`,
     treatmentId: sql`exists (select ${doctorClinicClauses} and exists (select ${clinicListingClauses}

@@ -2,6 +2,7 @@ import { and, eq, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Database } from "@/database/client";
 import { localizeColumn } from "@/database/localized-column";
+import { isInIdParameter } from "@/database/opaque-placeholder";
 import { preparePageQuery } from "@/database/prepare-page-query";
 import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
@@ -25,10 +26,11 @@ const PRICE_HISTORY_WINDOW_MS = 90 * DAY_MS;
 const sortKeySchema = z.tuple([fenSchema, idSchema]);
 
 const filterConditions = {
-    ids: sql`${listings.id} = any(${sql.placeholder("ids")})`,
+    ids: isInIdParameter(listings.id, "ids"),
     cityCode: eq(listings.cityCode, sql.placeholder("cityCode")),
     clinicId: eq(listings.clinicId, sql.placeholder("clinicId")),
     treatmentId: eq(listings.treatmentId, sql.placeholder("treatmentId")),
+    // Not opaque: without the value, the planner scans all listings by price instead of using the GIN index.
     doctorId: sql`${listings.doctorIds} @> array[${sql.placeholder("doctorId")}::uuid]`,
     category: eq(treatments.category, sql.placeholder("category")),
     curated: eq(clinics.curated, sql.placeholder("curated")),

@@ -3,6 +3,7 @@ import { z } from "zod";
 import type { Database } from "@/database/client";
 import { buildExists } from "@/database/exists";
 import { localizeColumn } from "@/database/localized-column";
+import { isInIdParameter } from "@/database/opaque-placeholder";
 import { preparePageQuery } from "@/database/prepare-page-query";
 import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
@@ -26,7 +27,7 @@ const cityPlaceholder = sql.placeholder("cityCode");
 const orderCount = sql<number>`coalesce(${treatmentPopularity.orderCount}, 0)`;
 
 const filterConditions = {
-    ids: sql`${treatments.id} = any(${sql.placeholder("ids")})`,
+    ids: isInIdParameter(treatments.id, "ids"),
     category: eq(treatments.category, sql.placeholder("category")),
     clinicId: sql`exists (select ${buildOfferClauses(undefined)} and ${listings.clinicId} = ${sql.placeholder("clinicId")})`,
     cursorId: sql`(${orderCount} < ${sql.placeholder("cursorCount")}

@@ -1,5 +1,6 @@
-import { inArray, sql } from "drizzle-orm";
+import { inArray } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { isInIdParameter } from "@/database/opaque-placeholder";
 import { prepareQuery } from "@/database/prepare-query";
 import type { DiaryEntry } from "./schemas";
 import { diaryEntries, publishedDiaryEntries, type DiaryEntryRow, type PublishedDiaryEntryRow } from "./tables";
@@ -8,7 +9,7 @@ const getSubmittedEntriesQuery = prepareQuery((database) =>
     database
         .select()
         .from(diaryEntries)
-        .where(sql`${diaryEntries.diaryId} = any(${sql.placeholder("diaryIds")})`)
+        .where(isInIdParameter(diaryEntries.diaryId, "diaryIds"))
         .orderBy(diaryEntries.dayNumber, diaryEntries.createdAt, diaryEntries.id)
         .prepare("list_submitted_entries"),
 );

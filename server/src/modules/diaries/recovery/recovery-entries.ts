@@ -1,6 +1,7 @@
 import { and, desc, eq, gte, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Database } from "@/database/client";
+import { createOpaquePlaceholder } from "@/database/opaque-placeholder";
 import { prepareQuery } from "@/database/prepare-query";
 import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
@@ -19,8 +20,8 @@ const MAX_DIARY_COUNT = 500;
 
 const sortKeySchema = z.tuple([z.int32(), idSchema]);
 
-const treatmentId = sql.placeholder("treatmentId");
-const dayNumbers = sql`${sql.placeholder("dayNumbers")}::integer[]`;
+const treatmentId = createOpaquePlaceholder("treatmentId", "uuid");
+const dayNumbers = createOpaquePlaceholder("dayNumbers", "integer[]");
 
 /** Returns the days within a quarter of `dayNumber`, nearest first. Day 0, before the treatment, stands alone. */
 function listNearbyDays(dayNumber: number): number[] {
@@ -42,7 +43,7 @@ const getEntriesQuery = prepareVariants(
             hasCursor ? isAfterCursor : undefined,
             hasViewer ? isNotBlockedBy(sql.placeholder("viewerId"), authorId) : undefined,
         );
-        const rowLimit = sql.placeholder("rowLimit");
+        const rowLimit = createOpaquePlaceholder("rowLimit", "integer");
         // Reads at most one page of index entries per day, however many entries the day has.
         const pageIds = sql`array(
             select candidates.id
