@@ -30,7 +30,8 @@ export function createDatabase(databaseUrl: string, options: { logger: Logger; p
         keepAlive: true,
         keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
         // JIT compilation takes longer than any query of this server.
-        options: "-c jit=off",
+        // The default page cost describes a spinning disk, and makes the planner scan whole tables for a page.
+        options: "-c jit=off -c random_page_cost=1.1",
     });
     // Without listeners on both the pool and its clients, a dropped connection terminates the process.
     const logConnectionError = (error: Error): void => options.logger.warn({ error }, "Database connection failed");

@@ -1,10 +1,11 @@
+import { isDeepStrictEqual } from "node:util";
 import { z } from "@hono/zod-openapi";
 import { eq } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { getSingleRow, requireRow } from "@/database/rows";
 import { createTextSchema, idSchema } from "@/http/schemas";
 import { replacePhotos } from "@/modules/media/attachments";
-import { indexTreatments } from "../search-index";
+import { indexTreatments, listTreatmentKeywords } from "../search-index";
 import { ANAESTHESIA_TYPES, CATEGORIES, treatments, type TreatmentRow } from "../tables";
 import { PUBLIC_ACCESS, toPhotoKeys } from "./photos";
 
@@ -59,6 +60,9 @@ export async function updateTreatment(
     if (Object.keys(changes).length === 0) return previous;
     const treatment = getSingleRow(await transaction.update(treatments).set(changes).where(isTarget).returning());
     if (treatment.photoKey !== previous.photoKey) await replaceTreatmentPhoto(transaction, treatment, uploaderId);
-    await indexTreatments(transaction, [treatmentId]);
+    // Indexing also reads every listing of the treatment, so it runs only when a search term changed.
+    if (!isDeepStrictEqual(listTreatmentKeywords(treatment), listTreatmentKeywords(previous))) {
+        await indexTreatments(transaction, [treatmentId]);
+    }
     return treatment;
 }
