@@ -33,7 +33,6 @@ export async function sendSignInCode(dependencies: Dependencies, phone: string, 
     const { database, clock, smsSender, logger } = dependencies;
     const id = createUuidV7();
     const code = String(randomInt(1_000_000)).padStart(6, "0");
-    const codeHash = await hashCode(code, id);
 
     await runTransaction(database, async (transaction) => {
         await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${phone}))`);
@@ -47,6 +46,8 @@ export async function sendSignInCode(dependencies: Dependencies, phone: string, 
             recentCodes.map(({ createdAt }) => createdAt),
             now,
         );
+        // Hashing follows the limit check, so that a refused request costs no scrypt run.
+        const codeHash = await hashCode(code, id);
         await transaction.insert(signInCodes).values({ id, phone, codeHash, createdAt: now });
     });
 
