@@ -9,7 +9,7 @@ import {
     type BottomSheetHandleProps,
 } from "@gorhom/bottom-sheet";
 import { NavigationContext } from "@react-navigation/native";
-import { useContext, useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
+import { memo, useContext, useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, useWindowDimensions, View, type TextInputProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -51,6 +51,17 @@ function renderBackdrop(props: BottomSheetBackdropProps): ReactNode {
         <BottomSheetBackdrop {...props} {...DECORATIVE_PROPS} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.4} />
     );
 }
+
+/**
+ * Skips updates while the sheet is closing or closed. If the screen renders just as the library removes the modal's
+ * portal, the library adds the portal again and never removes it.
+ */
+const UpdateWhileOpen = memo(
+    function UpdateWhileOpen({ children }: { isOpen: boolean; children: ReactNode }): ReactNode {
+        return children;
+    },
+    (_previousProps, nextProps) => !nextProps.isOpen,
+);
 
 /** A bottom sheet that is as tall as its content, on the grouped background. Android back and navigation close it. */
 export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNode {
@@ -95,54 +106,56 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNo
     }, [isOpen, navigation]);
 
     return (
-        <BottomSheetModal
-            ref={modalRef}
-            {...DECORATIVE_PROPS}
-            onChange={(index) => {
-                if (index >= 0) setHasSlidIn(true);
-            }}
-            onDismiss={() => {
-                setHasSlidIn(false);
-                onClose();
-            }}
-            topInset={insets.top + 8}
-            activeOffsetY={DRAG_THRESHOLDS}
-            failOffsetX={DRAG_THRESHOLDS}
-            keyboardBlurBehavior="restore"
-            animationConfigs={animationConfigs}
-            backdropComponent={renderBackdrop}
-            backgroundComponent={renderBackground}
-            handleComponent={renderHandle}
-            style={{ marginHorizontal: sideMargin }}
-            backgroundStyle={{
-                backgroundColor: colors.grouped,
-                borderRadius: radii.sheet,
-                borderWidth: 1,
-                borderColor: colors.separator,
-            }}
-            handleIndicatorStyle={{ backgroundColor: colors.separator }}
-        >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                {/* The sheet renders in a portal, outside its screen's navigation context. */}
-                <NavigationContext value={navigation}>
-                    <View
-                        role="dialog"
-                        aria-modal
-                        aria-label={title}
-                        onAccessibilityEscape={onClose}
-                        className="gap-2.5 px-4"
-                        style={{ paddingBottom: insets.bottom + GUTTER }}
-                    >
-                        <View className="flex-row items-center gap-2">
-                            <AppText variant="title3" role="heading" className="flex-1">
-                                {title}
-                            </AppText>
-                            <IconButton icon="close" label={t("actions.close")} size={32} onPress={onClose} />
+        <UpdateWhileOpen isOpen={isOpen}>
+            <BottomSheetModal
+                ref={modalRef}
+                {...DECORATIVE_PROPS}
+                onChange={(index) => {
+                    if (index >= 0) setHasSlidIn(true);
+                }}
+                onDismiss={() => {
+                    setHasSlidIn(false);
+                    onClose();
+                }}
+                topInset={insets.top + 8}
+                activeOffsetY={DRAG_THRESHOLDS}
+                failOffsetX={DRAG_THRESHOLDS}
+                keyboardBlurBehavior="restore"
+                animationConfigs={animationConfigs}
+                backdropComponent={renderBackdrop}
+                backgroundComponent={renderBackground}
+                handleComponent={renderHandle}
+                style={{ marginHorizontal: sideMargin }}
+                backgroundStyle={{
+                    backgroundColor: colors.grouped,
+                    borderRadius: radii.sheet,
+                    borderWidth: 1,
+                    borderColor: colors.separator,
+                }}
+                handleIndicatorStyle={{ backgroundColor: colors.separator }}
+            >
+                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                    {/* The sheet renders in a portal, outside its screen's navigation context. */}
+                    <NavigationContext value={navigation}>
+                        <View
+                            role="dialog"
+                            aria-modal
+                            aria-label={title}
+                            onAccessibilityEscape={onClose}
+                            className="gap-2.5 px-4"
+                            style={{ paddingBottom: insets.bottom + GUTTER }}
+                        >
+                            <View className="flex-row items-center gap-2">
+                                <AppText variant="title3" role="heading" className="flex-1">
+                                    {title}
+                                </AppText>
+                                <IconButton icon="close" label={t("actions.close")} size={32} onPress={onClose} />
+                            </View>
+                            {children}
                         </View>
-                        {children}
-                    </View>
-                </NavigationContext>
-            </BottomSheetScrollView>
-        </BottomSheetModal>
+                    </NavigationContext>
+                </BottomSheetScrollView>
+            </BottomSheetModal>
+        </UpdateWhileOpen>
     );
 }
