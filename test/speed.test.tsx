@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, userEvent } from "@testing-library/react-native";
 import { Image } from "expo-image";
-import { buildUser } from "./fixtures/accounts";
-import { buildClinic, buildHome, buildListing, buildPage } from "./fixtures/catalog";
+import { buildPage, buildUser } from "./fixtures/accounts";
+import { buildClinic, buildHome, buildListing } from "./fixtures/catalog";
 import { buildConversation, buildMessage, PATIENT } from "./fixtures/consultations";
 import { buildDiary, buildDiarySummary } from "./fixtures/diaries";
 import { fakeSocket } from "./support/fakeSocket";

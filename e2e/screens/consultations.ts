@@ -47,8 +47,6 @@ export const consultationScreens: ScreenCase[] = [
         prepare: (page, text) =>
             page.getByRole("button", { name: text("Share a treatment guide", "发送项目科普") }).click(),
     },
-    { name: "design-channel", path: "/design" },
-    { name: "design-article", path: async ({ api }) => `/articles/${(await api.get("/articles")).items[0].id}` },
     { name: "design-request-form", isMain: true, login: "consumer", path: "/design/requests/new" },
     { name: "design-requests", login: "consumer", path: "/design/requests" },
     { name: "design-requests-empty", login: "new", path: "/design/requests" },
@@ -60,10 +58,4 @@ export const consultationScreens: ScreenCase[] = [
         prepare: (page, text) => page.getByRole("tab", { name: text("Design requests", "设计需求") }).click(),
     },
     { name: "doctor-schedule", login: "doctor", path: "/doctor/schedule" },
-    { name: "article-manager", login: "reviewer", path: "/review/articles" },
-    {
-        name: "article-editor",
-        login: "reviewer",
-        path: async ({ api }) => `/review/articles/edit?articleId=${(await api.get("/articles")).items[0].id}`,
-    },
 ];

@@ -1,4 +1,5 @@
 import { accountScreens } from "./account";
+import { articleScreens } from "./articles";
 import { catalogScreens } from "./catalog";
 import { claimScreens } from "./claims";
 import { clinicScreens } from "./clinic";
@@ -14,6 +15,7 @@ import { reviewScreens } from "./review";
 
 export const screenCases = [
     ...accountScreens,
+    ...articleScreens,
     ...catalogScreens,
     ...claimScreens,
     ...clinicScreens,

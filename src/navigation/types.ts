@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { common } from "@/locales/en/common";
 import type { AccountParams } from "./params/account";
+import type { ArticleParams } from "./params/articles";
 import type { CatalogParams } from "./params/catalog";
 import type { ClaimParams } from "./params/claims";
 import type { ClinicParams } from "./params/clinic";
@@ -19,6 +20,7 @@ export type TabName = keyof typeof common.tabs;
 export type TabParams = Record<TabName, undefined>;
 
 export type RootStackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AccountParams &
+    ArticleParams &
     CatalogParams &
     ClaimParams &
     ClinicParams &

@@ -1,3 +1,4 @@
+import { articles } from "./articles";
 import { auth } from "./auth";
 import { catalog } from "./catalog";
 import { claims } from "./claims";
@@ -16,6 +17,7 @@ import { providers } from "./providers";
 import { review } from "./review";
 
 export const en = {
+    articles,
     auth,
     catalog,
     claims,

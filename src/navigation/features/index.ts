@@ -2,6 +2,7 @@ import type { ComponentType } from "react";
 import type { Feature } from "../feature";
 import type { RootStackParams } from "../types";
 import { accountFeature } from "./account";
+import { articleFeature } from "./articles";
 import { catalogFeature } from "./catalog";
 import { claimFeature } from "./claims";
 import { clinicFeature } from "./clinic";
@@ -16,6 +17,7 @@ import { reviewFeature } from "./review";
 
 export const features: Feature[] = [
     accountFeature,
+    articleFeature,
     catalogFeature,
     claimFeature,
     clinicFeature,

@@ -15,10 +15,10 @@ import { ArticleRow } from "./components/ArticleRow";
 import { DesignInvitation } from "./components/DesignInvitation";
 
 export function AestheticDesignScreen({ navigation }: ScreenProps<"AestheticDesign">): ReactNode {
-    const { t } = useTranslation("consultations");
+    const { t } = useTranslation(["articles", "consultations"]);
     const requireAccount = useRequireAccount();
     return (
-        <Screen title={t("design.title")}>
+        <Screen title={t("channel.title")}>
             <PagedList
                 query={useArticles()}
                 header={
@@ -29,11 +29,11 @@ export function AestheticDesignScreen({ navigation }: ScreenProps<"AestheticDesi
                             <ListRow
                                 icon="sparkles"
                                 iconColor="violet"
-                                label={t("design.myRequests")}
+                                label={t("consultations:design.myRequests")}
                                 onPress={() => requireAccount(() => navigation.navigate("DesignRequests"))}
                             />
                         </ListGroup>
-                        <SectionHeader title={t("design.trends")} />
+                        <SectionHeader title={t("channel.trends")} />
                     </View>
                 }
                 renderItem={(article, index) => (
@@ -44,7 +44,11 @@ export function AestheticDesignScreen({ navigation }: ScreenProps<"AestheticDesi
                     />
                 )}
                 empty={
-                    <EmptyState artworkName="proportions" title={t("design.emptyTitle")} text={t("design.emptyText")} />
+                    <EmptyState
+                        artworkName="proportions"
+                        title={t("channel.emptyTitle")}
+                        text={t("channel.emptyText")}
+                    />
                 }
             />
         </Screen>

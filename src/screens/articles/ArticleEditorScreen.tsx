@@ -6,10 +6,10 @@ import type { ScreenProps } from "@/navigation/types";
 import { ArticleForm } from "./components/ArticleForm";
 
 function ExistingArticleEditor({ articleId }: { articleId: string }): ReactNode {
-    const { t } = useTranslation("consultations");
+    const { t } = useTranslation("articles");
     const query = useEditableArticle(articleId);
     return (
-        <FormLoader title={t("articles.edit")} query={query}>
+        <FormLoader title={t("editor.edit")} query={query}>
             {(article) => <ArticleForm article={article} />}
         </FormLoader>
     );

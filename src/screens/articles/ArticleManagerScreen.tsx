@@ -12,23 +12,23 @@ import { joinDetails } from "@/utils/text";
 import { ArticleRow } from "./components/ArticleRow";
 
 function PublicationBadge({ publishedAt }: { publishedAt: string | null }): ReactNode {
-    const { t } = useTranslation("consultations");
+    const { t } = useTranslation("articles");
     const { formatDate } = useDateFormat();
-    if (!publishedAt) return <Badge tone="neutral" icon="create" label={t("articles.draft")} />;
+    if (!publishedAt) return <Badge tone="neutral" icon="create" label={t("editor.draft")} />;
     return (
         <Badge
             tone="success"
             icon="checkmark-circle"
-            label={joinDetails(t("articles.published"), formatDate(publishedAt, "day"))}
+            label={joinDetails(t("editor.published"), formatDate(publishedAt, "day"))}
         />
     );
 }
 
 export function ArticleManagerScreen({ navigation }: ScreenProps<"ArticleManager">): ReactNode {
-    const { t } = useTranslation("consultations");
-    const newArticleAction = { label: t("articles.add"), onPress: () => navigation.navigate("ArticleEditor") };
+    const { t } = useTranslation("articles");
+    const newArticleAction = { label: t("editor.add"), onPress: () => navigation.navigate("ArticleEditor") };
     return (
-        <Screen title={t("articles.title")} headerRight={<IconButton icon="add" {...newArticleAction} />}>
+        <Screen title={t("editor.title")} headerRight={<IconButton icon="add" {...newArticleAction} />}>
             <PagedList
                 query={useEditableArticles()}
                 renderItem={(article) => (
@@ -41,8 +41,8 @@ export function ArticleManagerScreen({ navigation }: ScreenProps<"ArticleManager
                 empty={
                     <EmptyState
                         artworkName="proportions"
-                        title={t("articles.emptyTitle")}
-                        text={t("articles.emptyText")}
+                        title={t("editor.emptyTitle")}
+                        text={t("editor.emptyText")}
                         action={newArticleAction}
                     />
                 }

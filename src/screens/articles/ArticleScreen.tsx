@@ -15,11 +15,11 @@ import { ArticleBody } from "./components/ArticleBody";
 import { DesignInvitation } from "./components/DesignInvitation";
 
 export function ArticleScreen({ route }: ScreenProps<"Article">): ReactNode {
-    const { t } = useTranslation(["consultations", "common"]);
+    const { t } = useTranslation(["articles", "common"]);
     const { formatDate } = useDateFormat();
     const query = useArticle(route.params.articleId);
     return (
-        <Screen title={t("design.title")} background="plain">
+        <Screen title={t("channel.title")} background="plain">
             <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
                 {({ title, summary, body, photoKey, publishedAt }) => (
                     <ScrollContent onRefresh={query.refetch}>
@@ -35,14 +35,14 @@ export function ArticleScreen({ route }: ScreenProps<"Article">): ReactNode {
                         </AppText>
                         <AppText color="labelSecondary">{summary}</AppText>
                         <AppText variant="footnote" weight={500} color="labelSecondary">
-                            {joinDetails(t("design.articleByline"), publishedAt && formatDate(publishedAt, "date"))}
+                            {joinDetails(t("channel.articleByline"), publishedAt && formatDate(publishedAt, "date"))}
                         </AppText>
                         <ArticleBody markdown={body} />
                         <Notice
                             tone="warning"
                             isCompact
                             lead={t("common:risk.lead")}
-                            text={t("design.articleDisclaimer")}
+                            text={t("channel.articleDisclaimer")}
                             className="mb-3"
                         />
                         <DesignInvitation />

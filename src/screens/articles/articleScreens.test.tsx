@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { buildPage, buildUser } from "../../../test/fixtures/accounts";
-import { buildArticle } from "../../../test/fixtures/consultations";
+import { buildArticle } from "../../../test/fixtures/articles";
 import { mockApi, renderApp } from "../../../test/support/renderApp";
 
 const REVIEWER = buildUser({ role: "reviewer" });

@@ -2,8 +2,8 @@ import { screen, userEvent, waitFor, within } from "@testing-library/react-nativ
 import { setStringAsync } from "expo-clipboard";
 import { getPosition } from "@/services/position";
 import type { Clinic } from "@/types/catalog";
-import { buildUser } from "../../../test/fixtures/accounts";
-import { buildClinic, buildDoctor, buildPage } from "../../../test/fixtures/catalog";
+import { buildPage, buildUser } from "../../../test/fixtures/accounts";
+import { buildClinic, buildDoctor } from "../../../test/fixtures/catalog";
 import { mockApi, renderApp } from "../../../test/support/renderApp";
 import { createTestAdapters } from "../../../test/support/testAdapters";
 

@@ -1,8 +1,8 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { Share } from "react-native";
 import type { Listing, ListingDetail } from "@/types/catalog";
-import { buildUser } from "../../../test/fixtures/accounts";
-import { buildClinic, buildListing, buildPage, buildTreatment } from "../../../test/fixtures/catalog";
+import { buildPage, buildUser } from "../../../test/fixtures/accounts";
+import { buildClinic, buildListing, buildTreatment } from "../../../test/fixtures/catalog";
 import { mockApi, renderApp } from "../../../test/support/renderApp";
 
 const cheapOffer = buildListing({

@@ -1,5 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
-import { buildHome, buildPage, buildTreatment } from "../../../test/fixtures/catalog";
+import { buildPage } from "../../../test/fixtures/accounts";
+import { buildHome, buildTreatment } from "../../../test/fixtures/catalog";
 import { mockApi, renderApp } from "../../../test/support/renderApp";
 
 it("shows a popular treatment with its starting price", async () => {

@@ -54,7 +54,7 @@ const EMPTY_VALUES: ArticleValues = {
 };
 
 export function ArticleForm({ article }: { article?: Schemas["EditableArticle"] }): ReactNode {
-    const { t } = useTranslation("consultations");
+    const { t } = useTranslation("articles");
     const saveArticle = useSaveArticle(article?.id);
     const uploads = usePhotoUploadStatus();
     const [language, setLanguage] = useState<Language>("zh");
@@ -71,7 +71,7 @@ export function ArticleForm({ article }: { article?: Schemas["EditableArticle"] 
             { ...values, photoKey: photoKeys[0] ?? null },
             {
                 onSuccess() {
-                    toast.success(t("articles.saved"));
+                    toast.success(t("editor.saved"));
                     close();
                 },
             },
@@ -84,7 +84,7 @@ export function ArticleForm({ article }: { article?: Schemas["EditableArticle"] 
 
     return (
         <FormScreen
-            title={t(article ? "articles.edit" : "articles.add")}
+            title={t(article ? "editor.edit" : "editor.add")}
             form={form}
             isSaving={saveArticle.isPending}
             isIncomplete={uploads.isIncomplete}
@@ -97,8 +97,8 @@ export function ArticleForm({ article }: { article?: Schemas["EditableArticle"] 
                         name="published"
                         render={({ field }) => (
                             <SwitchRow
-                                label={t("articles.publish")}
-                                detail={t("articles.publishDetail")}
+                                label={t("editor.publish")}
+                                detail={t("editor.publishDetail")}
                                 isOn={field.value}
                                 onChange={field.onChange}
                             />
@@ -106,34 +106,34 @@ export function ArticleForm({ article }: { article?: Schemas["EditableArticle"] 
                     />
                 </ListGroup>
             </View>
-            <PhotoField control={control} name="photoKeys" label={t("articles.cover")} maxCount={1} uploads={uploads} />
+            <PhotoField control={control} name="photoKeys" label={t("editor.cover")} maxCount={1} uploads={uploads} />
             <SegmentedControl<Language>
-                options={LANGUAGES.map((value) => ({ value, label: t(`articles.languages.${value}`) }))}
+                options={LANGUAGES.map((value) => ({ value, label: t(`editor.languages.${value}`) }))}
                 value={language}
                 onChange={setLanguage}
             />
             {hiddenInvalidLanguage && (
-                <Notice tone="danger" text={t(`articles.invalidVersion.${hiddenInvalidLanguage}`)} />
+                <Notice tone="danger" text={t(`editor.invalidVersion.${hiddenInvalidLanguage}`)} />
             )}
             <View key={language} className="mt-1.5 gap-1">
-                <FormTextField control={control} name={fieldNames.title} label={t("articles.titleLabel")} />
-                <FormTextField control={control} name={fieldNames.summary} label={t("articles.summary")} multiline />
+                <FormTextField control={control} name={fieldNames.title} label={t("editor.titleLabel")} />
+                <FormTextField control={control} name={fieldNames.summary} label={t("editor.summary")} multiline />
                 <FormTextField
                     control={control}
                     name={fieldNames.body}
-                    label={t("articles.body")}
-                    hint={t("articles.bodyHint")}
+                    label={t("editor.body")}
+                    hint={t("editor.bodyHint")}
                     multiline
                 />
             </View>
             <Button
                 variant="tinted"
                 icon="eye-outline"
-                label={t("articles.preview")}
+                label={t("editor.preview")}
                 onPress={() => setIsPreviewOpen(true)}
             />
             <Sheet
-                title={getValues(fieldNames.title) || t("articles.preview")}
+                title={getValues(fieldNames.title) || t("editor.preview")}
                 isOpen={isPreviewOpen}
                 onClose={() => setIsPreviewOpen(false)}
             >

@@ -9,7 +9,7 @@ import { useRequireAccount } from "@/hooks/useRequireAccount";
 import { artwork } from "@/theme/artwork";
 
 export function DesignInvitation(): ReactNode {
-    const { t } = useTranslation("consultations");
+    const { t } = useTranslation(["articles", "consultations"]);
     const navigation = useNavigation();
     const requireAccount = useRequireAccount();
     return (
@@ -22,14 +22,14 @@ export function DesignInvitation(): ReactNode {
             />
             <View className="w-[64%] gap-1">
                 <AppText variant="title2" role="heading">
-                    {t("design.heroTitle")}
+                    {t("channel.heroTitle")}
                 </AppText>
                 <AppText variant="footnote" color="labelSecondary">
-                    {t("design.heroText")}
+                    {t("channel.heroText")}
                 </AppText>
                 <Button
                     size="medium"
-                    label={t("design.start")}
+                    label={t("consultations:design.start")}
                     onPress={() => requireAccount(() => navigation.navigate("DesignRequestForm"))}
                     className="mt-2.5 self-start"
                 />

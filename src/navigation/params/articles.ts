@@ -1,0 +1,6 @@
+export type ArticleParams = {
+    AestheticDesign: undefined;
+    Article: { articleId: string };
+    ArticleManager: undefined;
+    ArticleEditor: { articleId?: string } | undefined;
+};

@@ -1,0 +1,10 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+/** Waits for the control with `role` and `name`, then presses it. */
+export async function pressControl(role: "button" | "checkbox" | "radio" | "tab", name: string | RegExp) {
+    await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name: string | RegExp) {
+    return pressControl("button", name);
+}
