@@ -1,29 +1,32 @@
 import type { ReactNode } from "react";
+import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
 import { View } from "react-native";
 import { Chip } from "@/components/button/Chip";
 import { AppText } from "@/components/text/AppText";
 import { FieldMessage } from "./FieldMessage";
 
-interface ChipsFieldProps<Value extends string> {
+interface ChipsFieldProps<Values extends FieldValues, Output> {
+    control: Control<Values, unknown, Output>;
+    /** A field that holds an array is a multiple choice; one that holds a string is a single choice. */
+    name: FieldPath<Values>;
     label: string;
-    options: { value: Value; label: string }[];
-    values: Value[];
-    onChange(values: Value[]): void;
-    error?: string;
-    hint?: string;
+    options: { value: string; label: string }[];
 }
 
-/** A multiple choice shown as chips. */
-export function ChipsField<Value extends string>({
+export function ChipsField<Values extends FieldValues, Output>({
+    control,
+    name,
     label,
     options,
-    values,
-    onChange,
-    error,
-    hint,
-}: ChipsFieldProps<Value>): ReactNode {
-    function toggleValue(value: Value): void {
-        onChange(values.includes(value) ? values.filter((other) => other !== value) : [...values, value]);
+}: ChipsFieldProps<Values, Output>): ReactNode {
+    const { field, fieldState } = useController({ control, name });
+    const selection: string | string[] = field.value;
+    const selectedValues = [selection].flat();
+
+    function selectValue(value: string): void {
+        if (typeof selection === "string") field.onChange(value);
+        else if (selection.includes(value)) field.onChange(selection.filter((other) => other !== value));
+        else field.onChange([...selection, value]);
     }
 
     return (
@@ -36,13 +39,13 @@ export function ChipsField<Value extends string>({
                     <Chip
                         key={option.value}
                         label={option.label}
-                        icon={values.includes(option.value) ? "checkmark" : undefined}
-                        isSelected={values.includes(option.value)}
-                        onPress={() => toggleValue(option.value)}
+                        icon={selectedValues.includes(option.value) ? "checkmark" : undefined}
+                        isSelected={selectedValues.includes(option.value)}
+                        onPress={() => selectValue(option.value)}
                     />
                 ))}
             </View>
-            <FieldMessage error={error} hint={hint} />
+            <FieldMessage error={fieldState.error?.message} />
         </View>
     );
 }

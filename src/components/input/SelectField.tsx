@@ -1,5 +1,6 @@
 import { clsx } from "clsx";
 import { useState, type ReactNode } from "react";
+import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Touchable } from "@/components/button/Touchable";
@@ -20,26 +21,22 @@ export interface SelectOption {
 }
 
 interface SelectFieldProps {
+    /** A string field of the enclosing FormProvider. */
+    name: string;
     label: string;
-    value: string;
-    onChange(value: string): void;
     optionsQuery: Parameters<typeof QueryBoundary<SelectOption[]>>[0]["query"];
-    error?: string;
     hint?: string;
     disabled?: boolean;
 }
 
 /** A field that opens a sheet of grouped options. */
-export function SelectField({
-    label,
-    value,
-    onChange,
-    optionsQuery,
-    error,
-    hint,
-    disabled,
-}: SelectFieldProps): ReactNode {
+export function SelectField({ name, label, optionsQuery, hint, disabled }: SelectFieldProps): ReactNode {
     const { t } = useTranslation("providers");
+    const {
+        field: { value, onChange },
+        fieldState,
+    } = useController<Record<string, string>>({ name });
+    const error = fieldState.error?.message;
     const [isOpen, setIsOpen] = useState(false);
     const valueText = optionsQuery.data?.find((option) => option.value === value)?.label;
 

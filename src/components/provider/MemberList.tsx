@@ -4,23 +4,20 @@ import { Button } from "@/components/button/Button";
 import { ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
 import { Avatar } from "@/components/photo/Avatar";
+import { useEndMembership } from "@/hooks/useTeams";
 import type { Schemas } from "@/types/api";
-
-type TeamParty = Schemas["TeamParty"];
 
 export const AVATAR_ROW_INSET = 70;
 
 interface MemberListProps {
     role: "clinic" | "doctor";
-    members: TeamParty[];
-    /** The member whose membership is being ended. */
-    pendingMemberId?: string;
-    onEnd(member: TeamParty): void;
+    members: Schemas["TeamParty"][];
 }
 
 /** A clinic's doctors or a doctor's clinics, each with the button that ends the membership. */
-export function MemberList({ role, members, pendingMemberId, onEnd }: MemberListProps): ReactNode {
+export function MemberList({ role, members }: MemberListProps): ReactNode {
     const { t } = useTranslation("providers");
+    const endMembership = useEndMembership(role);
     const actionLabel = t(`membership.${role}.action`);
     return (
         <ListGroup separatorInset={AVATAR_ROW_INSET}>
@@ -36,8 +33,8 @@ export function MemberList({ role, members, pendingMemberId, onEnd }: MemberList
                             size="small"
                             label={actionLabel}
                             accessibilityLabel={`${actionLabel}: ${member.name}`}
-                            isLoading={pendingMemberId === member.id}
-                            onPress={() => onEnd(member)}
+                            isLoading={endMembership.isPending && endMembership.variables.id === member.id}
+                            onPress={() => endMembership.mutate(member)}
                         />
                     }
                 />

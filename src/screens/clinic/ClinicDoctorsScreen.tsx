@@ -12,7 +12,7 @@ import { Avatar } from "@/components/photo/Avatar";
 import { AVATAR_ROW_INSET, MemberList } from "@/components/provider/MemberList";
 import { GroupLabel } from "@/components/text/GroupLabel";
 import { useDateFormat } from "@/hooks/useDateFormat";
-import { useCancelInvitation, useEndMembership, useTeam } from "@/hooks/useTeams";
+import { useCancelInvitation, useTeam } from "@/hooks/useTeams";
 import type { Schemas } from "@/types/api";
 import { InviteDoctorSheet } from "./components/InviteDoctorSheet";
 
@@ -42,7 +42,6 @@ function SentInvitationRow({ invitation }: { invitation: Schemas["Team"]["invita
 
 function TeamContent({ team: { members, invitations } }: { team: Schemas["Team"] }): ReactNode {
     const { t } = useTranslation("clinic");
-    const endMembership = useEndMembership("clinic");
     if (members.length === 0 && invitations.length === 0) {
         return <EmptyState artworkName="consultation" title={t("doctors.emptyTitle")} text={t("doctors.emptyText")} />;
     }
@@ -61,12 +60,7 @@ function TeamContent({ team: { members, invitations } }: { team: Schemas["Team"]
             {members.length > 0 && (
                 <>
                     <GroupLabel>{t("doctors.team")}</GroupLabel>
-                    <MemberList
-                        role="clinic"
-                        members={members}
-                        pendingMemberId={endMembership.isPending ? endMembership.variables.id : undefined}
-                        onEnd={endMembership.mutate}
-                    />
+                    <MemberList role="clinic" members={members} />
                 </>
             )}
         </>

@@ -13,7 +13,7 @@ import { Avatar } from "@/components/photo/Avatar";
 import { MemberList } from "@/components/provider/MemberList";
 import { GroupLabel } from "@/components/text/GroupLabel";
 import { useOwnDoctor } from "@/hooks/useProviders";
-import { useAnswerInvitation, useEndMembership, useTeam } from "@/hooks/useTeams";
+import { useAnswerInvitation, useTeam } from "@/hooks/useTeams";
 import type { Schemas } from "@/types/api";
 
 type Team = Schemas["Team"];
@@ -51,7 +51,6 @@ function InvitationCard({ invitation: { id, party } }: { invitation: Team["invit
 function ClinicsContent({ team: { members, invitations } }: { team: Team }): ReactNode {
     const { t } = useTranslation("providers");
     const licenceNo = useOwnDoctor().data?.licenceNo;
-    const endMembership = useEndMembership("doctor");
     return (
         <>
             {members.length === 0 && invitations.length === 0 && (
@@ -64,12 +63,7 @@ function ClinicsContent({ team: { members, invitations } }: { team: Team }): Rea
             {members.length > 0 && (
                 <>
                     <GroupLabel>{t("clinics.members")}</GroupLabel>
-                    <MemberList
-                        role="doctor"
-                        members={members}
-                        pendingMemberId={endMembership.isPending ? endMembership.variables.id : undefined}
-                        onEnd={endMembership.mutate}
-                    />
+                    <MemberList role="doctor" members={members} />
                 </>
             )}
             {licenceNo && <Notice text={t("clinics.howToJoin", { licenceNo })} />}

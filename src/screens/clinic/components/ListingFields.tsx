@@ -69,18 +69,11 @@ export function ListingFields({ doctors, isNew }: { doctors: Schemas["TeamParty"
                 label={t("editor.duration")}
                 keyboardType="number-pad"
             />
-            <Controller
+            <ChipsField
                 control={control}
                 name="doctorIds"
-                render={({ field, fieldState }) => (
-                    <ChipsField
-                        label={t("editor.doctors")}
-                        options={doctors.map(({ id, name }) => ({ value: id, label: name }))}
-                        values={field.value}
-                        onChange={field.onChange}
-                        error={fieldState.error?.message}
-                    />
-                )}
+                label={t("editor.doctors")}
+                options={doctors.map(({ id, name }) => ({ value: id, label: name }))}
             />
             <ListGroup>
                 {(["insured", "active"] as const).map((name) => (

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Controller, useFormContext } from "react-hook-form";
+import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ChipsField } from "@/components/input/ChipsField";
 import { FormTextField } from "@/components/input/FormTextField";
@@ -24,18 +24,11 @@ export function DoctorProfileFields({ uploads }: { uploads: PhotoUploadStatus })
                 maxCount={1}
                 uploads={uploads}
             />
-            <Controller
+            <ChipsField
                 control={control}
                 name="specialties"
-                render={({ field, fieldState }) => (
-                    <ChipsField
-                        label={t("doctorForm.specialties")}
-                        options={CATEGORIES.map((value) => ({ value, label: t(`common:categories.${value}`) }))}
-                        values={field.value}
-                        onChange={field.onChange}
-                        error={fieldState.error?.message}
-                    />
-                )}
+                label={t("doctorForm.specialties")}
+                options={CATEGORIES.map((value) => ({ value, label: t(`common:categories.${value}`) }))}
             />
             <FormTextField control={control} name="title" label={t("doctorForm.title")} />
             <FormTextField

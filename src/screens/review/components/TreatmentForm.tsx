@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { Fragment, type ReactNode } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ChipsField } from "@/components/input/ChipsField";
 import { FormTextField } from "@/components/input/FormTextField";
@@ -29,8 +29,6 @@ export function TreatmentForm({ treatment }: { treatment?: Schemas["EditableTrea
         defaultValues: toTreatmentFormValues(treatment),
     });
     const { control } = form;
-    const { field: categoryField } = useController({ control, name: "category" });
-    const { field: anaesthesiaField } = useController({ control, name: "anaesthesia" });
 
     function saveForm(input: Schemas["TreatmentInput"], close: () => void): void {
         saveTreatment.mutate(input, {
@@ -58,19 +56,19 @@ export function TreatmentForm({ treatment }: { treatment?: Schemas["EditableTrea
                 />
             ))}
             <ChipsField
+                control={control}
+                name="category"
                 label={t("treatment.category")}
                 options={CATEGORIES.map((value) => ({ value, label: t(`common:categories.${value}`) }))}
-                values={[categoryField.value]}
-                onChange={(values) => categoryField.onChange(values.at(-1) ?? categoryField.value)}
             />
             <ChipsField
+                control={control}
+                name="anaesthesia"
                 label={t("catalog:treatment.anaesthesia")}
                 options={ANAESTHESIA_TYPES.map((value) => ({
                     value,
                     label: t(`catalog:treatment.anaesthesiaTypes.${value}`),
                 }))}
-                values={[anaesthesiaField.value]}
-                onChange={(values) => anaesthesiaField.onChange(values.at(-1) ?? anaesthesiaField.value)}
             />
             <FormTextField
                 control={control}

@@ -88,18 +88,11 @@ export function DesignRequestForm(props: DesignRequestFormProps): ReactNode {
         <Screen title={t("request.title")} isModal footer={footer}>
             <ScrollContent>
                 <RiskBanner />
-                <Controller
+                <ChipsField
                     control={control}
                     name="areas"
-                    render={({ field, fieldState }) => (
-                        <ChipsField
-                            label={t("request.areas")}
-                            options={CATEGORIES.map((value) => ({ value, label: t(`common:categories.${value}`) }))}
-                            values={field.value}
-                            error={fieldState.error?.message}
-                            onChange={field.onChange}
-                        />
-                    )}
+                    label={t("request.areas")}
+                    options={CATEGORIES.map((value) => ({ value, label: t(`common:categories.${value}`) }))}
                 />
                 <FormTextField
                     control={control}
