@@ -5,12 +5,12 @@ async function getNewestArticleId(api: Api): Promise<string> {
     return (await api.get("/articles")).items[0].id;
 }
 
-const editorPath: ScreenCase["path"] = async ({ api }) =>
+const getEditorPath: ScreenCase["path"] = async ({ api }) =>
     `/review/articles/edit?articleId=${await getNewestArticleId(api)}`;
 
 export const articleScreens: ScreenCase[] = [
     { name: "design-channel", path: "/design" },
     { name: "design-article", path: async ({ api }) => `/articles/${await getNewestArticleId(api)}` },
     { name: "article-manager", login: "reviewer", path: "/review/articles" },
-    { name: "article-editor", login: "reviewer", path: editorPath },
+    { name: "article-editor", login: "reviewer", path: getEditorPath },
 ];

@@ -8,12 +8,12 @@ async function findRecordId(api: Api, resource: string, name: string): Promise<s
     return items.find((item: { name?: string; title?: string }) => (item.name ?? item.title)?.startsWith(name)).id;
 }
 
-function createDetailPath(resource: string, name: string): ScreenCase["path"] {
+function createPathResolver(resource: string, name: string): ScreenCase["path"] {
     return async ({ api }) => `/${resource}/${await findRecordId(api, resource, name)}`;
 }
 
 /** Stores a city without clinics as the phone's choice. */
-async function moveToEmptyCity(page: Page) {
+async function selectCityWithoutClinics(page: Page) {
     const city = { code: "540100", nameZh: "拉萨", nameEn: "Lhasa" };
     await page.evaluate(
         (value) => localStorage.setItem("city", value),
@@ -22,16 +22,16 @@ async function moveToEmptyCity(page: Page) {
     await page.reload();
 }
 
-const treatmentPath = createDetailPath("treatments", "Double eyelid");
-const clinicPath = createDetailPath("clinics", "Lanting");
+const getTreatmentPath = createPathResolver("treatments", "Double eyelid");
+const getClinicPath = createPathResolver("clinics", "Lanting");
 
 export const catalogScreens: ScreenCase[] = [
     { name: "home", isMain: true, path: "/home" },
-    { name: "home-empty-city", path: "/home", prepare: moveToEmptyCity },
+    { name: "home-empty-city", path: "/home", prepare: selectCityWithoutClinics },
     { name: "treatment-list", path: "/treatments" },
-    { name: "treatment-detail", isMain: true, path: treatmentPath },
+    { name: "treatment-detail", isMain: true, path: getTreatmentPath },
     { name: "treatment-not-found", skipsStates: true, path: `/treatments/${crypto.randomUUID()}` },
-    { name: "treatment-detail-empty-city", path: treatmentPath, prepare: moveToEmptyCity },
+    { name: "treatment-detail-empty-city", path: getTreatmentPath, prepare: selectCityWithoutClinics },
     {
         name: "offer-list",
         path: async ({ api }) => `/listings?treatmentId=${await findRecordId(api, "treatments", "Double eyelid")}`,
@@ -45,19 +45,19 @@ export const catalogScreens: ScreenCase[] = [
         },
     },
     { name: "clinic-list", path: "/clinics" },
-    { name: "clinic-list-empty-city", path: "/clinics", prepare: moveToEmptyCity },
-    { name: "clinic-detail", isMain: true, path: clinicPath },
-    { name: "clinic-detail-low-match-rates", skipsStates: true, path: createDetailPath("clinics", "Xinglan") },
+    { name: "clinic-list-empty-city", path: "/clinics", prepare: selectCityWithoutClinics },
+    { name: "clinic-detail", isMain: true, path: getClinicPath },
+    { name: "clinic-detail-low-match-rates", skipsStates: true, path: createPathResolver("clinics", "Xinglan") },
     {
         name: "clinic-detail-consult",
-        path: clinicPath,
+        path: getClinicPath,
         prepare: (page, text) => page.getByRole("button", { name: text("Consult", "咨询"), exact: true }).click(),
     },
     {
         name: "clinic-detail-scrolled",
-        path: clinicPath,
+        path: getClinicPath,
         prepare: (page, text) => page.getByText(text("Opening hours", "营业时间")).scrollIntoViewIfNeeded(),
     },
-    { name: "doctor-detail", isMain: true, path: createDetailPath("doctors", "Shen") },
+    { name: "doctor-detail", isMain: true, path: createPathResolver("doctors", "Shen") },
     { name: "eye-specialists", path: "/eye-specialists" },
 ];

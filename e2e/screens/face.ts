@@ -9,7 +9,7 @@ async function agreeAndPick(page: Page, text: SelectText, files: Parameters<type
     await pickFromLibrary(page.getByRole("button", { name: text("Library", "相册") }), files);
 }
 
-const resultPath: ScreenCase["path"] = async ({ account }) =>
+const createResultPath: ScreenCase["path"] = async ({ account }) =>
     `/face-analyses/${(await createFaceAnalysis(account)).id}`;
 
 export const faceScreens: ScreenCase[] = [
@@ -45,11 +45,11 @@ export const faceScreens: ScreenCase[] = [
             await page.getByRole("alert").waitFor();
         },
     },
-    { name: "face-result", isMain: true, login: "secondConsumer", path: resultPath },
+    { name: "face-result", isMain: true, login: "secondConsumer", path: createResultPath },
     {
         name: "face-result-method",
         login: "new",
-        path: resultPath,
+        path: createResultPath,
         prepare: (page, text) => page.getByRole("button", { name: text("What the scales mean", "刻度的含义") }).click(),
     },
     {
@@ -67,7 +67,7 @@ export const faceScreens: ScreenCase[] = [
     {
         name: "photo-viewer",
         login: "new",
-        path: resultPath,
+        path: createResultPath,
         prepare: (page, text) => page.getByRole("button", { name: text("View the photo", "查看照片") }).click(),
     },
 ];

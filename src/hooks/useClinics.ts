@@ -13,7 +13,7 @@ interface ClinicFilter {
     position?: Coordinates;
 }
 
-export const clinicKeys = {
+const clinicKeys = {
     list: (filter: ClinicFilter) => ["clinics", "list", filter] as const,
     detail: (id: string) => ["clinics", "detail", id] as const,
 };

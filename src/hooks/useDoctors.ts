@@ -4,12 +4,12 @@ import type { Doctor, DoctorQuery, DoctorSummary } from "@/types/catalog";
 import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
 import { useServices } from "./useServices";
 
-export const doctorKeys = {
+const doctorKeys = {
     list: (filter: DoctorQuery) => ["doctors", "list", filter] as const,
     detail: (id: string) => ["doctors", "detail", id] as const,
 };
 
-export function useDoctors(filter: DoctorQuery = {}): PagedQuery<DoctorSummary> {
+export function useDoctors(filter: DoctorQuery): PagedQuery<DoctorSummary> {
     const { api } = useServices();
     return usePagedQuery({
         queryKey: doctorKeys.list(filter),

@@ -5,7 +5,7 @@ import { getHome } from "@/services/catalog";
 import type { Home } from "@/types/catalog";
 import { useServices } from "./useServices";
 
-export const homeKeys = { byCity: (cityCode: string) => ["home", cityCode] as const };
+const homeKeys = { byCity: (cityCode: string) => ["home", cityCode] as const };
 
 export function useHome(cityCode: string): UseQueryResult<Home> {
     const { api } = useServices();

@@ -4,12 +4,12 @@ import type { Listing, ListingDetail, ListingQuery } from "@/types/catalog";
 import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
 import { useServices } from "./useServices";
 
-export const listingKeys = {
+const listingKeys = {
     list: (filter: ListingQuery) => ["listings", "list", filter] as const,
     detail: (id: string) => ["listings", "detail", id] as const,
 };
 
-export function useListings(filter: ListingQuery = {}): PagedQuery<Listing> {
+export function useListings(filter: ListingQuery): PagedQuery<Listing> {
     const { api } = useServices();
     return usePagedQuery({
         queryKey: listingKeys.list(filter),

@@ -5,13 +5,13 @@ import { HOUR_MS } from "@/utils/time";
 import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
 import { useServices } from "./useServices";
 
-export const treatmentKeys = {
+const treatmentKeys = {
     list: (filter: TreatmentQuery) => ["treatments", "list", filter] as const,
     options: ["treatments", "options"] as const,
     detail: (id: string, cityCode: string) => ["treatments", "detail", id, cityCode] as const,
 };
 
-export function useTreatments(filter: TreatmentQuery = {}): PagedQuery<TreatmentSummary> {
+export function useTreatments(filter: TreatmentQuery): PagedQuery<TreatmentSummary> {
     const { api } = useServices();
     return usePagedQuery({
         queryKey: treatmentKeys.list(filter),

@@ -15,6 +15,7 @@ import type {
     TreatmentSummary,
 } from "@/types/catalog";
 import type { Api } from "./api";
+import { listAllPages } from "./pagination";
 
 export function getHome(api: Api, cityCode: string): Promise<Home> {
     return api.get("/home", { query: { cityCode } });
@@ -24,15 +25,8 @@ export function listTreatments(api: Api, query: TreatmentQuery): Promise<Page<Tr
     return api.get("/treatments", { query });
 }
 
-export async function listAllTreatments(api: Api): Promise<TreatmentSummary[]> {
-    const treatments: TreatmentSummary[] = [];
-    let cursor: string | undefined;
-    do {
-        const page = await listTreatments(api, { limit: 100, cursor });
-        treatments.push(...page.items);
-        cursor = page.nextCursor ?? undefined;
-    } while (cursor);
-    return treatments;
+export function listAllTreatments(api: Api): Promise<TreatmentSummary[]> {
+    return listAllPages((cursor) => listTreatments(api, { limit: 100, cursor }));
 }
 
 export function getTreatment(api: Api, id: string, cityCode: string): Promise<Treatment> {

@@ -1,6 +1,7 @@
 import type { Page } from "@/types/api";
 import type { Conversation, InboxFilter, Message } from "@/types/consultations";
 import type { Api } from "./api";
+import { listAllPages } from "./pagination";
 
 const HISTORY_PAGE_SIZE = 40;
 const CATCH_UP_PAGE_SIZE = 100;
@@ -42,18 +43,10 @@ export function listMessageHistory(api: Api, id: string, cursor?: string): Promi
 }
 
 /** Returns every message after `since`, oldest first. */
-export async function listMessagesSince(api: Api, id: string, since: string | undefined): Promise<Message[]> {
-    const messages: Message[] = [];
-    let cursor: string | undefined;
-    do {
-        const page = await api.get("/conversations/{id}/messages", {
-            path: { id },
-            query: { since, cursor, limit: CATCH_UP_PAGE_SIZE },
-        });
-        messages.push(...page.items);
-        cursor = page.nextCursor ?? undefined;
-    } while (cursor);
-    return messages;
+export function listMessagesSince(api: Api, id: string, since: string | undefined): Promise<Message[]> {
+    return listAllPages((cursor) =>
+        api.get("/conversations/{id}/messages", { path: { id }, query: { since, cursor, limit: CATCH_UP_PAGE_SIZE } }),
+    );
 }
 
 export function markConversationAnswered(api: Api, id: string, lastMessageAt: string): Promise<void> {

@@ -1,6 +1,7 @@
-import type { Page, Schemas } from "@/types/api";
+import type { Schemas } from "@/types/api";
 import { FACE_CONSENT_VERSION, type FaceAnalysis } from "@/types/face";
 import type { Api } from "./api";
+import { listAllPages } from "./pagination";
 
 export function createAnalysis(api: Api, photoKey: string, signal: AbortSignal): Promise<FaceAnalysis> {
     return api.post("/face-analyses", { body: { photoKey, consentVersion: FACE_CONSENT_VERSION }, signal });
@@ -10,15 +11,8 @@ export function getAnalysis(api: Api, id: string): Promise<FaceAnalysis> {
     return api.get("/face-analyses/{id}", { path: { id } });
 }
 
-export async function listAllSavedAnalyses(api: Api, signal: AbortSignal): Promise<FaceAnalysis[]> {
-    const analyses: FaceAnalysis[] = [];
-    let cursor: string | undefined;
-    do {
-        const page: Page<FaceAnalysis> = await api.get("/face-analyses", { query: { cursor, limit: 100 }, signal });
-        analyses.push(...page.items);
-        cursor = page.nextCursor ?? undefined;
-    } while (cursor);
-    return analyses;
+export function listAllSavedAnalyses(api: Api, signal: AbortSignal): Promise<FaceAnalysis[]> {
+    return listAllPages((cursor) => api.get("/face-analyses", { query: { cursor, limit: 100 }, signal }));
 }
 
 export function saveAnalysis(api: Api, id: string): Promise<FaceAnalysis> {

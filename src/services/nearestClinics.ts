@@ -6,7 +6,7 @@ import { listClinicLocations, listClinics } from "./catalog";
 
 const PAGE_SIZE = 20;
 
-export interface NearestClinicsFilter {
+interface NearestClinicsFilter {
     cityCode: string;
     isCuratedOnly: boolean;
     position: Coordinates;

@@ -13,7 +13,7 @@ export interface CompareItem {
     photoKey: string | null;
 }
 
-export type AddOutcome = "added" | "already_added" | "full" | "different_kind";
+type AddOutcome = "added" | "already_added" | "full" | "different_kind";
 
 interface CompareState {
     items: CompareItem[];

@@ -3,10 +3,10 @@ import { toBeijingCalendar, type Instant } from "./time";
 
 type OpeningHours = Clinic["openingHours"];
 
-export type OpeningStatus = { state: "open" | "opensLater"; time: string } | { state: "closed" };
+type OpeningStatus = { state: "open" | "opensLater"; time: string } | { state: "closed" };
 
 /** Consecutive weekdays (0 is Sunday) with the same hours. `hours` is undefined on closed days. */
-export interface WeekdayRange {
+interface WeekdayRange {
     firstWeekday: number;
     lastWeekday: number;
     hours: string | undefined;

@@ -13,12 +13,14 @@ import { InsuredBadge } from "./InsuredBadge";
 import { LowPriceMatchNote } from "./LowPriceMatchNote";
 import { RatingLine } from "./RatingLine";
 
+export type PhotoSubject = "treatment" | "clinic";
+
 interface ListingRowProps {
     listing: Listing;
     /** A separate 44-point control at the end of the price line. */
     trailing?: ReactNode;
     /** In a list of one treatment's offers, the clinic's photo tells the rows apart. */
-    photoSubject?: "treatment" | "clinic";
+    photoSubject?: PhotoSubject;
 }
 
 export function ListingRow({ listing, trailing, photoSubject = "treatment" }: ListingRowProps): ReactNode {

@@ -42,7 +42,7 @@ export const catalog = {
         noCuratedText: "See every licensed clinic, or try another city.",
         cases: "Start to finish",
     },
-    promises: {
+    protection: {
         title: "Your protection",
         refund: "Fast refunds",
         refundText: "Automatic and in full until 24 hours before your appointment.",

@@ -44,7 +44,7 @@ export const catalog: typeof english = {
         noCuratedText: "可以查看全部认证机构，或切换城市。",
         cases: "全程案例",
     },
-    promises: {
+    protection: {
         title: "平台保障",
         refund: "极速退款",
         refundText: "距到店 24 小时以上申请，自动全额退款。",

@@ -6,16 +6,12 @@ import { ListingDetailScreen } from "@/screens/catalog/ListingDetailScreen";
 import { OfferListScreen } from "@/screens/catalog/OfferListScreen";
 import { TreatmentDetailScreen } from "@/screens/catalog/TreatmentDetailScreen";
 import { TreatmentListScreen } from "@/screens/catalog/TreatmentListScreen";
-import { CATEGORIES } from "@/types/category";
+import { parseCategory } from "@/types/category";
 import type { Feature } from "../feature";
 
 export const catalogFeature: Feature = {
     screens: {
-        TreatmentList: {
-            component: TreatmentListScreen,
-            path: "treatments",
-            parse: { category: (value) => CATEGORIES.find((category) => category === value) },
-        },
+        TreatmentList: { component: TreatmentListScreen, path: "treatments", parse: { category: parseCategory } },
         TreatmentDetail: { component: TreatmentDetailScreen, path: "treatments/:treatmentId" },
         OfferList: { component: OfferListScreen, path: "listings" },
         ListingDetail: { component: ListingDetailScreen, path: "listings/:listingId" },

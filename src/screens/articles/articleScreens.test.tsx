@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { buildPage, buildUser } from "../../../test/fixtures/accounts";
 import { buildArticle } from "../../../test/fixtures/articles";
+import { pressButton, pressControl } from "../../../test/support/controls";
 import { mockApi, renderApp } from "../../../test/support/renderApp";
 
 const REVIEWER = buildUser({ role: "reviewer" });
@@ -11,7 +12,7 @@ describe("reading", () => {
         mockApi.onGet("/articles/article-1").reply(200, buildArticle());
         await renderApp({ path: "design" });
 
-        await userEvent.press(await screen.findByRole("button", { name: /Facial proportions/ }));
+        await pressButton(/Facial proportions/);
 
         expect(await screen.findByRole("heading", { name: "Why selfies mislead" })).toBeOnTheScreen();
     });
@@ -50,9 +51,9 @@ describe("editing", () => {
         mockApi.onPut("/review/articles/article-1").reply(200, { id: "article-1", ...texts });
         await renderApp({ path: "review/articles/edit?articleId=article-1", user: REVIEWER });
 
-        await userEvent.press(await screen.findByRole("tab", { name: "English (optional)" }));
+        await pressControl("tab", "English (optional)");
         await userEvent.paste(screen.getByLabelText("Title"), "Proportions");
-        await userEvent.press(screen.getByRole("button", { name: "Save" }));
+        await pressButton("Save");
 
         await waitFor(() =>
             expect(JSON.parse(mockApi.history.put[0].data)).toEqual({ ...texts, titleEn: "Proportions" }),
@@ -61,9 +62,9 @@ describe("editing", () => {
 
     it("names the hidden language whose fields are missing", async () => {
         await renderApp({ path: "review/articles/edit", user: REVIEWER });
-        await userEvent.press(await screen.findByRole("tab", { name: "English (optional)" }));
+        await pressControl("tab", "English (optional)");
 
-        await userEvent.press(screen.getByRole("button", { name: "Save" }));
+        await pressButton("Save");
 
         expect(await screen.findByText("Please complete the Chinese version.")).toBeOnTheScreen();
     });

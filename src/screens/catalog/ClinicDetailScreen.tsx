@@ -1,9 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FavouriteButton } from "@/components/button/FavouriteButton";
-import { CuratedBadge } from "@/components/cards/CuratedBadge";
-import { DiaryStrip } from "@/components/cards/DiaryStrip";
 import { RatingLine } from "@/components/cards/RatingLine";
+import { Badge } from "@/components/feedback/Badge";
 import { HorizontalScroller } from "@/components/layout/HorizontalScroller";
 import { ListGroup } from "@/components/layout/ListGroup";
 import { SectionHeader } from "@/components/text/SectionHeader";
@@ -17,7 +15,9 @@ import { ClinicActionBar } from "./components/ClinicActionBar";
 import { ClinicAddress } from "./components/ClinicAddress";
 import { DetailBoundary } from "./components/DetailBoundary";
 import { DetailTitle } from "./components/DetailTitle";
+import { DiaryStrip } from "./components/DiaryStrip";
 import { DoctorTile } from "./components/DoctorTile";
+import { FavouriteButton } from "./components/FavouriteButton";
 import { HeroLayout } from "./components/HeroLayout";
 import { HeroSkeleton } from "./components/HeroSkeleton";
 import { LicenceRow } from "./components/LicenceRow";
@@ -34,7 +34,10 @@ function ClinicTitle({ clinic }: { clinic: Clinic }): ReactNode {
         clinic.openingHours.length > 0 && t(`clinic.status.${state}`, statusValues),
     );
     return (
-        <DetailTitle title={clinic.name} badge={clinic.curated && <CuratedBadge />}>
+        <DetailTitle
+            title={clinic.name}
+            badge={clinic.curated && <Badge tone="warning" icon="ribbon" label={t("badges.curated")} />}
+        >
             <RatingLine clinic={clinic} details={details} numberOfLines={2} />
         </DetailTitle>
     );

@@ -1,8 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button/Button";
-import { FavouriteButton } from "@/components/button/FavouriteButton";
-import { DiaryStrip } from "@/components/cards/DiaryStrip";
 import { ActionBar } from "@/components/layout/ActionBar";
 import { ICON_ROW_INSET, ListGroup } from "@/components/layout/ListGroup";
 import { Screen } from "@/components/layout/Screen";
@@ -13,7 +11,9 @@ import type { ScreenProps } from "@/navigation/types";
 import { AboutSection } from "./components/AboutSection";
 import { ClinicLinkRow } from "./components/ClinicLinkRow";
 import { DetailBoundary } from "./components/DetailBoundary";
+import { DiaryStrip } from "./components/DiaryStrip";
 import { DoctorProfileCard } from "./components/DoctorProfileCard";
+import { FavouriteButton } from "./components/FavouriteButton";
 import { LicenceRow } from "./components/LicenceRow";
 import { ListingPreview } from "./components/ListingPreview";
 import { ShareButton } from "./components/ShareButton";

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/button/Button";
-import { DiaryStrip } from "@/components/cards/DiaryStrip";
 import { DoctorRow } from "@/components/cards/DoctorRow";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { DecorativeImage } from "@/components/icon/DecorativeImage";
@@ -17,6 +16,7 @@ import { useRequireAccount } from "@/hooks/useRequireAccount";
 import type { ScreenProps } from "@/navigation/types";
 import { categoryArtwork } from "@/theme/homeArtwork";
 import { CityButton } from "./components/CityButton";
+import { DiaryStrip } from "./components/DiaryStrip";
 
 function ChannelIntroduction(): ReactNode {
     const { t } = useTranslation("catalog", { keyPrefix: "eyeSpecialists" });

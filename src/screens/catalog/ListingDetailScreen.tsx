@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { DiaryStrip } from "@/components/cards/DiaryStrip";
 import { InclusionList } from "@/components/cards/InclusionList";
 import { InsuredBadge } from "@/components/cards/InsuredBadge";
 import { Notice } from "@/components/feedback/Notice";
@@ -17,6 +16,7 @@ import { formatYuan } from "@/utils/money";
 import { ClinicLinkRow } from "./components/ClinicLinkRow";
 import { DetailBoundary } from "./components/DetailBoundary";
 import { DetailTitle } from "./components/DetailTitle";
+import { DiaryStrip } from "./components/DiaryStrip";
 import { DoctorGroup } from "./components/DoctorGroup";
 import { HeroLayout } from "./components/HeroLayout";
 import { HeroSkeleton } from "./components/HeroSkeleton";

@@ -4,6 +4,7 @@ import { getPosition } from "@/services/position";
 import type { Clinic } from "@/types/catalog";
 import { buildPage, buildUser } from "../../../test/fixtures/accounts";
 import { buildClinic, buildDoctor } from "../../../test/fixtures/catalog";
+import { pressButton, pressControl } from "../../../test/support/controls";
 import { mockApi, renderApp } from "../../../test/support/renderApp";
 import { createTestAdapters } from "../../../test/support/testAdapters";
 
@@ -28,11 +29,16 @@ function getRequestParameters(path: string) {
 }
 
 describe("Clinic detail", () => {
-    it("shows the licence and the map pin", async () => {
+    it("shows the licence", async () => {
         await openClinic();
 
         expect(await screen.findByText(/No\. 3101060428/)).toBeOnTheScreen();
-        expect(screen.getByTestId("map")).toBeOnTheScreen();
+    });
+
+    it("shows the map pin", async () => {
+        await openClinic();
+
+        expect(await screen.findByTestId("map")).toBeOnTheScreen();
     });
 
     it("shows a match rate with its sample count", async () => {
@@ -57,7 +63,7 @@ describe("Clinic detail", () => {
         const doctors = [buildDoctor(), buildDoctor({ id: "doctor-2", name: "Gu Mingyuan" })];
         await openClinic({ doctors }, { user: buildUser() });
 
-        await userEvent.press(await screen.findByRole("button", { name: "Consult" }));
+        await pressButton("Consult");
         const sheet = within(screen.getByLabelText("Choose a doctor to consult"));
         await userEvent.press(sheet.getByRole("button", { name: /Gu Mingyuan/ }));
 
@@ -79,7 +85,7 @@ describe("Clinic detail on a phone that cannot show a map", () => {
     it("copies the address", async () => {
         await openClinicWithoutMap();
 
-        await userEvent.press(await screen.findByRole("button", { name: "Copy address" }));
+        await pressButton("Copy address");
 
         expect(setStringAsync).toHaveBeenCalledWith("88 Yunshu Road, Jing’an");
     });
@@ -99,7 +105,7 @@ describe("Clinic list", () => {
     it("requests only curated clinics once the filter is on", async () => {
         await openClinicList();
 
-        await userEvent.press(screen.getByRole("checkbox", { name: "Curated" }));
+        await pressControl("checkbox", "Curated");
 
         await waitFor(() =>
             expect(getRequestParameters("/clinics")).toContainEqual({ cityCode: "310000", curated: true }),
@@ -109,7 +115,7 @@ describe("Clinic list", () => {
     it("puts the nearest clinic first", async () => {
         await openClinicList();
 
-        await userEvent.press(screen.getByRole("tab", { name: "Nearest" }));
+        await pressControl("tab", "Nearest");
 
         await waitFor(() => expect(screen.getAllByText(/^(Yunhe|Lanting)/)[0]).toHaveTextContent(/Lanting/));
     });
@@ -117,7 +123,7 @@ describe("Clinic list", () => {
     it("sends neither the position nor the order by distance", async () => {
         await openClinicList();
 
-        await userEvent.press(screen.getByRole("tab", { name: "Nearest" }));
+        await pressControl("tab", "Nearest");
 
         await waitFor(() =>
             expect(getRequestParameters("/clinics")[1]).toEqual({ ids: "clinic-0,clinic-1", limit: 20 }),
@@ -128,7 +134,7 @@ describe("Clinic list", () => {
         jest.mocked(getPosition).mockResolvedValue({ status: "denied" });
         await openClinicList();
 
-        await userEvent.press(screen.getByRole("tab", { name: "Nearest" }));
+        await pressControl("tab", "Nearest");
 
         expect(await screen.findByText(/We couldn’t get your location/)).toBeOnTheScreen();
         expect(screen.getByRole("tab", { name: "Top rated" })).toBeSelected();

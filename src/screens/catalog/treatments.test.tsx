@@ -1,8 +1,10 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { Share } from "react-native";
+import type { Schemas } from "@/types/api";
 import type { Listing, ListingDetail } from "@/types/catalog";
 import { buildPage, buildUser } from "../../../test/fixtures/accounts";
 import { buildClinic, buildListing, buildTreatment } from "../../../test/fixtures/catalog";
+import { pressButton, pressControl } from "../../../test/support/controls";
 import { mockApi, renderApp } from "../../../test/support/renderApp";
 
 const cheapOffer = buildListing({
@@ -29,11 +31,16 @@ async function openListing(overrides: Partial<ListingDetail> = {}) {
 }
 
 describe("Treatment detail", () => {
-    it("shows the listed price range and the risks", async () => {
+    it("shows the listed price range", async () => {
         await openTreatment([buildListing()]);
 
         expect(await screen.findByText("¥4,600–6,800")).toBeOnTheScreen();
-        expect(screen.getByText(/Swelling and uneven creases/)).toBeOnTheScreen();
+    });
+
+    it("shows the risks", async () => {
+        await openTreatment([buildListing()]);
+
+        expect(await screen.findByText(/Swelling and uneven creases/)).toBeOnTheScreen();
     });
 
     it("preselects the best-rated offer and not the cheapest", async () => {
@@ -52,8 +59,8 @@ describe("Treatment detail", () => {
         mockApi.onGet("/listings/listing-cheap").reply(200, cheapOffer);
         await openTreatment([cheapOffer, buildListing()], { user: buildUser() });
 
-        await userEvent.press(await screen.findByRole("radio", { name: /Xinglan/ }));
-        await userEvent.press(screen.getByRole("button", { name: "Buy" }));
+        await pressControl("radio", /Xinglan/);
+        await pressButton("Buy");
 
         expect(await screen.findByRole("heading", { name: "Checkout" })).toBeOnTheScreen();
         expect(mockApi.history.get).toContainEqual(expect.objectContaining({ url: "/listings/listing-cheap" }));
@@ -62,7 +69,7 @@ describe("Treatment detail", () => {
     it("asks a guest to sign in before buying", async () => {
         await openTreatment([buildListing()]);
 
-        await userEvent.press(await screen.findByRole("button", { name: "Buy" }));
+        await pressButton("Buy");
 
         expect(await screen.findByLabelText("Mobile number")).toBeOnTheScreen();
     });
@@ -78,9 +85,42 @@ describe("Treatment detail", () => {
         const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
         await openTreatment([]);
 
-        await userEvent.press(await screen.findByRole("button", { name: "Share" }));
+        await pressButton("Share");
 
         expect(share.mock.calls[0][0].message).toBe("Double eyelid surgery\nmingyan://treatments/treatment-1");
+    });
+});
+
+describe("Paid prices", () => {
+    async function openWithPaidPrices(prices: Omit<Schemas["PaidPrices"], "minSampleCount">) {
+        mockApi.onGet("/treatments/treatment-1/paid-prices").reply(200, { minSampleCount: 5, ...prices });
+        await openTreatment([]);
+    }
+
+    it("describes the chart by its interquartile range and median", async () => {
+        const histogram = [{ from: 500_000, to: 1_000_000, count: 5 }];
+
+        await openWithPaidPrices({
+            sampleCount: 5,
+            lowerQuartile: 540_000,
+            median: 720_000,
+            upperQuartile: 960_000,
+            histogram,
+        });
+
+        expect(await screen.findByLabelText(/paid ¥5,400–9,600\. The median is ¥7,200/)).toBeOnTheScreen();
+    });
+
+    it("gives only the count while the figures are withheld", async () => {
+        await openWithPaidPrices({
+            sampleCount: 4,
+            lowerQuartile: null,
+            median: null,
+            upperQuartile: null,
+            histogram: [],
+        });
+
+        expect(await screen.findByText(/So far: 4/)).toBeOnTheScreen();
     });
 });
 

@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/button/Button";
-import { Touchable } from "@/components/button/Touchable";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { Notice } from "@/components/feedback/Notice";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
@@ -12,8 +11,7 @@ import { ActionBar } from "@/components/layout/ActionBar";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { AppText } from "@/components/text/AppText";
-import { useCompareColumns, type CompareColumn } from "@/hooks/useComparedRecords";
-import { useRequireAccount } from "@/hooks/useRequireAccount";
+import { useCompareColumns, type CompareColumn } from "@/hooks/useCompareColumns";
 import {
     clearCompareItems,
     MAX_COMPARE_COUNT,
@@ -23,51 +21,22 @@ import {
 } from "@/stores/compare";
 import { joinDetails } from "@/utils/text";
 import { findSharedTitle, haveSameTreatment } from "./compareRows";
+import { CompareColumnAction } from "./components/CompareColumnAction";
 import { CompareColumnHeader } from "./components/CompareColumnHeader";
 import { CompareTable } from "./components/CompareTable";
-
-function ColumnAction({ column: { item, record } }: { column: CompareColumn }): ReactNode {
-    const { t } = useTranslation("discovery");
-    const navigation = useNavigation();
-    const requireAccount = useRequireAccount();
-    const action = item.kind === "listing" ? "buy" : "view";
-
-    function runAction(): void {
-        if (item.kind === "clinic") navigation.navigate("ClinicDetail", { clinicId: item.id });
-        else requireAccount(() => navigation.navigate("Checkout", { listingId: item.id }));
-    }
-
-    return (
-        <Touchable
-            accessibilityLabel={t(`compare.${action}Named`, { name: record?.clinic.name ?? item.name })}
-            disabled={!record}
-            onPress={runAction}
-            className={`min-h-11 flex-1 items-center justify-center rounded-full ${record ? "bg-tintSoft" : "bg-fill"}`}
-        >
-            <AppText
-                variant="subhead"
-                weight={600}
-                color={record ? "tint" : "labelSecondary"}
-                maxFontSizeMultiplier={1.3}
-            >
-                {t(`compare.${action}`)}
-            </AppText>
-        </Touchable>
-    );
-}
 
 function AddAnotherButton({ columns }: { columns: CompareColumn[] }): ReactNode {
     const { t } = useTranslation("discovery");
     const navigation = useNavigation();
     const treatmentName = columns[0]?.record?.listing?.treatment.name;
 
-    function findAnother(): void {
+    function openCandidateList(): void {
         if (columns[0]?.item.kind === "clinic") navigation.navigate("ClinicList");
         else navigation.navigate("Search", { query: treatmentName });
     }
 
     const label = t(columns.length < MIN_COMPARE_COUNT ? "compare.addOneMore" : "compare.add");
-    return <Button variant="tinted" icon="add" label={label} onPress={findAnother} />;
+    return <Button variant="tinted" icon="add" label={label} onPress={openCandidateList} />;
 }
 
 function Comparison({ items, kind }: { items: CompareItem[]; kind: CompareItem["kind"] }): ReactNode {
@@ -76,7 +45,7 @@ function Comparison({ items, kind }: { items: CompareItem[]; kind: CompareItem["
     const footer = query.data && (
         <ActionBar>
             {query.data.map((column) => (
-                <ColumnAction key={column.item.id} column={column} />
+                <CompareColumnAction key={column.item.id} column={column} />
             ))}
         </ActionBar>
     );

@@ -1,13 +1,13 @@
 import type { TFunction } from "i18next";
 import type { IconName } from "@/components/icon/Icon";
-import type { ComparedRecord, CompareColumn } from "@/hooks/useComparedRecords";
+import type { ComparedRecord, CompareColumn } from "@/hooks/useCompareColumns";
 import type { Schemas } from "@/types/api";
 import { computeDistanceKm, formatDistance, type Coordinates } from "@/utils/distance";
 import { formatYuan } from "@/utils/money";
 
 type Translate = TFunction<"discovery">;
 
-export interface CompareCell {
+interface CompareCell {
     /** A prominent figure. */
     value?: string;
     /** Words, in place of a figure or below an icon. */
@@ -86,6 +86,11 @@ function markBestCells(cells: CompareCell[], bestLabel: string): CompareRow["cel
     const scores = cells.flatMap(({ score }) => score ?? []);
     if (new Set(scores).size < 2) return cells;
     return cells.map((cell) => (cell.score === Math.max(...scores) && !cell.isWarning ? { ...cell, bestLabel } : cell));
+}
+
+/** The clinic's current name, or the stored one of a withdrawn item. */
+export function getColumnName({ item, record }: CompareColumn): string {
+    return record?.clinic.name ?? item.name;
 }
 
 export function haveSameTreatment(columns: CompareColumn[]): boolean {

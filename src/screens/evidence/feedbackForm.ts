@@ -7,7 +7,7 @@ import { formatYuanInput, parseYuan } from "@/utils/money";
 /** Null until the question is answered. */
 const answerSchema = z.enum(["matched", "different", "skipped"]).nullable();
 
-export type Answer = z.infer<typeof answerSchema>;
+type Answer = z.infer<typeof answerSchema>;
 
 export const feedbackFormSchema = z
     .object({

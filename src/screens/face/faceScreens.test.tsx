@@ -4,16 +4,13 @@ import { getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picke
 import { Linking } from "react-native";
 import { buildPage, buildUser } from "../../../test/fixtures/accounts";
 import { buildFaceAnalysis } from "../../../test/fixtures/face";
+import { pressButton } from "../../../test/support/controls";
 import { buildPickerResult, mockLibraryPick } from "../../../test/support/photoLibrary";
 import { mockApi, renderApp } from "../../../test/support/renderApp";
 
 const user = buildUser();
 const savedAnalysis = buildFaceAnalysis();
 const unsavedAnalysis = buildFaceAnalysis({ saved: false });
-
-async function pressButton(name: string | RegExp) {
-    await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function openAndAgree(options: { isOnline?: boolean } = {}) {
     mockApi.onPost("/media").reply(200, { photoKey: "face-photo-1" });
@@ -27,7 +24,7 @@ function mockAnalysisSuccess() {
     mockApi.onGet("/face-analyses/analysis-1").reply(200, unsavedAnalysis);
 }
 
-function refuseCamera({ canAskAgain }: { canAskAgain: boolean }) {
+function denyCameraPermission({ canAskAgain }: { canAskAgain: boolean }) {
     const response = { granted: false, canAskAgain } as PermissionResponse;
     jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValueOnce(response);
 }
@@ -118,7 +115,7 @@ describe("FaceAnalysisScreen", () => {
     });
 
     it("opens the library when the camera is refused", async () => {
-        refuseCamera({ canAskAgain: true });
+        denyCameraPermission({ canAskAgain: true });
         await openAndAgree();
 
         await pressButton("Take a photo");
@@ -127,7 +124,7 @@ describe("FaceAnalysisScreen", () => {
     });
 
     it("links to Settings when the camera is refused permanently", async () => {
-        refuseCamera({ canAskAgain: false });
+        denyCameraPermission({ canAskAgain: false });
         await openAndAgree();
 
         await pressButton("Take a photo");

@@ -1,6 +1,7 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { buildPage } from "../../../test/fixtures/accounts";
 import { buildHome, buildTreatment } from "../../../test/fixtures/catalog";
+import { pressButton } from "../../../test/support/controls";
 import { mockApi, renderApp } from "../../../test/support/renderApp";
 
 it("shows a popular treatment with its starting price", async () => {
@@ -40,7 +41,7 @@ it("opens the treatments of a category", async () => {
         .reply(200, buildPage([buildTreatment({ name: "Rhinoplasty" })]));
     await renderApp();
 
-    await userEvent.press(await screen.findByRole("button", { name: "Nose" }));
+    await pressButton("Nose");
 
     expect(await screen.findByText("Rhinoplasty")).toBeOnTheScreen();
 });

@@ -61,7 +61,7 @@ export function OfferOption({
             </Touchable>
             {isSelected && (
                 <View className="-mt-1 flex-row flex-wrap items-center justify-between gap-2 pb-2.5 pl-[58px]">
-                    {listing.insured ? <InsuredBadge /> : <Badge tone="neutral" label={t("promises.noInsurance")} />}
+                    {listing.insured ? <InsuredBadge /> : <Badge tone="neutral" label={t("protection.noInsurance")} />}
                     <Button
                         variant="tinted"
                         size="small"

@@ -5,7 +5,7 @@ import { ListRow } from "@/components/layout/ListRow";
 import { SectionHeader } from "@/components/text/SectionHeader";
 
 export function ProtectionSection({ isInsured }: { isInsured: boolean }): ReactNode {
-    const { t } = useTranslation("catalog", { keyPrefix: "promises" });
+    const { t } = useTranslation("catalog", { keyPrefix: "protection" });
     return (
         <>
             <SectionHeader title={t("title")} />

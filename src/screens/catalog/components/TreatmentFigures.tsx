@@ -15,8 +15,9 @@ export function TreatmentFigures({ treatment, durationMinutes }: TreatmentFigure
         { value: t("treatment.days", { count: treatment.recoveryDays }), label: t("treatment.recovery") },
         { value: t(`treatment.anaesthesiaTypes.${treatment.anaesthesia}`), label: t("treatment.anaesthesia") },
     ];
-    if (durationMinutes)
+    if (durationMinutes) {
         figures.unshift({ value: t("treatment.minutes", { count: durationMinutes }), label: t("treatment.procedure") });
+    }
     return (
         <Card>
             <FigureRow figures={figures} />

@@ -7,17 +7,19 @@ import { IconButton } from "@/components/button/IconButton";
 import { Touchable } from "@/components/button/Touchable";
 import { RemotePhoto } from "@/components/photo/RemotePhoto";
 import { AppText } from "@/components/text/AppText";
-import type { CompareColumn } from "@/hooks/useComparedRecords";
+import type { CompareColumn } from "@/hooks/useCompareColumns";
 import { removeCompareItem } from "@/stores/compare";
+import { getColumnName } from "../compareRows";
 
 const MIN_WIDTH_FOR_LARGER_NAME = 380;
 /** Lets a ten-letter word fit one of four columns on a narrow phone. */
 const NAME_LETTER_SPACING = -0.35;
 
-export function CompareColumnHeader({ column: { item, record } }: { column: CompareColumn }): ReactNode {
+export function CompareColumnHeader({ column }: { column: CompareColumn }): ReactNode {
     const { t } = useTranslation("discovery");
     const navigation = useNavigation();
-    const name = record?.clinic.name ?? item.name;
+    const { item, record } = column;
+    const name = getColumnName(column);
     const nameVariant = useWindowDimensions().width >= MIN_WIDTH_FOR_LARGER_NAME ? "caption1" : "caption2";
     const textProps = { maxFontSizeMultiplier: 1.2, className: "-mx-0.5 text-center" };
 

@@ -6,11 +6,11 @@ import { Button } from "@/components/button/Button";
 import { Icon } from "@/components/icon/Icon";
 import { ListGroup } from "@/components/layout/ListGroup";
 import { AppText } from "@/components/text/AppText";
-import type { CompareColumn } from "@/hooks/useComparedRecords";
+import type { CompareColumn } from "@/hooks/useCompareColumns";
 import { usePosition, useRequestPosition } from "@/hooks/usePosition";
 import { joinDetails } from "@/utils/text";
 import { toast } from "@/utils/toast";
-import { buildCompareRows, type CompareRow } from "../compareRows";
+import { buildCompareRows, getColumnName, type CompareRow } from "../compareRows";
 
 /** Four columns leave little room for larger text. */
 const MAX_FONT_SCALE = 1.3;
@@ -86,7 +86,7 @@ function ShowDistancesButton(): ReactNode {
 export function CompareTable({ columns }: { columns: CompareColumn[] }): ReactNode {
     const { t } = useTranslation("discovery");
     const position = usePosition();
-    const columnNames = columns.map(({ item, record }) => record?.clinic.name ?? item.name);
+    const columnNames = columns.map(getColumnName);
     return (
         <ListGroup separatorInset={0}>
             {buildCompareRows(columns, position, t).map(({ name, cells }) => (

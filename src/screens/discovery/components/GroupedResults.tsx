@@ -2,7 +2,6 @@ import { Fragment, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { DiaryCard } from "@/components/cards/DiaryCard";
-import { DoctorCard } from "@/components/cards/DoctorCard";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
 import { RowsSkeleton } from "@/components/feedback/Skeleton";
 import { HorizontalScroller } from "@/components/layout/HorizontalScroller";
@@ -10,7 +9,9 @@ import { Separator } from "@/components/layout/Separator";
 import { SectionHeader } from "@/components/text/SectionHeader";
 import { useSearchResults, type SearchRequest } from "@/hooks/useSearch";
 import type { Schemas } from "@/types/api";
-import { ResultItem, selectPhotoSubject } from "./ResultItem";
+import { selectPhotoSubject } from "../photoSubject";
+import { DoctorCard } from "./DoctorCard";
+import { ResultItem } from "./ResultItem";
 import { ResultScrollView } from "./ResultScrollView";
 
 type SearchResult = Schemas["SearchResult"];

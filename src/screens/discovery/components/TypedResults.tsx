@@ -5,7 +5,8 @@ import { useCompareBarInset } from "@/hooks/useCompare";
 import { useSearchResults, type SearchRequest } from "@/hooks/useSearch";
 import { GUTTER } from "@/theme/tokens";
 import type { Schemas } from "@/types/api";
-import { ResultItem, selectPhotoSubject } from "./ResultItem";
+import { selectPhotoSubject } from "../photoSubject";
+import { ResultItem } from "./ResultItem";
 
 const COLUMN_PADDING = 5;
 

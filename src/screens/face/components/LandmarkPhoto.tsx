@@ -10,11 +10,10 @@ import { getFaceFraming } from "@/utils/photoGeometry";
 interface LandmarkPhotoProps {
     analysis: FaceAnalysis;
     showsLandmarks?: boolean;
-    alt?: string;
 }
 
 /** The analysed photo, framed on the face. It fills its parent. */
-export function LandmarkPhoto({ analysis, showsLandmarks = true, alt }: LandmarkPhotoProps): ReactNode {
+export function LandmarkPhoto({ analysis, showsLandmarks = true }: LandmarkPhotoProps): ReactNode {
     const { photoKey, photoUri, photoWidth, photoHeight } = analysis;
     const colors = useColors();
     const [frame, handleLayout] = useLayoutSize();
@@ -31,7 +30,7 @@ export function LandmarkPhoto({ analysis, showsLandmarks = true, alt }: Landmark
         <View className="absolute inset-0 overflow-hidden bg-fillStrong" onLayout={handleLayout}>
             {frame.width > 0 && (
                 <View className="absolute" style={{ left, top, width, height }}>
-                    <PhotoImage photo={{ photoKey, uri: photoUri }} displayWidth={width} alt={alt} />
+                    <PhotoImage photo={{ photoKey, uri: photoUri }} displayWidth={width} />
                 </View>
             )}
             {frame.width > 0 && showsLandmarks && (

@@ -5,11 +5,11 @@ import { View } from "react-native";
 import { CaseCard } from "@/components/cards/CaseCard";
 import { ClinicRow } from "@/components/cards/ClinicRow";
 import { DiaryCard } from "@/components/cards/DiaryCard";
-import { TreatmentCard } from "@/components/cards/TreatmentCard";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { HorizontalScroller } from "@/components/layout/HorizontalScroller";
 import { SectionHeader } from "@/components/text/SectionHeader";
 import type { Home } from "@/types/catalog";
+import { TreatmentCard } from "./TreatmentCard";
 
 const DIARY_COLUMN_INDEXES = [0, 1];
 

@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Touchable } from "@/components/button/Touchable";
+import { DoctorName } from "@/components/cards/DoctorName";
 import { Avatar } from "@/components/photo/Avatar";
 import { AppText } from "@/components/text/AppText";
 import { useDoctorLabels } from "@/hooks/useDoctorLabels";
 import type { DoctorSummary } from "@/types/catalog";
 import { joinDetails } from "@/utils/text";
-import { DoctorName } from "./DoctorName";
 
 /** A card for a horizontal scroller on the plain background. */
 export function DoctorCard({ doctor }: { doctor: DoctorSummary }): ReactNode {

@@ -2,25 +2,24 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { CaseCard } from "@/components/cards/CaseCard";
+import { DiaryCard } from "@/components/cards/DiaryCard";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
 import { Skeleton, SkeletonBlock } from "@/components/feedback/Skeleton";
 import { HorizontalScroller } from "@/components/layout/HorizontalScroller";
 import { SectionHeader } from "@/components/text/SectionHeader";
 import { useDiaries } from "@/hooks/useDiaries";
 import type { DiaryParams } from "@/navigation/params/diaries";
-import { CaseCard } from "./CaseCard";
-import { DiaryCard } from "./DiaryCard";
-import type { DiaryCardProps } from "./DiaryCardParts";
 
 const STRIP_LENGTH = 8;
 
-interface DiaryStripProps extends Pick<DiaryCardProps, "background"> {
+interface DiaryStripProps {
     title: string;
     filter: DiaryParams["DiaryList"];
 }
 
 /** A titled, scrolling row of the diaries or cases that match `filter`. It renders nothing when none does. */
-export function DiaryStrip({ title, filter, background }: DiaryStripProps): ReactNode {
+export function DiaryStrip({ title, filter }: DiaryStripProps): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const query = useDiaries({ ...filter, limit: STRIP_LENGTH });
@@ -45,11 +44,11 @@ export function DiaryStrip({ title, filter, background }: DiaryStripProps): Reac
                         {diaries.map((diary) =>
                             filter.isCase ? (
                                 <View key={diary.id} className="w-[274px]">
-                                    <CaseCard diary={diary} background={background} />
+                                    <CaseCard diary={diary} />
                                 </View>
                             ) : (
                                 <View key={diary.id} className="w-[168px]">
-                                    <DiaryCard diary={diary} background={background} aspectRatio={1} />
+                                    <DiaryCard diary={diary} aspectRatio={1} />
                                 </View>
                             ),
                         )}

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Touchable } from "@/components/button/Touchable";
+import { StartingPrice } from "@/components/cards/StartingPrice";
 import { RemotePhoto } from "@/components/photo/RemotePhoto";
 import { AppText } from "@/components/text/AppText";
 import type { TreatmentSummary } from "@/types/catalog";
-import { StartingPrice } from "./StartingPrice";
 
 /** A card for a horizontal scroller. It widens to fit its name. */
 export function TreatmentCard({ treatment }: { treatment: TreatmentSummary }): ReactNode {
