@@ -58,6 +58,12 @@ describe("GET /search: matching", () => {
         ]);
     });
 
+    it("finds a clinic by its address when no name matches", async () => {
+        const { clinic } = await createClinic({ address: "愚园路 88 号" });
+
+        expect(await searchIds({ query: "愚园路" })).toEqual([clinic.id]);
+    });
+
     it("finds a doctor by the pinyin of their name", async () => {
         const { doctor } = await createDoctor({ nameEn: null });
 
@@ -132,6 +138,16 @@ describe("GET /search: pages", () => {
         }
 
         expect((await searchAllPages({ query: "双眼皮", limit })).sort()).toEqual(expectedIds.sort());
+    });
+
+    it("pages through the doctors of one city in the order in which they joined", async () => {
+        const first = await createListing({ cityCode: SHANGHAI });
+        await createListing({ cityCode: BEIJING });
+        const second = await createListing({ cityCode: SHANGHAI });
+
+        const ids = await searchAllPages({ query: "医生", type: "doctor", cityCode: SHANGHAI, limit: 1 });
+
+        expect(ids).toEqual([first.doctor.id, second.doctor.id]);
     });
 
     it("finds a rare term that lies beyond the bounded scan", async () => {

@@ -1,4 +1,4 @@
-import { and, not, sql, type SQL } from "drizzle-orm";
+import { and, sql, type SQL } from "drizzle-orm";
 import type { AnyPgColumn, PgTable } from "drizzle-orm/pg-core";
 import { buildExists } from "@/database/exists";
 import { matchSearchVector } from "@/database/search-vector";
@@ -16,6 +16,8 @@ export interface MatchSpecification {
     isAfterCursor: SQL;
     /** Conditions served by the same B-tree index as `orderBy`. */
     scope?: (SQL | undefined)[];
+    /** A condition that `filters` imply, and that shortens a scan in sort order. */
+    scanScope?: SQL;
     /** Other conditions. They are evaluated only for matching rows, and only until the page is full. */
     filters: (SQL | undefined)[];
     /** For a table whose search index has facets: its expression, and the tsqueries that repeat `scope` and `filters`. */
@@ -39,24 +41,26 @@ function combineConditions(conditions: (SQL | undefined)[]): SQL {
 export function buildMatchCondition(specification: MatchSpecification, variant: SearchVariant): SQL {
     const { table, orderBy, isAfterCursor, facets, offersMatchingTreatment } = specification;
     const scope = combineConditions([...(specification.scope ?? []), variant.hasCursor ? isAfterCursor : undefined]);
+    const scanScope = combineConditions([scope, specification.scanScope]);
     const filters = combineConditions(specification.filters);
+    const isNotExcluded = sql`${matchSearchVector(table.searchVector, placeholders.excludedTsquery)} is not true`;
     const isMatch = matchSearchVector(table.searchVector, placeholders.tsquery);
     // For an unknown limit the planner prefers an index scan in sort order, which can stop early.
     const { rowLimit } = placeholders;
     const probeLimit = sql`${rowLimit} * ${sql.raw(String(PROBE_ROWS_PER_RESULT))}`;
 
     if (variant.matchMode !== "vector") {
-        const offerConditions = variant.matchMode === "offer" ? [offersMatchingTreatment, not(isMatch)] : [];
+        const offerCondition = variant.matchMode === "offer" ? offersMatchingTreatment : undefined;
         return sql`${table.id} = any(array(
-            select ${table.id} from ${table} where ${combineConditions([scope, filters, ...offerConditions])}
+            select ${table.id} from ${table} where ${combineConditions([scanScope, isNotExcluded, filters, offerCondition])}
             order by ${orderBy} limit ${rowLimit}))`;
     }
 
     const indexQuery = sql`(select ${sql.join([placeholders.tsquery, ...(facets?.queries ?? [])], sql` && `)})`;
     const isIndexMatch = matchSearchVector(facets?.vector ?? table.searchVector, indexQuery);
     const scanInOrder = (scanLimit: SQL): SQL =>
-        sql`from (select * from ${table} where ${scope} order by ${orderBy} limit ${scanLimit}) as ${table}
-            where ${isMatch} and ${filters}`;
+        sql`from (select * from ${table} where ${scanScope} order by ${orderBy} limit ${scanLimit}) as ${table}
+            where ${isMatch} and ${isNotExcluded} and ${filters}`;
 
     // OFFSET 0 stops the planner from merging a subquery into its parent, which fixes the order of the steps.
     return sql`${table.id} = any(array(
@@ -69,7 +73,7 @@ export function buildMatchCondition(specification: MatchSpecification, variant: 
             select ${table.id}
             from (
                 select * from (select * from ${table} where ${isIndexMatch} offset 0) as ${table}
-                where ${scope} order by ${orderBy} offset 0
+                where ${scope} and ${isNotExcluded} order by ${orderBy} offset 0
             ) as ${table}
             where (select count(*) from probed) < ${rowLimit} and ${filters}
             order by ${orderBy} limit ${rowLimit}

@@ -4,8 +4,9 @@ import type { SearchQuery } from "@/database/search-vector";
 import { idSchema } from "@/http/schemas";
 import type { Locale } from "@/locales/locale";
 import { MAX_AMOUNT_FEN } from "@/utils/money";
-import type { SearchRequest, SearchResult } from "./schemas";
-import type { MatchMode, SearchSource } from "./source";
+import type { EmptyTiers } from "./empty-tiers";
+import type { SearchRequest, SearchResult, SearchType } from "./schemas";
+import type { MatchMode, SearchSource, TierName } from "./source";
 
 const MAX_SORT_VALUE = 1e13;
 
@@ -27,21 +28,30 @@ export interface PositionedResult {
 }
 
 interface Tier {
+    name?: TierName;
     matchMode: MatchMode;
     tsquery?: string;
-    isCityNull?: boolean;
+    excludedTsquery?: string;
+}
+
+interface SourceRequest {
+    count: number;
+    after: Position | null;
+    emptyTiers?: EmptyTiers[SearchType];
 }
 
 function listTiers(source: SearchSource, { query, cityCode }: SearchCriteria): Tier[] {
     if (!query) return [{ matchMode: "all" }];
-    const tiersByName = {
+    const tiersByName: Record<TierName, Tier> = {
         name: { matchMode: "vector", tsquery: query.nameOnly },
-        other_field: { matchMode: "vector", tsquery: `${query.anyField} & !(${query.nameOnly})` },
+        other_field: { matchMode: "vector", tsquery: query.anyField, excludedTsquery: query.nameOnly },
         any_field: { matchMode: "vector", tsquery: query.anyField },
-        null_city: { matchMode: "vector", tsquery: query.anyField, isCityNull: true },
-        offer: { matchMode: "offer", tsquery: query.anyField },
-    } as const;
-    return source.tiers.filter((name) => name !== "null_city" || cityCode).map((name) => tiersByName[name]);
+        null_city: { matchMode: "vector", tsquery: query.anyField },
+        offer: { matchMode: "offer", tsquery: query.anyField, excludedTsquery: query.anyField },
+    };
+    return source.tiers
+        .filter((name) => name !== "null_city" || cityCode)
+        .map((name) => ({ name, ...tiersByName[name] }));
 }
 
 /** Returns up to `count` results of `source` that follow `after`, reading a tier only when the earlier ones ran out. */
@@ -49,24 +59,26 @@ export async function searchSource(
     database: Database,
     source: SearchSource,
     criteria: SearchCriteria,
-    { count, after }: { count: number; after: Position | null },
+    { count, after, emptyTiers }: SourceRequest,
 ): Promise<PositionedResult[]> {
     const { locale, viewerId, cityCode, category, minPrice = 0, maxPrice = MAX_AMOUNT_FEN } = criteria;
+    const filterValues = { viewerId, cityCode, category, minPrice, maxPrice };
     const results: PositionedResult[] = [];
-    for (const [tierIndex, { matchMode, tsquery, isCityNull = false }] of listTiers(source, criteria).entries()) {
+    for (const [tierIndex, { name, matchMode, tsquery, excludedTsquery }] of listTiers(source, criteria).entries()) {
         if (after && tierIndex < after[0]) continue;
+        if (name && emptyTiers?.[name]) continue;
         const [, cursorValue, cursorId] = after?.[0] === tierIndex ? after : [];
         const variant = {
             locale,
             matchMode,
             hasCity: cityCode !== undefined,
-            isCityNull,
+            isCityNull: name === "null_city",
             hasCategory: category !== undefined,
             hasPriceRange: minPrice > 0 || maxPrice < MAX_AMOUNT_FEN,
             hasCursor: cursorId !== undefined,
         };
         const rowLimit = count - results.length;
-        const values = { tsquery, viewerId, cityCode, category, minPrice, maxPrice, cursorValue, cursorId, rowLimit };
+        const values = { ...filterValues, tsquery, excludedTsquery, cursorValue, cursorId, rowLimit };
         for (const { result, sortValue } of await source.findMatches(database, variant, values)) {
             results.push({ result, position: [tierIndex, sortValue, result.id] });
         }

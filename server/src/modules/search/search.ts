@@ -2,6 +2,7 @@ import { z } from "zod";
 import type { Database } from "@/database/client";
 import { createSearchQuery } from "@/database/search-vector";
 import { decodeCursor, encodeCursor, type Page } from "@/http/pagination";
+import { findEmptyTiers } from "./empty-tiers";
 import { SEARCH_TYPES, type SearchRequest, type SearchResult, type SearchType } from "./schemas";
 import { positionSchema, searchSource, type SearchCriteria } from "./search-source";
 import type { SearchSource } from "./source";
@@ -40,11 +41,17 @@ export async function searchMarketplace(
 
     const criteria = { ...request, ...viewer, query };
     const pendingTypes = getPendingTypes(request);
+    const types = pendingTypes.map(([type]) => type);
+    const emptyTiers = query ? await findEmptyTiers(database, query, types) : {};
     const items: SearchResult[] = [];
     const unfinishedTypes: PendingTypes = [];
     for (const [typeIndex, [type, after]] of pendingTypes.entries()) {
         const share = Math.ceil((request.limit - items.length) / (pendingTypes.length - typeIndex));
-        const matches = await searchSource(database, SOURCES[type], criteria, { count: share + 1, after });
+        const matches = await searchSource(database, SOURCES[type], criteria, {
+            count: share + 1,
+            after,
+            emptyTiers: emptyTiers[type],
+        });
         const returnedMatches = matches.slice(0, share);
         items.push(...returnedMatches.map(({ result }) => result));
         if (matches.length > share) unfinishedTypes.push([type, returnedMatches.at(-1)?.position ?? after]);

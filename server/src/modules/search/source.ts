@@ -25,6 +25,8 @@ export interface SearchVariant {
 
 export type SearchValues = {
     tsquery: string | undefined;
+    /** Rows that match this belong to an earlier tier. */
+    excludedTsquery: string | undefined;
     viewerId: string | null;
     cityCode: string | undefined;
     category: Category | undefined;
@@ -37,6 +39,7 @@ export type SearchValues = {
 
 export const placeholders: Record<keyof SearchValues, SQL> = {
     tsquery: createOpaquePlaceholder("tsquery", "tsquery"),
+    excludedTsquery: createOpaquePlaceholder("excludedTsquery", "tsquery"),
     viewerId: createOpaquePlaceholder("viewerId", "uuid"),
     cityCode: createOpaquePlaceholder("cityCode", "text"),
     category: createOpaquePlaceholder("category", "text"),
@@ -53,12 +56,12 @@ export interface SearchMatch {
     sortValue: number;
 }
 
+/** `name` and `other_field` split the vector matches; `any_field` does not. `null_city` applies only under a city filter. */
+export type TierName = "name" | "other_field" | "any_field" | "null_city" | "offer";
+
 /** One searchable type of record. */
 export interface SearchSource {
-    /**
-     * Successive result tiers. `name` and `other_field` split the vector matches; `any_field` does not.
-     * `null_city` applies only under a city filter.
-     */
-    tiers: ("name" | "other_field" | "any_field" | "null_city" | "offer")[];
+    /** In ranking order. */
+    tiers: TierName[];
     findMatches(database: Database, variant: SearchVariant, values: SearchValues): Promise<SearchMatch[]>;
 }

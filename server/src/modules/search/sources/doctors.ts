@@ -3,7 +3,7 @@ import { buildExists } from "@/database/exists";
 import { prepareVariants } from "@/database/prepare-variants";
 import { clinicListingClauses } from "@/modules/catalog/clinic-summary";
 import { doctorClinicClauses, selectDoctorSummaries } from "@/modules/catalog/doctor-summary";
-import { clinics, doctors, listings } from "@/modules/catalog/tables";
+import { clinicDoctors, clinics, doctors, listings } from "@/modules/catalog/tables";
 import { isDoctorVisible } from "@/modules/catalog/visibility";
 import { buildMatchCondition } from "../match-condition";
 import { buildListingFilters, buildOfferMatch } from "../offer-conditions";
@@ -12,6 +12,10 @@ import { placeholders, type SearchSource, type SearchVariant } from "../source";
 const orderBy = asc(doctors.id);
 
 const practisesInCity = buildExists(sql`${doctorClinicClauses} and ${eq(clinics.cityCode, placeholders.cityCode)}`);
+
+/** The primary key serves this in id order, so that a search in a small city reads no other doctors. */
+const isCityMember = sql`${doctors.id} = any(array(
+    select ${clinicDoctors.doctorId} from ${clinicDoctors} where ${eq(clinicDoctors.cityCode, placeholders.cityCode)}))`;
 
 function hasOffer(listingCondition: SQL): SQL {
     const isOfferedAtClinic = buildExists(
@@ -25,6 +29,7 @@ const getQuery = prepareVariants("search_doctors", (database, variant: SearchVar
         table: doctors,
         orderBy,
         isAfterCursor: gt(doctors.id, placeholders.cursorId),
+        scanScope: variant.hasCity ? isCityMember : undefined,
         filters: [
             isDoctorVisible,
             variant.hasCategory ? sql`${placeholders.category} = any(${doctors.specialties})` : undefined,
