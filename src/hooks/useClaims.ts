@@ -39,8 +39,8 @@ export function useSubmitClaim(type: ClaimType): UseMutationResult<string | unde
             const order = await requestRefund(api, orderId, { reason, description, photos });
             return order.claims.find(({ state }) => state === "reviewing")?.id;
         },
-        // A claim changes its order, the order lists and the profile's counts.
-        onSuccess: () => void queryClient.invalidateQueries(),
+        // A claim changes its order, the order lists and the profile's counts, even if the response was lost.
+        onSettled: () => void queryClient.invalidateQueries(),
     });
 }
 

@@ -23,7 +23,7 @@ import { useServices } from "./useServices";
 
 const UNPAID_POLL_INTERVAL_MS = 4000;
 
-export const orderKeys = {
+const orderKeys = {
     all: ["orders"] as const,
     lists: ["orders", "list"] as const,
     list: (filter: OrderFilter) => ["orders", "list", filter] as const,
@@ -36,9 +36,11 @@ export function useOrders(filter: OrderFilter = {}): PagedQuery<OrderSummary> {
     return usePagedQuery({ queryKey: orderKeys.list(filter), fetchPage: (cursor) => listOrders(api, filter, cursor) });
 }
 
+/** Reconciliation settles a pending payment and cancels an expired order, ahead of the server's periodic jobs. */
 async function fetchReconciledOrder(api: Api, orderId: string): Promise<Order> {
     const order = await getOrder(api, orderId);
-    return order.payment?.state === "pending" ? reconcileOrder(api, orderId) : order;
+    const isExpired = order.paymentDeadline !== null && Date.parse(order.paymentDeadline) <= Date.now();
+    return order.payment?.state === "pending" || isExpired ? reconcileOrder(api, orderId) : order;
 }
 
 /** Refetches on each return to the app, and polls while the order is unpaid, so that a payment's result appears. */
@@ -85,6 +87,12 @@ export function useOrderMutation<Variables>(
         },
         onError: () => void queryClient.invalidateQueries({ queryKey: orderKeys.all }),
     });
+}
+
+/** Fetches the order on demand, for a decision that must not rely on the cached copy. */
+export function useReloadOrder(orderId: string): UseMutationResult<Order, Error, void> {
+    const { api } = useServices();
+    return useOrderMutation(() => getOrder(api, orderId));
 }
 
 export function useCancelOrder(orderId: string): UseMutationResult<Order, Error, void> {

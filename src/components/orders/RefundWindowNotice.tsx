@@ -10,7 +10,11 @@ export function RefundWindowNotice({ bookingAt }: { bookingAt: Instant }): React
     const { t } = useTranslation("orders");
     const { formatDate } = useDateFormat();
     const currentTime = useCurrentTime(MINUTE_MS);
-    const deadline = new Date(bookingAt).getTime() - DAY_MS;
+    const bookingTime = new Date(bookingAt).getTime();
+    const deadline = bookingTime - DAY_MS;
+    if (currentTime > bookingTime) {
+        return <Notice tone="warning" icon="time" lead={t("refund.passedLead")} text={t("refund.passedText")} />;
+    }
     if (currentTime > deadline) {
         return <Notice tone="warning" icon="time" lead={t("refund.lastDayLead")} text={t("refund.lastDayText")} />;
     }

@@ -26,7 +26,7 @@ export const claims = {
         compensationLead: "Mingyan pays first.",
         compensationText: "If your claim is approved, we pay you without waiting for the clinic. Claim by {{date}}.",
         refundLead: "A reviewer decides this refund.",
-        lateRefundText: "Your appointment is less than 24 hours away. Your code is frozen until the decision.",
+        lateRefundText: "Instant refunds end 24 hours before the appointment. Your code is frozen until the decision.",
         redeemedRefundText: "This order has already been used.",
         instantRefundLead: "This refund is instant.",
         emergencyLead: "Get medical care first.",

@@ -156,6 +156,8 @@ export const orders = {
         untilText: "After that, a reviewer decides.",
         lastDayLead: "Less than 24 hours to go.",
         lastDayText: "Once booked, this time can’t be changed, and a reviewer decides any refund.",
+        passedLead: "The appointment time has passed.",
+        passedText: "Ask the clinic about a new time, or request a refund.",
         confirmTitle: "Refund {{amount}} now?",
         confirmText: "The money goes back the way you paid. Your code, and any booking or insurance, end at once.",
     },

@@ -22,7 +22,7 @@ export const claims: typeof english = {
         compensationLead: "明颜先行赔付。",
         compensationText: "审核通过后由平台直接赔付，无需等待机构。请在 {{date}} 前申请。",
         refundLead: "此退款需人工审核。",
-        lateRefundText: "距预约已不足 24 小时，审核期间核销码将被冻结。",
+        lateRefundText: "极速退款已于预约前 24 小时截止，审核期间核销码将被冻结。",
         redeemedRefundText: "该订单已核销。",
         instantRefundLead: "此订单可极速退款。",
         emergencyLead: "请先就医。",

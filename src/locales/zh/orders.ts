@@ -152,6 +152,8 @@ export const orders: typeof english = {
         untilText: "之后需审核。",
         lastDayLead: "距预约不足 24 小时。",
         lastDayText: "该时间预约后不可改期，退款需经平台审核。",
+        passedLead: "已过预约时间。",
+        passedText: "可联系机构重新安排，或申请退款。",
         confirmTitle: "立即退款 {{amount}}？",
         confirmText: "款项将原路退回，核销码、预约和保单同时失效。",
     },

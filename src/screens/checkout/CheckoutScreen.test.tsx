@@ -92,6 +92,15 @@ it("asks for the birth date at the first checkout", async () => {
     expect(mockApi.history.patch.map(({ data }) => JSON.parse(data))).toContainEqual({ birthDate: "1995-06-15" });
 });
 
+it("shows the server's refusal to a buyer under 18", async () => {
+    mockApi.onPost("/orders").reply(403, { code: "buyer_underage", message: "You must be 18 or older." });
+    await openCheckout();
+
+    await acceptAndPay();
+
+    expect(await screen.findByRole("alert")).toHaveTextContent(/You must be 18 or older/);
+});
+
 it("reuses the idempotency key after a lost response", async () => {
     mockApi.onPost("/orders").networkErrorOnce();
     mockPaymentResult(buildOrder());

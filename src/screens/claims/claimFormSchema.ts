@@ -15,15 +15,18 @@ export interface ClaimFormValues {
 
 export type ClaimFormOutput = Omit<ClaimFormValues, "amount"> & { amount: number };
 
-/** `returnableAmount` is in fen. A refund needs no description. */
+/** `returnableAmount` is in fen. A refund needs no description, and always returns that amount. */
 export function createClaimFormSchema(
     type: ClaimType,
     returnableAmount: number,
 ): z.ZodType<ClaimFormOutput, ClaimFormValues> {
+    const isRefund = type === "refund";
     return z.object({
         reason: z.string().min(1, { error: () => i18n.t("form.reasonRequired", { ns: "claims" }) }),
-        description: createTextSchema({ min: type === "refund" ? 0 : 1, max: 2000 }),
+        description: createTextSchema({ min: isRefund ? 0 : 1, max: 2000 }),
         photos: z.array(z.string()),
-        amount: createYuanSchema({ min: 1, max: returnableAmount }),
+        amount: isRefund
+            ? z.string().transform(() => returnableAmount)
+            : createYuanSchema({ min: 1, max: returnableAmount }),
     });
 }

@@ -1,7 +1,8 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { buildPage, buildUser } from "../../../test/fixtures/accounts";
 import { buildClaim } from "../../../test/fixtures/claims";
 import { buildOrder, buildRedeemedOrder } from "../../../test/fixtures/orders";
+import { fakeSocket } from "../../../test/support/fakeSocket";
 import { mockApi, renderApp, setOnline } from "../../../test/support/renderApp";
 
 async function openForm(path = "compensation", order = buildRedeemedOrder()) {
@@ -57,6 +58,31 @@ describe("the claim form", () => {
 
         await waitFor(() => expect(mockApi.history.post).toHaveLength(1));
         expect(screen.getByLabelText("Description")).toHaveDisplayValue("The creases are uneven.");
+    });
+
+    it("links to the claim that a request created although its response was lost", async () => {
+        mockApi.onPost("/claims").networkError();
+        await openForm();
+        await screen.findByRole("button", { name: "Submit claim" });
+        mockApi
+            .onGet("/orders/order-1")
+            .reply(200, buildRedeemedOrder({ canClaimCompensation: false, claims: [buildClaim()] }));
+
+        await submitCompensation("600");
+
+        expect(await screen.findByRole("button", { name: "View the request" })).toBeOnTheScreen();
+    });
+
+    it("requests a refund after the returnable amount fell while the form was open", async () => {
+        await openForm("refund");
+        await userEvent.press(await screen.findByRole("radio", { name: "Another reason" }));
+        mockApi.onGet("/orders/order-1").reply(200, buildRedeemedOrder({ returnableAmount: 40_000 }));
+        act(() => fakeSocket.receive("notification:new", { id: "notification-1" }));
+        await screen.findByText("¥400");
+
+        await userEvent.press(screen.getByRole("button", { name: "Request refund" }));
+
+        await waitFor(() => expect(mockApi.history.post.map(({ url }) => url)).toEqual(["/orders/order-1/refund"]));
     });
 
     it("applies a prefill and caps its amount", async () => {

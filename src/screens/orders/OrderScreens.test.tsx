@@ -1,5 +1,6 @@
 import { focusManager } from "@tanstack/react-query";
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { HOUR_MS } from "@/utils/time";
 import { buildPage, buildUser } from "../../../test/fixtures/accounts";
 import { buildOrder, buildRedeemedOrder, buildUnpaidOrder } from "../../../test/fixtures/orders";
 import { mockApi, renderApp } from "../../../test/support/renderApp";
@@ -63,7 +64,7 @@ describe("the order screen", () => {
     });
 
     it("warns in the last 24 hours that a refund is reviewed", async () => {
-        const bookingAt = new Date(Date.now() + 20 * 3_600_000).toISOString();
+        const bookingAt = new Date(Date.now() + 20 * HOUR_MS).toISOString();
         await openOrder(buildOrder({ state: "booked", bookingAt, bookingStatus: "confirmed", refundMode: "reviewed" }));
 
         expect(screen.getByText(/a reviewer decides any refund/)).toBeOnTheScreen();
@@ -91,7 +92,35 @@ describe("the order screen", () => {
 
         await userEvent.press(screen.getByRole("button", { name: "Refund" }));
 
+        await waitFor(() => expect(adapters.showConfirmation).toHaveBeenCalled());
         expect(mockApi.history.post).toHaveLength(0);
+    });
+
+    it("opens the claim form when the instant refund ended while the order was on screen", async () => {
+        await openOrder(buildOrder({ state: "booked", refundMode: "instant" }));
+        mockApi.onGet("/orders/order-1").reply(200, buildOrder({ state: "booked", refundMode: "reviewed" }));
+
+        await userEvent.press(screen.getByRole("button", { name: "Refund" }));
+
+        expect(await screen.findByText("A reviewer decides this refund.")).toBeOnTheScreen();
+        expect(mockApi.history.post).toHaveLength(0);
+    });
+
+    it("says that the time of a missed appointment has passed", async () => {
+        const bookingAt = new Date(Date.now() - HOUR_MS).toISOString();
+        await openOrder(buildOrder({ state: "booked", bookingAt, bookingStatus: "confirmed", refundMode: "reviewed" }));
+
+        expect(screen.getByText("The appointment time has passed.")).toBeOnTheScreen();
+    });
+
+    it("shows an unpaid order as cancelled once its deadline has passed", async () => {
+        mockApi
+            .onPost("/orders/order-1/reconciliation")
+            .reply(200, buildUnpaidOrder({ state: "cancelled", paymentDeadline: null }));
+
+        await openOrder(buildUnpaidOrder({ paymentDeadline: new Date().toISOString() }));
+
+        expect(screen.getByText("Order cancelled")).toBeOnTheScreen();
     });
 
     it("says when a refund's transfer has failed", async () => {

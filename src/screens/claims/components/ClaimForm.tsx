@@ -37,24 +37,23 @@ export function ClaimForm({ order, type, prefill, amount, onSubmitted }: ClaimFo
     const submitClaim = useSubmitClaim(type);
     const isRefund = type === "refund";
     const { returnableAmount } = order;
-    const initialAmount = isRefund ? returnableAmount : amount && Math.min(amount, returnableAmount);
     const { control, handleSubmit, formState } = useForm({
         resolver: zodResolver(createClaimFormSchema(type, returnableAmount)),
         defaultValues: {
             reason: prefill ?? "",
             description: "",
             photos: [],
-            amount: initialAmount ? formatYuanInput(initialAmount) : "",
+            amount: amount ? formatYuanInput(Math.min(amount, returnableAmount)) : "",
         },
     });
-    const markSaved = useUnsavedChangesGuard(formState.isDirty || uploads.isIncomplete);
+    const allowLeaving = useUnsavedChangesGuard(formState.isDirty || uploads.isIncomplete);
 
     function sendClaim(values: ClaimFormOutput): void {
         submitClaim.mutate(
             { ...values, orderId: order.id },
             {
                 onSuccess(claimId) {
-                    markSaved();
+                    allowLeaving();
                     onSubmitted(claimId);
                 },
             },

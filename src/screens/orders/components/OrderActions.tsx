@@ -54,7 +54,7 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
     if (order.state === "pending_payment") return <PaymentActions order={order} />;
     return (
         <ActionBar>
-            {order.refundMode !== "unavailable" && <RefundButton order={order} />}
+            {order.refundMode !== "unavailable" && <RefundButton orderId={order.id} />}
             <MainAction order={order} />
         </ActionBar>
     );

@@ -11,7 +11,7 @@ const TRANSFER_STYLES = {
     failed: { tone: "warning", icon: "alert-circle" },
 } as const;
 
-function RefundOutlook({ order }: { order: Order }): ReactNode {
+function RefundModeNotice({ order }: { order: Order }): ReactNode {
     const { t } = useTranslation("orders");
     if (order.state === "booked" && order.bookingAt) return <RefundWindowNotice bookingAt={order.bookingAt} />;
     if (order.refundMode !== "instant") return null;
@@ -32,7 +32,7 @@ export function OrderNotices({ order }: { order: Order }): ReactNode {
     return (
         <>
             <EndedBookingNotice order={order} />
-            <RefundOutlook order={order} />
+            <RefundModeNotice order={order} />
             {order.transfers.map(({ id, type, state, amount }) => (
                 <Notice
                     key={id}

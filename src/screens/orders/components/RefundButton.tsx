@@ -4,23 +4,27 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button/Button";
 import { useConfirm } from "@/hooks/useConfirm";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { useRequestRefund } from "@/hooks/useOrders";
+import { useReloadOrder, useRequestRefund } from "@/hooks/useOrders";
 import type { Order } from "@/types/orders";
 import { formatYuan } from "@/utils/money";
 
-/** Confirms and makes an instant refund, or opens the claim form for a reviewed one. */
-export function RefundButton({ order }: { order: Order }): ReactNode {
+/**
+ * Confirms and makes an instant refund, or opens the claim form for a reviewed one. The order is reloaded first,
+ * because its `refundMode` changes 24 hours before the booking.
+ */
+export function RefundButton({ orderId }: { orderId: string }): ReactNode {
     const { t } = useTranslation("orders");
     const navigation = useNavigation();
     const isOnline = useIsOnline();
     const confirm = useConfirm();
-    const requestRefund = useRequestRefund(order.id);
+    const reloadOrder = useReloadOrder(orderId);
+    const requestRefund = useRequestRefund(orderId);
 
-    async function startRefund(): Promise<void> {
-        if (order.refundMode === "reviewed")
-            return navigation.navigate("ClaimForm", { orderId: order.id, type: "refund" });
+    async function startRefund({ refundMode, returnableAmount }: Order): Promise<void> {
+        if (refundMode === "unavailable") return;
+        if (refundMode === "reviewed") return navigation.navigate("ClaimForm", { orderId, type: "refund" });
         const isConfirmed = await confirm({
-            title: t("refund.confirmTitle", { amount: formatYuan(order.returnableAmount) }),
+            title: t("refund.confirmTitle", { amount: formatYuan(returnableAmount) }),
             message: t("refund.confirmText"),
             confirmLabel: t("actions.refund"),
             cancelLabel: t("actions.keepOrder"),
@@ -34,8 +38,8 @@ export function RefundButton({ order }: { order: Order }): ReactNode {
             variant="gray"
             label={t("actions.refund")}
             disabled={!isOnline}
-            isLoading={requestRefund.isPending}
-            onPress={startRefund}
+            isLoading={reloadOrder.isPending || requestRefund.isPending}
+            onPress={() => reloadOrder.mutate(undefined, { onSuccess: startRefund })}
             className="flex-auto"
         />
     );
