@@ -12,6 +12,7 @@ import { submitDraft, type SubmissionContext } from "@/services/draftSubmission"
 import { createDraftStorage, type DraftStorage } from "@/storage/diaryDrafts";
 import type { Diary } from "@/types/diary";
 import type { StoredDraft } from "@/types/diaryDraft";
+import { ApiError, isClientError } from "@/utils/apiError";
 import { toast } from "@/utils/toast";
 import { useUser } from "./useAccount";
 import { useConfirm } from "./useConfirm";
@@ -64,11 +65,19 @@ export function useConfirmDeleteDraft(): (draftId: string) => Promise<boolean> {
     };
 }
 
-/** Submits the stored draft with the given id. */
+/** False for a failure that a later attempt can resolve: a 401 after the next sign-in, a 429 or a 5xx in time. */
+export function isRefusal(error: unknown): error is ApiError {
+    return error instanceof ApiError && isClientError(error) && error.status !== 401 && error.status !== 429;
+}
+
+/**
+ * Submits the stored draft with the given id. A failure is stored with the draft, because the editor may have been
+ * closed by then. A queued draft stays queued unless the server refuses it.
+ */
 export function useSubmitDraft(
     onPhotoState: SubmissionContext["onPhotoState"] = () => undefined,
 ): UseMutationResult<Diary, Error, string> {
-    const { t } = useTranslation("diaries");
+    const { t } = useTranslation(["diaries", "common"]);
     const { api, adapters } = useServices();
     const draftStorage = useDraftStorage();
     const uploadPhoto = useUploadPhoto();
@@ -82,6 +91,12 @@ export function useSubmitDraft(
             queryClient.setQueryData(diaryKeys.detail(diary.id), diary);
             void queryClient.invalidateQueries();
             toast.success(t("editor.submitted"));
+        },
+        async onError(error, draftId) {
+            if (!isRefusal(error) && (await draftStorage.findDraft(draftId))?.isQueued) return;
+            const errorMessage = error instanceof ApiError ? error.message : t("common:errors.unexpected");
+            await draftStorage.patchDraft(draftId, { isQueued: null, errorMessage });
+            await queryClient.invalidateQueries({ queryKey: draftKeys.all });
         },
         meta: { showsOwnError: true },
     });

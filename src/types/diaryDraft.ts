@@ -41,7 +41,7 @@ export interface DiaryDraft {
     uploadedKeys?: Record<string, string>;
     /** The user submitted the draft while offline. */
     isQueued?: boolean;
-    /** The server's reason for refusing a queued draft. */
+    /** Why the last submission failed. */
     errorMessage?: string;
 }
 

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { useSessionStore } from "@/stores/session";
 import type { Diary } from "@/types/diary";
 import { buildUser } from "../../../test/fixtures/accounts";
@@ -26,6 +26,19 @@ async function openOrderEditor() {
     return app;
 }
 
+async function queueDraft() {
+    await openOrderEditor();
+    await writeText();
+    await setOnline(false);
+    await pressButton("Submit when online");
+    await screen.findByText("Waiting to send");
+}
+
+async function chooseOrder() {
+    await pressButton(/Choose an order or a treatment/);
+    await userEvent.press(await screen.findByRole("radio", { name: /Double eyelid, incisional/ }));
+}
+
 async function openUpdateEditor(query: string, overrides: Partial<Diary> = {}) {
     const diary = buildDiary({ authorId: user.id, orderId: "order-1", ...overrides });
     mockDiaryLists([diary]);
@@ -39,8 +52,7 @@ describe("a new diary", () => {
         mockDiaryLists();
         mockSubmission();
         await renderApp({ path: "diary-editor", user });
-        await pressButton(/Choose an order or a treatment/);
-        await userEvent.press(await screen.findByRole("radio", { name: /Double eyelid, incisional/ }));
+        await chooseOrder();
         await userEvent.press(screen.getByRole("checkbox", { name: "Day 3" }));
         await writeText();
 
@@ -139,6 +151,26 @@ describe("a failed submission", () => {
         expect(screen.getByLabelText("How is it going?")).toHaveDisplayValue(ENTRY_TEXT);
     });
 
+    it("is shown on the draft when the editor was closed during the request", async () => {
+        let failRequest = () => {};
+        const response = new Promise<[number, object]>((resolve) => {
+            failRequest = () => resolve([500, { code: "internal_error", message: "Please try again." }]);
+        });
+        mockApi.onPost("/diaries").reply(() => response);
+        mockDiaryLists([buildDiary()]);
+        await renderApp({ path: "my-diaries", user });
+        await pressButton("Write a diary");
+        await chooseOrder();
+        await writeText();
+        await pressButton("Submit for review");
+        await pressButton("Close");
+        await screen.findByText("Sending…");
+
+        failRequest();
+
+        expect(await screen.findByText(/Your draft is safe. Please try again/)).toBeOnTheScreen();
+    });
+
     it("uploads a photo again after the server purged it", async () => {
         mockApi.onPost("/diaries").networkErrorOnce();
         mockApi.onPost("/diaries").replyOnce(400, { code: "photo_unavailable", message: "Add the photo again." });
@@ -210,12 +242,7 @@ describe("a draft", () => {
 
     it("is sent on reconnection when it was submitted offline", async () => {
         mockSubmission();
-        await openOrderEditor();
-        await writeText();
-        await setOnline(false);
-        await pressButton("Submit when online");
-        await screen.findByText("Waiting to send");
-        expect(listRequests("post", "/diaries")).toHaveLength(0);
+        await queueDraft();
 
         await setOnline(true);
 
@@ -223,15 +250,24 @@ describe("a draft", () => {
         expect(listRequests("post", "/diaries")).toHaveLength(1);
     });
 
+    it("stays queued after a server error and is sent at the next attempt", async () => {
+        mockApi.onPost("/diaries").replyOnce(500, { code: "internal_error", message: "Please try again." });
+        mockSubmission();
+        await queueDraft();
+        await setOnline(true);
+        await waitFor(() => expect(listRequests("post", "/diaries")).toHaveLength(1));
+
+        await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+        await waitForSubmission();
+        expect(listRequests("post", "/diaries")).toHaveLength(2);
+    });
+
     it("leaves the queue with the reason when the server refuses it", async () => {
         mockApi
             .onPost("/diaries")
             .reply(409, { code: "diary_exists_for_order", message: "This order already has a diary." });
-        await openOrderEditor();
-        await writeText();
-        await setOnline(false);
-        await pressButton("Submit when online");
-        await screen.findByText("Waiting to send");
+        await queueDraft();
 
         await setOnline(true);
 

@@ -1,7 +1,7 @@
 import type { Tone } from "@/components/feedback/tones";
 import type { Diary } from "@/types/diary";
 
-export type ReviewState = Diary["status"] | "updatePending" | "rejected";
+type ReviewState = Diary["status"] | "updatePending" | "rejected";
 
 export const REVIEW_STATE_TONES: Record<ReviewState, Tone> = {
     pending: "warning",

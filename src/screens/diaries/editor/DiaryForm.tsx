@@ -53,7 +53,7 @@ export function DiaryForm({ draft }: { draft: DiaryDraft }): ReactNode {
         Keyboard.dismiss();
         try {
             await draftStorage.saveDraft({ ...draft, values });
-            if (!isOnline) await draftStorage.patchDraft(draft.id, { isQueued: true });
+            await draftStorage.patchDraft(draft.id, { isQueued: !isOnline, errorMessage: null });
         } catch {
             toast.error(t("editor.saveFailed"));
             return;

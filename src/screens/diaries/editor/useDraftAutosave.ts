@@ -5,7 +5,7 @@ import { draftKeys, useDraftStorage } from "@/hooks/useDiaryDrafts";
 import type { DiaryDraft, DraftValues } from "@/types/diaryDraft";
 import { hasDraftContent } from "@/utils/diaryDraft";
 
-export type SaveState = "unsaved" | "saved" | "failed";
+type SaveState = "unsaved" | "saved" | "failed";
 
 /** Writes the draft to SQLite on every change, without a delay, so that killing the app loses nothing. */
 export function useDraftAutosave(draft: DiaryDraft, subscribe: UseFormSubscribe<DraftValues>): SaveState {

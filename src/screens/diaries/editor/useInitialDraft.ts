@@ -6,7 +6,7 @@ import type { Diary } from "@/types/diary";
 import type { DiaryDraft } from "@/types/diaryDraft";
 import { createNewDiaryDraft, createUpdateDraft } from "@/utils/diaryDraft";
 
-export type EditorParams = NonNullable<DiaryParams["DiaryEditor"]>;
+type EditorParams = NonNullable<DiaryParams["DiaryEditor"]>;
 
 function listEditedEntries(diary: Diary | undefined, { entryId, isResubmission }: EditorParams): Diary["entries"] {
     return diary?.entries.filter(({ id, status }) => (isResubmission ? status === "rejected" : id === entryId)) ?? [];
