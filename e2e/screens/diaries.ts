@@ -1,9 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import { getArtworkPath, type Account, type Api } from "../support/api";
 import { pickFromLibrary } from "../support/photoLibrary";
-import type { ScreenCase } from "../support/screens";
-
-type SelectText = Parameters<NonNullable<ScreenCase["prepare"]>>[1];
+import type { ScreenCase, SelectText } from "../support/screens";
 
 async function getCasePath({ api }: { api: Api }) {
     const { items } = await api.get("/diaries?isCase=true&category=eye");

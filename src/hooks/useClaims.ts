@@ -10,6 +10,7 @@ import { createClaim, getClaim, listClaims } from "@/services/claims";
 import { requestRefund } from "@/services/orders";
 import type { Schemas } from "@/types/api";
 import { isClaimReason, type ClaimType } from "@/types/claim";
+import { findOpenClaim } from "@/utils/claims";
 import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
 import { useServices } from "./useServices";
 
@@ -37,7 +38,7 @@ export function useSubmitClaim(type: ClaimType): UseMutationResult<string | unde
             if (type === "compensation") return (await createClaim(api, input)).id;
             const { orderId, reason, description, photos } = input;
             const order = await requestRefund(api, orderId, { reason, description, photos });
-            return order.claims.find(({ state }) => state === "reviewing")?.id;
+            return findOpenClaim(order)?.id;
         },
         // A claim changes its order, the order lists and the profile's counts, even if the response was lost.
         onSettled: () => void queryClient.invalidateQueries(),

@@ -9,7 +9,7 @@ import { MessagesScreen } from "@/screens/consultations/MessagesScreen";
 import { DiaryFeedScreen } from "@/screens/diaries/DiaryFeedScreen";
 import { HomeScreen } from "@/screens/home/HomeScreen";
 import { OrdersScreen } from "@/screens/orders/OrdersScreen";
-import { ProfileTabBadge } from "@/screens/profile/components/NotificationsButton";
+import { ProfileTabBadge } from "@/screens/profile/components/ProfileTabBadge";
 import { ProfileScreen } from "@/screens/profile/ProfileScreen";
 import { FailedTransferBadge } from "@/screens/review/components/FailedTransferBadge";
 import { DecisionLogScreen } from "@/screens/review/DecisionLogScreen";

@@ -3,6 +3,7 @@ import type { Schemas } from "@/types/api";
 import type { Diary } from "@/types/diary";
 import { buildPage } from "../fixtures/accounts";
 import { buildDiary, buildDiaryEntry, buildEligibleOrder } from "../fixtures/diaries";
+import { pressButton } from "./controls";
 import { mockApi } from "./mockApi";
 import { mockLibraryPick } from "./photoLibrary";
 
@@ -31,10 +32,6 @@ export function listRequests(method: "post" | "patch" | "delete", path: string) 
 
 export function getLastBody(method: "post" | "patch", path: string) {
     return JSON.parse(listRequests(method, path).pop()?.data);
-}
-
-export async function pressButton(name: string | RegExp) {
-    await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 export async function writeText(text = ENTRY_TEXT) {

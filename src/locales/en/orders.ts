@@ -39,7 +39,7 @@ export const orders = {
     },
     checkout: {
         title: "Checkout",
-        howMuch: "How much to pay now",
+        paymentOption: "How much to pay now",
         option: { deposit: "Deposit", full: "Full price" },
         balance: "{{amount}} at the clinic",
         noBalance: "Nothing due later",

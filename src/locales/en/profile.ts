@@ -104,7 +104,7 @@ export const profile = {
         title: "About",
         name: "Mingyan 明颜",
         version: "Version {{version}}",
-        promises: {
+        commitments: {
             licences: {
                 title: "Checked licences",
                 text: "A reviewer checks every clinic and doctor before they appear.",

@@ -35,7 +35,7 @@ export const orders: typeof english = {
     },
     checkout: {
         title: "确认订单",
-        howMuch: "本次支付",
+        paymentOption: "本次支付",
         option: { deposit: "定金", full: "全款" },
         balance: "到店再付 {{amount}}",
         noBalance: "到店无需再付",

@@ -100,7 +100,7 @@ export const profile: typeof english = {
         title: "关于明颜",
         name: "明颜 Mingyan",
         version: "版本 {{version}}",
-        promises: {
+        commitments: {
             licences: { title: "资质核验", text: "每家机构和每位医生都经人工核验后才会展示。" },
             prices: { title: "价格公开", text: "标价旁边就是顾客反馈的实付价格。" },
             diaries: { title: "真实日记", text: "认证日记来自已完成的订单，机构无法隐藏或调整排序。" },

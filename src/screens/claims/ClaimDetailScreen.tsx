@@ -13,7 +13,7 @@ import { useClaim } from "@/hooks/useClaims";
 import type { ScreenProps } from "@/navigation/types";
 import { ClaimStatusCard } from "./components/ClaimStatusCard";
 import { ClaimTimeline } from "./components/ClaimTimeline";
-import { OrderRow } from "./components/OrderRow";
+import { ClaimedOrderCard } from "./components/ClaimedOrderCard";
 
 export function ClaimDetailScreen({ route, navigation }: ScreenProps<"ClaimDetail">): ReactNode {
     const { t } = useTranslation("claims");
@@ -47,7 +47,7 @@ export function ClaimDetailScreen({ route, navigation }: ScreenProps<"ClaimDetai
                         <Card>
                             <ClaimStatement claim={claim} />
                         </Card>
-                        <OrderRow
+                        <ClaimedOrderCard
                             order={claim.order}
                             onPress={() => navigation.navigate("OrderDetail", { orderId: claim.orderId })}
                         />

@@ -6,7 +6,8 @@ import { DetailSkeleton } from "@/components/feedback/Skeleton";
 import { Screen } from "@/components/layout/Screen";
 import { useOrder } from "@/hooks/useOrders";
 import type { ScreenProps } from "@/navigation/types";
-import type { Schemas } from "@/types/api";
+import type { Order } from "@/types/orders";
+import { findOpenClaim } from "@/utils/claims";
 import { toast } from "@/utils/toast";
 import { ClaimForm } from "./components/ClaimForm";
 
@@ -27,8 +28,8 @@ export function ClaimFormScreen({ route, navigation }: ScreenProps<"ClaimForm">)
         showOrder();
     }
 
-    function renderRefusal({ claims }: Schemas["Order"]): ReactNode {
-        const openClaim = claims.find(({ state }) => state === "submitted" || state === "reviewing");
+    function renderRefusal(refusedOrder: Order): ReactNode {
+        const openClaim = findOpenClaim(refusedOrder);
         return openClaim ? (
             <EmptyState
                 icon="time-outline"

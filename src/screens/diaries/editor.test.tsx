@@ -3,6 +3,7 @@ import { useSessionStore } from "@/stores/session";
 import type { Diary } from "@/types/diary";
 import { buildUser } from "../../../test/fixtures/accounts";
 import { buildDiary, buildDiaryEntry } from "../../../test/fixtures/diaries";
+import { pressButton } from "../../../test/support/controls";
 import {
     addPhotos,
     buildSubmittedDiary,
@@ -11,7 +12,6 @@ import {
     listRequests,
     mockDiaryLists,
     mockSubmission,
-    pressButton,
     waitForSubmission,
     writeText,
 } from "../../../test/support/diaryEditor";

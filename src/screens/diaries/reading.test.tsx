@@ -3,13 +3,10 @@ import type { User } from "@/types/api";
 import type { Diary } from "@/types/diary";
 import { buildPage, buildUser } from "../../../test/fixtures/accounts";
 import { buildComment, buildDiary, buildDiaryEntry, buildDiarySummary } from "../../../test/fixtures/diaries";
+import { pressButton } from "../../../test/support/controls";
 import { mockApi, renderApp } from "../../../test/support/renderApp";
 
 const AUTHOR = buildUser({ id: "author-1" });
-
-async function pressButton(name: string | RegExp) {
-    await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 function getLastFeedQuery() {
     return mockApi.history.get.filter(({ url }) => url === "/diaries").pop()?.params;

@@ -12,7 +12,7 @@ import { TopicList } from "./components/TopicList";
 
 export function AboutScreen(): ReactNode {
     const { t } = useTranslation("profile");
-    const promises = t("about.promises", { returnObjects: true });
+    const commitments = t("about.commitments", { returnObjects: true });
     return (
         <Screen title={t("about.title")}>
             <ScrollContent>
@@ -25,10 +25,10 @@ export function AboutScreen(): ReactNode {
                 </View>
                 <TopicList
                     topics={[
-                        { icon: "ribbon", color: "tintFill", ...promises.licences },
-                        { icon: "pricetag", color: "teal", ...promises.prices },
-                        { icon: "book", color: "coral", ...promises.diaries },
-                        { icon: "shield-checkmark", color: "green", ...promises.refunds },
+                        { icon: "ribbon", color: "tintFill", ...commitments.licences },
+                        { icon: "pricetag", color: "teal", ...commitments.prices },
+                        { icon: "book", color: "coral", ...commitments.diaries },
+                        { icon: "shield-checkmark", color: "green", ...commitments.refunds },
                     ]}
                 />
                 <RiskBanner />

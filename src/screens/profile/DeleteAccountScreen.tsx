@@ -9,7 +9,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { useSignedInUser } from "@/hooks/useAccount";
 import { useDeleteAccount } from "@/hooks/useProfile";
-import { ExportRow } from "./components/DataControls";
+import { ExportRow } from "./components/ExportRow";
 import { TopicList, type Topic } from "./components/TopicList";
 
 export function DeleteAccountScreen(): ReactNode {

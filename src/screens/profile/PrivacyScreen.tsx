@@ -1,10 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { FaceConsentRow } from "@/components/face/FaceConsentRow";
+import { ICON_ROW_INSET, ListGroup } from "@/components/layout/ListGroup";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { GroupLabel } from "@/components/text/GroupLabel";
 import { useUser } from "@/hooks/useAccount";
-import { DataControls } from "./components/DataControls";
+import { ExportRow } from "./components/ExportRow";
 import { TopicList } from "./components/TopicList";
 
 export function PrivacyScreen(): ReactNode {
@@ -15,7 +17,12 @@ export function PrivacyScreen(): ReactNode {
     return (
         <Screen title={t("privacy.title")}>
             <ScrollContent>
-                {isSignedIn && <DataControls />}
+                {isSignedIn && (
+                    <ListGroup separatorInset={ICON_ROW_INSET}>
+                        <ExportRow />
+                        <FaceConsentRow />
+                    </ListGroup>
+                )}
                 <GroupLabel>{t("privacy.noticeLabel")}</GroupLabel>
                 <TopicList
                     topics={[

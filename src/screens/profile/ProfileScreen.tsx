@@ -3,20 +3,20 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { useUser } from "@/hooks/useAccount";
-import { useSettingsStore } from "@/stores/settings";
-import { AccountCard, GuestCard } from "./components/AccountCard";
+import { AccountCard } from "./components/AccountCard";
+import { GuestCard } from "./components/GuestCard";
 import { NotificationsButton } from "./components/NotificationsButton";
 import { PatientOverview } from "./components/PatientOverview";
 import { PatientRows } from "./components/PatientRows";
 import { RoleRows } from "./components/RoleRows";
 import { SessionRows } from "./components/SessionRows";
 import { SettingsRows } from "./components/SettingsRows";
+import { useIsPatientView } from "./useIsPatientView";
 
 export function ProfileScreen(): ReactNode {
     const { t } = useTranslation();
     const user = useUser();
-    const isMarketplaceMode = useSettingsStore((state) => state.isMarketplaceMode);
-    const isPatientView = user?.role === "consumer" || isMarketplaceMode;
+    const isPatientView = useIsPatientView();
 
     if (!user) {
         return (

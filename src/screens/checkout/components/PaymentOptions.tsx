@@ -26,8 +26,8 @@ export function PaymentOptions({ price, deposit, value, onChange }: PaymentOptio
     ] as const;
     return (
         <>
-            <GroupLabel>{t("checkout.howMuch")}</GroupLabel>
-            <View role="radiogroup" aria-label={t("checkout.howMuch")} className="flex-row gap-2.5">
+            <GroupLabel>{t("checkout.paymentOption")}</GroupLabel>
+            <View role="radiogroup" aria-label={t("checkout.paymentOption")} className="flex-row gap-2.5">
                 {options.map(({ option, amount, note }) => (
                     <Touchable
                         key={option}

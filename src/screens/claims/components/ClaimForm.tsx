@@ -21,7 +21,7 @@ import { formatYuan, formatYuanInput } from "@/utils/money";
 import { toast } from "@/utils/toast";
 import { createClaimFormSchema, MAX_CLAIM_PHOTO_COUNT, type ClaimFormOutput } from "../claimFormSchema";
 import { ClaimTerms } from "./ClaimTerms";
-import { OrderRow } from "./OrderRow";
+import { ClaimedOrderCard } from "./ClaimedOrderCard";
 import { ReasonField } from "./ReasonField";
 
 interface ClaimFormProps extends Omit<ClaimParams["ClaimForm"], "orderId"> {
@@ -83,7 +83,7 @@ export function ClaimForm({ order, type, prefill, amount, onSubmitted }: ClaimFo
     return (
         <Screen title={t(`form.title.${type}`)} isModal footer={footer}>
             <ScrollContent>
-                <OrderRow order={order} />
+                <ClaimedOrderCard order={order} />
                 <ClaimTerms order={order} type={type} />
                 <ReasonField control={control} reasons={order.redeemedAt ? TREATMENT_REASONS : APPOINTMENT_REASONS} />
                 <FormTextField

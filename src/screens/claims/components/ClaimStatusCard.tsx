@@ -1,12 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { CLAIM_STATE_STYLES } from "@/components/feedback/ClaimStateBadge";
 import { TONE_COLORS } from "@/components/feedback/tones";
-import { Icon } from "@/components/icon/Icon";
 import { Card } from "@/components/layout/Card";
+import { StatusIcon } from "@/components/orders/StatusIcon";
 import { AppText } from "@/components/text/AppText";
-import { useColors } from "@/theme/useColors";
 import type { Schemas } from "@/types/api";
 import { formatYuan } from "@/utils/money";
 
@@ -14,14 +12,10 @@ export function ClaimStatusCard({ claim }: { claim: Schemas["ClaimDetail"] }): R
     const { t } = useTranslation("claims");
     const { state, amount, requestedAmount, transferState } = claim;
     const { tone, icon } = CLAIM_STATE_STYLES[state];
-    const { background, foreground } = TONE_COLORS[tone];
-    const backgroundColor = useColors()[background];
     return (
-        <Card className="items-center gap-1">
-            <View className="mb-1 mt-2 h-14 w-14 items-center justify-center rounded-full" style={{ backgroundColor }}>
-                <Icon name={icon} size={28} color={foreground} />
-            </View>
-            <AppText variant="headline" role="heading" color={foreground}>
+        <Card className="items-center gap-1 pt-5">
+            <StatusIcon icon={icon} tone={tone} />
+            <AppText variant="headline" role="heading" color={TONE_COLORS[tone].foreground}>
                 {t(`states.${state}`)}
             </AppText>
             {amount !== null && <AppText variant="largeTitle">{formatYuan(amount)}</AppText>}

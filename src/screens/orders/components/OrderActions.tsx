@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button, type ButtonProps } from "@/components/button/Button";
 import { ActionBar } from "@/components/layout/ActionBar";
 import type { Order } from "@/types/orders";
+import { findOpenClaim } from "@/utils/claims";
 import { PaymentActions } from "./PaymentActions";
 import { RefundButton } from "./RefundButton";
 
@@ -11,7 +12,7 @@ function MainAction({ order }: { order: Order }): ReactNode {
     const { t } = useTranslation("orders");
     const navigation = useNavigation();
     const orderId = order.id;
-    const openClaim = order.claims.find(({ state }) => state === "submitted" || state === "reviewing");
+    const openClaim = findOpenClaim(order);
 
     function selectAction(): ButtonProps {
         if (order.state === "paid") {

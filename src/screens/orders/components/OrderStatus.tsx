@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { TONE_COLORS, type Tone } from "@/components/feedback/tones";
-import { Icon, type IconName } from "@/components/icon/Icon";
+import type { Tone } from "@/components/feedback/tones";
+import type { IconName } from "@/components/icon/Icon";
+import { StatusIcon } from "@/components/orders/StatusIcon";
 import { AppText } from "@/components/text/AppText";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useDateFormat } from "@/hooks/useDateFormat";
-import { useColors } from "@/theme/useColors";
 import type { Order } from "@/types/orders";
 import { formatYuan } from "@/utils/money";
 
@@ -20,13 +20,9 @@ interface StatusBlockProps {
 }
 
 function StatusBlock({ icon, tone, title, text }: StatusBlockProps): ReactNode {
-    const { background, foreground } = TONE_COLORS[tone];
-    const backgroundColor = useColors()[background];
     return (
         <View className="items-center gap-1 px-6 py-5">
-            <View className="mb-1 h-14 w-14 items-center justify-center rounded-full" style={{ backgroundColor }}>
-                <Icon name={icon} size={28} color={foreground} />
-            </View>
+            <StatusIcon icon={icon} tone={tone} />
             <AppText variant="title3" role="heading" className="text-center">
                 {title}
             </AppText>

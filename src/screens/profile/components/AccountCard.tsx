@@ -2,17 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Button } from "@/components/button/Button";
 import { Touchable } from "@/components/button/Touchable";
-import { DecorativeImage } from "@/components/icon/DecorativeImage";
 import { Icon } from "@/components/icon/Icon";
-import { Card } from "@/components/layout/Card";
 import { ListGroup } from "@/components/layout/ListGroup";
 import { Avatar } from "@/components/photo/Avatar";
 import { AppText } from "@/components/text/AppText";
 import { useCity } from "@/hooks/useCity";
-import { useRequireAccount } from "@/hooks/useRequireAccount";
-import { artwork } from "@/theme/artwork";
 import type { User } from "@/types/api";
 import { maskPhone } from "@/utils/phone";
 import { joinDetails } from "@/utils/text";
@@ -31,7 +26,7 @@ export function AccountCard({ user, children }: { user: User; children?: ReactNo
             >
                 <Avatar name={user.nickname} photoKey={user.avatarKey} size={58} />
                 <View className="flex-1">
-                    <AppText variant="title3" numberOfLines={1}>
+                    <AppText variant="title3" numberOfLines={2}>
                         {user.nickname}
                     </AppText>
                     <AppText variant="footnote" color="labelSecondary">
@@ -45,24 +40,5 @@ export function AccountCard({ user, children }: { user: User; children?: ReactNo
             </Touchable>
             {children}
         </ListGroup>
-    );
-}
-
-export function GuestCard(): ReactNode {
-    const { t } = useTranslation(["profile", "common"]);
-    const requireAccount = useRequireAccount();
-    return (
-        <Card className="gap-3.5">
-            <View className="flex-row items-center gap-3">
-                <DecorativeImage source={artwork.appIcon} style={{ width: 58, height: 58 }} />
-                <View className="flex-1">
-                    <AppText variant="title3">{t("guestTitle")}</AppText>
-                    <AppText variant="footnote" color="labelSecondary">
-                        {t("common:signedOut.text")}
-                    </AppText>
-                </View>
-            </View>
-            <Button label={t("common:actions.signIn")} onPress={requireAccount} />
-        </Card>
     );
 }

@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,24 +6,21 @@ import { Avatar } from "@/components/photo/Avatar";
 import { PhotoCropper } from "@/components/photo/PhotoCropper";
 import { PhotoPicker } from "@/components/photo/PhotoPicker";
 import { usePhotoPicker } from "@/hooks/usePhotoPicker";
-import { useUploadPhoto } from "@/hooks/usePhotoUpload";
 import type { LocalPhoto } from "@/utils/localPhoto";
 
 interface AvatarEditorProps {
     name: string;
     avatarKey: string | null;
-    onChange(avatarKey: string | null): void;
+    isUploading: boolean;
+    /** Receives the photo after it was cropped. */
+    onPick(photo: LocalPhoto): void;
+    onRemove(): void;
 }
 
-export function AvatarEditor({ name, avatarKey, onChange }: AvatarEditorProps): ReactNode {
+export function AvatarEditor({ name, avatarKey, isUploading, onPick, onRemove }: AvatarEditorProps): ReactNode {
     const { t } = useTranslation("profile");
     const [uncroppedPhoto, setUncroppedPhoto] = useState<LocalPhoto>();
     const picker = usePhotoPicker({ onPick: ([photo]) => setUncroppedPhoto(photo) });
-    const uploadPhoto = useUploadPhoto();
-    const upload = useMutation({
-        mutationFn: (photo: LocalPhoto) => uploadPhoto(photo),
-        onSuccess: (photoKey) => onChange(photoKey),
-    });
     return (
         <View className="items-center gap-2 py-3">
             <Avatar name={name} photoKey={avatarKey} size={96} isPrivate />
@@ -33,23 +29,18 @@ export function AvatarEditor({ name, avatarKey, onChange }: AvatarEditorProps): 
                     variant="plain"
                     size="medium"
                     label={t("account.changePhoto")}
-                    isLoading={picker.isPreparing || upload.isPending}
+                    isLoading={picker.isPreparing || isUploading}
                     onPress={picker.open}
                 />
                 {avatarKey && (
-                    <Button
-                        variant="plain"
-                        size="medium"
-                        label={t("account.removePhoto")}
-                        onPress={() => onChange(null)}
-                    />
+                    <Button variant="plain" size="medium" label={t("account.removePhoto")} onPress={onRemove} />
                 )}
             </View>
             <PhotoPicker picker={picker} />
             <PhotoCropper
                 photo={uncroppedPhoto}
                 shape="square"
-                onCrop={upload.mutate}
+                onCrop={onPick}
                 onClose={() => setUncroppedPhoto(undefined)}
             />
         </View>

@@ -4,9 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "@/components/button/IconButton";
 import { CountBadge } from "@/components/feedback/CountBadge";
-import { useUser } from "@/hooks/useAccount";
 import { useUnreadNotificationCount } from "@/hooks/useNotifications";
-import { useSettingsStore } from "@/stores/settings";
 
 export function NotificationsButton(): ReactNode {
     const { t } = useTranslation("notifications");
@@ -24,12 +22,4 @@ export function NotificationsButton(): ReactNode {
             </View>
         </View>
     );
-}
-
-/** The consoles have no Messages tab, so their Profile tab carries the unread count. */
-export function ProfileTabBadge(): ReactNode {
-    const unreadCount = useUnreadNotificationCount();
-    const isConsumer = useUser()?.role === "consumer";
-    const isMarketplaceMode = useSettingsStore((state) => state.isMarketplaceMode);
-    return isConsumer || isMarketplaceMode ? null : <CountBadge count={unreadCount} />;
 }

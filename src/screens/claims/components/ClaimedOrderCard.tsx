@@ -6,12 +6,12 @@ import { RemotePhoto } from "@/components/photo/RemotePhoto";
 import type { Schemas } from "@/types/api";
 import { formatYuan } from "@/utils/money";
 
-interface OrderRowProps {
+interface ClaimedOrderCardProps {
     order: Pick<Schemas["Order"], "title" | "clinicName" | "photoKey" | "paid">;
     onPress?: () => void;
 }
 
-export function OrderRow({ order, onPress }: OrderRowProps): ReactNode {
+export function ClaimedOrderCard({ order, onPress }: ClaimedOrderCardProps): ReactNode {
     const { t } = useTranslation("claims");
     return (
         <ListGroup>

@@ -1,8 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
-import { FaceConsentRow } from "@/components/face/FaceConsentRow";
-import { ICON_ROW_INSET, ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
 import { useExportAccount } from "@/hooks/useProfile";
 
@@ -17,14 +15,5 @@ export function ExportRow(): ReactNode {
             trailing={exportAccount.isPending && <ActivityIndicator accessibilityLabel={t("common:loading")} />}
             onPress={() => !exportAccount.isPending && exportAccount.mutate()}
         />
-    );
-}
-
-export function DataControls(): ReactNode {
-    return (
-        <ListGroup separatorInset={ICON_ROW_INSET}>
-            <ExportRow />
-            <FaceConsentRow />
-        </ListGroup>
     );
 }
