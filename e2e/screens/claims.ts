@@ -1,9 +1,9 @@
 import type { Account } from "../support/api";
 import type { ScreenCase } from "../support/screens";
 
-function getFormPath(type: string) {
+function getFormPath(type: string, orderState = "redeemed") {
     return async ({ account }: { account: Account }) => {
-        const { items } = await account.get("/orders?state=redeemed");
+        const { items } = await account.get(`/orders?state=${orderState}`);
         return `/orders/${items[0].id}/claim/${type}`;
     };
 }
@@ -26,11 +26,18 @@ export const claimScreens: ScreenCase[] = [
             await page.getByRole("button", { name: text("Submit claim", "提交申请") }).click();
         },
     },
-    { name: "claim-form-refund", login: "consumer", path: getFormPath("refund") },
+    { name: "claim-form-refund", skipsStates: true, login: "consumer", path: getFormPath("refund") },
+    {
+        name: "claim-form-open-claim",
+        skipsStates: true,
+        login: "consumer",
+        path: getFormPath("refund", "refund_requested"),
+    },
+    { name: "claim-form-unavailable", skipsStates: true, login: "consumer", path: getFormPath("compensation", "paid") },
     { name: "claim-reviewing", isMain: true, login: "consumer", path: getClaimPath("reviewing") },
-    { name: "claim-paid", login: "consumer", path: getClaimPath("paid") },
-    { name: "claim-rejected", login: "consumer", path: getClaimPath("rejected") },
+    { name: "claim-paid", skipsStates: true, login: "consumer", path: getClaimPath("paid") },
+    { name: "claim-rejected", skipsStates: true, login: "consumer", path: getClaimPath("rejected") },
     { name: "claim-list", login: "consumer", path: "/claims" },
     { name: "claim-list-empty", login: "new", path: "/claims" },
-    { name: "claim-list-signed-out", path: "/claims" },
+    { name: "claim-list-signed-out", skipsStates: true, path: "/claims" },
 ];

@@ -8,9 +8,13 @@ async function getCasePath({ api }: { api: Api }) {
     return `/diaries/${items.find(({ commentCount }: { commentCount: number }) => commentCount > 3).id}`;
 }
 
-async function getOwnDiaryPath(account: Account, expectedStatus: string) {
+async function getOwnDiaryId(account: Account, expectedStatus: string) {
     const { items } = await account.get("/me/diaries");
-    return `/diaries/${items.find(({ status }: { status: string }) => status === expectedStatus).id}`;
+    return items.find(({ status }: { status: string }) => status === expectedStatus).id;
+}
+
+async function getOwnDiaryPath(account: Account, expectedStatus: string) {
+    return `/diaries/${await getOwnDiaryId(account, expectedStatus)}`;
 }
 
 async function getOrderEditorPath({ account }: { account: Account }) {
@@ -41,11 +45,22 @@ export const diaryScreens: ScreenCase[] = [
     { name: "diary-case-zone", path: "/cases" },
     { name: "diary-detail", isMain: true, path: getCasePath },
     {
+        name: "diary-comments",
+        path: getCasePath,
+        prepare: (page) => page.getByRole("button", { name: /^\d+ (comments|条评论)$/ }).click(),
+    },
+    {
+        name: "diary-options",
+        path: getCasePath,
+        prepare: (page, text) =>
+            page.getByRole("button", { name: text("More options", "更多操作"), exact: true }).click(),
+    },
+    {
         name: "diary-report",
         login: "consumer",
         path: getCasePath,
         async prepare(page, text) {
-            await page.getByRole("button", { name: text("More options", "更多操作") }).click();
+            await page.getByRole("button", { name: text("More options", "更多操作"), exact: true }).click();
             const reportOption = page.getByRole("button", { name: text("Report diary", "举报日记") });
             await expect(reportOption).toBeInViewport({ ratio: 1 });
             await reportOption.click();
@@ -55,14 +70,36 @@ export const diaryScreens: ScreenCase[] = [
             await page.getByRole("radio", { name: text("Fake or misleading", "虚假或误导") }).click();
         },
     },
-    { name: "diary-detail-own", login: "consumer", path: ({ account }) => getOwnDiaryPath(account, "published") },
-    { name: "diary-detail-hidden", login: "consumer", path: ({ account }) => getOwnDiaryPath(account, "hidden") },
+    {
+        name: "diary-detail-own",
+        skipsStates: true,
+        login: "consumer",
+        path: ({ account }) => getOwnDiaryPath(account, "published"),
+    },
+    {
+        name: "diary-detail-hidden",
+        skipsStates: true,
+        login: "consumer",
+        path: ({ account }) => getOwnDiaryPath(account, "hidden"),
+    },
     { name: "diary-editor-new", isMain: true, login: "consumer", path: "/diary-editor" },
     {
         name: "diary-editor-subject",
         login: "consumer",
         path: "/diary-editor",
         prepare: (page, text) => page.getByText(text("Choose an order or a treatment", "选择订单或项目")).click(),
+    },
+    {
+        name: "diary-editor-errors",
+        login: "consumer",
+        path: "/diary-editor",
+        prepare: (page, text) => page.getByRole("button", { name: text("Submit for review", "提交审核") }).click(),
+    },
+    {
+        name: "diary-editor-update",
+        login: "consumer",
+        path: async ({ account }) =>
+            `/diary-editor?diaryId=${await getOwnDiaryId(account, "hidden")}&isResubmission=true`,
     },
     { name: "diary-editor", login: "consumer", path: getOrderEditorPath, prepare: writeEntry },
     {
@@ -79,6 +116,7 @@ export const diaryScreens: ScreenCase[] = [
             await page.getByText(text("Drafts on this phone", "本机草稿")).waitFor();
         },
     },
+    { name: "diary-own-list-submitted", login: "consumer", path: "/my-diaries" },
     { name: "diary-own-list-empty", login: "new", path: "/my-diaries" },
-    { name: "diary-editor-provider", login: "clinic", path: "/diary-editor" },
+    { name: "diary-editor-provider", skipsStates: true, login: "clinic", path: "/diary-editor" },
 ];

@@ -1,6 +1,8 @@
 import { createPaidOrder, createUnpaidOrder, findInsuredListing } from "../support/orders";
 import type { ScreenCase } from "../support/screens";
 
+const HOUR_MS = 3_600_000;
+
 type PathResolver = Exclude<ScreenCase["path"], string>;
 
 const getCheckoutPath: PathResolver = async ({ api }) => `/checkout/${(await findInsuredListing(api)).id}`;
@@ -8,13 +10,12 @@ const getCheckoutPath: PathResolver = async ({ api }) => `/checkout/${(await fin
 const getBookingPath: PathResolver = async ({ api, account }) =>
     `/orders/${(await createPaidOrder(api, account)).id}/booking`;
 
+function getOrderPath(state: string, suffix = ""): PathResolver {
+    return async ({ account }) => `/orders/${(await account.get(`/orders?state=${state}`)).items.at(-1).id}${suffix}`;
+}
+
 function createOrderCase(name: string, state: string): ScreenCase {
-    return {
-        name,
-        skipsStates: true,
-        login: "consumer",
-        path: async ({ account }) => `/orders/${(await account.get(`/orders?state=${state}`)).items.at(-1).id}`,
-    };
+    return { name, skipsStates: true, login: "consumer", path: getOrderPath(state) };
 }
 
 export const orderScreens: ScreenCase[] = [
@@ -31,6 +32,20 @@ export const orderScreens: ScreenCase[] = [
         path: getCheckoutPath,
         prepare: (page, text) => page.getByRole("button", { name: text("Pay deposit", "支付定金") }).click(),
     },
+    {
+        name: "checkout-underage",
+        login: "withoutBirthDate",
+        async path(context) {
+            const birthDate = `${new Date().getFullYear() - 15}-01-01`;
+            context.account.session.user = await context.account.patch("/me", { birthDate });
+            return getCheckoutPath(context);
+        },
+        async prepare(page, text) {
+            await page.getByRole("checkbox").click();
+            await page.getByRole("button", { name: text("Pay deposit", "支付定金") }).click();
+            await page.getByRole("alert").waitFor();
+        },
+    },
     { name: "orders", isMain: true, login: "consumer", path: "/orders" },
     { name: "orders-empty", login: "new", path: "/orders" },
     { name: "orders-signed-out", skipsStates: true, path: "/orders" },
@@ -38,6 +53,15 @@ export const orderScreens: ScreenCase[] = [
         name: "order-unpaid",
         login: "new",
         path: async ({ api, account }) => `/orders/${(await createUnpaidOrder(api, account)).id}`,
+    },
+    {
+        name: "order-booking-requested",
+        login: "new",
+        async path({ api, account }) {
+            const { id } = await createPaidOrder(api, account);
+            await account.put(`/orders/${id}/booking`, { bookingAt: new Date(Date.now() + 10 * HOUR_MS) });
+            return `/orders/${id}`;
+        },
     },
     createOrderCase("order-paid", "paid"),
     { ...createOrderCase("order-booked", "booked"), isMain: true, skipsStates: false },
@@ -51,14 +75,14 @@ export const orderScreens: ScreenCase[] = [
         path: getBookingPath,
         async prepare(page) {
             await page
-                .getByRole("tablist")
-                .last()
                 .getByRole("tab", { name: /free|余/ })
-                .nth(3)
+                .last()
                 .click();
-            await page.getByRole("radio", { disabled: false }).nth(4).click();
+            await page.getByRole("radio", { disabled: false }).first().click();
         },
     },
+    { name: "booking-reschedule", login: "consumer", path: getOrderPath("booked", "/booking") },
+    { name: "booking-closed", skipsStates: true, login: "consumer", path: getOrderPath("refunded", "/booking") },
     {
         name: "booking-other-time",
         login: "new",

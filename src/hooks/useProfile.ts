@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { getLanguage } from "@/locales/i18n";
 import { deleteAccount, exportAccount, getProfileSummary, updateAccount } from "@/services/account";
 import type { Schemas } from "@/types/api";
+import { toast } from "@/utils/toast";
 import { useUser } from "./useAccount";
 import { useIsOnline } from "./useIsOnline";
 import { useServices } from "./useServices";
@@ -25,10 +26,14 @@ export function useExportAccount(): UseMutationResult<void, Error, void> {
 }
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+    const { t } = useTranslation("profile");
     const { api, sessionService } = useServices();
     return useMutation({
         mutationFn: () => deleteAccount(api),
-        onSuccess: () => sessionService.clearSession({ keepsDrafts: false }),
+        async onSuccess() {
+            await sessionService.clearSession({ keepsDrafts: false });
+            toast.success(t("deletion.done"));
+        },
     });
 }
 

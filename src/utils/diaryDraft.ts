@@ -1,8 +1,10 @@
 import { randomUUID } from "expo-crypto";
+import type { FileAdapter } from "@/adapters/types";
 import type { Schemas } from "@/types/api";
 import type { Diary, DiaryEntry } from "@/types/diary";
-import type { DiaryDraft, DraftEntry, DraftSubject, DraftValues } from "@/types/diaryDraft";
+import type { DiaryDraft, DraftEntry, DraftPhoto, DraftSubject, DraftValues } from "@/types/diaryDraft";
 import { createIntegerSchema } from "./formSchemas";
+import type { PhotoReference } from "./localPhoto";
 import { countCharacters } from "./text";
 import { DAY_MS, formatBeijingDate, parseBeijingTime, type Instant } from "./time";
 
@@ -26,6 +28,10 @@ export function hasEntryContent({ title, text, photos }: DraftEntry): boolean {
 
 export function hasDraftContent({ entries }: DraftValues): boolean {
     return entries.some(hasEntryContent);
+}
+
+export function getPhotoReference(photo: DraftPhoto, files: Pick<FileAdapter, "getUri">): PhotoReference {
+    return "photoKey" in photo ? { photoKey: photo.photoKey } : { uri: files.getUri(photo.storedPath) };
 }
 
 /** Counts the Beijing calendar days from `instant` to today. */

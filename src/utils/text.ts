@@ -12,3 +12,8 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
 export function getSentenceGap(sentence: string): string {
     return /[。：！？]$/.test(sentence) ? "" : " ";
 }
+
+/** Replaces each space with a no-break space, so that a name or a date wraps as one word. */
+export function preventLineBreaks(text: string): string {
+    return text.replaceAll(" ", "\u00A0");
+}

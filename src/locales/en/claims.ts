@@ -72,9 +72,10 @@ export const claims = {
     },
     list: {
         title: "Refunds and claims",
-        emptyTitle: "No refunds or claims",
-        emptyText: "If something goes wrong, open the order to ask for a refund or compensation.",
+        emptyTitle: "No requests yet",
+        emptyText: "Open an order to see an instant refund, or to ask for a refund or compensation.",
         viewOrders: "View my orders",
-        instantRefunds: "You’ll find instant refunds in Orders.",
+        instantRefunds: "Instant refunds",
+        inOrders: "In Orders",
     },
 };

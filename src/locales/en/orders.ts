@@ -22,6 +22,7 @@ export const orders = {
         signedOut: "Your bookings, codes and refunds are kept here.",
         browse: "Browse treatments",
         payBy: "Pay by {{time}}",
+        orderedOn: "Ordered {{date}}",
         chooseTime: "Choose a time",
         unconfirmed: "Requested",
         empty: {
@@ -66,6 +67,7 @@ export const orders = {
         add: "Add",
         input: "Your date of birth",
         text: "You must be 18 or older to buy a treatment. We ask once, and it can’t be changed later.",
+        choose: "Choose your date above",
         save: "Save date of birth",
         confirmTitle: "Were you born on {{date}}?",
         confirmText: "It can’t be changed later.",
@@ -100,7 +102,7 @@ export const orders = {
     },
     status: {
         unpaidTitle: "Waiting for payment",
-        unpaidText: "We’ll hold this order for {{countdown}}.",
+        unpaidText: "{{countdown}} left to pay.",
         declinedTitle: "Payment didn’t go through",
         declinedText: "You haven’t been charged. You have {{countdown}} to try again.",
         checkingTitle: "Waiting for the payment result",
@@ -151,7 +153,7 @@ export const orders = {
     },
     refund: {
         instantLead: "Instant full refund.",
-        instantText: "Once you book, it lasts until 24 hours before your visit.",
+        instantText: "Available until 24 hours before your appointment.",
         untilLead: "Full refund until {{deadline}}.",
         untilText: "After that, a reviewer decides.",
         lastDayLead: "Less than 24 hours to go.",
@@ -208,6 +210,7 @@ export const orders = {
     booking: {
         title: "Choose a time",
         duration: "about {{minutes}} min",
+        current: "Now booked for {{time}}",
         previousWeek: "Previous week",
         nextWeek: "Next week",
         freeCount: "{{count}} free",

@@ -29,7 +29,7 @@ export const profile = {
         changePhoto: "Change photo",
         removePhoto: "Remove",
         nickname: "Nickname",
-        nicknameHint: "Shown on your diaries and comments, and to clinics you book.",
+        nicknameHint: "Shown on your diaries, comments and bookings.",
         phone: "Mobile number",
         birthDate: "Date of birth",
         birthDateUnset: "Asked at checkout",
@@ -46,7 +46,7 @@ export const profile = {
         title: "Blocked users",
         unblock: "Unblock",
         emptyTitle: "Nobody is blocked",
-        emptyText: "Block someone from their diary, comment or chat, and you won’t see or hear from them.",
+        emptyText: "You can block someone from their diary, comment or chat.",
     },
     signOut: {
         action: "Sign out",
@@ -145,5 +145,6 @@ export const profile = {
         },
         acknowledgement: "I understand that my account and content will be deleted for good.",
         action: "Delete my account",
+        done: "Your account has been deleted.",
     },
 };

@@ -20,7 +20,7 @@ export const claims: typeof english = {
         submit: { refund: "提交退款申请", compensation: "提交申请" },
         paidOnline: "线上实付 {{amount}}",
         compensationLead: "明颜先行赔付。",
-        compensationText: "审核通过后由平台直接赔付，无需等待机构。请在 {{date}} 前申请。",
+        compensationText: "审核通过后由平台直接赔付，无需等待机构。请在{{date}}前申请。",
         refundLead: "此退款需人工审核。",
         lateRefundText: "极速退款已于预约前 24 小时截止，审核期间核销码将被冻结。",
         redeemedRefundText: "该订单已核销。",
@@ -68,9 +68,10 @@ export const claims: typeof english = {
     },
     list: {
         title: "退款与赔付",
-        emptyTitle: "暂无退款或赔付",
-        emptyText: "如遇问题，可在订单页申请退款或先行赔付。",
+        emptyTitle: "暂无申请记录",
+        emptyText: "可在订单页查看极速退款，或申请退款与先行赔付。",
         viewOrders: "查看我的订单",
-        instantRefunds: "极速退款无需审核，请在订单中查看。",
+        instantRefunds: "极速退款",
+        inOrders: "在订单中查看",
     },
 };

@@ -67,16 +67,16 @@ export const profile: typeof english = {
             },
             face: {
                 title: "面部分析",
-                text: "经你单独同意后，照片在我们自己的服务器上测量。除非你保存结果，照片会在一小时内删除。只有你和你分享的医生能看到。",
+                text: "经你单独同意后，照片在我们自己的服务器上测量。除非你保存结果，照片会在一小时内删除。仅你本人和经你授权的医生可见。",
             },
             photos: {
                 title: "照片和消息",
                 text: "我们会去除每张照片的位置和设备信息。日记照片审核通过后才公开，赔付照片仅供审核员查看。咨询内容只有你和医生可见，被举报的消息除外。",
             },
-            location: { title: "你的位置", text: "位置不会离开你的手机，我们只知道你选择的城市。" },
+            location: { title: "你的位置", text: "定位信息仅在本机使用，我们只知道你选择的城市。" },
             orders: { title: "订单和评价", text: "机构能看到你的昵称、项目和预约时间。你的评价只会以汇总形式展示。" },
             rights: {
-                title: "你的选择",
+                title: "你的权利",
                 text: "你可以随时导出数据、撤回授权或注销账号。注销后我们只保留法律要求的交易记录，且不含你的身份信息。",
             },
         },
@@ -102,7 +102,7 @@ export const profile: typeof english = {
         version: "版本 {{version}}",
         commitments: {
             licences: { title: "资质核验", text: "每家机构和每位医生都经人工核验后才会展示。" },
-            prices: { title: "价格公开", text: "标价旁边就是顾客反馈的实付价格。" },
+            prices: { title: "价格公开", text: "同时展示机构标价和顾客反馈的实付价。" },
             diaries: { title: "真实日记", text: "认证日记来自已完成的订单，机构无法隐藏或调整排序。" },
             refunds: { title: "资金保障", text: "预约前随时退款，赔付审核通过后由平台先行支付。" },
         },
@@ -111,7 +111,7 @@ export const profile: typeof english = {
     deletion: {
         title: "注销账号",
         lead: "注销后无法恢复。",
-        text: "之后可用同一号码重新注册，但那将是一个全新的账号。",
+        text: "同一手机号可重新注册，原有数据不会保留。",
         consequences: {
             provider: {
                 title: "项目将下架",
@@ -129,5 +129,6 @@ export const profile: typeof english = {
         },
         acknowledgement: "我已知晓账号和内容将被永久删除。",
         action: "确认注销",
+        done: "账号已注销。",
     },
 };

@@ -42,6 +42,15 @@ it("books the selected time and returns to the order", async () => {
     expect(await screen.findByText("Waiting for the clinic")).toBeOnTheScreen();
 });
 
+it("shows the current appointment when rescheduling", async () => {
+    mockApi.onGet("/orders/order-1").reply(200, buildOrder({ state: "booked", bookingAt: FREE_TIME }));
+    mockApi.onGet("/orders/order-1/booking-slots").reply(200, { days });
+
+    await renderApp({ path: "orders/order-1/booking", user: buildUser() });
+
+    expect(await screen.findByText("Now booked for Sat 17 Jan, 14:30")).toBeOnTheScreen();
+});
+
 it("disables a time that is taken", async () => {
     await openPicker();
 

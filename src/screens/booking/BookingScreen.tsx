@@ -5,7 +5,6 @@ import { Button } from "@/components/button/Button";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { Notice } from "@/components/feedback/Notice";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
-import { DetailSkeleton } from "@/components/feedback/Skeleton";
 import { ActionBar } from "@/components/layout/ActionBar";
 import { ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
@@ -18,6 +17,7 @@ import { useBookingDays, useBookOrder, useOrder } from "@/hooks/useOrders";
 import type { ScreenProps } from "@/navigation/types";
 import { toast } from "@/utils/toast";
 import { AppointmentCard } from "./components/AppointmentCard";
+import { BookingSkeleton } from "./components/BookingSkeleton";
 import { OtherTimeSheet } from "./components/OtherTimeSheet";
 import { SlotPicker } from "./components/SlotPicker";
 
@@ -80,7 +80,7 @@ export function BookingScreen({ route, navigation }: ScreenProps<"Booking">): Re
 
     return (
         <Screen title={t("booking.title")} subtitle={t("beijingTime")} isModal footer={daysQuery.data && footer}>
-            <QueryBoundary query={daysQuery} skeleton={<DetailSkeleton />}>
+            <QueryBoundary query={daysQuery} skeleton={<BookingSkeleton />}>
                 {(days) => (
                     <ScrollContent>
                         {order && <AppointmentCard order={order} />}

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { ClaimStatement } from "@/components/cards/ClaimStatement";
 import { Notice } from "@/components/feedback/Notice";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
-import { DetailSkeleton } from "@/components/feedback/Skeleton";
 import { Card } from "@/components/layout/Card";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
@@ -11,6 +10,7 @@ import { AppText } from "@/components/text/AppText";
 import { GroupLabel } from "@/components/text/GroupLabel";
 import { useClaim } from "@/hooks/useClaims";
 import type { ScreenProps } from "@/navigation/types";
+import { ClaimDetailSkeleton } from "./components/ClaimSkeletons";
 import { ClaimStatusCard } from "./components/ClaimStatusCard";
 import { ClaimTimeline } from "./components/ClaimTimeline";
 import { ClaimedOrderCard } from "./components/ClaimedOrderCard";
@@ -20,7 +20,7 @@ export function ClaimDetailScreen({ route, navigation }: ScreenProps<"ClaimDetai
     const query = useClaim(route.params.claimId);
     return (
         <Screen title={query.data && t(`types.${query.data.type}`)}>
-            <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
+            <QueryBoundary query={query} skeleton={<ClaimDetailSkeleton />}>
                 {(claim) => (
                     <ScrollContent onRefresh={query.refetch}>
                         <ClaimStatusCard claim={claim} />

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
-import { DetailSkeleton } from "@/components/feedback/Skeleton";
 import { Screen } from "@/components/layout/Screen";
 import { useOrder } from "@/hooks/useOrders";
 import type { ScreenProps } from "@/navigation/types";
@@ -10,6 +9,7 @@ import type { Order } from "@/types/orders";
 import { findOpenClaim } from "@/utils/claims";
 import { toast } from "@/utils/toast";
 import { ClaimForm } from "./components/ClaimForm";
+import { ClaimFormSkeleton } from "./components/ClaimSkeletons";
 
 export function ClaimFormScreen({ route, navigation }: ScreenProps<"ClaimForm">): ReactNode {
     const { t } = useTranslation("claims");
@@ -52,7 +52,7 @@ export function ClaimFormScreen({ route, navigation }: ScreenProps<"ClaimForm">)
     }
     return (
         <Screen title={t(`form.title.${type}`)} isModal>
-            <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
+            <QueryBoundary query={query} skeleton={<ClaimFormSkeleton />}>
                 {renderRefusal}
             </QueryBoundary>
         </Screen>

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { QueryFallback } from "@/components/feedback/QueryBoundary";
-import { DetailSkeleton } from "@/components/feedback/Skeleton";
 import { Screen } from "@/components/layout/Screen";
 import type { ScreenProps } from "@/navigation/types";
 import { DiaryForm } from "./editor/DiaryForm";
+import { EditorSkeleton } from "./editor/EditorSkeleton";
 import { useInitialDraft } from "./editor/useInitialDraft";
 import { useCanWriteDiary } from "./useCanWriteDiary";
 
@@ -18,7 +18,7 @@ export function DiaryEditorScreen({ route: { params = {} } }: ScreenProps<"Diary
     return (
         <Screen isModal title={t(params.diaryId ? "editor.updateTitle" : "editor.newTitle")}>
             {canWrite ? (
-                <QueryFallback query={diaryQuery} skeleton={<DetailSkeleton />} />
+                <QueryFallback query={diaryQuery} skeleton={<EditorSkeleton />} />
             ) : (
                 <EmptyState title={t("editor.providerTitle")} text={t("editor.providerText")} />
             )}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "@/components/button/IconButton";
@@ -9,9 +9,14 @@ import { GroupLabel } from "@/components/text/GroupLabel";
 import { useOwnDiaries } from "@/hooks/useDiaries";
 import { useDrafts } from "@/hooks/useDiaryDrafts";
 import type { ScreenProps } from "@/navigation/types";
+import type { Diary } from "@/types/diary";
 import { DraftCard } from "./components/DraftCard";
 import { OwnDiaryCard } from "./components/OwnDiaryCard";
 import { useCanWriteDiary } from "./useCanWriteDiary";
+
+function renderDiary(diary: Diary): ReactElement {
+    return <OwnDiaryCard diary={diary} />;
+}
 
 export function MyDiariesScreen({ navigation }: ScreenProps<"MyDiaries">): ReactNode {
     const { t } = useTranslation("diaries");
@@ -40,7 +45,7 @@ export function MyDiariesScreen({ navigation }: ScreenProps<"MyDiaries">): React
             <PagedList
                 query={query}
                 header={drafts.length > 0 ? draftSection : undefined}
-                renderItem={(diary) => <OwnDiaryCard diary={diary} />}
+                renderItem={renderDiary}
                 empty={
                     drafts.length > 0 ? (
                         <View />

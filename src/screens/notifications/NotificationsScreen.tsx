@@ -1,25 +1,23 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/button/IconButton";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { PagedList } from "@/components/layout/PagedList";
 import { Screen } from "@/components/layout/Screen";
 import { useMarkNotificationsRead, useNotifications, useUnreadNotificationCount } from "@/hooks/useNotifications";
-import type { ScreenProps } from "@/navigation/types";
 import type { Schemas } from "@/types/api";
 import { NotificationRow } from "./components/NotificationRow";
-import { openLink } from "./openLink";
+import { NotificationsSkeleton } from "./components/NotificationsSkeleton";
 
-export function NotificationsScreen({ navigation }: ScreenProps<"Notifications">): ReactNode {
+function renderNotification(notification: Schemas["Notification"]): ReactElement {
+    return <NotificationRow notification={notification} />;
+}
+
+export function NotificationsScreen(): ReactNode {
     const { t } = useTranslation("notifications");
     const notifications = useNotifications();
     const unreadCount = useUnreadNotificationCount();
     const markRead = useMarkNotificationsRead();
-
-    function openNotification({ id, isRead, link }: Schemas["Notification"]): void {
-        if (!isRead) markRead.mutate({ id });
-        if (link) openLink(navigation, link);
-    }
 
     return (
         <Screen
@@ -38,9 +36,8 @@ export function NotificationsScreen({ navigation }: ScreenProps<"Notifications">
             <PagedList
                 query={notifications}
                 layout="grouped"
-                renderItem={(notification) => (
-                    <NotificationRow notification={notification} onPress={() => openNotification(notification)} />
-                )}
+                skeleton={<NotificationsSkeleton />}
+                renderItem={renderNotification}
                 empty={<EmptyState title={t("emptyTitle")} text={t("emptyText")} />}
             />
         </Screen>

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/button/IconButton";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
-import { DetailSkeleton } from "@/components/feedback/Skeleton";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { useOrder } from "@/hooks/useOrders";
@@ -16,6 +15,7 @@ import { OrderFollowUp } from "./components/OrderFollowUp";
 import { OrderHistory } from "./components/OrderHistory";
 import { OrderNotices } from "./components/OrderNotices";
 import { OrderProgress } from "./components/OrderProgress";
+import { OrderSkeleton } from "./components/OrderSkeleton";
 import { OrderTicket } from "./components/OrderTicket";
 
 export function OrderDetailScreen({ route, navigation }: ScreenProps<"OrderDetail">): ReactNode {
@@ -37,7 +37,7 @@ export function OrderDetailScreen({ route, navigation }: ScreenProps<"OrderDetai
             headerRight={chatButton}
             footer={availableOrder && <OrderActions order={availableOrder} />}
         >
-            <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
+            <QueryBoundary query={query} skeleton={<OrderSkeleton />}>
                 {(order) => (
                     <ScrollContent onRefresh={query.refetch}>
                         <OrderProgress order={order} />

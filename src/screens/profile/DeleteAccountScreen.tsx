@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Button } from "@/components/button/Button";
 import { Notice } from "@/components/feedback/Notice";
 import { Checkbox } from "@/components/input/Checkbox";
@@ -8,6 +9,7 @@ import { ListGroup } from "@/components/layout/ListGroup";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { useSignedInUser } from "@/hooks/useAccount";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import { useDeleteAccount } from "@/hooks/useProfile";
 import { ExportRow } from "./components/ExportRow";
 import { TopicList, type Topic } from "./components/TopicList";
@@ -16,6 +18,7 @@ export function DeleteAccountScreen(): ReactNode {
     const { t } = useTranslation("profile");
     const { role } = useSignedInUser();
     const [isAcknowledged, setIsAcknowledged] = useState(false);
+    const isOnline = useIsOnline();
     const deleteAccount = useDeleteAccount();
 
     const consequences = t("deletion.consequences", { returnObjects: true });
@@ -32,14 +35,20 @@ export function DeleteAccountScreen(): ReactNode {
             title={t("deletion.title")}
             footer={
                 <ActionBar>
-                    <Button
-                        variant="destructive"
-                        label={t("deletion.action")}
-                        disabled={!isAcknowledged}
-                        isLoading={deleteAccount.isPending}
-                        onPress={deleteAccount.mutate}
-                        className="flex-1"
-                    />
+                    <View className="flex-1 gap-2.5">
+                        <Checkbox
+                            label={t("deletion.acknowledgement")}
+                            isChecked={isAcknowledged}
+                            onChange={setIsAcknowledged}
+                        />
+                        <Button
+                            variant="destructive"
+                            label={t("deletion.action")}
+                            disabled={!isAcknowledged || !isOnline}
+                            isLoading={deleteAccount.isPending}
+                            onPress={deleteAccount.mutate}
+                        />
+                    </View>
                 </ActionBar>
             }
         >
@@ -49,11 +58,6 @@ export function DeleteAccountScreen(): ReactNode {
                 <ListGroup>
                     <ExportRow />
                 </ListGroup>
-                <Checkbox
-                    label={t("deletion.acknowledgement")}
-                    isChecked={isAcknowledged}
-                    onChange={setIsAcknowledged}
-                />
             </ScrollContent>
         </Screen>
     );

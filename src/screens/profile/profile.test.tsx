@@ -81,6 +81,16 @@ it("disables account deletion until it is acknowledged", async () => {
     expect(await screen.findByRole("button", { name: "Delete my account" })).toBeDisabled();
 });
 
+it("confirms that the account was deleted", async () => {
+    mockApi.onDelete("/me").reply(204);
+    await renderApp({ path: "account/deletion", user });
+    await userEvent.press(await screen.findByRole("checkbox"));
+
+    await pressButton("Delete my account");
+
+    expect(await screen.findByText("Your account has been deleted.")).toBeOnTheScreen();
+});
+
 it("repeats the risk warning in About", async () => {
     await renderApp({ path: "about" });
 

@@ -46,7 +46,7 @@ export function BirthDateSheet({ isOpen, onClose }: { isOpen: boolean; onClose()
                 onChange={setBirthDate}
             />
             <Button
-                label={t("birthDate.save")}
+                label={t(birthDate ? "birthDate.save" : "birthDate.choose")}
                 disabled={!birthDate}
                 isLoading={updateAccount.isPending}
                 onPress={saveBirthDate}

@@ -6,7 +6,7 @@ import { RemotePhoto } from "@/components/photo/RemotePhoto";
 import { AppText } from "@/components/text/AppText";
 import type { Listing } from "@/types/catalog";
 import { formatYuan } from "@/utils/money";
-import { joinDetails } from "@/utils/text";
+import { joinDetails, preventLineBreaks } from "@/utils/text";
 
 export function ListingCard({ listing, doctorName }: { listing: Listing; doctorName?: string }): ReactNode {
     const { t } = useTranslation("orders");
@@ -18,7 +18,7 @@ export function ListingCard({ listing, doctorName }: { listing: Listing; doctorN
                 <AppText variant="footnote" color="labelSecondary">
                     {joinDetails(
                         listing.clinic.name,
-                        doctorName && t("doctor.name", { ns: "catalog", name: doctorName }),
+                        doctorName && preventLineBreaks(t("doctor.name", { ns: "catalog", name: doctorName })),
                     )}
                 </AppText>
                 <AppText variant="headline" weight={700}>

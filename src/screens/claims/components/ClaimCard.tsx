@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -11,12 +12,16 @@ import type { Schemas } from "@/types/api";
 import { formatYuan } from "@/utils/money";
 import { joinDetails } from "@/utils/text";
 
-export function ClaimCard({ claim, onPress }: { claim: Schemas["ClaimDetail"]; onPress(): void }): ReactNode {
+export function ClaimCard({ claim }: { claim: Schemas["ClaimDetail"] }): ReactNode {
     const { t } = useTranslation("claims");
+    const navigation = useNavigation();
     const { formatDate } = useDateFormat();
     const getReasonLabel = useClaimReasonLabel();
     return (
-        <Touchable onPress={onPress} className="gap-2.5 rounded-card bg-surface p-3.5">
+        <Touchable
+            onPress={() => navigation.navigate("ClaimDetail", { claimId: claim.id })}
+            className="gap-2.5 rounded-card bg-surface p-3.5"
+        >
             <View className="flex-row items-center gap-2">
                 <AppText variant="footnote" weight={500} color="labelSecondary" className="flex-1">
                     {joinDetails(t(`types.${claim.type}`), formatDate(claim.createdAt, "day"))}
@@ -29,7 +34,7 @@ export function ClaimCard({ claim, onPress }: { claim: Schemas["ClaimDetail"]; o
                     <AppText variant="callout" weight={600} numberOfLines={2}>
                         {claim.order.title}
                     </AppText>
-                    <AppText variant="footnote" color="labelSecondary" numberOfLines={1}>
+                    <AppText variant="footnote" color="labelSecondary" numberOfLines={2}>
                         {getReasonLabel(claim.reason)}
                     </AppText>
                 </View>

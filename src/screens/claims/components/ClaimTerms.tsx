@@ -4,13 +4,14 @@ import { Notice } from "@/components/feedback/Notice";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import type { Schemas } from "@/types/api";
 import type { ClaimType } from "@/types/claim";
+import { preventLineBreaks } from "@/utils/text";
 
 /** Says how the request will be handled. */
 export function ClaimTerms({ order, type }: { order: Schemas["Order"]; type: ClaimType }): ReactNode {
     const { t } = useTranslation("claims");
     const { formatDate } = useDateFormat();
     if (type === "compensation") {
-        const date = order.compensationDeadline && formatDate(order.compensationDeadline, "date");
+        const date = order.compensationDeadline && preventLineBreaks(formatDate(order.compensationDeadline, "date"));
         return (
             <Notice
                 tone="success"

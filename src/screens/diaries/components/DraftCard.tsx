@@ -12,6 +12,7 @@ import { useDateFormat } from "@/hooks/useDateFormat";
 import { useConfirmDeleteDraft, useIsSubmittingDraft } from "@/hooks/useDiaryDrafts";
 import type { StoredDraft } from "@/types/diaryDraft";
 import { joinDetails } from "@/utils/text";
+import { DraftThumbnail } from "./DraftThumbnail";
 
 export function DraftCard({ draft }: { draft: StoredDraft }): ReactNode {
     const { t } = useTranslation("diaries");
@@ -31,23 +32,26 @@ export function DraftCard({ draft }: { draft: StoredDraft }): ReactNode {
                     feedback="fade"
                     disabled={isSubmitting}
                     onPress={() => navigation.navigate("DiaryEditor", { draftId: draft.id })}
-                    className="flex-1 gap-1"
+                    className="flex-1 flex-row items-center gap-3"
                 >
-                    <Badge
-                        tone={draft.isQueued ? "info" : "neutral"}
-                        icon={draft.isQueued ? "cloud-upload" : "pencil"}
-                        label={t(`status.${isSubmitting ? "sending" : idleStatus}`)}
-                    />
-                    <AppText variant="subhead" weight={600} numberOfLines={2}>
-                        {headline ?? t("own.untitled")}
-                    </AppText>
-                    <AppText variant="caption1" color="labelSecondary" numberOfLines={1}>
-                        {joinDetails(
-                            subject.title,
-                            photoCount > 0 && t("own.photoCount", { count: photoCount }),
-                            formatTimeAgo(draft.updatedAt),
-                        )}
-                    </AppText>
+                    <DraftThumbnail values={draft.values} />
+                    <View className="flex-1 gap-1">
+                        <Badge
+                            tone={draft.isQueued ? "info" : "neutral"}
+                            icon={draft.isQueued ? "cloud-upload" : "pencil"}
+                            label={t(`status.${isSubmitting ? "sending" : idleStatus}`)}
+                        />
+                        <AppText variant="subhead" weight={600} numberOfLines={2}>
+                            {headline ?? t("own.untitled")}
+                        </AppText>
+                        <AppText variant="caption1" color="labelSecondary" numberOfLines={2}>
+                            {joinDetails(
+                                subject.title,
+                                photoCount > 0 && t("own.photoCount", { count: photoCount }),
+                                formatTimeAgo(draft.updatedAt),
+                            )}
+                        </AppText>
+                    </View>
                 </Touchable>
                 <IconButton
                     icon="trash-outline"

@@ -10,7 +10,7 @@ import { Card } from "@/components/layout/Card";
 import { RemotePhoto } from "@/components/photo/RemotePhoto";
 import { AppText } from "@/components/text/AppText";
 import type { Diary } from "@/types/diary";
-import { joinDetails } from "@/utils/text";
+import { joinDetails, preventLineBreaks } from "@/utils/text";
 import { findRejectionReason, getReviewState, REVIEW_STATE_TONES } from "../reviewState";
 
 export function OwnDiaryCard({ diary }: { diary: Diary }): ReactNode {
@@ -45,8 +45,11 @@ export function OwnDiaryCard({ diary }: { diary: Diary }): ReactNode {
                     <AppText variant="subhead" weight={600} numberOfLines={2}>
                         {diary.title}
                     </AppText>
-                    <AppText variant="caption1" color="labelSecondary" numberOfLines={1}>
-                        {joinDetails(diary.treatment.name, t("entryCount", { count: diary.entryCount }))}
+                    <AppText variant="caption1" color="labelSecondary" numberOfLines={2}>
+                        {joinDetails(
+                            diary.treatment.name,
+                            preventLineBreaks(t("entryCount", { count: diary.entryCount })),
+                        )}
                     </AppText>
                 </View>
             </Touchable>

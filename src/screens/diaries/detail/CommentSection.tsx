@@ -5,7 +5,7 @@ import { Button } from "@/components/button/Button";
 import { IconButton } from "@/components/button/IconButton";
 import { Badge } from "@/components/feedback/Badge";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
-import { RowsSkeleton } from "@/components/feedback/Skeleton";
+import { Skeleton, SkeletonBlock } from "@/components/feedback/Skeleton";
 import { Avatar } from "@/components/photo/Avatar";
 import { AppText } from "@/components/text/AppText";
 import { SectionHeader } from "@/components/text/SectionHeader";
@@ -52,6 +52,18 @@ function CommentRow({ diary, comment, onOpenMenu }: CommentSectionProps & { comm
     );
 }
 
+function CommentsSkeleton(): ReactNode {
+    return (
+        <Skeleton className="flex-row gap-2.5">
+            <SkeletonBlock className="h-[30px] w-[30px] rounded-full" />
+            <View className="flex-1 gap-2.5">
+                <SkeletonBlock className="h-2.5 w-1/3 rounded-full" />
+                <SkeletonBlock className="h-3.5 w-4/5 rounded-full" />
+            </View>
+        </Skeleton>
+    );
+}
+
 export function CommentSection({ diary, onOpenMenu }: CommentSectionProps): ReactNode {
     const { t } = useTranslation("diaries");
     const query = useComments(diary.id);
@@ -60,7 +72,7 @@ export function CommentSection({ diary, onOpenMenu }: CommentSectionProps): Reac
             <SectionHeader
                 title={diary.commentCount > 0 ? t("commentCount", { count: diary.commentCount }) : t("comments.title")}
             />
-            <QueryBoundary query={query} skeleton={<RowsSkeleton rowCount={2} />}>
+            <QueryBoundary query={query} skeleton={<CommentsSkeleton />}>
                 {(comments) =>
                     comments.length > 0 ? (
                         comments.map((comment) => (

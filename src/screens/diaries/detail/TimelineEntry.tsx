@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -29,6 +30,7 @@ export function TimelineEntry({ diary, entry, isOwn, onOpenPhoto, onOpenMenu }: 
     const { dayNumber } = entry;
     const day = useDayLabel()(dayNumber);
     const isLast = entry === diary.entries[diary.entries.length - 1];
+    const hasLargePhotos = entry.photoKeys.length <= 2;
 
     return (
         <View className="flex-row gap-3">
@@ -70,18 +72,18 @@ export function TimelineEntry({ diary, entry, isOwn, onOpenPhoto, onOpenMenu }: 
                     </AppText>
                 )}
                 {entry.photoKeys.length > 0 && (
-                    <View className="flex-row flex-wrap gap-1.5 pt-0.5">
+                    <View className="-m-[3px] flex-row flex-wrap pt-0.5">
                         {listEntryPhotos(entry).map(({ photoKey, isPrivate }) => (
                             <Touchable
                                 key={photoKey}
                                 accessibilityLabel={t("detail.openPhoto", { day })}
                                 onPress={() => onOpenPhoto(photoKey)}
-                                className="w-[32%]"
+                                className={clsx("p-[3px]", hasLargePhotos ? "w-1/2" : "w-1/3")}
                             >
                                 <RemotePhoto
                                     photoKey={photoKey}
                                     isPrivate={isPrivate}
-                                    displayWidth={110}
+                                    displayWidth={hasLargePhotos ? 170 : 110}
                                     className="aspect-square rounded-notice"
                                 />
                             </Touchable>

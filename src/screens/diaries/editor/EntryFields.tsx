@@ -71,6 +71,7 @@ export function EntryFields({ onRemove, ...photoProps }: EntryPhotosProps & { on
                     control={control}
                     name={`${name}.title`}
                     label={t("editor.titleLabel")}
+                    placeholder={t("editor.titlePlaceholder")}
                     className="flex-1"
                 />
             </View>

@@ -11,7 +11,8 @@ import { AppText } from "@/components/text/AppText";
 import { useDraftStorage } from "@/hooks/useDiaryDrafts";
 import { usePhotoPicker } from "@/hooks/usePhotoPicker";
 import { useServices } from "@/hooks/useServices";
-import type { DiaryDraft, DraftPhoto, DraftValues, PhotoUploadState } from "@/types/diaryDraft";
+import type { DiaryDraft, DraftValues, PhotoUploadState } from "@/types/diaryDraft";
+import { getPhotoReference } from "@/utils/diaryDraft";
 import type { LocalPhoto, PhotoReference } from "@/utils/localPhoto";
 import { toast } from "@/utils/toast";
 import { MAX_PHOTO_COUNT } from "./draftSchema";
@@ -33,16 +34,12 @@ export function EntryPhotos({ form, draft, entryIndex, uploadStates, onRetry }: 
     const entries = useWatch({ control: form.control, name: "entries" });
     const photos = entries[entryIndex]?.photos ?? [];
 
-    function getSource(photo: DraftPhoto): PhotoReference {
-        return "photoKey" in photo ? { photoKey: photo.photoKey } : { uri: files.getUri(photo.storedPath) };
-    }
-
     function getOverlay(): PhotoReference | undefined {
         const previousPhoto = entries
             .slice(0, entryIndex)
             .flatMap((entry) => entry.photos.slice(0, 1))
             .pop();
-        if (previousPhoto) return getSource(previousPhoto);
+        if (previousPhoto) return getPhotoReference(previousPhoto, files);
         return draft.previousPhotoKey ? { photoKey: draft.previousPhotoKey } : undefined;
     }
 
@@ -84,7 +81,11 @@ export function EntryPhotos({ form, draft, entryIndex, uploadStates, onRetry }: 
                 {t("editor.photosLabel")}
             </AppText>
             <PhotoGrid
-                tiles={photos.map((photo) => ({ id: photo.id, ...getSource(photo), ...uploadStates[photo.id] }))}
+                tiles={photos.map((photo) => ({
+                    id: photo.id,
+                    ...getPhotoReference(photo, files),
+                    ...uploadStates[photo.id],
+                }))}
                 maxCount={MAX_PHOTO_COUNT}
                 isAdding={picker.isPreparing}
                 onAdd={picker.open}

@@ -15,7 +15,7 @@ import { useTreatmentOptions } from "@/hooks/useTreatments";
 import { CATEGORIES, type Category } from "@/types/category";
 import type { DraftSubject } from "@/types/diaryDraft";
 import { countDaysSince, toOrderSubject, toTreatmentSubject } from "@/utils/diaryDraft";
-import { joinDetails } from "@/utils/text";
+import { joinDetails, preventLineBreaks } from "@/utils/text";
 import { TreatmentThumbnail } from "../components/TreatmentThumbnail";
 
 interface SubjectOptionsProps {
@@ -36,7 +36,10 @@ function OrderOptions({ subject, onSelect }: SubjectOptionsProps): ReactNode {
                         <RadioRow
                             key={order.id}
                             label={order.title}
-                            detail={joinDetails(order.clinicName, formatDate(order.redeemedAt, "day"))}
+                            detail={joinDetails(
+                                order.clinicName,
+                                preventLineBreaks(formatDate(order.redeemedAt, "day")),
+                            )}
                             leading={<TreatmentThumbnail photoKey={order.treatmentPhotoKey} />}
                             isSelected={subject.orderId === order.id}
                             onPress={() => onSelect(toOrderSubject(order), countDaysSince(order.redeemedAt))}

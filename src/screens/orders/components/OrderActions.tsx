@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, type ButtonProps } from "@/components/button/Button";
-import { ActionBar } from "@/components/layout/ActionBar";
 import type { Order } from "@/types/orders";
 import { findOpenClaim } from "@/utils/claims";
+import { OrderActionBar } from "./OrderActionBar";
 import { PaymentActions } from "./PaymentActions";
 import { RefundButton } from "./RefundButton";
 
@@ -54,9 +54,9 @@ function MainAction({ order }: { order: Order }): ReactNode {
 export function OrderActions({ order }: { order: Order }): ReactNode {
     if (order.state === "pending_payment") return <PaymentActions order={order} />;
     return (
-        <ActionBar>
+        <OrderActionBar>
             {order.refundMode !== "unavailable" && <RefundButton orderId={order.id} />}
             <MainAction order={order} />
-        </ActionBar>
+        </OrderActionBar>
     );
 }

@@ -50,6 +50,8 @@ export function OrderProgress({ order }: { order: Order }): ReactNode {
                 const { name, reachedAt } = step;
                 const nextStep = steps[index + 1];
                 const isCurrent = Boolean(reachedAt) && !nextStep?.reachedAt;
+                const isCancelled = name === "cancelled";
+                const fillClassName = isCancelled ? "bg-gray" : "bg-tintFill";
                 return (
                     <View key={name} accessible className="flex-1 items-center">
                         <View className="mb-1 w-full flex-row items-center">
@@ -57,7 +59,7 @@ export function OrderProgress({ order }: { order: Order }): ReactNode {
                             <View
                                 className={clsx(
                                     "h-6 w-6 items-center justify-center rounded-full",
-                                    reachedAt ? "bg-tintFill" : "border-2 border-gray",
+                                    reachedAt ? fillClassName : "border-2 border-gray",
                                 )}
                             >
                                 {reachedAt && <Icon name={STEP_ICONS[name] ?? "checkmark"} size={15} color="onTint" />}
@@ -67,7 +69,7 @@ export function OrderProgress({ order }: { order: Order }): ReactNode {
                         <AppText
                             variant="caption1"
                             weight={isCurrent ? 600 : 500}
-                            color={isCurrent ? "tint" : "label"}
+                            color={isCurrent && !isCancelled ? "tint" : "label"}
                             maxFontSizeMultiplier={1.2}
                         >
                             {t(`steps.${name}`)}

@@ -27,11 +27,12 @@ export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
     const navigation = useNavigation();
     const isUnconfirmed = order.state === "booked" && order.bookingStatus === "requested";
 
-    function describeNextStep(): string {
+    function getStateDetail(): string {
         if (order.paymentDeadline) return t("list.payBy", { time: formatDate(order.paymentDeadline, "time") });
         if (order.state === "paid") return t("list.chooseTime");
         if (order.state === "booked" && order.bookingAt) return formatDate(order.bookingAt, "dateTime");
-        return formatDate(order.redeemedAt ?? order.createdAt, "date");
+        if (order.state === "redeemed" && order.redeemedAt) return formatDate(order.redeemedAt, "date");
+        return t("list.orderedOn", { date: formatDate(order.createdAt, "day") });
     }
 
     return (
@@ -68,7 +69,7 @@ export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
                         weight={500}
                         color={order.group === "upcoming" ? "label" : "labelSecondary"}
                     >
-                        {describeNextStep()}
+                        {getStateDetail()}
                     </AppText>
                 </View>
             </View>

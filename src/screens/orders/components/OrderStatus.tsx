@@ -9,6 +9,7 @@ import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import type { Order } from "@/types/orders";
 import { formatYuan } from "@/utils/money";
+import { preventLineBreaks } from "@/utils/text";
 
 const SECOND_MS = 1000;
 
@@ -78,7 +79,7 @@ export function OrderStatus({ order }: { order: Order }): ReactNode {
 
     if (paymentDeadline) return <UnpaidStatus payment={order.payment} deadline={paymentDeadline} />;
     if (state === "redeemed" && redeemedAt) {
-        const text = t("status.redeemedText", { time: formatDate(redeemedAt, "dateTime") });
+        const text = t("status.redeemedText", { time: preventLineBreaks(formatDate(redeemedAt, "dateTime")) });
         return <StatusBlock icon="checkmark-circle" tone="success" title={t("status.redeemedTitle")} text={text} />;
     }
     if (state === "refund_requested") {

@@ -8,7 +8,7 @@ import { AppText } from "@/components/text/AppText";
 import { BRAND_GRADIENT } from "@/theme/tokens";
 import { useColors } from "@/theme/useColors";
 import type { Order } from "@/types/orders";
-import { joinDetails } from "@/utils/text";
+import { joinDetails, preventLineBreaks } from "@/utils/text";
 import { AppointmentRow } from "./AppointmentRow";
 import { OrderStatus } from "./OrderStatus";
 import { RedeemCode } from "./RedeemCode";
@@ -45,7 +45,7 @@ export function OrderTicket({ order }: { order: Order }): ReactNode {
                         <AppText variant="footnote" color="onTint">
                             {joinDetails(
                                 order.clinicName,
-                                doctor && t("doctor.name", { ns: "catalog", name: doctor.name }),
+                                doctor && preventLineBreaks(t("doctor.name", { ns: "catalog", name: doctor.name })),
                             )}
                         </AppText>
                     </View>

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button/Button";
-import { ActionBar } from "@/components/layout/ActionBar";
 import { useConfirm } from "@/hooks/useConfirm";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useCancelOrder } from "@/hooks/useOrders";
 import { usePayOrder } from "@/hooks/usePayment";
 import type { Order } from "@/types/orders";
 import { formatYuan } from "@/utils/money";
+import { OrderActionBar } from "./OrderActionBar";
 
 export function PaymentActions({ order }: { order: Order }): ReactNode {
     const { t } = useTranslation("orders");
@@ -28,21 +28,22 @@ export function PaymentActions({ order }: { order: Order }): ReactNode {
     }
 
     return (
-        <ActionBar>
+        <OrderActionBar>
             <Button
                 variant="gray"
                 label={t("payment.cancel")}
                 disabled={!isOnline || payOrder.isPending}
                 isLoading={cancelOrder.isPending}
                 onPress={confirmCancellation}
+                className="flex-auto"
             />
             <Button
                 label={t("payment.pay", { amount: formatYuan(order.onlineAmount) })}
                 disabled={!isOnline || cancelOrder.isPending}
                 isLoading={payOrder.isPending}
                 onPress={payOrder.mutate}
-                className="flex-1"
+                className="flex-auto"
             />
-        </ActionBar>
+        </OrderActionBar>
     );
 }
