@@ -23,12 +23,13 @@ export async function startDevelopmentServer(environment: DevelopmentEnvironment
 
     const smsSender = createFakeSmsSender(console.log);
     const paymentGateway = createFakePaymentGateway();
-    const dependencies = createDependencies(environment, {
+    const adapters = {
         smsSender,
         paymentGateway,
         faceAnalyzer: environment.FACE_ANALYZER === "fake" ? createFakeFaceAnalyzer() : createSourceFaceAnalyzer(),
         photoStore: createDiskPhotoStore(environment.MEDIA_DIRECTORY),
-    });
+    };
+    const dependencies = createDependencies(environment, adapters, crypto.randomUUID());
 
     await loadReferenceData(dependencies);
     if (environment.DEMO_DATA && (await dependencies.database.$count(users)) === 0) await seedDemoData(dependencies);

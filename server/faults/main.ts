@@ -52,6 +52,7 @@ async function collectChecks(killCount: number): Promise<Check[]> {
             faceAnalyzer: createFakeFaceAnalyzer(),
             photoStore: createDiskPhotoStore(mediaDirectory),
         },
+        environment.SMS_SECRET,
     );
     const fixtures = await createFixtures(dependencies);
     const servers = await startServerGroup(build, environment);

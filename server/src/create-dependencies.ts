@@ -5,7 +5,11 @@ import { createSocketServer } from "@/http/socket-server";
 import { createLogger } from "@/logger";
 import { systemClock } from "@/utils/time";
 
-export function createDependencies(environment: BaseEnvironment, adapters: Adapters): Dependencies {
+export function createDependencies(
+    environment: BaseEnvironment,
+    adapters: Adapters,
+    signInCodeKey: string,
+): Dependencies {
     const logger = createLogger(environment.LOG_LEVEL);
     const database = createDatabase(environment.DATABASE_URL, { logger, poolSize: environment.DATABASE_POOL_SIZE });
     return {
@@ -17,6 +21,7 @@ export function createDependencies(environment: BaseEnvironment, adapters: Adapt
         settings: {
             trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
             requestsPerMinute: environment.REQUESTS_PER_MINUTE,
+            signInCodeKey,
         },
     };
 }

@@ -19,6 +19,8 @@ export interface Settings {
     trustedProxyCount: number;
     /** Limit for each client address, in each process. */
     requestsPerMinute: number;
+    /** HMAC key of the stored sign-in codes. Every process needs the same one. */
+    signInCodeKey: string;
 }
 
 /** Everything that routes, jobs and socket handlers receive from the entry point. */

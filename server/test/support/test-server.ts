@@ -40,7 +40,7 @@ function createTestDependencies() {
         paymentGateway: createFakePaymentGateway(),
         faceAnalyzer: createFakeFaceAnalyzer(),
         photoStore: createDiskPhotoStore(mediaDirectory),
-        settings: { trustedProxyCount: 0, requestsPerMinute: 10_000_000 },
+        settings: { trustedProxyCount: 0, requestsPerMinute: 10_000_000, signInCodeKey: "test key" },
     };
 }
 

@@ -1,9 +1,8 @@
-import { randomInt, scrypt } from "node:crypto";
-import { promisify } from "node:util";
+import { createHmac, randomInt } from "node:crypto";
 import { and, desc, eq, gt, isNull, lt, lte, sql } from "drizzle-orm";
 import { v7 as createUuidV7 } from "uuid";
 import { runTransaction } from "@/database/run-transaction";
-import type { Dependencies } from "@/dependencies";
+import type { Dependencies, Settings } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { signInCodeSms } from "@/locales/accounts";
 import { renderText, type Locale } from "@/locales/locale";
@@ -15,11 +14,9 @@ const RESEND_INTERVAL_MS = MINUTE_MS;
 const MAX_DAILY_SEND_COUNT = 10;
 const MAX_ATTEMPT_COUNT = 5;
 
-const deriveKey = promisify<string, string, number, Buffer>(scrypt);
-
-/** A 6-digit code has little entropy, so the hash is a slow one, salted with the row id. */
-async function hashCode(code: string, codeId: string): Promise<string> {
-    return (await deriveKey(code, codeId, 32)).toString("base64url");
+/** An unkeyed hash of 6 digits can be reversed by enumeration, so the hash takes a key that the database does not hold. */
+function hashCode({ signInCodeKey }: Settings, codeId: string, code: string): string {
+    return createHmac("sha256", signInCodeKey).update(`sign_in_code:${codeId}:${code}`).digest("base64url");
 }
 
 function assertSendAllowed(sendTimesNewestFirst: Date[], now: Date): void {
@@ -30,7 +27,7 @@ function assertSendAllowed(sendTimesNewestFirst: Date[], now: Date): void {
 }
 
 export async function sendSignInCode(dependencies: Dependencies, phone: string, locale: Locale): Promise<void> {
-    const { database, clock, smsSender, logger } = dependencies;
+    const { database, clock, smsSender, logger, settings } = dependencies;
     const id = createUuidV7();
     const code = String(randomInt(1_000_000)).padStart(6, "0");
 
@@ -46,9 +43,9 @@ export async function sendSignInCode(dependencies: Dependencies, phone: string, 
             recentCodes.map(({ createdAt }) => createdAt),
             now,
         );
-        // Hashing follows the limit check, so that a refused request costs no scrypt run.
-        const codeHash = await hashCode(code, id);
-        await transaction.insert(signInCodes).values({ id, phone, codeHash, createdAt: now });
+        await transaction
+            .insert(signInCodes)
+            .values({ id, phone, codeHash: hashCode(settings, id, code), createdAt: now });
     });
 
     try {
@@ -62,7 +59,11 @@ export async function sendSignInCode(dependencies: Dependencies, phone: string, 
 }
 
 /** Marks the newest code of `phone` as used if it equals `code`, and throws otherwise. */
-export async function consumeSignInCode({ database, clock }: Dependencies, phone: string, code: string): Promise<void> {
+export async function consumeSignInCode(
+    { database, clock, settings }: Dependencies,
+    phone: string,
+    code: string,
+): Promise<void> {
     const now = clock.now();
     const [storedCode] = await database
         .select()
@@ -78,7 +79,7 @@ export async function consumeSignInCode({ database, clock }: Dependencies, phone
         .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })
         .where(and(eq(signInCodes.id, storedCode.id), lt(signInCodes.attemptCount, MAX_ATTEMPT_COUNT)));
     if (attempt.rowCount === 0) throw new ApiError("code_attempts_exceeded");
-    if ((await hashCode(code, storedCode.id)) !== storedCode.codeHash) throw new ApiError("code_incorrect");
+    if (hashCode(settings, storedCode.id, code) !== storedCode.codeHash) throw new ApiError("code_incorrect");
 
     const use = await database
         .update(signInCodes)
