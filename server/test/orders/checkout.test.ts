@@ -127,11 +127,16 @@ describe("idempotency", () => {
         expect((await postOrder(client, listing, { idempotencyKey: "key" })).body.id).toBe(first.body.id);
     });
 
-    it("rejects a key that was used with another payment option", async () => {
+    it.each([
+        { paymentOption: "deposit" as const },
+        { expectedPrice: 600_000 },
+        { expectedDeposit: 50_000 },
+        { doctorId: "01a3c1de-7b52-7c1e-9d0a-5f3e8b2c4d61" },
+    ])("rejects a key that is reused with %j", async (changes) => {
         const { client, listing } = await createCheckout();
         await postOrder(client, listing, { idempotencyKey: "key" });
 
-        const { body } = await postOrder(client, listing, { idempotencyKey: "key", paymentOption: "deposit" });
+        const { body } = await postOrder(client, listing, { idempotencyKey: "key", ...changes });
 
         expect(body.code).toBe("order_key_reused");
     });
