@@ -119,6 +119,16 @@ describe("deciding an application", () => {
         expect(response.body.code).toBe("application_changed");
     });
 
+    it("does not reinstate a submission that the reviewer has not seen", async () => {
+        const { clinic } = await createClinic({ verification: "rejected" });
+        const { client } = await createReviewer();
+        const input = { ...APPROVAL, expectedSubmittedAt: getTimeHoursAgo(1) };
+
+        const response = await client.post(`/review/clinics/${clinic.id}/decision`, input);
+
+        expect(response.body.code).toBe("application_changed");
+    });
+
     it("refuses a reviewer's own application", async () => {
         const { clinic, operator, operatorClient } = await createClinic(PENDING);
         await setUserRole(database, operator.id, "reviewer");

@@ -22,6 +22,9 @@ export function resolveVerificationAction(provider: VerificationState, input: Pr
         return decision;
     }
     if (verification === "verified" && decision === "reject") return "revoke";
-    if (verification === "rejected" && decision === "approve" && verifiedAt) return "reinstate";
+    if (verification === "rejected" && decision === "approve" && verifiedAt) {
+        assertSubmissionUnchanged(submittedAt, input);
+        return "reinstate";
+    }
     throw new ApiError("already_decided");
 }
