@@ -58,6 +58,7 @@ it("exports only the user's own records", async () => {
 
     expect(await exportOrderData(database, buyer.id)).toMatchObject({
         orders: [{ id: order.id }],
+        payments: [{ orderId: order.id }],
         insurancePolicies: [{ orderId: order.id }],
     });
 });

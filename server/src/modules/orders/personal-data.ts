@@ -2,14 +2,15 @@ import { eq, inArray } from "drizzle-orm";
 import type { Database, Transaction } from "@/database/client";
 import { cancelUnpaidOrder } from "./cancellation";
 import { applyRefundRule } from "./refunds/refunds";
-import { claims, insurancePolicies, orderEvents, orders, transfers } from "./tables";
+import { claims, insurancePolicies, orderEvents, orders, payments, transfers } from "./tables";
 
-/** Returns the user's orders with their events, policies, claims and transfers. */
+/** Returns the user's orders with their events, payments, policies, claims and transfers. */
 export async function exportOrderData(database: Database, userId: string): Promise<Record<string, object[]>> {
     const orderIds = database.select({ id: orders.id }).from(orders).where(eq(orders.userId, userId));
     return {
         orders: await database.select().from(orders).where(eq(orders.userId, userId)).orderBy(orders.createdAt),
         orderEvents: await database.select().from(orderEvents).where(inArray(orderEvents.orderId, orderIds)),
+        payments: await database.select().from(payments).where(inArray(payments.orderId, orderIds)),
         insurancePolicies: await database
             .select()
             .from(insurancePolicies)
