@@ -15,7 +15,8 @@ function serializeError(error: unknown): object {
         return { type: "DatabaseError", code, constraint, table, column, routine };
     }
     if (error instanceof Error) {
-        return { type: error.name, message: error.message, stack: error.stack };
+        const cause = error.cause === undefined ? undefined : serializeError(error.cause);
+        return { type: error.name, message: error.message, stack: error.stack, cause };
     }
     return { type: typeof error };
 }

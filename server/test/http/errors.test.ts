@@ -49,6 +49,16 @@ describe("logs", () => {
         expect(lines.join()).not.toMatch(new RegExp(`13800138000|\\b${code}\\b|${token}`));
     });
 
+    it("name the cause of a failed call to an endpoint", () => {
+        const lines = captureLogLines();
+
+        dependencies.logger.error({
+            error: new TypeError("fetch failed", { cause: new Error("certificate expired") }),
+        });
+
+        expect(lines.join()).toContain("certificate expired");
+    });
+
     it("omit the parameters of a failed query", async () => {
         const lines = captureLogLines();
 
