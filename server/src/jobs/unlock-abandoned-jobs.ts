@@ -3,7 +3,8 @@ import type { Job } from "./job";
 
 /**
  * The queue keeps a killed worker's jobs locked for 4 hours. A job that can be retried makes at most one call with a
- * 10-second timeout, so a lock older than a minute is abandoned. Recurring jobs have one attempt and may run longer.
+ * 10-second timeout or processes one small batch, so a lock older than a minute is abandoned. Recurring jobs have one
+ * attempt and may run longer.
  */
 export const unlockAbandonedJobsJob: Job = {
     name: "unlock_abandoned_jobs",

@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { and, eq, gt } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { getSingleRow } from "@/database/rows";
 import { runTransaction } from "@/database/run-transaction";
@@ -12,6 +12,9 @@ import { diaries } from "./tables";
 
 /** A diary's reference to a record whose names are in its search vector and can change. */
 type NamedReference = "treatmentId" | "doctorId";
+
+/** A run stays well below the minute after which `unlock_abandoned_jobs` hands a job to another worker. */
+export const INDEXING_BATCH_SIZE = 100;
 
 /** A diary is found by its public `entries`, and by the names of its treatment, clinic and doctor. */
 export async function buildSearchVector(database: Database, diaryId: string, entries: EntryContent[]): Promise<string> {
@@ -49,12 +52,22 @@ async function indexDiary(transaction: Database, diaryId: string): Promise<void>
         .where(isTarget);
 }
 
-export const indexDiariesJob: Job<{ reference: NamedReference; id: string }> = {
+/** Indexes the batch of diaries that follows `afterDiaryId`, and enqueues the next one. */
+export const indexDiariesJob: Job<{ reference: NamedReference; id: string; afterDiaryId?: string }> = {
     name: "index_diaries",
-    async run({ database }, { reference, id }) {
-        const rows = await database.select({ diaryId: diaries.id }).from(diaries).where(eq(diaries[reference], id));
-        for (const { diaryId } of rows)
+    async run({ database }, { reference, id, afterDiaryId }) {
+        const rows = await database
+            .select({ diaryId: diaries.id })
+            .from(diaries)
+            .where(and(eq(diaries[reference], id), afterDiaryId ? gt(diaries.id, afterDiaryId) : undefined))
+            .orderBy(diaries.id)
+            .limit(INDEXING_BATCH_SIZE);
+        for (const { diaryId } of rows) {
             await runTransaction(database, (transaction) => indexDiary(transaction, diaryId));
+        }
+
+        const lastRow = rows[INDEXING_BATCH_SIZE - 1];
+        if (lastRow) await enqueueJob(database, indexDiariesJob, { reference, id, afterDiaryId: lastRow.diaryId });
     },
 };
 
