@@ -10,6 +10,7 @@ import { createReviewer, createUser } from "../factories/accounts";
 import { createConversation } from "../factories/consultations";
 import { createPhoto } from "../factories/photos";
 import { guestClient } from "../support/api-client";
+import { raceRequests } from "../support/race-requests";
 import { database, dependencies } from "../support/test-server";
 
 async function createConversationWithPhoto() {
@@ -38,6 +39,21 @@ describe("message photos", () => {
         const responses = await Promise.all(clients.map((client) => client.get(photoPath)));
 
         expect(responses.map(({ status }) => status)).toEqual([200, 200, 404, 404, 404]);
+    });
+
+    it("ends reviewers' access when a report is dismissed during the doctor's revocation", async () => {
+        const { message, photoPath, doctor, doctorClient } = await createConversationWithPhoto();
+        await doctorClient.post("/reports", { targetType: "message", targetId: message.id, reason: "explicit" });
+        const { client } = await createReviewer();
+        const [report] = (await client.get("/review/reports")).body.items;
+
+        await raceRequests(
+            "select from photos for update",
+            () => client.post(`/review/reports/${report.id}/decision`, { decision: "dismiss" }),
+            () => client.post(`/review/doctors/${doctor.id}/decision`, { decision: "reject", reason: "Expired." }),
+        );
+
+        expect((await client.get(photoPath)).status).toBe(404);
     });
 
     it("refuses another user's upload", async () => {
@@ -96,6 +112,17 @@ describe("personal data", () => {
         await sendAsDoctor("Answer");
 
         expect((await exportConsultationData(database, patient.id)).messages).toMatchObject([{ text: "Question" }]);
+    });
+
+    it("lists the patient's last message after the doctor's account is deleted", async () => {
+        const { patientClient, doctorClient, sendAsPatient, sendAsDoctor } = await createConversation();
+        await sendAsPatient("Question");
+        await sendAsDoctor("Answer");
+
+        await doctorClient.delete("/me");
+
+        const { body } = await patientClient.get("/conversations");
+        expect(body.items).toMatchObject([{ lastMessage: { text: "Question" } }]);
     });
 
     it("deletes a patient's conversation with the doctor's replies and photos", async () => {

@@ -2,27 +2,20 @@ import { and, eq, isNotNull } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { doctors } from "@/modules/catalog/tables";
 import { unshareFaceAnalysis } from "@/modules/face-analyses/sharing";
-import { setPhotoAccess } from "@/modules/media/attachments";
-import { photos } from "@/modules/media/tables";
+import { updatePhotoAccess } from "@/modules/media/attachments";
 import { createNotification } from "@/modules/notifications/create-notification";
 import { conversations, designRequests, messages } from "./tables";
 
 async function setPatientPhotoReaders(database: Database, doctorId: string, readerIds: string[]): Promise<void> {
-    const patientPhotos = await database
-        .select({ key: photos.key, isReviewerReadable: photos.isReviewerReadable })
+    const photoKeys = database
+        .select({ photoKey: messages.photoKey })
         .from(conversations)
         .innerJoin(
             messages,
             and(eq(messages.conversationId, conversations.id), eq(messages.senderId, conversations.userId)),
         )
-        .innerJoin(photos, eq(photos.key, messages.photoKey))
         .where(eq(conversations.doctorId, doctorId));
-    for (const isReviewerReadable of [false, true]) {
-        const photoKeys = patientPhotos
-            .filter((photo) => photo.isReviewerReadable === isReviewerReadable)
-            .map((photo) => photo.key);
-        await setPhotoAccess(database, photoKeys, { readerIds, isReviewerReadable });
-    }
+    await updatePhotoAccess(database, photoKeys, { readerIds });
 }
 
 async function unshareAnalyses(database: Database, doctorId: string): Promise<void> {

@@ -1,5 +1,6 @@
-import { asc, eq, inArray, and } from "drizzle-orm";
+import { and, asc, eq, inArray, max, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { doctors } from "@/modules/catalog/tables";
 import { deletePhotosWhere } from "@/modules/media/attachments";
 import { photos } from "@/modules/media/tables";
 import { conversations, designRequests, messages, type DesignRequestRow, type MessageRow } from "./tables";
@@ -25,6 +26,20 @@ export async function exportConsultationData(database: Database, userId: string)
     };
 }
 
+/** Deletes the messages of the doctor whose account is `userId`. Each conversation then ends with the patient's last one. */
+async function deleteDoctorMessages(database: Database, userId: string): Promise<void> {
+    await database.delete(messages).where(eq(messages.senderId, userId));
+    const lastSentAt = database
+        .select({ sentAt: max(messages.sentAt) })
+        .from(messages)
+        .where(eq(messages.conversationId, conversations.id));
+    await database
+        .update(conversations)
+        .set({ lastMessageAt: sql`${lastSentAt}` })
+        .from(doctors)
+        .where(and(eq(doctors.id, conversations.doctorId), eq(doctors.userId, userId)));
+}
+
 /** Deletes a patient's conversations with the doctors' replies and photos, and the messages that a doctor sent. */
 export async function deleteConsultationData(database: Database, userId: string): Promise<void> {
     const conversationMessageIds = database
@@ -37,5 +52,5 @@ export async function deleteConsultationData(database: Database, userId: string)
         and(eq(photos.ownerType, "message"), inArray(photos.ownerId, conversationMessageIds)),
     );
     await database.delete(conversations).where(eq(conversations.userId, userId));
-    await database.delete(messages).where(eq(messages.senderId, userId));
+    await deleteDoctorMessages(database, userId);
 }

@@ -2,8 +2,7 @@ import { and, eq } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { requireRow } from "@/database/rows";
 import { doctors } from "@/modules/catalog/tables";
-import { deletePhotos, setPhotoAccess } from "@/modules/media/attachments";
-import { photos } from "@/modules/media/tables";
+import { deletePhotos, updatePhotoAccess } from "@/modules/media/attachments";
 import { isParticipant } from "./participants";
 import { conversations, designRequests, messages, type MessageRow } from "./tables";
 
@@ -24,12 +23,8 @@ export async function setMessageReviewerAccess(
     messageId: string,
     isReviewerReadable: boolean,
 ): Promise<void> {
-    const [photo] = await database
-        .select()
-        .from(photos)
-        .where(and(eq(photos.ownerType, "message"), eq(photos.ownerId, messageId)))
-        .for("update");
-    if (photo) await setPhotoAccess(database, [photo.key], { readerIds: photo.readerIds, isReviewerReadable });
+    const photoKey = database.select({ photoKey: messages.photoKey }).from(messages).where(eq(messages.id, messageId));
+    await updatePhotoAccess(database, photoKey, { isReviewerReadable });
 }
 
 /** Erases the content of a message and deletes its photo. The row stays, so that the chat shows the removal. */

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, notInArray, or, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNull, notInArray, or, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
@@ -62,6 +62,15 @@ export async function setPhotoAccess(database: Database, photoKeys: string[], ac
         .update(photos)
         .set({ ...PRIVATE_ACCESS, ...access })
         .where(inArray(photos.key, photoKeys));
+}
+
+/** Sets only the fields in `changes`, so that a concurrent change of another field is not overwritten. */
+export async function updatePhotoAccess(
+    database: Database,
+    photoKeys: SQLWrapper,
+    changes: PhotoAccess,
+): Promise<void> {
+    await database.update(photos).set(changes).where(inArray(photos.key, photoKeys));
 }
 
 /** Deletes the rows at once, which ends all access, and enqueues the deletion of the files. */
