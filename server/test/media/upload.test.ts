@@ -62,6 +62,12 @@ describe("POST /media with a valid photo", () => {
         expect(data[0]).toBeGreaterThan(200);
     });
 
+    it.each(["png", "webp", "avif"] as const)("stores a rotated %s upright", async (format) => {
+        const bytes = await createSolidImage(64, 48).withMetadata({ orientation: 6 }).toFormat(format).toBuffer();
+
+        expect(await (await uploadAndDownload(bytes)).metadata()).toMatchObject({ width: 48, height: 64 });
+    });
+
     it("removes the location and all other metadata", async () => {
         const exif = { IFD0: { Make: "Phone" }, IFD3: { GPSLatitudeRef: "N", GPSLatitude: "31/1 13/1 0/1" } };
         const bytes = await createSolidImage().withExif(exif).withIccProfile("p3").jpeg().toBuffer();
@@ -83,6 +89,14 @@ describe("POST /media with a valid photo", () => {
         const [red, green] = await stored.raw().toBuffer();
         expect(Math.abs(red - 0xcc)).toBeLessThan(12);
         expect(Math.abs(green - 0x88)).toBeLessThan(12);
+    });
+
+    it("keeps the colour of a 16-bit PNG with an alpha channel", async () => {
+        const bytes = await createSolidImage().ensureAlpha().toColourspace("rgb16").png().toBuffer();
+
+        const [red] = await (await uploadAndDownload(bytes)).raw().toBuffer();
+
+        expect(Math.abs(red - 0xcc)).toBeLessThan(12);
     });
 
     it("reduces 48 megapixels to 6", async () => {
@@ -146,9 +160,17 @@ describe("POST /media with an invalid request", () => {
 
     it.each([
         ["HEIC", "\0\0\0\x18ftypheic\0\0\0\0mif1heic"],
+        ["HEIC", "\0\0\0\x18ftypmif1\0\0\0\0mif1heic"],
+        ["BMP", "BM\x46\0\0\0\0\0\0\0\x36\0\0\0"],
         ["SVG", '<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>'],
     ])("names %s as an unsupported format", async (format, content) => {
         expect((await uploadAsNewUser(Buffer.from(content))).body.message).toContain(`${format} images`);
+    });
+
+    it.each(["gif", "tiff"] as const)("names a %s file as an unsupported format", async (format) => {
+        const response = await uploadAsNewUser(await createSolidImage().toFormat(format).toBuffer());
+
+        expect(response.body.message).toContain(`${format.toUpperCase()} images`);
     });
 
     it("rejects a body without a file", async () => {

@@ -8,8 +8,9 @@ const ALLOWED_FORMATS = ["jpeg", "png", "webp", "avif"];
 
 /** Matches the first bytes, read as Latin-1, of a JPEG, PNG, WebP or AVIF file. */
 const ALLOWED_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP|.{4}ftypavi[fs])/s;
-const HEIC_SIGNATURE = /^.{4}ftyphe(i[cxms]|v[cx])/s;
-const SIGNATURE_LENGTH = 12;
+/** Formats that sharp cannot decode. A HEIC brand can be the major brand or any of the compatible ones. */
+const UNSUPPORTED_SIGNATURES = { HEIC: /^.{4}ftyp(.{4})*he(i[cxms]|v[cx])/s, BMP: /^BM.{4}\0{4}/s };
+const SIGNATURE_LENGTH = 32;
 
 // The operation cache would keep decoded private photos in memory, and no operation here repeats.
 sharp.cache(false);
@@ -22,7 +23,9 @@ export interface EncodedPhoto {
 
 async function readMetadata(bytes: Buffer): Promise<Metadata> {
     const signature = bytes.toString("latin1", 0, SIGNATURE_LENGTH);
-    if (HEIC_SIGNATURE.test(signature)) throw new ApiError("photo_format_unsupported", { format: "HEIC" });
+    for (const [format, pattern] of Object.entries(UNSUPPORTED_SIGNATURES)) {
+        if (pattern.test(signature)) throw new ApiError("photo_format_unsupported", { format });
+    }
     try {
         return await sharp(bytes, { limitInputPixels: false }).metadata();
     } catch {
