@@ -1,5 +1,6 @@
 import { z } from "@hono/zod-openapi";
 import { MAX_AMOUNT_FEN } from "@/utils/money";
+import { normalizeText } from "@/utils/typed-input";
 
 export const idSchema = z.uuid().toLowerCase();
 
@@ -28,11 +29,11 @@ export const booleanQuerySchema = z
 
 export const idempotencyHeaders = z.object({ "idempotency-key": z.string().regex(/^[\x21-\x7e]{1,128}$/) });
 
-/** Free text from a user: trimmed, storable in PostgreSQL, and measured in Unicode code points. */
+/** Free text from a user: normalized, storable in PostgreSQL, and measured in Unicode code points. */
 export function createTextSchema({ min = 1, max }: { min?: number; max: number }): z.ZodString {
     return z
         .string()
-        .trim()
+        .overwrite(normalizeText)
         .refine((text) => text.isWellFormed() && !text.includes("\u0000"), "invalid_characters")
         .superRefine((text, context) => {
             const length = [...text].length;

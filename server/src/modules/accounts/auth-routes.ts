@@ -2,6 +2,7 @@ import { createRoute, z } from "@hono/zod-openapi";
 import { getClientAddress } from "@/http/client-address";
 import { consumeRateLimit, type RateLimitPolicy } from "@/http/rate-limit";
 import { createRouter, describeJsonBody, describeJsonResponse, emptyResponse } from "@/http/router";
+import { normalizeCode } from "@/utils/typed-input";
 import { declareAccess, getViewer } from "./access";
 import { phoneSchema } from "./phone";
 import { sessionSchema } from "./schemas";
@@ -11,10 +12,7 @@ import { toUser, upsertUser } from "./users";
 
 const CODES_PER_ADDRESS: RateLimitPolicy = { name: "sign_in_codes", maxCount: 60, windowSeconds: 3600 };
 
-const codeSchema = z
-    .string()
-    .max(20)
-    .transform((code) => code.normalize("NFKC").replace(/\s/g, ""));
+const codeSchema = z.string().max(20).transform(normalizeCode);
 
 export const authRoutes = createRouter();
 

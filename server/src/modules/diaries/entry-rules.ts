@@ -5,6 +5,8 @@ import type { DiaryRow, PublishedDiaryEntryRow } from "./tables";
 const MIN_TEXT_LENGTH = 20;
 const EXCERPT_LENGTH = 80;
 
+const graphemeSegmenter = new Intl.Segmenter();
+
 export type EntryContent = Pick<PublishedDiaryEntryRow, "dayNumber" | "title" | "text" | "photoKeys">;
 
 export type EntrySummary = Pick<
@@ -29,8 +31,13 @@ export function hasSameContent(left: EntryContent, right: EntryContent): boolean
 }
 
 function createExcerpt(text: string): string {
-    const characters = [...text.replace(/\s+/g, " ")];
-    return characters.slice(0, EXCERPT_LENGTH).join("") + (characters.length > EXCERPT_LENGTH ? "…" : "");
+    let excerpt = "";
+    let graphemeCount = 0;
+    for (const { segment } of graphemeSegmenter.segment(text.replace(/\s+/g, " "))) {
+        if (++graphemeCount > EXCERPT_LENGTH) return `${excerpt}…`;
+        excerpt += segment;
+    }
+    return excerpt;
 }
 
 /** Derives what a card shows from `entries`, which are in day order. The latest title and the latest photo lead. */

@@ -13,11 +13,6 @@ export function generateRedeemCode(): string {
     return generateCharacters(REDEEM_CODE_LENGTH);
 }
 
-/** Converts a typed or scanned code to its stored form, ignoring case, character width, spaces and dashes. */
-export function normalizeRedeemCode(input: string): string {
-    return input.normalize("NFKC").replace(/[\s-]/g, "").toUpperCase();
-}
-
 export function generatePolicyNumber(): string {
     return `MY-${generateCharacters(POLICY_GROUP_LENGTH)}-${generateCharacters(POLICY_GROUP_LENGTH)}`;
 }

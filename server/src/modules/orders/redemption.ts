@@ -3,7 +3,7 @@ import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { consumeRateLimit, revertRateLimit, type RateLimitPolicy } from "@/http/rate-limit";
-import { normalizeRedeemCode } from "./identifiers";
+import { normalizeCode } from "@/utils/typed-input";
 import { notifyBuyer } from "./order-notifications";
 import { orders, type OrderRow } from "./tables";
 import { applyTransition, assertTransition, lockOrder } from "./transitions";
@@ -30,7 +30,7 @@ export async function getRedeemableOrder(
     const [order] = await database
         .select()
         .from(orders)
-        .where(and(eq(orders.redeemCode, normalizeRedeemCode(redeemCode)), eq(orders.clinicId, clinicId)));
+        .where(and(eq(orders.redeemCode, normalizeCode(redeemCode)), eq(orders.clinicId, clinicId)));
     if (!order) throw new ApiError("redeem_code_unknown");
     await revertRateLimit(database, FAILED_LOOKUP_LIMIT, clinicId);
     assertRedeemable(order);

@@ -2,15 +2,14 @@ import { z } from "@hono/zod-openapi";
 import { and, eq, ne, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { ApiError } from "@/http/api-error";
+import { normalizeCode } from "@/utils/typed-input";
 import type { clinics, doctors } from "../tables";
-
-const SEPARATOR_PATTERN = /[\s\p{Dash}\p{Cf}]/gu;
 
 /** Accepts full-width characters, either case, spaces and dashes, and yields upper-case letters and digits. */
 export const licenceNoSchema = z
     .string()
     .max(100)
-    .transform((text) => text.normalize("NFKC").replace(SEPARATOR_PATTERN, "").toUpperCase())
+    .transform(normalizeCode)
     .refine((licenceNo) => /^[A-Z0-9]{8,30}$/.test(licenceNo), "invalid_licence_number");
 
 /**
