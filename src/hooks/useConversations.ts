@@ -14,6 +14,7 @@ import {
     openConversation,
 } from "@/services/conversations";
 import type { Conversation, InboxFilter } from "@/types/consultations";
+import { MINUTE_MS } from "@/utils/time";
 import { chatKeys, consultationKeys } from "./consultationKeys";
 import { useUser } from "./useAccount";
 import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
@@ -28,11 +29,13 @@ export function useConversations(): PagedQuery<Conversation> {
     });
 }
 
+/** Polls, because a doctor leaves the inbox open and a `message:new` event can be lost. */
 export function useDoctorInbox(filter: InboxFilter): PagedQuery<Conversation> {
     const { api } = useServices();
     return usePagedQuery({
         queryKey: consultationKeys.inbox(filter),
         fetchPage: (cursor) => listDoctorConversations(api, filter, cursor),
+        refetchInterval: MINUTE_MS,
     });
 }
 

@@ -10,8 +10,12 @@ import {
     type MessageHistory,
 } from "@/utils/messageHistory";
 import { chatKeys } from "./consultationKeys";
+import { useIsScreenLive } from "./useIsScreenLive";
 import { useServices } from "./useServices";
 import { useSocketEvent } from "./useSocket";
+
+/** A server process can fail between storing a message and emitting it, while this socket stays connected to another. */
+const POLL_INTERVAL_MS = 20_000;
 
 export interface MessageHistoryState {
     query: UseQueryResult<MessageHistory>;
@@ -19,7 +23,7 @@ export interface MessageHistoryState {
     loadOlderPage(): void;
 }
 
-/** Loads the newest messages, adds live ones, and catches up after a reconnection or a return to the foreground. */
+/** Loads the newest messages, adds live ones, and fetches missed ones on reconnection, on foregrounding and by polling. */
 export function useMessageHistory(conversationId: string): MessageHistoryState {
     const { api } = useServices();
     const queryClient = useQueryClient();
@@ -48,16 +52,15 @@ export function useMessageHistory(conversationId: string): MessageHistoryState {
         await queryClient.invalidateQueries({ queryKey });
     }
 
-    async function catchUp(): Promise<void> {
+    async function fetchMissedMessages({ syncedUntil }: MessageHistory): Promise<void> {
+        const missedMessages = await listMessagesSince(api, conversationId, syncedUntil ?? undefined);
+        if (missedMessages.length > 0) updateHistory((history) => addMissedMessages(history, missedMessages));
+    }
+
+    /** Falls back to the query, which retries, waits for connectivity and reports its error. */
+    function catchUp(): Promise<void> {
         const history = getHistory();
-        if (!history) return reloadHistory();
-        try {
-            const missedMessages = await listMessagesSince(api, conversationId, history.syncedUntil ?? undefined);
-            updateHistory((latestHistory) => addMissedMessages(latestHistory, missedMessages));
-        } catch {
-            // The query retries, waits for connectivity and reports its error.
-            await reloadHistory();
-        }
+        return history ? fetchMissedMessages(history).catch(reloadHistory) : reloadHistory();
     }
 
     const olderPageMutation = useMutation({
@@ -77,6 +80,18 @@ export function useMessageHistory(conversationId: string): MessageHistoryState {
 
     const handleFocusChange = useEffectEvent((isForeground: boolean) => isForeground && catchUp());
     useEffect(() => focusManager.subscribe((isForeground) => void handleFocusChange(isForeground)), []);
+
+    const isLive = useIsScreenLive();
+    const pollMessages = useEffectEvent(() => {
+        const history = getHistory();
+        // The next poll repeats a failed one.
+        if (history) fetchMissedMessages(history).catch(() => undefined);
+    });
+    useEffect(() => {
+        if (!isLive) return;
+        const timer = setInterval(() => pollMessages(), POLL_INTERVAL_MS);
+        return () => clearInterval(timer);
+    }, [isLive]);
 
     return {
         query,

@@ -57,6 +57,8 @@ beforeEach(() => {
     fakeSocket.emitWithAck.mockReset().mockImplementation(async (_eventName, input) => toStoredMessage(input));
 });
 
+afterEach(() => act(async () => focusManager.setFocused(undefined)));
+
 describe("reading", () => {
     it("opens the conversation with a doctor under the risk note", async () => {
         mockApi.onPost("/conversations", { doctorId: "doctor-1" }).reply(200, buildConversation());
@@ -107,6 +109,26 @@ describe("reading", () => {
         await act(async () => focusManager.setFocused(true));
 
         expect(await screen.findByText("Message 2")).toBeOnTheScreen();
+    });
+
+    it("fetches a message whose event was lost while the socket stayed connected", async () => {
+        const storedMessages = [buildMessage(1)];
+        await openChat(storedMessages);
+        storedMessages.push(buildMessage(2));
+
+        await act(() => jest.advanceTimersByTimeAsync(20_000));
+
+        expect(await screen.findByText("Message 2")).toBeOnTheScreen();
+    });
+
+    it("does not poll in the background", async () => {
+        await openChat();
+        await act(async () => focusManager.setFocused(false));
+        mockApi.resetHistory();
+
+        await act(() => jest.advanceTimersByTimeAsync(20_000));
+
+        expect(mockApi.history.get).toEqual([]);
     });
 
     it("drops a cached message that the server has deleted", async () => {

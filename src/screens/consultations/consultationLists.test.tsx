@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 import type { Schemas } from "@/types/api";
-import { HOUR_MS } from "@/utils/time";
+import { HOUR_MS, MINUTE_MS } from "@/utils/time";
 import { buildPage } from "../../../test/fixtures/accounts";
 import {
     buildConversation,
@@ -58,6 +58,17 @@ describe("the doctor's inbox", () => {
         await renderApp({ path: "doctor/inbox", user: DOCTOR_USER });
 
         expect(await screen.findByText("Waiting 3 h")).toBeOnTheScreen();
+    });
+
+    it("advances the waiting time while the inbox stays open", async () => {
+        const unansweredSince = new Date(Date.now() - 5 * MINUTE_MS).toISOString();
+        mockApi.onGet("/doctor/conversations").reply(200, buildPage([buildConversation({ unansweredSince })]));
+        await renderApp({ path: "doctor/inbox", user: DOCTOR_USER });
+        await screen.findByText("Waiting 5 min");
+
+        await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+
+        expect(screen.getByText("Waiting 6 min")).toBeOnTheScreen();
     });
 
     it("shows a design request's budget and shared analysis", async () => {

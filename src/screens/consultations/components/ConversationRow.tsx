@@ -9,6 +9,7 @@ import { CountBadge } from "@/components/feedback/CountBadge";
 import { Avatar } from "@/components/photo/Avatar";
 import { AppText } from "@/components/text/AppText";
 import { useUser } from "@/hooks/useAccount";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import type { Conversation, Message } from "@/types/consultations";
 import { HOUR_MS, MINUTE_MS } from "@/utils/time";
@@ -17,8 +18,6 @@ import { useCounterpart } from "./useCounterpart";
 import { getDayName, useDayName } from "./useDayName";
 
 const LONG_WAIT_MS = 12 * HOUR_MS;
-
-const hasElapsed = (instant: string, durationMs: number): boolean => Date.now() - Date.parse(instant) >= durationMs;
 
 function describeMessage(message: Message, t: TFunction<"consultations">): string {
     if (message.removed) return t("chat.removed");
@@ -29,8 +28,9 @@ function describeMessage(message: Message, t: TFunction<"consultations">): strin
 function WaitBadge({ since }: { since: string }): ReactNode {
     const { t } = useTranslation("consultations");
     const duration = useDateFormat().formatElapsed(since);
-    const label = hasElapsed(since, MINUTE_MS) ? t("inbox.waiting", { duration }) : duration;
-    return <Badge label={label} tone={hasElapsed(since, LONG_WAIT_MS) ? "warning" : "neutral"} />;
+    const waitMs = useCurrentTime(MINUTE_MS) - Date.parse(since);
+    const label = waitMs >= MINUTE_MS ? t("inbox.waiting", { duration }) : duration;
+    return <Badge label={label} tone={waitMs >= LONG_WAIT_MS ? "warning" : "neutral"} />;
 }
 
 function MessageTime({ sentAt }: { sentAt: string }): ReactNode {
