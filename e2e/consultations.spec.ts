@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { getArtworkPath, type Api } from "./support/api";
 import { expect, setApiReachable, test } from "./support/fixtures";
+import { pickFromLibrary } from "./support/photoLibrary";
 
 const DELIVERY_TIMEOUT_MS = 2000;
 
@@ -64,9 +65,10 @@ test("a patient's photo reaches the doctor", async ({ api, openApp }) => {
     const patientPage = await openApp(`/chat?conversationId=${conversation.id}`, { account: patient });
 
     await patientPage.getByRole("button", { name: "Add a photo" }).click();
-    const fileChooser = patientPage.waitForEvent("filechooser");
-    await patientPage.getByRole("button", { name: /library/i }).click();
-    await (await fileChooser).setFiles(getArtworkPath("diary-eye-a-before.webp"));
+    await pickFromLibrary(
+        patientPage.getByRole("button", { name: "Choose from library" }),
+        getArtworkPath("diary-eye-a-before.webp"),
+    );
     await patientPage.getByRole("button", { name: "Send", exact: true }).click();
 
     const photo = doctorPage.getByRole("button", { name: "Open photo" }).locator("img");

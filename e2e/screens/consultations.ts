@@ -1,13 +1,17 @@
 import { getArtworkPath, type Account } from "../support/api";
+import { pickFromLibrary } from "../support/photoLibrary";
+import { createNewProviderCase } from "../support/providerCases";
 import type { ScreenCase } from "../support/screens";
 
-async function getChatPath(account: Account, listPath: string, index: number) {
+const LONG_PRESS_MS = 800;
+
+async function getChatPath(account: Account, listPath: string) {
     const conversations = await account.get(listPath);
-    return `/chat?conversationId=${conversations.items[index].id}`;
+    return `/chat?conversationId=${conversations.items[0].id}`;
 }
 
-const patientChatPath: ScreenCase["path"] = ({ account }) => getChatPath(account, "/conversations", 0);
-const doctorChatPath: ScreenCase["path"] = ({ account }) => getChatPath(account, "/doctor/conversations", 0);
+const patientChatPath: ScreenCase["path"] = ({ account }) => getChatPath(account, "/conversations");
+const doctorChatPath: ScreenCase["path"] = ({ account }) => getChatPath(account, "/doctor/conversations");
 
 export const consultationScreens: ScreenCase[] = [
     { name: "messages", isMain: true, login: "consumer", path: "/messages" },
@@ -32,13 +36,38 @@ export const consultationScreens: ScreenCase[] = [
         async prepare(page, text) {
             await page.route("**/media", (route) => route.abort());
             await page.getByRole("button", { name: text("Add a photo", "添加照片") }).click();
-            const fileChooser = page.waitForEvent("filechooser");
-            await page.getByRole("button", { name: text("library", "相册") }).click();
-            await (await fileChooser).setFiles(getArtworkPath("diary-eye-b-before.webp"));
+            await pickFromLibrary(
+                page.getByRole("button", { name: text("library", "相册") }),
+                getArtworkPath("diary-eye-b-before.webp"),
+            );
             await page.getByRole("button", { name: text("Send", "发送"), exact: true }).click();
             await page.getByText(text("Not sent", "发送失败")).waitFor();
         },
     },
+    {
+        name: "chat-message-options",
+        login: "consumer",
+        path: patientChatPath,
+        prepare: (page) => page.getByRole("button", { name: /: / }).first().click({ delay: LONG_PRESS_MS }),
+    },
+    {
+        name: "chat-blocked",
+        login: "new",
+        async path({ api, account }) {
+            const [{ id: doctorId }] = (await api.get("/doctors?cityCode=110000")).items;
+            const request = await account.post("/design-requests", {
+                doctorId,
+                cityCode: "110000",
+                areas: ["eye"],
+                goals: "想要自然一点的双眼皮。",
+                budget: 1_000_000,
+            });
+            await account.put(`/me/blocks/${request.doctor.userId}`);
+            return `/chat?conversationId=${request.conversationId}`;
+        },
+    },
+    { name: "chat-signed-out", skipsStates: true, path: "/chat" },
+    { name: "chat-patients-only", skipsStates: true, login: "clinic", path: "/chat" },
     { name: "chat-doctor", skipsStates: true, login: "doctor", path: doctorChatPath },
     {
         name: "chat-treatment-picker",
@@ -57,5 +86,7 @@ export const consultationScreens: ScreenCase[] = [
         path: "/doctor/inbox",
         prepare: (page, text) => page.getByRole("tab", { name: text("Design requests", "设计需求") }).click(),
     },
+    createNewProviderCase("doctor-inbox-empty", "doctor", "/doctor/inbox"),
+    createNewProviderCase("doctor-schedule-empty", "doctor", "/doctor/schedule"),
     { name: "doctor-schedule", login: "doctor", path: "/doctor/schedule" },
 ];

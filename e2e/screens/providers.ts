@@ -1,20 +1,23 @@
-import { randomInt } from "node:crypto";
-import type { Account } from "../support/api";
+import { createNewProviderCase } from "../support/providerCases";
+import { applyAsDoctor, approveProvider, rejectProvider } from "../support/providers";
 import type { ScreenCase } from "../support/screens";
-
-async function applyAsDoctor(account: Account) {
-    return account.put("/applications/doctor", {
-        name: "许清和",
-        nameEn: "Xu Qinghe",
-        licenceNo: `110310104${randomInt(100_000, 1_000_000)}`,
-        licencePhotoKeys: [await account.uploadArtwork("article-safety-checklist.webp")],
-        specialties: ["eye"],
-    });
-}
 
 export const providerScreens: ScreenCase[] = [
     { name: "provider-introduction", login: "consumer", path: "/apply" },
+    { name: "provider-signed-out", skipsStates: true, path: "/apply" },
     { name: "provider-clinic-application", isMain: true, login: "consumer", path: "/apply/clinic" },
+    {
+        name: "provider-city-sheet",
+        login: "consumer",
+        path: "/apply/clinic",
+        prepare: (page, text) => page.getByRole("button", { name: text("City: Choose", "城市: 请选择") }).click(),
+    },
+    {
+        name: "provider-application-invalid",
+        login: "consumer",
+        path: "/apply/doctor",
+        prepare: (page, text) => page.getByRole("button", { name: text("Submit for review", "提交审核") }).click(),
+    },
     { name: "provider-doctor-application", login: "consumer", path: "/apply/doctor" },
     {
         name: "provider-application-pending",
@@ -28,12 +31,7 @@ export const providerScreens: ScreenCase[] = [
         name: "provider-application-rejected",
         login: "new",
         async path({ api, account }) {
-            const { id } = await applyAsDoctor(account);
-            const reviewer = await api.signIn("reviewer");
-            await reviewer.post(`/review/doctors/${id}/decision`, {
-                decision: "reject",
-                reason: "The licence number can’t be read in the photo.",
-            });
+            await rejectProvider(api, await applyAsDoctor(account), "证件照片中的证号无法辨认。");
             return "/apply";
         },
     },
@@ -41,17 +39,15 @@ export const providerScreens: ScreenCase[] = [
         name: "provider-application-revoked",
         login: "new",
         async path({ api, account }) {
-            const { id } = await applyAsDoctor(account);
-            const reviewer = await api.signIn("reviewer");
-            await reviewer.post(`/review/doctors/${id}/decision`, { decision: "approve" });
-            await reviewer.post(`/review/doctors/${id}/decision`, {
-                decision: "reject",
-                reason: "The health commission suspended the licence.",
-            });
+            const doctor = await applyAsDoctor(account);
+            await approveProvider(api, account, doctor);
+            await rejectProvider(api, doctor, "卫生健康部门已暂停该执业证书。");
             return "/apply";
         },
     },
+    createNewProviderCase("provider-application-verified", "doctor", "/apply"),
     { name: "provider-doctor-profile", login: "doctor", path: "/doctor/profile" },
     { name: "provider-doctor-identity", login: "doctor", path: "/doctor/identity" },
     { name: "provider-doctor-clinics", login: "doctor", path: "/doctor/clinics" },
+    createNewProviderCase("provider-doctor-clinics-empty", "doctor", "/doctor/clinics"),
 ];

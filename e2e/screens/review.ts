@@ -1,4 +1,5 @@
 import type { Account } from "../support/api";
+import { applyAsDoctor, approveProvider, rejectProvider } from "../support/providers";
 import type { ScreenCase } from "../support/screens";
 
 /** Resolves to `screenPath` followed by the id of the item at `index` of the API list at `listPath`. */
@@ -13,11 +14,34 @@ function pressControl(role: "tab" | "button", english: string, chinese: string):
     return (page, text) => page.getByRole(role, { name: text(english, chinese) }).click();
 }
 
+/** The demo data fills every reviewer list, so an empty state needs its responses replaced. */
+function replaceResponses(bodiesByPath: Record<string, object>): ScreenCase["prepare"] {
+    return async (page) => {
+        const apiUrl = await page.evaluate(() => localStorage.getItem("apiUrl"));
+        for (const [path, json] of Object.entries(bodiesByPath)) {
+            await page.route(`${apiUrl}${path}*`, (route) =>
+                route.fulfill({ json, headers: { "access-control-allow-origin": "*" } }),
+            );
+        }
+        await page.reload();
+    };
+}
+
+const EMPTY_PAGE = { items: [], nextCursor: null };
+const EMPTY_SUMMARY = Object.fromEntries(
+    ["verifications", "diaries", "reports", "claims", "transfers"].map((name) => [name, { count: 0, oldestAt: null }]),
+);
+
 const clinicPath = getItemPath("/review/providers?query=lanting&type=clinic", "/review/providers/clinic");
 const claimPath = getItemPath("/review/claims", "/review/claims", 1);
 
 const cases: Omit<ScreenCase, "login">[] = [
     { name: "review-verification", isMain: true, path: "/review/queues" },
+    {
+        name: "review-queues-empty",
+        path: "/review/queues",
+        prepare: replaceResponses({ "/review/queues": EMPTY_SUMMARY, "/review/verifications": EMPTY_PAGE }),
+    },
     { name: "review-rejection", path: "/review/queues", prepare: pressControl("button", "Reject", "驳回") },
     { name: "review-diaries", path: "/review/queues", prepare: pressControl("tab", "Diaries", "日记") },
     { name: "review-reports", path: "/review/queues", prepare: pressControl("tab", "Reports", "举报") },
@@ -26,10 +50,36 @@ const cases: Omit<ScreenCase, "login">[] = [
         name: "review-doctor",
         path: getItemPath("/review/providers?type=doctor&verification=pending", "/review/providers/doctor"),
     },
+    {
+        name: "review-identity-change",
+        skipsStates: true,
+        async path({ account }) {
+            const { items } = await account.get("/review/verifications");
+            return `/review/providers/doctor/${items.find((provider: { identityChange?: object }) => provider.identityChange).id}`;
+        },
+    },
+    {
+        name: "review-revoked",
+        skipsStates: true,
+        async path({ api }) {
+            const applicant = await api.createConsumer();
+            const doctor = await applyAsDoctor(applicant);
+            await approveProvider(api, applicant, doctor);
+            await rejectProvider(api, doctor, "卫生健康部门已暂停该执业证书。");
+            return `/review/providers/doctor/${doctor.id}`;
+        },
+    },
     { name: "review-diary", path: getItemPath("/review/diaries", "/review/diaries") },
     { name: "review-report", path: getItemPath("/review/reports", "/review/reports") },
     { name: "review-claim", isMain: true, path: claimPath },
     { name: "review-claim-approval", path: claimPath, prepare: pressControl("button", "Approve", "通过") },
+    {
+        name: "review-claim-decided",
+        skipsStates: true,
+        async path({ account }) {
+            return `/review/claims/${(await account.get("/review/decisions?subjectType=claim")).items[0].subjectId}`;
+        },
+    },
     { name: "review-manage", path: "/review/manage" },
     { name: "review-providers", path: "/review/providers" },
     {
@@ -44,13 +94,24 @@ const cases: Omit<ScreenCase, "login">[] = [
     { name: "review-revocation", path: clinicPath, prepare: pressControl("button", "Revoke verification", "撤销认证") },
     { name: "review-transfers", path: "/review/transfers" },
     {
+        name: "review-transfers-empty",
+        path: "/review/transfers",
+        prepare: replaceResponses({ "/review/transfers": EMPTY_PAGE }),
+    },
+    {
         name: "review-manual-payment",
         path: "/review/transfers",
         prepare: pressControl("button", "Paid manually", "已人工打款"),
     },
     { name: "review-treatments", path: "/review/treatments" },
     { name: "review-treatment-editor", path: getItemPath("/review/treatments", "/review/treatment-editor") },
+    { name: "review-new-treatment", skipsStates: true, path: "/review/treatment-editor" },
     { name: "review-decided", path: "/review/decided" },
+    {
+        name: "review-decided-empty",
+        path: "/review/decided",
+        prepare: replaceResponses({ "/review/decisions": EMPTY_PAGE }),
+    },
 ];
 
 export const reviewScreens: ScreenCase[] = cases.map((screenCase) => ({ ...screenCase, login: "reviewer" }));
