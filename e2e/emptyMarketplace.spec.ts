@@ -71,7 +71,7 @@ async function applyAsDoctor(page: Page) {
 
 /** The queue shows its oldest case with the decision buttons. */
 async function verifyOldestApplication(page: Page, name: string) {
-    await clickTab(page, /^Verification/);
+    await clickTab(page, /^Licences/);
     await expect(page.getByText(name).first()).toBeVisible();
     await clickButton(page, "Verify");
     await expect(page.getByText(name)).toHaveCount(0);
@@ -166,7 +166,8 @@ test("one reviewer and no other data suffice to go from applications to a paid c
 
     await test.step("the clinic lists a treatment", () => createListing(operator));
 
-    const patient = await openApp("/treatments", { account: await api.createConsumer() });
+    const patientAccount = await api.createConsumer();
+    const patient = await openApp("/treatments", { account: patientAccount });
     const code = await test.step("a patient buys it", () => buyListing(patient));
     await test.step("the clinic redeems it", () => redeemCode(operator, code));
     await test.step("the patient claims compensation", () => claimCompensation(patient));
@@ -182,6 +183,9 @@ test("one reviewer and no other data suffice to go from applications to a paid c
     });
 
     await test.step("the clinic's statement shows the compensation", async () => {
+        // The statement opens on the current month, which may have changed since the payment.
+        const [order] = (await patientAccount.get("/orders")).items;
+        await operator.clock.setFixedTime(order.paidAt);
         await openProfileRow(operator, /Statement/);
         await expect(operator.getByText("Compensated −¥1,200")).toBeVisible();
     });

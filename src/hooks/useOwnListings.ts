@@ -1,4 +1,5 @@
 import {
+    matchQuery,
     useMutation,
     useQuery,
     useQueryClient,
@@ -12,7 +13,6 @@ import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
 import { useServices } from "./useServices";
 
 const ownListingKeys = {
-    lists: ["ownListings", "list"] as const,
     list: (active: boolean | undefined) => ["ownListings", "list", { active }] as const,
     detail: (id: string) => ["ownListings", "detail", id] as const,
 };
@@ -42,11 +42,15 @@ export function useSaveListing(id: string | undefined): UseMutationResult<OwnLis
     });
 }
 
+/** Invalidates every query but the listing's own, which would answer 404 in the closing editor. */
 export function useArchiveListing(): UseMutationResult<void, Error, string> {
     const { api } = useServices();
     const queryClient = useQueryClient();
     return useMutation({
         mutationFn: (id) => archiveListing(api, id),
-        onSuccess: () => void queryClient.invalidateQueries({ queryKey: ownListingKeys.lists }),
+        onSuccess: (_result, id) =>
+            void queryClient.invalidateQueries({
+                predicate: (query) => !matchQuery({ queryKey: ownListingKeys.detail(id) }, query),
+            }),
     });
 }

@@ -12,7 +12,7 @@ interface WeekdayRange {
     hours: string | undefined;
 }
 
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0] as const;
 
 /** Returns whether a clinic is open at `instant`, in Beijing time. */
 export function getOpeningStatus(openingHours: OpeningHours, instant: Instant): OpeningStatus {

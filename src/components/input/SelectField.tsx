@@ -18,6 +18,7 @@ export interface SelectOption {
     label: string;
     /** Options with the same group are listed together under it. */
     group: string;
+    leading?: ReactNode;
 }
 
 interface SelectFieldProps {
@@ -49,6 +50,7 @@ export function SelectField({ name, label, optionsQuery, hint, disabled }: Selec
                         <RadioRow
                             key={option.value}
                             label={option.label}
+                            leading={option.leading}
                             isSelected={option.value === value}
                             onPress={() => {
                                 onChange(option.value);

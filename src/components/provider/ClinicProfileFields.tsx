@@ -30,12 +30,23 @@ export function ClinicProfileFields({ uploads }: { uploads: PhotoUploadStatus })
                 control={control}
                 name="description"
                 label={t("clinicForm.description")}
+                placeholder={t("clinicForm.descriptionPlaceholder")}
                 hint={t("form.noPromises")}
                 multiline
             />
             <SectionHeader title={t("clinicForm.location")} />
-            <FormTextField control={control} name="district" label={t("clinicForm.district")} />
-            <FormTextField control={control} name="address" label={t("clinicForm.address")} />
+            <FormTextField
+                control={control}
+                name="district"
+                label={t("clinicForm.district")}
+                placeholder={t("clinicForm.districtPlaceholder")}
+            />
+            <FormTextField
+                control={control}
+                name="address"
+                label={t("clinicForm.address")}
+                placeholder={t("clinicForm.addressPlaceholder")}
+            />
             <CoordinatesField />
             <SectionHeader title={t("hours.title")} className="mb-1 mt-4" />
             <OpeningHoursField />

@@ -32,6 +32,7 @@ export function CoordinatesField(): ReactNode {
                 control={control}
                 name="coordinates"
                 label={t("clinicForm.coordinates")}
+                placeholder={t("clinicForm.coordinatesPlaceholder")}
                 hint={t("clinicForm.coordinatesHint")}
                 keyboardType="numbers-and-punctuation"
                 autoCorrect={false}

@@ -8,11 +8,11 @@ import { ListGroup } from "@/components/layout/ListGroup";
 import { SwitchRow } from "@/components/layout/ListRow";
 import { AppText } from "@/components/text/AppText";
 import { useServices } from "@/hooks/useServices";
+import { WEEKDAYS_FROM_MONDAY } from "@/utils/openingHours";
 import { DEFAULT_DAY_HOURS, type ClinicProfileValues, type OpeningHours } from "@/utils/providerForms";
 import { parseBeijingTime, toBeijingCalendar } from "@/utils/time";
 
 const WEEKDAY_NAMES = ["sunday", "monday", "tuesday", "wednesday", "thursday", "friday", "saturday"] as const;
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0] as const;
 
 /** The time input edits an instant, of which only the time of day is used. */
 const REFERENCE_DATE = "2024-01-01";

@@ -4,9 +4,9 @@ export const consultations = {
     days: { yesterday: "Yesterday", today: "Today", tomorrow: "Tomorrow" },
     messages: {
         notifications: "Notifications",
-        notificationsDetail: "Bookings, refunds and claims",
+        notificationsDetail: "Bookings and claims",
         consultations: "Consultations",
-        signedOut: "Ask verified doctors your questions, and keep their answers here.",
+        signedOut: "Ask verified doctors, and keep their answers here.",
         emptyTitle: "No consultations yet",
         emptyText: "Tap Consult on a doctor’s page, or tell us your goals and we’ll match you with one.",
     },
@@ -20,7 +20,7 @@ export const consultations = {
         title: "Consultation",
         riskText: "Chat is information, not a diagnosis. In an emergency, call 120.",
         emptyTitle: "Ask {{name}}",
-        emptyText: "Say what you’d like to change, and mention past treatments, allergies and medicines.",
+        emptyText: "Describe your goal, and mention past treatments, allergies and medicines.",
         privacyNote: "Photos stay between the two of you, unless one of you reports them.",
         patientsOnlyTitle: "For patient accounts",
         patientsOnlyText: "Doctors, clinics and reviewers can’t start a consultation.",
@@ -50,7 +50,7 @@ export const consultations = {
         copied: "Copied",
         report: "Report this message",
         reportLatest: "Report their last message",
-        reportHint: "Or touch and hold any message.",
+        reportHint: "Or long-press any message.",
         block: "Block",
         unblock: "Unblock",
         blockTitle: "Block {{name}}?",
@@ -61,11 +61,9 @@ export const consultations = {
             doctor_unavailable: "This doctor is no longer listed and can’t read or answer messages.",
         },
     },
-    design: {
+    request: {
         start: "Request a plan",
         myRequests: "My requests",
-    },
-    request: {
         title: "Design request",
         areas: "Which areas?",
         areasRequired: "Choose at least one area.",
@@ -105,9 +103,6 @@ export const consultations = {
         editProfile: "Edit profile",
     },
     schedule: {
-        subtitle: "Beijing time",
-        duration: "{{count}} min",
-        statuses: { confirmed: "Confirmed", requested: "Awaiting clinic", refundRequested: "Refund requested" },
         emptyTitle: "No upcoming bookings",
         emptyText: "Appointments that patients book with you appear here.",
     },

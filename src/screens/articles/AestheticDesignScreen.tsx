@@ -29,7 +29,7 @@ export function AestheticDesignScreen({ navigation }: ScreenProps<"AestheticDesi
                             <ListRow
                                 icon="sparkles"
                                 iconColor="violet"
-                                label={t("consultations:design.myRequests")}
+                                label={t("consultations:request.myRequests")}
                                 onPress={() => requireAccount(() => navigation.navigate("DesignRequests"))}
                             />
                         </ListGroup>

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button/Button";
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { ListRowsSkeleton } from "@/components/feedback/ListRowsSkeleton";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
 import { ActionBar } from "@/components/layout/ActionBar";
 import { ListGroup } from "@/components/layout/ListGroup";
@@ -17,7 +18,7 @@ import type { Schemas } from "@/types/api";
 import { InviteDoctorSheet } from "./components/InviteDoctorSheet";
 
 function SentInvitationRow({ invitation }: { invitation: Schemas["Team"]["invitations"][number] }): ReactNode {
-    const { t } = useTranslation(["clinic", "common"]);
+    const { t } = useTranslation("clinic");
     const { formatDate } = useDateFormat();
     const cancelInvitation = useCancelInvitation();
     const { name, photoKey } = invitation.party;
@@ -30,7 +31,7 @@ function SentInvitationRow({ invitation }: { invitation: Schemas["Team"]["invita
                 <Button
                     variant="gray"
                     size="small"
-                    label={t("common:actions.cancel")}
+                    label={t("doctors.cancel")}
                     accessibilityLabel={t("doctors.cancelFor", { name })}
                     isLoading={cancelInvitation.isPending}
                     onPress={() => cancelInvitation.mutate(invitation.id)}
@@ -86,7 +87,9 @@ export function ClinicDoctorsScreen(): ReactNode {
             }
         >
             <ScrollContent onRefresh={team.refetch}>
-                <QueryBoundary query={team}>{(data) => <TeamContent team={data} />}</QueryBoundary>
+                <QueryBoundary query={team} skeleton={<ListRowsSkeleton leading="avatar" rowCount={3} />}>
+                    {(data) => <TeamContent team={data} />}
+                </QueryBoundary>
             </ScrollContent>
             <InviteDoctorSheet isOpen={isInviting} onClose={() => setIsInviting(false)} />
         </Screen>

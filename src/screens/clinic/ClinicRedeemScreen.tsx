@@ -64,6 +64,7 @@ export function ClinicRedeemScreen(): ReactNode {
                         )}
                         <TextField
                             label={t("redeem.code")}
+                            placeholder={t("redeem.codePlaceholder")}
                             hint={t("redeem.codeHint")}
                             error={isMalformed ? t("redeem.malformed") : preview.error?.message}
                             value={text}

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { ListRowsSkeleton } from "@/components/feedback/ListRowsSkeleton";
 import { FigureRow } from "@/components/layout/FigureRow";
 import { PagedList } from "@/components/layout/PagedList";
 import { Screen } from "@/components/layout/Screen";
@@ -59,6 +60,7 @@ export function ClinicStatementScreen(): ReactNode {
             <PagedList
                 query={{ ...orders, refetch: refetchAll }}
                 layout="grouped"
+                skeleton={<ListRowsSkeleton rowCount={6} />}
                 renderItem={(order) => <StatementRow order={order} />}
                 empty={
                     <EmptyState

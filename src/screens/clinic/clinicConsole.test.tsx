@@ -114,6 +114,25 @@ describe("Redeem", () => {
         expect(listRequestBodies("/clinic/redemptions")).toEqual([]);
     });
 
+    it("warns of a booking on the next Beijing day", async () => {
+        jest.setSystemTime(new Date("2027-01-15T23:00:00+08:00"));
+        mockPreview();
+
+        await checkCode("K7M2 9XQ4");
+
+        expect(await screen.findByText("Booked for another day.")).toBeOnTheScreen();
+    });
+
+    it("does not warn on the Beijing day of the booking", async () => {
+        jest.setSystemTime(new Date("2027-01-16T01:00:00+08:00"));
+        mockPreview();
+
+        await checkCode("K7M2 9XQ4");
+
+        await screen.findByText("This code is valid.");
+        expect(screen.queryByText("Booked for another day.")).toBeNull();
+    });
+
     it("redeems the normalized code", async () => {
         mockPreview();
         mockApi.onPost("/clinic/redemptions").reply(200, buildProviderOrder({ state: "redeemed" }));

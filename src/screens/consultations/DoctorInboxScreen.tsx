@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/button/Button";
@@ -7,13 +7,12 @@ import { Chip } from "@/components/button/Chip";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { SegmentedControl } from "@/components/input/SegmentedControl";
 import { HorizontalScroller } from "@/components/layout/HorizontalScroller";
-import { PagedList } from "@/components/layout/PagedList";
 import { Screen } from "@/components/layout/Screen";
 import { useDoctorInbox } from "@/hooks/useConversations";
 import { useDoctorDesignRequests } from "@/hooks/useDesignRequests";
-import type { Conversation, DesignRequest, InboxFilter } from "@/types/consultations";
-import { ConversationRow } from "./components/ConversationRow";
-import { DesignRequestCard } from "./components/DesignRequestCard";
+import type { DesignRequest, InboxFilter } from "@/types/consultations";
+import { ConversationList } from "./components/ConversationList";
+import { DesignRequestList } from "./components/DesignRequestList";
 
 const SECTIONS = ["unanswered", "all", "requests"] as const;
 const REQUEST_STATES = ["open", "answered", "closed"] as const;
@@ -31,26 +30,15 @@ function EmptySection({ section }: { section: Section }): ReactNode {
     );
 }
 
-function renderConversation(conversation: Conversation): ReactElement {
-    return <ConversationRow conversation={conversation} />;
+function ConversationSection({ filter }: { filter: InboxFilter }): ReactNode {
+    return <ConversationList query={useDoctorInbox(filter)} empty={<EmptySection section={filter} />} />;
 }
 
-function ConversationList({ filter }: { filter: InboxFilter }): ReactNode {
-    return (
-        <PagedList
-            query={useDoctorInbox(filter)}
-            layout="grouped"
-            renderItem={renderConversation}
-            empty={<EmptySection section={filter} />}
-        />
-    );
-}
-
-function RequestList(): ReactNode {
+function RequestSection(): ReactNode {
     const { t } = useTranslation("consultations");
     const [selectedState, setSelectedState] = useState<DesignRequest["state"]>("open");
     return (
-        <PagedList
+        <DesignRequestList
             query={useDoctorDesignRequests(selectedState)}
             header={
                 <HorizontalScroller className="gap-2 pb-2.5">
@@ -64,7 +52,6 @@ function RequestList(): ReactNode {
                     ))}
                 </HorizontalScroller>
             }
-            renderItem={(request) => <DesignRequestCard request={request} />}
             empty={<EmptySection section="requests" />}
         />
     );
@@ -93,7 +80,7 @@ export function DoctorInboxScreen(): ReactNode {
                     onChange={setSection}
                 />
             </View>
-            {section === "requests" ? <RequestList /> : <ConversationList key={section} filter={section} />}
+            {section === "requests" ? <RequestSection /> : <ConversationSection key={section} filter={section} />}
         </Screen>
     );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CountBadge } from "@/components/feedback/CountBadge";
@@ -8,19 +8,13 @@ import { SignedOutState } from "@/components/feedback/SignedOutState";
 import { IconTile } from "@/components/icon/IconTile";
 import { ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
-import { PagedList } from "@/components/layout/PagedList";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { SectionHeader } from "@/components/text/SectionHeader";
 import { useUser } from "@/hooks/useAccount";
 import { useConversations } from "@/hooks/useConversations";
 import { useUnreadNotificationCount } from "@/hooks/useNotifications";
-import type { Conversation } from "@/types/consultations";
-import { ConversationRow } from "./components/ConversationRow";
-
-function renderConversation(conversation: Conversation): ReactElement {
-    return <ConversationRow conversation={conversation} />;
-}
+import { ConversationList } from "./components/ConversationList";
 
 function ListHeader(): ReactNode {
     const { t } = useTranslation("consultations");
@@ -34,7 +28,7 @@ function ListHeader(): ReactNode {
                     detail={t("messages.notificationsDetail")}
                     leading={
                         <View className="py-1">
-                            <IconTile name="notifications" color="coral" size={44} />
+                            <IconTile name="notifications" color="coral" size={52} />
                         </View>
                     }
                     trailing={<CountBadge count={unreadCount} />}
@@ -43,27 +37,25 @@ function ListHeader(): ReactNode {
             </ListGroup>
             <SectionHeader
                 title={t("messages.consultations")}
-                action={{ label: t("design.myRequests"), onPress: () => navigation.navigate("DesignRequests") }}
+                action={{ label: t("request.myRequests"), onPress: () => navigation.navigate("DesignRequests") }}
             />
         </View>
     );
 }
 
-function ConversationList(): ReactNode {
+function Consultations(): ReactNode {
     const { t } = useTranslation("consultations");
     const navigation = useNavigation();
     return (
-        <PagedList
+        <ConversationList
             query={useConversations()}
-            layout="grouped"
             header={<ListHeader />}
-            renderItem={renderConversation}
             empty={
                 <EmptyState
                     artworkName="consultation"
                     title={t("messages.emptyTitle")}
                     text={t("messages.emptyText")}
-                    action={{ label: t("design.start"), onPress: () => navigation.navigate("DesignRequestForm") }}
+                    action={{ label: t("request.start"), onPress: () => navigation.navigate("DesignRequestForm") }}
                 />
             }
         />
@@ -76,7 +68,7 @@ export function MessagesScreen(): ReactNode {
     return (
         <Screen title={t("common:tabs.Messages")}>
             {isSignedIn ? (
-                <ConversationList />
+                <Consultations />
             ) : (
                 <ScrollContent>
                     <SignedOutState text={t("messages.signedOut")} />

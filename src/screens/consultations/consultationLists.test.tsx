@@ -1,5 +1,4 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
-import type { Schemas } from "@/types/api";
 import { HOUR_MS, MINUTE_MS } from "@/utils/time";
 import { buildPage } from "../../../test/fixtures/accounts";
 import {
@@ -9,6 +8,7 @@ import {
     DOCTOR_USER,
     PATIENT,
 } from "../../../test/fixtures/consultations";
+import { buildProviderOrder } from "../../../test/fixtures/providers";
 import { fakeSocket } from "../../../test/support/fakeSocket";
 import { mockApi, renderApp } from "../../../test/support/renderApp";
 
@@ -86,20 +86,15 @@ describe("the doctor's inbox", () => {
 
 describe("the doctor's schedule", () => {
     it("groups bookings by their day in Beijing", async () => {
-        const bookings = ["2030-03-04T01:00:00Z", "2030-03-04T15:30:00Z", "2030-03-04T16:30:00Z"].map(
-            (bookingAt): Partial<Schemas["ProviderOrder"]> => ({
-                id: bookingAt,
-                bookingAt,
-                title: "Double eyelid",
-                bookingStatus: "confirmed",
-                durationMinutes: 60,
-            }),
+        jest.setSystemTime(new Date("2030-03-04T00:00:00Z"));
+        const bookings = ["2030-03-04T01:00:00Z", "2030-03-04T15:30:00Z", "2030-03-04T16:30:00Z"].map((bookingAt) =>
+            buildProviderOrder({ id: bookingAt, bookingAt }),
         );
         mockApi.onGet("/doctor/bookings").reply(200, buildPage(bookings));
 
         await renderApp({ path: "doctor/schedule", user: DOCTOR_USER });
 
         const headings = await screen.findAllByRole("heading", { name: /Mar/ });
-        expect(headings.map(({ props }) => props.children)).toEqual(["Mon 4 Mar", "Tue 5 Mar"]);
+        expect(headings.map(({ props }) => props.children)).toEqual(["Today · Mon 4 Mar", "Tomorrow · Tue 5 Mar"]);
     });
 });

@@ -1,11 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
+import { setStringAsync } from "expo-clipboard";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/button/Button";
+import { IconButton } from "@/components/button/IconButton";
 import { EmptyState } from "@/components/feedback/EmptyState";
-import { Notice } from "@/components/feedback/Notice";
+import { ListRowsSkeleton } from "@/components/feedback/ListRowsSkeleton";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
+import { ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
@@ -15,6 +18,7 @@ import { GroupLabel } from "@/components/text/GroupLabel";
 import { useOwnDoctor } from "@/hooks/useProviders";
 import { useAnswerInvitation, useTeam } from "@/hooks/useTeams";
 import type { Schemas } from "@/types/api";
+import { toast } from "@/utils/toast";
 
 type Team = Schemas["Team"];
 
@@ -48,6 +52,36 @@ function InvitationCard({ invitation: { id, party } }: { invitation: Team["invit
     );
 }
 
+function LicenceNumber({ licenceNo }: { licenceNo: string }): ReactNode {
+    const { t } = useTranslation("providers");
+
+    async function copyLicenceNo(): Promise<void> {
+        await setStringAsync(licenceNo);
+        toast.success(t("clinics.copied"));
+    }
+
+    return (
+        <>
+            <GroupLabel>{t("clinics.licenceNo")}</GroupLabel>
+            <ListGroup>
+                <ListRow
+                    label={licenceNo}
+                    detail={t("clinics.howToJoin")}
+                    trailing={
+                        <IconButton
+                            icon="copy-outline"
+                            variant="tinted"
+                            size={36}
+                            label={t("clinics.copy")}
+                            onPress={copyLicenceNo}
+                        />
+                    }
+                />
+            </ListGroup>
+        </>
+    );
+}
+
 function ClinicsContent({ team: { members, invitations } }: { team: Team }): ReactNode {
     const { t } = useTranslation("providers");
     const licenceNo = useOwnDoctor().data?.licenceNo;
@@ -66,7 +100,7 @@ function ClinicsContent({ team: { members, invitations } }: { team: Team }): Rea
                     <MemberList role="doctor" members={members} />
                 </>
             )}
-            {licenceNo && <Notice text={t("clinics.howToJoin", { licenceNo })} />}
+            {licenceNo && <LicenceNumber licenceNo={licenceNo} />}
         </>
     );
 }
@@ -77,7 +111,9 @@ export function DoctorClinicsScreen(): ReactNode {
     return (
         <Screen title={t("clinics.title")}>
             <ScrollContent onRefresh={team.refetch}>
-                <QueryBoundary query={team}>{(data) => <ClinicsContent team={data} />}</QueryBoundary>
+                <QueryBoundary query={team} skeleton={<ListRowsSkeleton leading="avatar" rowCount={3} />}>
+                    {(data) => <ClinicsContent team={data} />}
+                </QueryBoundary>
             </ScrollContent>
         </Screen>
     );

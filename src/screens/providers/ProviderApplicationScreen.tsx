@@ -3,26 +3,25 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
+import { Skeleton, SkeletonBlock } from "@/components/feedback/Skeleton";
 import { DecorativeImage } from "@/components/icon/DecorativeImage";
 import { ICON_ROW_INSET, ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
-import { Avatar } from "@/components/photo/Avatar";
 import { AppText } from "@/components/text/AppText";
-import { GroupLabel } from "@/components/text/GroupLabel";
 import { useApplications } from "@/hooks/useProviders";
 import { artwork } from "@/theme/artwork";
 import type { Schemas } from "@/types/api";
 import { getProviderStatus } from "@/utils/providerStatus";
 import { APPLICATION_ROUTES, ApplicationStatusCard } from "./components/ApplicationStatusCard";
+import { ApplicationSteps } from "./components/ApplicationSteps";
 
 const KINDS = ["doctor", "clinic"] as const;
 const KIND_ICONS = {
     doctor: { icon: "medkit", iconColor: "teal" },
     clinic: { icon: "business", iconColor: "tintFill" },
 } as const;
-const STEPS = ["apply", "review", "start"] as const;
 
 function KindChoices({ kinds }: { kinds: readonly (typeof KINDS)[number][] }): ReactNode {
     const { t } = useTranslation("providers");
@@ -58,17 +57,7 @@ function Introduction(): ReactNode {
                 </View>
             </View>
             <KindChoices kinds={KINDS} />
-            <GroupLabel>{t("join.stepsTitle")}</GroupLabel>
-            <ListGroup separatorInset={ICON_ROW_INSET}>
-                {STEPS.map((step, index) => (
-                    <ListRow
-                        key={step}
-                        leading={<Avatar name={String(index + 1)} size={30} />}
-                        label={t(`join.steps.${step}.title`)}
-                        detail={t(`join.steps.${step}.text`)}
-                    />
-                ))}
-            </ListGroup>
+            <ApplicationSteps completedCount={0} />
         </>
     );
 }
@@ -90,13 +79,23 @@ function ApplicationOverview({ applications }: { applications: Schemas["Applicat
     );
 }
 
+function OverviewSkeleton(): ReactNode {
+    return (
+        <Skeleton className="gap-2.5">
+            <SkeletonBlock className="h-64 rounded-card" />
+            <SkeletonBlock className="h-28 rounded-card" />
+            <SkeletonBlock className="mt-7 h-40 rounded-card" />
+        </Skeleton>
+    );
+}
+
 export function ProviderApplicationScreen(): ReactNode {
     const { t } = useTranslation("providers");
     const applications = useApplications();
     return (
         <Screen title={t("join.title")}>
             <ScrollContent onRefresh={applications.refetch}>
-                <QueryBoundary query={applications}>
+                <QueryBoundary query={applications} skeleton={<OverviewSkeleton />}>
                     {(data) => <ApplicationOverview applications={data} />}
                 </QueryBoundary>
             </ScrollContent>

@@ -1,8 +1,12 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
 import type { OwnClinic, OwnDoctor } from "@/types/providers";
 import { buildUser } from "../../../test/fixtures/accounts";
 import { buildOwnClinic, buildOwnDoctor } from "../../../test/fixtures/providers";
+import { pressButton } from "../../../test/support/controls";
 import { mockApi, renderApp } from "../../../test/support/renderApp";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 
 const doctorUser = buildUser({ role: "doctor" });
 const REJECTION = { verification: "rejected", verifiedAt: null, rejectionReason: "The photo is blurred." } as const;
@@ -10,10 +14,6 @@ const REJECTION = { verification: "rejected", verifiedAt: null, rejectionReason:
 function renderApplication(path: string, applications: { clinic?: OwnClinic; doctor?: OwnDoctor } = {}) {
     mockApi.onGet("/applications").reply(200, { clinic: null, doctor: null, ...applications });
     return renderApp({ path, user: buildUser() });
-}
-
-async function pressButton(name: string) {
-    await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 describe("application status", () => {
@@ -102,6 +102,16 @@ describe("doctor profile", () => {
 });
 
 describe("My clinics", () => {
+    it("copies the doctor's licence number", async () => {
+        mockApi.onGet("/doctor/profile").reply(200, buildOwnDoctor({ licenceNo: "110310104009876" }));
+        mockApi.onGet("/doctor/clinics").reply(200, { members: [], invitations: [] });
+        await renderApp({ path: "doctor/clinics", user: doctorUser });
+
+        await pressButton("Copy licence number");
+
+        expect(setStringAsync).toHaveBeenCalledWith("110310104009876");
+    });
+
     it("lists the clinic as a member after its invitation is accepted", async () => {
         const party = { id: "clinic-1", name: "Wutong Medical", detail: "216 Qixia Lane", photoKey: null };
         const invitation = { id: "invitation-1", createdAt: "2027-01-09T02:00:00.000Z", party };

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Chip } from "@/components/button/Chip";
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { ListRowsSkeleton } from "@/components/feedback/ListRowsSkeleton";
 import { HorizontalScroller } from "@/components/layout/HorizontalScroller";
 import { PagedList } from "@/components/layout/PagedList";
 import { Screen } from "@/components/layout/Screen";
@@ -45,6 +46,7 @@ export function DecisionLogScreen(): ReactNode {
             <PagedList
                 query={query}
                 layout="grouped"
+                skeleton={<ListRowsSkeleton leading="icon" rowCount={8} />}
                 renderItem={(entry) => <DecisionRow entry={entry} />}
                 empty={<EmptyState artworkName="checklist" title={t("log.emptyTitle")} text={t("log.emptyText")} />}
             />

@@ -4,6 +4,7 @@ import { EmptyState } from "@/components/feedback/EmptyState";
 import { PagedList } from "@/components/layout/PagedList";
 import { Screen } from "@/components/layout/Screen";
 import { useFailedTransfers } from "@/hooks/useReviewQueues";
+import { CaseSkeleton } from "./components/CaseSkeleton";
 import { FailedTransferCard } from "./components/transfers/FailedTransferCard";
 
 export function FailedTransfersScreen(): ReactNode {
@@ -13,6 +14,7 @@ export function FailedTransfersScreen(): ReactNode {
         <Screen title={t("manage.transfers")}>
             <PagedList
                 query={query}
+                skeleton={<CaseSkeleton />}
                 // The key keeps a recycled row from carrying a typed reference over to another transfer.
                 renderItem={(transfer) => <FailedTransferCard key={transfer.id} transfer={transfer} />}
                 empty={

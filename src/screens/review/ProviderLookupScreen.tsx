@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { ListRowsSkeleton } from "@/components/feedback/ListRowsSkeleton";
 import { SearchField } from "@/components/input/SearchField";
 import { SegmentedControl } from "@/components/input/SegmentedControl";
 import { PagedList } from "@/components/layout/PagedList";
@@ -51,6 +52,7 @@ export function ProviderLookupScreen({ navigation }: ScreenProps<"ProviderLookup
             <PagedList
                 query={query}
                 layout="grouped"
+                skeleton={<ListRowsSkeleton leading="avatar" rowCount={8} />}
                 renderItem={renderProvider}
                 empty={<EmptyState icon="search-outline" title={t("lookup.emptyTitle")} text={t("lookup.emptyText")} />}
             />

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/button/IconButton";
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { ListRowsSkeleton } from "@/components/feedback/ListRowsSkeleton";
 import { PagedList } from "@/components/layout/PagedList";
 import { Screen } from "@/components/layout/Screen";
 import { RemotePhoto } from "@/components/photo/RemotePhoto";
@@ -42,6 +43,7 @@ export function TreatmentManagerScreen({ navigation }: ScreenProps<"TreatmentMan
             <PagedList
                 query={query}
                 layout="grouped"
+                skeleton={<ListRowsSkeleton leading="thumbnail" rowCount={8} />}
                 renderItem={renderTreatment}
                 empty={
                     <EmptyState title={t("treatment.emptyTitle")} text={t("treatment.emptyText")} action={addAction} />

@@ -12,6 +12,7 @@ import {
     buildReviewDoctor,
     SUBMITTED_AT,
 } from "../../../test/fixtures/review";
+import { pressButton, pressControl } from "../../../test/support/controls";
 import { mockApi, renderApp } from "../../../test/support/renderApp";
 
 const VERIFIED = { verification: "verified", verifiedAt: SUBMITTED_AT } as const;
@@ -25,10 +26,6 @@ function openConsole(path: string, responses: Record<string, unknown> = {}) {
     mockApi.onPut().reply(200, {});
     mockApi.onPatch().reply(200, {});
     return renderApp({ path: `review/${path}`, user: buildUser({ role: "reviewer" }) });
-}
-
-async function pressButton(name: string | RegExp) {
-    await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 /** Resolves to the body of the request to `url`, once it is sent. */
@@ -95,6 +92,18 @@ describe("the verification queue", () => {
         await pressButton("Reject application");
 
         expect(await screen.findByText("Please give a reason.")).toBeOnTheScreen();
+    });
+
+    it("joins the chosen reasons, without one that was deselected", async () => {
+        await openConsole("queues", clinicQueue);
+        await pressButton("Reject");
+
+        for (const name of [/unreadable/, /don’t match/, /expired/, /don’t match/])
+            await pressControl("checkbox", name);
+
+        expect(screen.getByLabelText("Reason")).toHaveDisplayValue(
+            "The documents are unreadable. The licence has expired.",
+        );
     });
 
     it("drops a case that another reviewer decided first", async () => {

@@ -29,7 +29,7 @@ export function DesignInvitation(): ReactNode {
                 </AppText>
                 <Button
                     size="medium"
-                    label={t("consultations:design.start")}
+                    label={t("consultations:request.start")}
                     onPress={() => requireAccount(() => navigation.navigate("DesignRequestForm"))}
                     className="mt-2.5 self-start"
                 />

@@ -7,7 +7,7 @@ import { TextField } from "@/components/input/TextField";
 import { SheetTextInput } from "@/components/layout/Sheet";
 import { useAnswerBooking } from "@/hooks/useClinicConsole";
 import type { BookingAnswer, ProviderOrder } from "@/types/providers";
-import { getBookingStatus } from "../bookingStatus";
+import { getBookingStatus } from "@/utils/bookingStatus";
 
 const MAX_REASON_LENGTH = 200;
 

@@ -1,15 +1,16 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button/Button";
+import { ListRowsSkeleton } from "@/components/feedback/ListRowsSkeleton";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
-import { RowsSkeleton } from "@/components/feedback/Skeleton";
+import { KeyValueRow } from "@/components/layout/KeyValueRow";
 import { ListGroup } from "@/components/layout/ListGroup";
 import { Sheet } from "@/components/layout/Sheet";
+import { BookingBadge } from "@/components/provider/BookingBadge";
 import { useLastDefined } from "@/hooks/useLastDefined";
 import type { PagedQuery } from "@/hooks/usePagedQuery";
 import type { ProviderOrder } from "@/types/providers";
 import { BookingActions } from "./BookingActions";
-import { BookingBadge } from "./BookingBadge";
 import { BookingRow } from "./BookingRow";
 import { OrderDetails } from "./OrderDetails";
 
@@ -29,6 +30,8 @@ export function BookingList({ query, listDate, empty }: BookingListProps): React
     const selectedBooking = query.data?.find(({ id }) => id === selectedId);
     const shownBooking = useLastDefined(selectedBooking);
     const closeSheet = (): void => setSelectedId(undefined);
+    // Otherwise the sheet would open again when the patient books another time.
+    if (selectedId && !selectedBooking) closeSheet();
 
     function renderRow(booking: ProviderOrder): ReactNode {
         return (
@@ -43,7 +46,7 @@ export function BookingList({ query, listDate, empty }: BookingListProps): React
 
     return (
         <>
-            <QueryBoundary query={query} skeleton={<RowsSkeleton rowCount={2} />}>
+            <QueryBoundary query={query} skeleton={<ListRowsSkeleton leading="time" rowCount={2} />}>
                 {(bookings) =>
                     bookings.length === 0 ? (
                         empty
@@ -63,8 +66,9 @@ export function BookingList({ query, listDate, empty }: BookingListProps): React
             <Sheet title={t("booking.title")} isOpen={selectedBooking !== undefined} onClose={closeSheet}>
                 {shownBooking && (
                     <>
-                        <BookingBadge booking={shownBooking} />
-                        <OrderDetails order={shownBooking} />
+                        <OrderDetails order={shownBooking}>
+                            <KeyValueRow label={t("order.status")} trailing={<BookingBadge booking={shownBooking} />} />
+                        </OrderDetails>
                         <BookingActions key={shownBooking.id} booking={shownBooking} onAnswered={closeSheet} />
                     </>
                 )}

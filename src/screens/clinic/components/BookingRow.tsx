@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/button/Button";
 import { Touchable } from "@/components/button/Touchable";
+import { BookingBadge } from "@/components/provider/BookingBadge";
 import { AppText } from "@/components/text/AppText";
 import { useAnswerBooking } from "@/hooks/useClinicConsole";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import type { ProviderOrder } from "@/types/providers";
+import { getBookingStatus } from "@/utils/bookingStatus";
 import { formatBeijingDate } from "@/utils/time";
-import { getBookingStatus } from "../bookingStatus";
-import { BookingBadge } from "./BookingBadge";
 
 interface BookingRowProps {
     booking: ProviderOrder;
@@ -59,7 +59,7 @@ export function BookingRow({ booking, listDate, onPress }: BookingRowProps): Rea
                             </AppText>
                         )}
                     </View>
-                    <AppText variant="caption1" color="labelSecondary" numberOfLines={1}>
+                    <AppText variant="caption1" color="labelSecondary" numberOfLines={2}>
                         {booking.title}
                     </AppText>
                 </View>

@@ -41,6 +41,7 @@ export function InviteDoctorSheet({ isOpen, onClose }: { isOpen: boolean; onClos
                 control={control}
                 name="licenceNo"
                 label={t("doctors.licenceNo")}
+                placeholder={t("doctors.licencePlaceholder")}
                 autoCapitalize="characters"
                 autoCorrect={false}
                 keyboardType="ascii-capable"

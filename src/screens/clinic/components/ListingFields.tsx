@@ -32,12 +32,19 @@ export function ListingFields({ doctors, isNew }: { doctors: Schemas["TeamParty"
     const { control } = useFormContext<ListingValues>();
     return (
         <>
+            <SectionHeader title={t("editor.offer")} />
             <TreatmentField isLocked={!isNew} />
-            <FormTextField control={control} name="title" label={t("editor.title")} />
+            <FormTextField
+                control={control}
+                name="title"
+                label={t("editor.title")}
+                placeholder={t("editor.titlePlaceholder")}
+            />
             <FormTextField
                 control={control}
                 name="inclusions"
                 label={t("editor.inclusions")}
+                placeholder={t("editor.inclusionsPlaceholder")}
                 hint={t("editor.inclusionsHint")}
                 multiline
             />
@@ -67,6 +74,7 @@ export function ListingFields({ doctors, isNew }: { doctors: Schemas["TeamParty"
                 control={control}
                 name="durationMinutes"
                 label={t("editor.duration")}
+                placeholder={t("editor.durationPlaceholder")}
                 keyboardType="number-pad"
             />
             <ChipsField

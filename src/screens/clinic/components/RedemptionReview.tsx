@@ -57,32 +57,35 @@ export function RedemptionReview({ code, order, onClose }: RedemptionReviewProps
         <>
             <Notice tone="success" icon="qr-code" lead={t("redeem.validLead")} text={t("redeem.validText")} />
             <OrderDetails order={order} />
+            {balanceNotice}
+            {isBookedForAnotherDay && (
+                <Notice tone="warning" lead={t("redeem.otherDayLead")} text={t("redeem.otherDayText")} />
+            )}
+            {redeemOrder.error && <Notice tone="danger" text={redeemOrder.error.message} />}
+            <View className="flex-row gap-2.5">
+                <Button
+                    variant="gray"
+                    label={t("common:actions.cancel")}
+                    disabled={redeemOrder.isPending}
+                    onPress={onClose}
+                />
+                <Button
+                    label={t("redeem.submit")}
+                    isLoading={redeemOrder.isPending}
+                    onPress={() =>
+                        redeemOrder.mutate(code, {
+                            onSuccess: () => void notificationAsync(NotificationFeedbackType.Success),
+                        })
+                    }
+                    className="flex-1"
+                />
+            </View>
             <Card className="gap-1.5">
                 <AppText variant="footnote" color="labelSecondary">
                     {t("redeem.inclusions")}
                 </AppText>
                 <InclusionList inclusions={order.inclusions} />
             </Card>
-            {balanceNotice}
-            {isBookedForAnotherDay && (
-                <Notice tone="warning" lead={t("redeem.otherDayLead")} text={t("redeem.otherDayText")} />
-            )}
-            {redeemOrder.error && <Notice tone="danger" text={redeemOrder.error.message} />}
-            <Button
-                label={t("redeem.submit")}
-                isLoading={redeemOrder.isPending}
-                onPress={() =>
-                    redeemOrder.mutate(code, {
-                        onSuccess: () => void notificationAsync(NotificationFeedbackType.Success),
-                    })
-                }
-            />
-            <Button
-                variant="plain"
-                label={t("common:actions.cancel")}
-                disabled={redeemOrder.isPending}
-                onPress={onClose}
-            />
         </>
     );
 }

@@ -44,14 +44,15 @@ export function WeekPicker({ date, currentDate, onChange }: WeekPickerProps): Re
         );
     }
 
+    // On a narrow screen the picker spans the full width, so that each day keeps a 44-point target.
     return (
-        <View className="rounded-card bg-surface pb-2 max-[359px]:-mx-2.5">
+        <View className="rounded-card bg-surface pb-2 max-[359px]:-mx-4 max-[359px]:rounded-none">
             <PeriodStepper
                 title={formatDate(parseBeijingTime(date), "monthYear")}
                 unit="week"
                 onStep={(direction) => onChange(addDays(date, direction * 7))}
             />
-            <View role="tablist" className="flex-row px-2 max-[359px]:px-0">
+            <View role="tablist" className="flex-row px-2 max-[359px]:px-1.5">
                 {listWeekDates(date).map(renderDay)}
             </View>
         </View>

@@ -3,7 +3,7 @@ import { DAY_MS, formatBeijingDate, type Instant } from "@/utils/time";
 
 const DAY_OFFSETS = { yesterday: -1, today: 0, tomorrow: 1 };
 
-export type DayName = keyof typeof DAY_OFFSETS;
+type DayName = keyof typeof DAY_OFFSETS;
 
 /** Returns undefined for any other Beijing calendar day. */
 export function getDayName(instant: Instant): DayName | undefined {

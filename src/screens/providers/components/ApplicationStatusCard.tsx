@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Button } from "@/components/button/Button";
 import { IconTile } from "@/components/icon/IconTile";
 import { Card } from "@/components/layout/Card";
@@ -12,6 +11,7 @@ import { useDateFormat } from "@/hooks/useDateFormat";
 import type { OwnClinic, OwnDoctor } from "@/types/providers";
 import { selectText } from "@/utils/bilingualText";
 import { getProviderStatus } from "@/utils/providerStatus";
+import { ApplicationSteps } from "./ApplicationSteps";
 import { OpenConsoleButton } from "./OpenConsoleButton";
 import { RejectionNotice } from "./RejectionNotice";
 
@@ -51,15 +51,15 @@ export function ApplicationStatusCard({ kind, application }: ApplicationStatusCa
                 <KeyValueRow label={t("identity.licenceNo")} value={application.licenceNo} />
                 <KeyValueRow label={t("status.submitted")} value={formatDate(application.submittedAt, "dateTime")} />
             </ListGroup>
-            <View className="mb-2">
-                {application.verification === "rejected" && (
-                    <Button
-                        label={t("status.resubmit")}
-                        onPress={() => navigation.navigate(APPLICATION_ROUTES[kind])}
-                    />
-                )}
-                {application.verification === "verified" && <OpenConsoleButton />}
-            </View>
+            {status === "pending" && <ApplicationSteps completedCount={1} />}
+            {application.verification === "rejected" && (
+                <Button
+                    label={t("status.resubmit")}
+                    onPress={() => navigation.navigate(APPLICATION_ROUTES[kind])}
+                    className="mb-2"
+                />
+            )}
+            {status === "verified" && <OpenConsoleButton />}
         </>
     );
 }

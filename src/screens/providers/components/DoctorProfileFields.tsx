@@ -30,17 +30,24 @@ export function DoctorProfileFields({ uploads }: { uploads: PhotoUploadStatus })
                 label={t("doctorForm.specialties")}
                 options={CATEGORIES.map((value) => ({ value, label: t(`common:categories.${value}`) }))}
             />
-            <FormTextField control={control} name="title" label={t("doctorForm.title")} />
+            <FormTextField
+                control={control}
+                name="title"
+                label={t("doctorForm.title")}
+                placeholder={t("doctorForm.titlePlaceholder")}
+            />
             <FormTextField
                 control={control}
                 name="practiceStartYear"
                 label={t("doctorForm.practiceStartYear")}
+                placeholder={t("doctorForm.practiceStartYearPlaceholder")}
                 keyboardType="number-pad"
             />
             <FormTextField
                 control={control}
                 name="biography"
                 label={t("doctorForm.biography")}
+                placeholder={t("doctorForm.biographyPlaceholder")}
                 hint={t("form.noPromises")}
                 multiline
             />

@@ -27,6 +27,7 @@ export function IdentityFields({ kind, uploads, isNameLocked = false }: Identity
                 control={control}
                 name="name"
                 label={t(`identity.${kind}.name`)}
+                placeholder={t(`identity.${kind}.namePlaceholder`)}
                 hint={lockedHint}
                 editable={!isNameLocked}
             />
@@ -34,6 +35,7 @@ export function IdentityFields({ kind, uploads, isNameLocked = false }: Identity
                 control={control}
                 name="nameEn"
                 label={t("identity.nameEn")}
+                placeholder={t("identity.nameEnPlaceholder")}
                 hint={lockedHint}
                 editable={!isNameLocked}
             />
@@ -41,6 +43,7 @@ export function IdentityFields({ kind, uploads, isNameLocked = false }: Identity
                 control={control}
                 name="licenceNo"
                 label={t("identity.licenceNo")}
+                placeholder={t(`identity.${kind}.licencePlaceholder`)}
                 hint={t(`identity.${kind}.licenceHint`)}
                 autoCapitalize="characters"
                 autoCorrect={false}

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Skeleton, SkeletonBlock } from "@/components/feedback/Skeleton";
 import { Card } from "@/components/layout/Card";
 
-export function CaseSkeleton({ className }: { className: string }): ReactNode {
+export function CaseSkeleton({ className }: { className?: string }): ReactNode {
     return (
         <Skeleton className={className}>
             <Card className="gap-3">

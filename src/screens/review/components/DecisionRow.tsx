@@ -48,6 +48,7 @@ export function DecisionRow({ entry }: { entry: LogEntry }): ReactNode {
         report: () => navigation.navigate("ReportReview", { reportId: id }),
         claim: () => navigation.navigate("ClaimReview", { claimId: id }),
         treatment: () => navigation.navigate("TreatmentEditor", { treatmentId: id }),
+        article: () => navigation.navigate("ArticleEditor", { articleId: id }),
     };
     return (
         <CaseRow

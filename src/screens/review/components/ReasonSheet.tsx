@@ -10,6 +10,7 @@ import { FormTextField } from "@/components/input/FormTextField";
 import { Sheet, SheetTextInput } from "@/components/layout/Sheet";
 import { i18n } from "@/locales/i18n";
 import { createTextSchema } from "@/utils/formSchemas";
+import { getSentenceGap } from "@/utils/text";
 
 export const MAX_REASON_LENGTH = 500;
 
@@ -43,8 +44,9 @@ export function ReasonSheet(props: ReasonSheetProps): ReactNode {
     const { field } = useController({ control, name: "reason" });
 
     function togglePreset(preset: string): void {
-        const reason = field.value.includes(preset) ? field.value.replace(preset, "") : `${field.value} ${preset}`;
-        field.onChange(reason.trim());
+        const text = field.value;
+        const reason = text.includes(preset) ? text.replace(preset, "") : text + getSentenceGap(text) + preset;
+        field.onChange(reason.replace(/ +/g, " ").trim());
     }
 
     return (
@@ -66,6 +68,7 @@ export function ReasonSheet(props: ReasonSheetProps): ReactNode {
                 control={control}
                 name="reason"
                 label={t("decision.reason")}
+                placeholder={t("decision.reasonPlaceholder")}
                 hint={t("decision.reasonHint")}
                 InputComponent={SheetTextInput}
                 multiline

@@ -47,6 +47,14 @@ export function TreatmentForm({ treatment }: { treatment?: Schemas["EditableTrea
             isIncomplete={uploads.isIncomplete}
             onSave={saveForm}
         >
+            <SectionHeader title={t("treatment.basics")} />
+            <PhotoField
+                control={control}
+                name="photoKeys"
+                label={t("treatment.photo")}
+                maxCount={1}
+                uploads={uploads}
+            />
             {TEXT_SECTIONS.map(({ language, nameField }) => (
                 <FormTextField
                     key={language}
@@ -83,13 +91,6 @@ export function TreatmentForm({ treatment }: { treatment?: Schemas["EditableTrea
                 hint={t("treatment.aliasesHint")}
                 autoCapitalize="none"
                 multiline
-            />
-            <PhotoField
-                control={control}
-                name="photoKeys"
-                label={t("treatment.photo")}
-                maxCount={1}
-                uploads={uploads}
             />
             {TEXT_SECTIONS.map(({ language, multilineFields }) => (
                 <Fragment key={language}>

@@ -65,7 +65,7 @@ export function ConversationOptionsSheet({
                     <ListRow
                         icon="sparkles"
                         iconColor="violet"
-                        label={t("design.start")}
+                        label={t("request.start")}
                         onPress={createRowHandler(() => navigation.navigate("DesignRequestForm", { doctorId }))}
                     />
                 )}

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Button } from "@/components/button/Button";
 import { Chip } from "@/components/button/Chip";
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { ListRowsSkeleton } from "@/components/feedback/ListRowsSkeleton";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
+import { HorizontalScroller } from "@/components/layout/HorizontalScroller";
 import { ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
 import { Sheet } from "@/components/layout/Sheet";
@@ -24,7 +25,7 @@ function TreatmentOptions({ category, onPick }: { category: Category; onPick(tre
     if (query.data?.length === 0)
         return <EmptyState icon="book-outline" title={t("chat.noTreatmentsTitle")} text={t("chat.noTreatmentsText")} />;
     return (
-        <QueryBoundary query={query}>
+        <QueryBoundary query={query} skeleton={<ListRowsSkeleton leading="thumbnail" />}>
             {(treatments) => (
                 <ListGroup>
                     {treatments.map(({ id, name, photoKey }) => (
@@ -67,7 +68,7 @@ export function TreatmentPickerSheet({ isOpen, onClose, onPick }: TreatmentPicke
 
     return (
         <Sheet title={t("chat.shareTreatment")} isOpen={isOpen} onClose={onClose}>
-            <View className="flex-row flex-wrap gap-2">
+            <HorizontalScroller className="gap-2">
                 {CATEGORIES.map((category) => (
                     <Chip
                         key={category}
@@ -76,7 +77,7 @@ export function TreatmentPickerSheet({ isOpen, onClose, onPick }: TreatmentPicke
                         onPress={() => setSelectedCategory(category)}
                     />
                 ))}
-            </View>
+            </HorizontalScroller>
             <TreatmentOptions category={selectedCategory} onPick={handlePick} />
         </Sheet>
     );

@@ -87,7 +87,7 @@ export function DesignRequestForm(props: DesignRequestFormProps): ReactNode {
     return (
         <Screen title={t("request.title")} isModal footer={footer}>
             <ScrollContent>
-                <RiskBanner />
+                <RiskBanner className="mb-1.5" />
                 <ChipsField
                     control={control}
                     name="areas"

@@ -13,6 +13,7 @@ import type { Category } from "@/types/category";
 
 const MAX_SUGGESTION_COUNT = 3;
 const AVATAR_SIZE = 36;
+const SEPARATOR_INSET = 62;
 
 interface DoctorOptionProps {
     doctor: Pick<Schemas["DoctorSummary"], "name" | "photoKey" | "clinicName">;
@@ -39,7 +40,7 @@ function SelectedDoctorOption({ doctorId, onPress }: { doctorId: string; onPress
 }
 
 interface DoctorChoiceProps {
-    /** Selects the suggested doctors. There are none without it. */
+    /** Limits the suggested doctors to one specialty. */
     area: Category | undefined;
     /** Null lets the server choose. */
     doctorId: string | null;
@@ -50,11 +51,11 @@ export function DoctorChoice({ area, doctorId, onChange }: DoctorChoiceProps): R
     const { t } = useTranslation("consultations");
     const city = useCity();
     const { data: doctors = [] } = useDoctors({ cityCode: city.code, category: area });
-    const suggestedDoctors = area ? doctors.slice(0, MAX_SUGGESTION_COUNT) : [];
+    const suggestedDoctors = doctors.slice(0, MAX_SUGGESTION_COUNT);
     return (
         <View role="radiogroup" aria-label={t("request.doctor")} className="gap-2.5">
             <GroupLabel>{t("request.doctor")}</GroupLabel>
-            <ListGroup>
+            <ListGroup separatorInset={SEPARATOR_INSET}>
                 <RadioRow
                     label={t("request.matchedDoctor")}
                     detail={t("request.matchedDoctorDetail", { city: city.name })}

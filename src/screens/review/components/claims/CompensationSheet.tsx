@@ -45,6 +45,7 @@ export function CompensationSheet(props: CompensationSheetProps): ReactNode {
                 control={control}
                 name="reason"
                 label={t("claim.note")}
+                placeholder={t("claim.notePlaceholder")}
                 InputComponent={SheetTextInput}
                 multiline
             />

@@ -27,7 +27,7 @@ export function ProviderEvidence({ provider }: { provider: ReviewProvider }): Re
                 facts={[
                     [t("provider.registeredName"), provider.registeredName],
                     [t("provider.newName"), change && joinDetails(change.name, change.nameEn)],
-                    [t(`provider.licence.${provider.type}`), provider.licenceNo],
+                    [t("provider.licenceNo"), provider.licenceNo],
                     [t("provider.newLicence"), change?.licenceNo],
                     [t("provider.address"), clinic?.address],
                     [t("provider.doctorCount"), hasBeenVerified ? clinic?.doctorCount : undefined],

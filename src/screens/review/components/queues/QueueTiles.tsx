@@ -35,7 +35,7 @@ export function QueueTiles({ summary, selectedName, onSelect }: QueueTilesProps)
     const { t } = useTranslation("review");
     const isNarrow = useIsNarrowWindow();
     return (
-        <View role="tablist" className="flex-row flex-wrap gap-1.5">
+        <View role="tablist" className="flex-row gap-1.5">
             {QUEUE_NAMES.map((queueName) => {
                 const isSelected = queueName === selectedName;
                 const name = t(`queues.names.${queueName}`);
@@ -48,7 +48,7 @@ export function QueueTiles({ summary, selectedName, onSelect }: QueueTilesProps)
                         accessibilityLabel={count === undefined ? name : t("queues.tileLabel", { name, count })}
                         onPress={() => onSelect(queueName)}
                         className={clsx(
-                            "flex-auto gap-1.5 rounded-image border-2 bg-surface py-2",
+                            "flex-1 gap-1.5 rounded-image border-2 bg-surface py-2",
                             isNarrow ? "px-1" : "px-2",
                             isSelected ? "border-tint" : "border-surface",
                         )}
@@ -58,7 +58,10 @@ export function QueueTiles({ summary, selectedName, onSelect }: QueueTilesProps)
                             <AppText
                                 variant={isNarrow ? "headline" : "title3"}
                                 weight={700}
+                                numberOfLines={1}
+                                adjustsFontSizeToFit
                                 maxFontSizeMultiplier={1.2}
+                                className="shrink"
                             >
                                 {formatCount(count)}
                             </AppText>

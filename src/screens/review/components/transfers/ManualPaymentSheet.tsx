@@ -45,6 +45,7 @@ export function ManualPaymentSheet({ transfer, isOpen, onClose }: ManualPaymentS
                 control={control}
                 name="reference"
                 label={t("transfers.reference")}
+                placeholder={t("transfers.referencePlaceholder")}
                 autoCapitalize="none"
                 autoCorrect={false}
                 InputComponent={SheetTextInput}

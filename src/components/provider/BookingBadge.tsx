@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/feedback/Badge";
 import type { Tone } from "@/components/feedback/tones";
 import type { ProviderOrder } from "@/types/providers";
-import { getBookingStatus, type BookingStatus } from "../bookingStatus";
+import { getBookingStatus, type BookingStatus } from "@/utils/bookingStatus";
 
 const TONES: Record<BookingStatus, Tone> = {
     requested: "warning",
