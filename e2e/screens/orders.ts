@@ -24,13 +24,13 @@ export const orderScreens: ScreenCase[] = [
         name: "checkout-birth-date",
         login: "withoutBirthDate",
         path: getCheckoutPath,
-        prepare: (page, text) => page.getByRole("button", { name: text("Pay deposit", "支付定金") }).click(),
+        prepare: (page, text) => page.getByRole("button", { name: text("Pay deposit", "支付预约金") }).click(),
     },
     {
         name: "checkout-risks",
         login: "consumer",
         path: getCheckoutPath,
-        prepare: (page, text) => page.getByRole("button", { name: text("Pay deposit", "支付定金") }).click(),
+        prepare: (page, text) => page.getByRole("button", { name: text("Pay deposit", "支付预约金") }).click(),
     },
     {
         name: "checkout-underage",
@@ -42,7 +42,7 @@ export const orderScreens: ScreenCase[] = [
         },
         async prepare(page, text) {
             await page.getByRole("checkbox").click();
-            await page.getByRole("button", { name: text("Pay deposit", "支付定金") }).click();
+            await page.getByRole("button", { name: text("Pay deposit", "支付预约金") }).click();
             await page.getByRole("alert").waitFor();
         },
     },

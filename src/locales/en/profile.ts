@@ -119,7 +119,7 @@ export const profile = {
                 text: "Instant refunds before you book, and we pay approved compensation first.",
             },
         },
-        credits: "Typeface: Inter (SIL Open Font License). Icons: Ionicons (MIT License).",
+        credits: "Typeface: Inter (SIL Open Font License)\nIcons: Ionicons (MIT License)",
     },
     deletion: {
         title: "Delete account",

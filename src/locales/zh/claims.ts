@@ -69,7 +69,7 @@ export const claims: typeof english = {
     list: {
         title: "退款与赔付",
         emptyTitle: "暂无申请记录",
-        emptyText: "可在订单页查看极速退款，或申请退款与先行赔付。",
+        emptyText: "极速退款请在订单页查看，如遇问题也可在那里申请退款或赔付。",
         viewOrders: "查看我的订单",
         instantRefunds: "极速退款",
         inOrders: "在订单中查看",

@@ -5,5 +5,5 @@ export const notifications: typeof english = {
     markAllRead: "全部标为已读",
     unread: "未读",
     emptyTitle: "暂无通知",
-    emptyText: "预约、退款、赔付和日记的最新进展会显示在这里。",
+    emptyText: "预约、售后和日记的动态会显示在这里。",
 };

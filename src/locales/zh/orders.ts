@@ -28,7 +28,7 @@ export const orders: typeof english = {
         chooseTime: "请预约时间",
         unconfirmed: "待确认",
         empty: {
-            all: { title: "还没有订单", text: "慢慢比较。未预约的订单随时可极速退款。" },
+            all: { title: "还没有订单", text: "放心挑选，未预约的订单可随时退款。" },
             unpaid: { title: "没有待支付订单", text: "未支付的订单会在这里保留 30 分钟。" },
             upcoming: { title: "没有待到店订单", text: "支付后，核销码和预约时间会显示在这里。" },
             completed: { title: "还没有已完成的订单", text: "到店完成后，可以在这里写认证日记。" },
@@ -37,7 +37,7 @@ export const orders: typeof english = {
     checkout: {
         title: "确认订单",
         paymentOption: "本次支付",
-        option: { deposit: "定金", full: "全款" },
+        option: { deposit: "预约金", full: "全款" },
         balance: "到店再付 {{amount}}",
         noBalance: "到店无需再付",
         insuredLead: "赠送医美险。",
@@ -49,14 +49,14 @@ export const orders: typeof english = {
         acceptRisks: "我已了解风险",
         consent: "我已阅读项目风险和退款规则。",
         dueNow: "本次应付",
-        pay: { deposit: "支付定金", full: "支付全款" },
+        pay: { deposit: "支付预约金", full: "支付全款" },
     },
     terms: {
         title: "退款规则",
         unbooked: { when: "尚未预约时", result: "极速退款" },
         early: { when: "提前 24 小时以上", result: "全额退款" },
         late: { when: "24 小时内或到店后", result: "平台审核" },
-        depositCap: "明颜的退款与赔付以线上实付为限：支付定金时，合计最高 {{amount}}。",
+        depositCap: "退款与赔付以线上实付为限，合计最高 {{amount}}。",
     },
     birthDate: {
         title: "出生日期",
@@ -139,7 +139,7 @@ export const orders: typeof english = {
     },
     amounts: {
         price: "总价",
-        paid: { deposit: "已付定金", full: "已付全款" },
+        paid: { deposit: "已付预约金", full: "已付全款" },
         balance: "到店应付",
         refunded: "退款金额",
         compensated: "赔付金额",

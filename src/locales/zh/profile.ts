@@ -63,7 +63,7 @@ export const profile: typeof english = {
         notice: {
             account: {
                 title: "手机号和出生日期",
-                text: "手机号用于登录和发送预约短信，出生日期用于确认你已满 18 周岁。其他用户、医生和机构都看不到。",
+                text: "手机号用于登录和发送预约短信，出生日期用于确认你已满 18 周岁。他人均不可见。",
             },
             face: {
                 title: "面部分析",
@@ -73,7 +73,7 @@ export const profile: typeof english = {
                 title: "照片和消息",
                 text: "我们会去除每张照片的位置和设备信息。日记照片审核通过后才公开，赔付照片仅供审核员查看。咨询内容只有你和医生可见，被举报的消息除外。",
             },
-            location: { title: "你的位置", text: "定位信息仅在本机使用，我们只知道你选择的城市。" },
+            location: { title: "你的位置", text: "定位仅在本机使用，我们只记录所选城市。" },
             orders: { title: "订单和评价", text: "机构能看到你的昵称、项目和预约时间。你的评价只会以汇总形式展示。" },
             rights: {
                 title: "你的权利",
@@ -104,9 +104,9 @@ export const profile: typeof english = {
             licences: { title: "资质核验", text: "每家机构和每位医生都经人工核验后才会展示。" },
             prices: { title: "价格公开", text: "同时展示机构标价和顾客反馈的实付价。" },
             diaries: { title: "真实日记", text: "认证日记来自已完成的订单，机构无法隐藏或调整排序。" },
-            refunds: { title: "资金保障", text: "预约前随时退款，赔付审核通过后由平台先行支付。" },
+            refunds: { title: "资金保障", text: "预约前随时退款，赔付由平台先行支付。" },
         },
-        credits: "字体：Inter（SIL 开源字体许可）。图标：Ionicons（MIT 许可）。",
+        credits: "字体：Inter（SIL 开源字体许可）\n图标：Ionicons（MIT 许可）",
     },
     deletion: {
         title: "注销账号",
@@ -123,7 +123,7 @@ export const profile: typeof english = {
             },
             orders: {
                 title: "未完成的订单将关闭",
-                text: "未付款订单会取消，未使用订单会退款；距到店不足 24 小时的由审核员决定。注销后无法再申请赔付。",
+                text: "未付款订单将取消，未使用订单将退款，距到店不足 24 小时的需人工审核。注销后无法再申请先行赔付。",
             },
             records: { title: "交易记录依法保留", text: "我们依法保留金额和支付流水号，不含你的昵称和手机号。" },
         },

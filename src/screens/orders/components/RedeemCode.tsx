@@ -10,7 +10,12 @@ export function RedeemCode({ code }: { code: string }): ReactNode {
     return (
         <View className="items-center gap-0.5 px-4 pb-0.5 pt-3">
             {/* Scanners expect dark modules on white, in dark mode too. */}
-            <View accessible role="img" accessibilityLabel={t("detail.qrCode")} className="rounded-notice bg-white p-3">
+            <View
+                accessible
+                role="img"
+                accessibilityLabel={t("detail.qrCode")}
+                className="mb-1.5 rounded-notice bg-white p-3"
+            >
                 <QRCode value={code} size={124} color={lightColors.label} backgroundColor={lightColors.surface} />
             </View>
             <AppText
