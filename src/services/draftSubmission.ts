@@ -6,6 +6,7 @@ import type { DiaryDraft, DraftPhoto, PhotoUploadState } from "@/types/diaryDraf
 import { hasErrorCode } from "@/utils/apiError";
 import { parseDayNumber } from "@/utils/diaryDraft";
 import type { LocalPhoto } from "@/utils/localPhoto";
+import { normalizeText } from "@/utils/text";
 import type { Api } from "./api";
 import { createDiary, deleteEntry, updateEntries } from "./diaries";
 
@@ -49,8 +50,8 @@ async function buildEntryInputs(context: SubmissionContext, draft: DiaryDraft): 
         entries.push({
             id,
             dayNumber: parseDayNumber(dayNumber) ?? 0,
-            title: title.trim(),
-            text: text.trim(),
+            title: normalizeText(title),
+            text: normalizeText(text),
             photoKeys,
         });
     }

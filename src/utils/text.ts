@@ -1,6 +1,14 @@
-/** Counts Unicode code points after trimming, as the server does. */
+/** Soft hyphens, zero-width spaces and direction marks, which pasted text often carries. */
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+
+/** Returns `text` as the server stores it: without invisible characters, and trimmed. */
+export function normalizeText(text: string): string {
+    return text.replace(INVISIBLE_CHARACTERS, "").trim();
+}
+
+/** Counts the Unicode code points of the normalized `text`, as the server does. */
 export function countCharacters(text: string): number {
-    return [...text.trim()].length;
+    return [...normalizeText(text)].length;
 }
 
 /** Joins the parts that are present with a middle dot. */

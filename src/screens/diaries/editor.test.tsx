@@ -83,6 +83,14 @@ describe("a new diary", () => {
         expect(await screen.findByText("Please write at least 20 characters in one entry.")).toBeOnTheScreen();
     });
 
+    it("does not count zero-width spaces as text", async () => {
+        await openOrderEditor();
+
+        await writeText("Sore\u200B\u200B");
+
+        expect(screen.getByText("4 of at least 20 characters")).toBeOnTheScreen();
+    });
+
     it("takes no tenth photo in an entry", async () => {
         await openOrderEditor();
 
