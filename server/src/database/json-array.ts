@@ -1,9 +1,12 @@
 import { Column, is, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 
-/** Renders a timestamp column in the format of `Date.toISOString`, and any other value unchanged. */
+/** Renders `timestamp` in the format of `Date.toISOString`. */
+export function formatInstant(timestamp: SQLWrapper): SQL<string> {
+    return sql`to_char(${timestamp} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
 function toJsonValue(value: SQLWrapper): SQLWrapper {
-    if (!is(value, Column) || value.dataType !== "date") return value;
-    return sql`to_char(${value} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+    return is(value, Column) && value.dataType === "date" ? formatInstant(value) : value;
 }
 
 /** An aggregate that returns one JSON object per row, with the keys of `columns`, or `[]` without rows. */

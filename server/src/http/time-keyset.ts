@@ -22,40 +22,21 @@ const sortKeySchema = z.tuple([instantInputSchema, idSchema]);
 /** Sort keys that precede every row, so that the first page uses the same statement as the later ones. */
 const FIRST_PAGE_SORT_KEYS = { newest_first: ["infinity", MAX_UUID], oldest_first: ["-infinity", MIN_UUID] } as const;
 
-function decodeSortKey(direction: SortDirection, cursor: string | undefined): readonly [Date | string, string] {
-    return cursor ? decodeCursor(cursor, sortKeySchema) : FIRST_PAGE_SORT_KEYS[direction];
-}
-
-function buildKeyset(
-    [timeColumn, idColumn]: SortColumns,
-    direction: SortDirection,
-    [time, id]: readonly [unknown, unknown],
-): Keyset {
+/** WHERE and ORDER BY clauses for `preparePageQuery`, which is executed with `getKeysetParameters`. */
+export function createPreparedKeyset([timeColumn, idColumn]: SortColumns, direction: SortDirection): Keyset {
     const [sortBy, operator] = direction === "newest_first" ? [desc, sql`<`] : [asc, sql`>`];
+    const cursorTime = createOpaquePlaceholder("cursorTime", "timestamptz");
+    const cursorId = createOpaquePlaceholder("cursorId", "uuid");
     return {
-        condition: sql`(${timeColumn}, ${idColumn}) ${operator} (${time}::timestamptz, ${id}::uuid)`,
+        condition: sql`(${timeColumn}, ${idColumn}) ${operator} (${cursorTime}, ${cursorId})`,
         orderBy: [sortBy(timeColumn), sortBy(idColumn)],
     };
-}
-
-/** WHERE and ORDER BY clauses for the page that follows `cursor`. */
-export function createTimeKeyset(columns: SortColumns, direction: SortDirection, cursor: string | undefined): Keyset {
-    return buildKeyset(columns, direction, decodeSortKey(direction, cursor));
-}
-
-/** WHERE and ORDER BY clauses for `preparePageQuery`, which is executed with `getKeysetParameters`. */
-export function createPreparedKeyset(columns: SortColumns, direction: SortDirection): Keyset {
-    const sortKey = [
-        createOpaquePlaceholder("cursorTime", "timestamptz"),
-        createOpaquePlaceholder("cursorId", "uuid"),
-    ] as const;
-    return buildKeyset(columns, direction, sortKey);
 }
 
 export function getKeysetParameters(
     direction: SortDirection,
     { cursor }: Pick<PageQuery, "cursor">,
 ): { cursorTime: Date | string; cursorId: string } {
-    const [cursorTime, cursorId] = decodeSortKey(direction, cursor);
+    const [cursorTime, cursorId] = cursor ? decodeCursor(cursor, sortKeySchema) : FIRST_PAGE_SORT_KEYS[direction];
     return { cursorTime, cursorId };
 }

@@ -1,4 +1,3 @@
-import { inArray } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { isInIdParameter } from "@/database/opaque-placeholder";
 import { prepareQuery } from "@/database/prepare-query";
@@ -19,12 +18,17 @@ export function listSubmittedEntries(database: Database, diaryIds: string[]): Pr
     return getSubmittedEntriesQuery(database).execute({ diaryIds });
 }
 
-export function listPublishedEntries(database: Database, diaryIds: string[]): Promise<PublishedDiaryEntryRow[]> {
-    return database
+const getPublishedEntriesQuery = prepareQuery((database) =>
+    database
         .select()
         .from(publishedDiaryEntries)
-        .where(inArray(publishedDiaryEntries.diaryId, diaryIds))
-        .orderBy(publishedDiaryEntries.dayNumber, publishedDiaryEntries.createdAt, publishedDiaryEntries.id);
+        .where(isInIdParameter(publishedDiaryEntries.diaryId, "diaryIds"))
+        .orderBy(publishedDiaryEntries.dayNumber, publishedDiaryEntries.createdAt, publishedDiaryEntries.id)
+        .prepare("list_published_entries"),
+);
+
+export function listPublishedEntries(database: Database, diaryIds: string[]): Promise<PublishedDiaryEntryRow[]> {
+    return getPublishedEntriesQuery(database).execute({ diaryIds });
 }
 
 export function toDiaryEntry(row: DiaryEntryRow): DiaryEntry {

@@ -1,9 +1,10 @@
 import { z } from "@hono/zod-openapi";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { preparePageQuery } from "@/database/prepare-page-query";
 import { mapPage, pageQuerySchema, toPage, type Page } from "@/http/pagination";
 import { fenSchema, idSchema, instantSchema } from "@/http/schemas";
-import { createTimeKeyset } from "@/http/time-keyset";
+import { createPreparedKeyset, getKeysetParameters } from "@/http/time-keyset";
 import { selectText, type Locale } from "@/locales/locale";
 import { users } from "@/modules/accounts/tables";
 import { clinics, doctors, treatments } from "@/modules/catalog/tables";
@@ -32,13 +33,9 @@ function selectSubjectName(column: "name" | "nameEn"): SQL<string | null> {
 }
 
 /** Names are joined at read time, because the log itself holds no personal text. */
-export async function listDecisions(
-    database: Database,
-    locale: Locale,
-    query: z.infer<typeof decisionLogQuerySchema>,
-): Promise<Page<DecisionLogEntry>> {
-    const keyset = createTimeKeyset([reviewDecisions.createdAt, reviewDecisions.id], "newest_first", query.cursor);
-    const rows = await database
+const getLogQuery = preparePageQuery("list_decisions", (database, hasSubjectType: boolean) => {
+    const keyset = createPreparedKeyset([reviewDecisions.createdAt, reviewDecisions.id], "newest_first");
+    return database
         .select({
             entry: reviewDecisions,
             reviewerNickname: users.nickname,
@@ -50,9 +47,22 @@ export async function listDecisions(
         .leftJoin(clinics, eq(clinics.id, reviewDecisions.subjectId))
         .leftJoin(doctors, eq(doctors.id, reviewDecisions.subjectId))
         .leftJoin(treatments, eq(treatments.id, reviewDecisions.subjectId))
-        .where(and(query.subjectType && eq(reviewDecisions.subjectType, query.subjectType), keyset.condition))
-        .orderBy(...keyset.orderBy)
-        .limit(query.limit + 1);
+        .where(
+            and(
+                hasSubjectType ? eq(reviewDecisions.subjectType, sql.placeholder("subjectType")) : undefined,
+                keyset.condition,
+            ),
+        )
+        .orderBy(...keyset.orderBy);
+});
+
+export async function listDecisions(
+    database: Database,
+    locale: Locale,
+    query: z.infer<typeof decisionLogQuerySchema>,
+): Promise<Page<DecisionLogEntry>> {
+    const parameters = { subjectType: query.subjectType, ...getKeysetParameters("newest_first", query) };
+    const rows = await getLogQuery(database, query.subjectType !== undefined, query.limit).execute(parameters);
     const page = toPage(rows, query.limit, ({ entry }) => [entry.createdAt, entry.id]);
     return mapPage(page, ({ entry, reviewerNickname, name, nameEn }) => ({
         ...entry,

@@ -1,7 +1,9 @@
 import { z } from "@hono/zod-openapi";
-import { count, eq, isNotNull, min, type SQL } from "drizzle-orm";
+import { isNotNull, sql, type SQL } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
 import type { Database } from "@/database/client";
+import { formatInstant } from "@/database/json-array";
+import { prepareQuery } from "@/database/prepare-query";
 import { getSingleRow } from "@/database/rows";
 import { instantSchema } from "@/http/schemas";
 import { doctorIdentityChanges } from "@/modules/catalog/management/tables";
@@ -9,8 +11,10 @@ import { clinics, doctors } from "@/modules/catalog/tables";
 import { diaries } from "@/modules/diaries/tables";
 import { claims, transfers } from "@/modules/orders/tables";
 import { isClaimQueued } from "./claims/claim-evidence";
+import { isReportOpen } from "./content/report-queue";
 import { reports } from "./content/tables";
-import { isClinicPending, isDoctorPending, isIdentityChangePending } from "./providers/verification-queue";
+import { isIdentityChangePending } from "./providers/provider-records";
+import { isClinicPending, isDoctorPending } from "./providers/verification-queue";
 import { isTransferFailed } from "./transfers/failed-transfers";
 
 const queueTotalSchema = z.object({ count: z.int(), oldestAt: instantSchema.nullable() });
@@ -25,43 +29,34 @@ export const queueSummarySchema = z
     })
     .openapi("QueueSummary");
 
-interface QueueCount {
-    count: number;
-    oldestAt: Date | null;
+/** The rows that wait in a queue: the column with the time at which a row joined it, and the condition that it waits. */
+type QueueSource = [timeColumn: AnyPgColumn, isWaiting: SQL];
+
+function selectQueueTotal(...sources: QueueSource[]): SQL<z.infer<typeof queueTotalSchema>> {
+    const waitingRows = sources.map(
+        ([timeColumn, isWaiting]) => sql`select ${timeColumn} as queued_at from ${timeColumn.table} where ${isWaiting}`,
+    );
+    return sql`(select json_build_object('count', count(*), 'oldestAt', ${formatInstant(sql`min(queued_at)`)})
+        from (${sql.join(waitingRows, sql` union all `)}) as queue)`;
 }
 
-async function countQueue(
-    database: Database,
-    timeColumn: AnyPgColumn<{ data: Date }>,
-    condition: SQL,
-): Promise<QueueCount> {
-    const columns = { count: count(), oldestAt: min(timeColumn) };
-    return getSingleRow(await database.select(columns).from(timeColumn.table).where(condition));
-}
-
-async function sumQueueCounts(...pendingCounts: Promise<QueueCount>[]): Promise<z.infer<typeof queueTotalSchema>> {
-    const counts = await Promise.all(pendingCounts);
-    const oldestTimes = counts.flatMap(({ oldestAt }) => oldestAt?.toISOString() ?? []).sort();
-    return { count: counts.reduce((total, queue) => total + queue.count, 0), oldestAt: oldestTimes[0] ?? null };
-}
+const getSummaryQuery = prepareQuery((database) =>
+    database
+        .select({
+            verifications: selectQueueTotal(
+                [clinics.submittedAt, isClinicPending],
+                [doctors.submittedAt, isDoctorPending],
+                [doctorIdentityChanges.submittedAt, isIdentityChangePending],
+            ),
+            diaries: selectQueueTotal([diaries.submittedAt, isNotNull(diaries.submittedAt)]),
+            reports: selectQueueTotal([reports.createdAt, isReportOpen]),
+            claims: selectQueueTotal([claims.createdAt, isClaimQueued]),
+            transfers: selectQueueTotal([transfers.createdAt, isTransferFailed]),
+        })
+        .from(sql`(select) as one_row`)
+        .prepare("get_queue_summary"),
+);
 
 export async function getQueueSummary(database: Database): Promise<z.infer<typeof queueSummarySchema>> {
-    const [verificationTotal, diaryTotal, reportTotal, claimTotal, transferTotal] = await Promise.all([
-        sumQueueCounts(
-            countQueue(database, clinics.submittedAt, isClinicPending),
-            countQueue(database, doctors.submittedAt, isDoctorPending),
-            countQueue(database, doctorIdentityChanges.submittedAt, isIdentityChangePending),
-        ),
-        sumQueueCounts(countQueue(database, diaries.submittedAt, isNotNull(diaries.submittedAt))),
-        sumQueueCounts(countQueue(database, reports.createdAt, eq(reports.state, "open"))),
-        sumQueueCounts(countQueue(database, claims.createdAt, isClaimQueued)),
-        sumQueueCounts(countQueue(database, transfers.createdAt, isTransferFailed)),
-    ]);
-    return {
-        verifications: verificationTotal,
-        diaries: diaryTotal,
-        reports: reportTotal,
-        claims: claimTotal,
-        transfers: transferTotal,
-    };
+    return getSingleRow(await getSummaryQuery(database).execute());
 }

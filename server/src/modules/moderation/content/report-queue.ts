@@ -1,8 +1,11 @@
-import { and, eq, inArray, isNull } from "drizzle-orm";
+import { and, eq, isNull, sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
+import { isInIdParameter } from "@/database/opaque-placeholder";
+import { preparePageQuery } from "@/database/prepare-page-query";
+import { prepareQuery } from "@/database/prepare-query";
 import { requireRow } from "@/database/rows";
 import { toPage, type Page, type PageQuery } from "@/http/pagination";
-import { createTimeKeyset } from "@/http/time-keyset";
+import { createPreparedKeyset, getKeysetParameters } from "@/http/time-keyset";
 import type { PublicUser } from "@/modules/accounts/schemas";
 import { users } from "@/modules/accounts/tables";
 import { publicUserColumns } from "@/modules/accounts/users";
@@ -12,10 +15,45 @@ import { diaryComments } from "@/modules/diaries/tables";
 import type { Report, ReportedContent } from "./schemas";
 import { reports, type ReportRow } from "./tables";
 
-const reportColumns = {
-    report: reports,
-    targetAuthor: publicUserColumns,
-};
+/** The state is a literal, so that the planner can match the partial index `reports_queue`. */
+export const isReportOpen = sql`${reports.state} = 'open'`;
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the builder type.
+function selectReports(database: Database) {
+    return database
+        .select({ report: reports, targetAuthor: publicUserColumns })
+        .from(reports)
+        .innerJoin(users, eq(users.id, reports.targetAuthorId));
+}
+
+const getOpenReportsQuery = preparePageQuery("list_open_reports", (database) => {
+    const keyset = createPreparedKeyset([reports.createdAt, reports.id], "oldest_first");
+    return selectReports(database)
+        .where(and(isReportOpen, keyset.condition))
+        .orderBy(...keyset.orderBy);
+});
+
+const getReportQuery = prepareQuery((database) =>
+    selectReports(database)
+        .where(eq(reports.id, sql.placeholder("reportId")))
+        .prepare("get_report"),
+);
+
+const getCommentsQuery = prepareQuery((database) =>
+    database
+        .select()
+        .from(diaryComments)
+        .where(isInIdParameter(diaryComments.id, "ids"))
+        .prepare("list_reported_comments"),
+);
+
+const getMessagesQuery = prepareQuery((database) =>
+    database
+        .select()
+        .from(messages)
+        .where(and(isInIdParameter(messages.id, "ids"), isNull(messages.removedAt)))
+        .prepare("list_reported_messages"),
+);
 
 /** Maps each report's id to its target's current content. A chat message is disclosed only while its report is open. */
 async function loadReportedContent(
@@ -26,14 +64,8 @@ async function loadReportedContent(
         rows.filter((row) => row.targetType === targetType).map(({ targetId }) => targetId);
     const [entries, comments, reportedMessages] = await Promise.all([
         listPublishedEntries(database, listTargetIds("diary")),
-        database
-            .select()
-            .from(diaryComments)
-            .where(inArray(diaryComments.id, listTargetIds("comment"))),
-        database
-            .select()
-            .from(messages)
-            .where(and(inArray(messages.id, listTargetIds("message")), isNull(messages.removedAt))),
+        getCommentsQuery(database).execute({ ids: listTargetIds("comment") }),
+        getMessagesQuery(database).execute({ ids: listTargetIds("message") }),
     ]);
 
     function findContent({ targetType, targetId, state }: ReportRow): ReportedContent | null {
@@ -77,23 +109,13 @@ async function toReports(
 }
 
 export async function listOpenReports(database: Database, { cursor, limit }: PageQuery): Promise<Page<Report>> {
-    const keyset = createTimeKeyset([reports.createdAt, reports.id], "oldest_first", cursor);
-    const rows = await database
-        .select(reportColumns)
-        .from(reports)
-        .innerJoin(users, eq(users.id, reports.targetAuthorId))
-        .where(and(eq(reports.state, "open"), keyset.condition))
-        .orderBy(...keyset.orderBy)
-        .limit(limit + 1);
+    const parameters = getKeysetParameters("oldest_first", { cursor });
+    const rows = await getOpenReportsQuery(database, undefined, limit).execute(parameters);
     const page = toPage(rows, limit, ({ report }) => [report.createdAt, report.id]);
     return { items: await toReports(database, page.items), nextCursor: page.nextCursor };
 }
 
 export async function getReport(database: Database, reportId: string): Promise<Report> {
-    const rows = await database
-        .select(reportColumns)
-        .from(reports)
-        .innerJoin(users, eq(users.id, reports.targetAuthorId))
-        .where(eq(reports.id, reportId));
+    const rows = await getReportQuery(database).execute({ reportId });
     return requireRow(await toReports(database, rows));
 }

@@ -5,10 +5,14 @@ import { decodeIdCursor, toPage, type Page } from "@/http/pagination";
 import type { Locale } from "@/locales/locale";
 import { licenceNoSchema } from "@/modules/catalog/management/licences";
 import { clinics, doctors } from "@/modules/catalog/tables";
-import { listReviewClinics, listReviewDoctors, type ProviderSelection } from "./provider-records";
+import {
+    selectReviewClinics,
+    selectReviewDoctors,
+    toReviewClinic,
+    toReviewDoctor,
+    type ProviderTable,
+} from "./provider-records";
 import type { ProviderLookupQuery, ReviewProvider } from "./schemas";
-
-type ProviderTable = typeof clinics | typeof doctors;
 
 function matchNameOrLicence(table: ProviderTable, text: string): SQL {
     const searchQuery = createSearchQuery(text);
@@ -20,17 +24,16 @@ function matchNameOrLicence(table: ProviderTable, text: string): SQL {
     return condition ?? sql`false`;
 }
 
-function selectMatches(
+function buildLookupCondition(
     table: ProviderTable,
-    { query, verification, cursor, limit }: ProviderLookupQuery,
-): ProviderSelection {
+    { query, verification, cursor }: ProviderLookupQuery,
+): SQL | undefined {
     const cursorId = decodeIdCursor(cursor);
-    const condition = and(
+    return and(
         query ? matchNameOrLicence(table, query) : undefined,
         verification && eq(table.verification, verification),
         cursorId ? lt(table.id, cursorId) : undefined,
     );
-    return { condition, orderBy: [desc(table.id)], limit: limit + 1 };
 }
 
 /** Finds providers in any state by name or licence number, newest first. */
@@ -39,10 +42,20 @@ export async function searchProviders(
     locale: Locale,
     query: ProviderLookupQuery,
 ): Promise<Page<ReviewProvider>> {
-    const sources = await Promise.all([
-        query.type === "doctor" ? [] : listReviewClinics(database, locale, selectMatches(clinics, query)),
-        query.type === "clinic" ? [] : listReviewDoctors(database, locale, selectMatches(doctors, query)),
+    const clinicQuery = selectReviewClinics(database, locale)
+        .where(buildLookupCondition(clinics, query))
+        .orderBy(desc(clinics.id))
+        .limit(query.limit + 1);
+    const doctorQuery = selectReviewDoctors(database, locale)
+        .where(buildLookupCondition(doctors, query))
+        .orderBy(desc(doctors.id))
+        .limit(query.limit + 1);
+    const [clinicRows, doctorRows] = await Promise.all([
+        query.type === "doctor" ? [] : clinicQuery.execute(),
+        query.type === "clinic" ? [] : doctorQuery.execute(),
     ]);
-    const providers = sources.flat().sort((left, right) => right.id.localeCompare(left.id));
+    const providers = [...clinicRows.map(toReviewClinic), ...doctorRows.map(toReviewDoctor)].sort((left, right) =>
+        right.id.localeCompare(left.id),
+    );
     return toPage(providers, query.limit, ({ id }) => [id]);
 }

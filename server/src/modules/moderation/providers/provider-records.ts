@@ -1,121 +1,117 @@
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { buildExists } from "@/database/exists";
+import { localizeColumn } from "@/database/localized-column";
+import { prepareVariants } from "@/database/prepare-variants";
 import { requireRow } from "@/database/rows";
-import { selectText, type Locale } from "@/locales/locale";
+import type { Locale } from "@/locales/locale";
 import { doctorIdentityChanges } from "@/modules/catalog/management/tables";
 import { cities, clinicDoctors, clinics, doctors } from "@/modules/catalog/tables";
 import type { ProviderType, ReviewClinic, ReviewDoctor, ReviewProvider } from "./schemas";
 
-export interface ProviderSelection {
-    condition: SQL | undefined;
-    orderBy?: SQL[];
-    limit: number;
-}
+/* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle derives row types from these inferred builder types. */
 
-function hasDuplicateLicence(table: typeof clinics | typeof doctors): SQL<boolean> {
+export type ProviderTable = typeof clinics | typeof doctors;
+
+export const isIdentityChangePending = sql`${doctorIdentityChanges.state} = 'pending'`;
+
+function hasDuplicateLicence(table: ProviderTable): SQL<boolean> {
     return buildExists(
         sql`from ${table} other where other.licence_no = ${table.licenceNo} and other.id <> ${table.id}`,
     );
 }
 
-/** Reads clinics in any verification state, with their licence evidence. */
-export async function listReviewClinics(
-    database: Database,
-    locale: Locale,
-    { condition, orderBy = [], limit }: ProviderSelection,
-): Promise<ReviewClinic[]> {
-    const rows = await database
-        .select({
-            clinic: clinics,
-            city: cities,
-            doctorCount: database.$count(clinicDoctors, eq(clinicDoctors.clinicId, clinics.id)),
-            isLicenceDuplicated: hasDuplicateLicence(clinics),
-        })
-        .from(clinics)
-        .innerJoin(cities, eq(cities.code, clinics.cityCode))
-        .where(condition)
-        .orderBy(...orderBy)
-        .limit(limit);
-    return rows.map(({ clinic, city, doctorCount, isLicenceDuplicated }) => ({
-        type: "clinic",
-        id: clinic.id,
-        name: selectText(locale, clinic.name, clinic.nameEn),
-        registeredName: clinic.name,
-        description: selectText(locale, clinic.description, clinic.descriptionEn),
-        photoKey: clinic.photoKeys[0] ?? null,
-        photoKeys: clinic.photoKeys,
-        licenceNo: clinic.licenceNo,
-        licencePhotoKeys: clinic.licencePhotoKeys,
-        isLicenceDuplicated,
-        verification: clinic.verification,
-        rejectionReason: clinic.rejectionReason,
-        submittedAt: clinic.submittedAt.toISOString(),
-        verifiedAt: clinic.verifiedAt?.toISOString() ?? null,
-        cityName: selectText(locale, city.name, city.nameEn),
-        district: selectText(locale, clinic.district, clinic.districtEn),
-        address: selectText(locale, clinic.address, clinic.addressEn),
-        curated: clinic.curated,
-        doctorCount,
-    }));
+function getProviderColumns(table: ProviderTable, locale: Locale) {
+    return {
+        id: table.id,
+        name: localizeColumn(locale, table.name, table.nameEn),
+        registeredName: table.name,
+        licenceNo: table.licenceNo,
+        licencePhotoKeys: table.licencePhotoKeys,
+        isLicenceDuplicated: hasDuplicateLicence(table),
+        verification: table.verification,
+        rejectionReason: table.rejectionReason,
+        submittedAt: table.submittedAt,
+        verifiedAt: table.verifiedAt,
+    };
 }
 
-/** Reads doctors in any verification state. `condition` and `orderBy` may refer to the pending identity change. */
-export async function listReviewDoctors(
-    database: Database,
-    locale: Locale,
-    { condition, orderBy = [], limit }: ProviderSelection,
-): Promise<ReviewDoctor[]> {
-    const rows = await database
+/** Selects clinics in any verification state, with their licence evidence, for `toReviewClinic`. */
+export function selectReviewClinics(database: Database, locale: Locale) {
+    return database
         .select({
-            doctor: doctors,
-            change: doctorIdentityChanges,
+            ...getProviderColumns(clinics, locale),
+            description: localizeColumn(locale, clinics.description, clinics.descriptionEn),
+            photoKeys: clinics.photoKeys,
+            cityName: localizeColumn(locale, cities.name, cities.nameEn),
+            district: localizeColumn(locale, clinics.district, clinics.districtEn),
+            address: localizeColumn(locale, clinics.address, clinics.addressEn),
+            curated: clinics.curated,
+            doctorCount: database.$count(clinicDoctors, eq(clinicDoctors.clinicId, clinics.id)),
+        })
+        .from(clinics)
+        .innerJoin(cities, eq(cities.code, clinics.cityCode));
+}
+
+/** Selects doctors in any verification state, with their pending identity change, for `toReviewDoctor`. */
+export function selectReviewDoctors(database: Database, locale: Locale) {
+    const { name, nameEn, licenceNo, licencePhotoKeys } = doctorIdentityChanges;
+    return database
+        .select({
+            ...getProviderColumns(doctors, locale),
+            description: localizeColumn(locale, doctors.biography, doctors.biographyEn),
+            photoKey: doctors.photoKey,
+            title: localizeColumn(locale, doctors.title, doctors.titleEn),
+            specialties: doctors.specialties,
+            practiceStartYear: doctors.practiceStartYear,
             clinicCount: database.$count(clinicDoctors, eq(clinicDoctors.doctorId, doctors.id)),
-            isLicenceDuplicated: hasDuplicateLicence(doctors),
+            identityChange: { name, nameEn, licenceNo, licencePhotoKeys },
+            changeSubmittedAt: doctorIdentityChanges.submittedAt,
         })
         .from(doctors)
-        .leftJoin(
-            doctorIdentityChanges,
-            and(eq(doctorIdentityChanges.doctorId, doctors.id), eq(doctorIdentityChanges.state, "pending")),
-        )
-        .where(condition)
-        .orderBy(...orderBy)
-        .limit(limit);
-    return rows.map(({ doctor, change, clinicCount, isLicenceDuplicated }) => ({
-        type: "doctor",
-        id: doctor.id,
-        name: selectText(locale, doctor.name, doctor.nameEn),
-        registeredName: doctor.name,
-        description: selectText(locale, doctor.biography, doctor.biographyEn),
-        photoKey: doctor.photoKey,
-        licenceNo: doctor.licenceNo,
-        licencePhotoKeys: doctor.licencePhotoKeys,
-        isLicenceDuplicated,
-        verification: doctor.verification,
-        rejectionReason: doctor.rejectionReason,
-        submittedAt: (change ?? doctor).submittedAt.toISOString(),
-        verifiedAt: doctor.verifiedAt?.toISOString() ?? null,
-        title: selectText(locale, doctor.title, doctor.titleEn),
-        specialties: doctor.specialties,
-        practiceStartYear: doctor.practiceStartYear,
-        clinicCount,
-        identityChange: change && {
-            name: change.name,
-            nameEn: change.nameEn,
-            licenceNo: change.licenceNo,
-            licencePhotoKeys: change.licencePhotoKeys,
-        },
-    }));
+        .leftJoin(doctorIdentityChanges, and(eq(doctorIdentityChanges.doctorId, doctors.id), isIdentityChangePending));
 }
+
+type ReviewClinicRow = Awaited<ReturnType<typeof selectReviewClinics>>[number];
+type ReviewDoctorRow = Awaited<ReturnType<typeof selectReviewDoctors>>[number];
+
+export function toReviewClinic(row: ReviewClinicRow): ReviewClinic {
+    return {
+        ...row,
+        type: "clinic",
+        photoKey: row.photoKeys[0] ?? null,
+        submittedAt: row.submittedAt.toISOString(),
+        verifiedAt: row.verifiedAt?.toISOString() ?? null,
+    };
+}
+
+export function toReviewDoctor({ changeSubmittedAt, ...row }: ReviewDoctorRow): ReviewDoctor {
+    return {
+        ...row,
+        type: "doctor",
+        submittedAt: (changeSubmittedAt ?? row.submittedAt).toISOString(),
+        verifiedAt: row.verifiedAt?.toISOString() ?? null,
+    };
+}
+
+const getClinicQuery = prepareVariants("get_review_clinic", (database, locale: Locale, statementName) =>
+    selectReviewClinics(database, locale)
+        .where(eq(clinics.id, sql.placeholder("id")))
+        .prepare(statementName),
+);
+
+const getDoctorQuery = prepareVariants("get_review_doctor", (database, locale: Locale, statementName) =>
+    selectReviewDoctors(database, locale)
+        .where(eq(doctors.id, sql.placeholder("id")))
+        .prepare(statementName),
+);
 
 export async function getReviewProvider(
     database: Database,
     locale: Locale,
     { type, id }: { type: ProviderType; id: string },
 ): Promise<ReviewProvider> {
-    return requireRow<ReviewProvider>(
-        type === "clinic"
-            ? await listReviewClinics(database, locale, { condition: eq(clinics.id, id), limit: 1 })
-            : await listReviewDoctors(database, locale, { condition: eq(doctors.id, id), limit: 1 }),
-    );
+    return type === "clinic"
+        ? toReviewClinic(requireRow(await getClinicQuery(database, locale).execute({ id })))
+        : toReviewDoctor(requireRow(await getDoctorQuery(database, locale).execute({ id })));
 }

@@ -1,14 +1,15 @@
 import { z } from "@hono/zod-openapi";
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { Database, Transaction } from "@/database/client";
 import { localizeColumn } from "@/database/localized-column";
+import { preparePageQuery } from "@/database/prepare-page-query";
 import { getSingleRow, requireRow } from "@/database/rows";
 import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { mapPage, toPage, type Page, type PageQuery } from "@/http/pagination";
 import { fenSchema, idSchema, instantSchema } from "@/http/schemas";
-import { createTimeKeyset } from "@/http/time-keyset";
+import { createPreparedKeyset, getKeysetParameters } from "@/http/time-keyset";
 import type { Locale } from "@/locales/locale";
 import { users } from "@/modules/accounts/tables";
 import { orders, TRANSFER_TYPES, transfers, type TransferRow } from "@/modules/orders/tables";
@@ -17,7 +18,8 @@ import { lockOrder } from "@/modules/orders/transitions";
 import { assertNotOwnCase } from "../conflict-of-interest";
 import { recordDecision } from "../decisions";
 
-export const isTransferFailed = eq(transfers.state, "failed");
+/** The state is a literal, so that the planner can match the partial index `transfers_unsettled`. */
+export const isTransferFailed = sql`${transfers.state} = 'failed'`;
 
 export const failedTransferSchema = z
     .object({
@@ -38,13 +40,9 @@ interface TransferReview {
     transferId: string;
 }
 
-export async function listFailedTransfers(
-    database: Database,
-    locale: Locale,
-    query: PageQuery,
-): Promise<Page<z.infer<typeof failedTransferSchema>>> {
-    const keyset = createTimeKeyset([transfers.createdAt, transfers.id], "oldest_first", query.cursor);
-    const rows = await database
+const getFailedTransfersQuery = preparePageQuery("list_failed_transfers", (database, locale: Locale) => {
+    const keyset = createPreparedKeyset([transfers.createdAt, transfers.id], "oldest_first");
+    return database
         .select({
             id: transfers.id,
             orderId: transfers.orderId,
@@ -60,8 +58,16 @@ export async function listFailedTransfers(
         .innerJoin(orders, eq(orders.id, transfers.orderId))
         .leftJoin(users, eq(users.id, orders.userId))
         .where(and(isTransferFailed, keyset.condition))
-        .orderBy(...keyset.orderBy)
-        .limit(query.limit + 1);
+        .orderBy(...keyset.orderBy);
+});
+
+export async function listFailedTransfers(
+    database: Database,
+    locale: Locale,
+    query: PageQuery,
+): Promise<Page<z.infer<typeof failedTransferSchema>>> {
+    const parameters = getKeysetParameters("oldest_first", query);
+    const rows = await getFailedTransfersQuery(database, locale, query.limit).execute(parameters);
     const page = toPage(rows, query.limit, ({ createdAt, id }) => [createdAt, id]);
     return mapPage(page, (row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }
