@@ -13,4 +13,16 @@ export const articleScreens: ScreenCase[] = [
     { name: "design-article", path: async ({ api }) => `/articles/${await getNewestArticleId(api)}` },
     { name: "article-manager", login: "reviewer", path: "/review/articles" },
     { name: "article-editor", login: "reviewer", path: getEditorPath },
+    {
+        name: "article-editor-errors",
+        login: "reviewer",
+        path: "/review/articles/edit",
+        prepare: (page, text) => page.getByRole("button", { name: text("Save", "保存"), exact: true }).click(),
+    },
+    {
+        name: "article-preview",
+        login: "reviewer",
+        path: getEditorPath,
+        prepare: (page, text) => page.getByRole("button", { name: text("Preview", "预览") }).click(),
+    },
 ];

@@ -24,17 +24,33 @@ async function selectCityWithoutClinics(page: Page) {
 
 const getTreatmentPath = createPathResolver("treatments", "Double eyelid");
 const getClinicPath = createPathResolver("clinics", "Lanting");
+const getOfferListPath: ScreenCase["path"] = async ({ api }) =>
+    `/listings?treatmentId=${await findRecordId(api, "treatments", "Double eyelid")}`;
 
 export const catalogScreens: ScreenCase[] = [
     { name: "home", isMain: true, path: "/home" },
     { name: "home-empty-city", path: "/home", prepare: selectCityWithoutClinics },
     { name: "treatment-list", path: "/treatments" },
     { name: "treatment-detail", isMain: true, path: getTreatmentPath },
+    {
+        name: "treatment-detail-offers",
+        path: getTreatmentPath,
+        async prepare(page, text) {
+            await page.getByRole("button", { name: text("Compare", "对比"), exact: true }).click();
+            await page
+                .getByRole("radio")
+                .nth(2)
+                .evaluate((option) => option.scrollIntoView({ block: "center" }));
+        },
+    },
     { name: "treatment-not-found", skipsStates: true, path: `/treatments/${crypto.randomUUID()}` },
     { name: "treatment-detail-empty-city", path: getTreatmentPath, prepare: selectCityWithoutClinics },
+    { name: "offer-list", path: getOfferListPath },
+    { name: "offer-list-empty-city", path: getOfferListPath, prepare: selectCityWithoutClinics },
     {
-        name: "offer-list",
-        path: async ({ api }) => `/listings?treatmentId=${await findRecordId(api, "treatments", "Double eyelid")}`,
+        name: "offer-list-clinic",
+        skipsStates: true,
+        path: async ({ api }) => `/listings?clinicId=${await findRecordId(api, "clinics", "Lanting")}`,
     },
     {
         name: "listing-detail",
@@ -60,4 +76,5 @@ export const catalogScreens: ScreenCase[] = [
     },
     { name: "doctor-detail", isMain: true, path: createPathResolver("doctors", "Shen") },
     { name: "eye-specialists", path: "/eye-specialists" },
+    { name: "eye-specialists-empty-city", path: "/eye-specialists", prepare: selectCityWithoutClinics },
 ];

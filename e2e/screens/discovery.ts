@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import type { ScreenCase, SelectText } from "../support/screens";
+import type { ScreenCase } from "../support/screens";
 
 const EYELID_SEARCH_PATH = "/search?query=double%20eyelid";
 
@@ -13,12 +13,12 @@ async function selectForCompare(page: Page, tabName: string, indexes: number[]) 
     }
 }
 
-async function openCompare(page: Page, text: SelectText, tabName: string, indexes: number[]) {
+async function openCompare(page: Page, tabName: string, indexes: number[]) {
     await page.context().grantPermissions(["geolocation"]);
     await page.context().setGeolocation({ latitude: 31.222, longitude: 121.455 });
     await selectForCompare(page, tabName, indexes);
     await page.goto("/compare");
-    await page.getByText(text("Nearest", "最近")).first().waitFor();
+    await page.getByText(/ km$/).first().waitFor();
 }
 
 export const discoveryScreens: ScreenCase[] = [
@@ -31,6 +31,7 @@ export const discoveryScreens: ScreenCase[] = [
             await page.getByRole("alert").waitFor();
         },
     },
+    { name: "city-picker-no-match", path: "/city", prepare: (page) => page.getByRole("searchbox").fill("Paris") },
     {
         name: "search-start",
         login: "new",
@@ -47,6 +48,11 @@ export const discoveryScreens: ScreenCase[] = [
         prepare: (page, text) => selectForCompare(page, text("Offers", "服务"), [0, 2]),
     },
     {
+        name: "search-doctors",
+        path: EYELID_SEARCH_PATH,
+        prepare: (page, text) => page.getByRole("tab", { name: text("Doctors", "医生") }).click(),
+    },
+    {
         name: "search-diaries",
         path: EYELID_SEARCH_PATH,
         prepare: (page, text) => page.getByRole("tab", { name: text("Diaries", "日记") }).click(),
@@ -60,17 +66,30 @@ export const discoveryScreens: ScreenCase[] = [
     {
         name: "compare",
         path: "/search?query=incisional",
-        prepare: (page, text) => openCompare(page, text, text("Offers", "服务"), [0, 1, 2, 3]),
+        prepare: (page, text) => openCompare(page, text("Offers", "服务"), [0, 1, 2, 3]),
     },
     {
         name: "compare-clinics",
         path: EYELID_SEARCH_PATH,
-        prepare: (page, text) => openCompare(page, text, text("Clinics", "机构"), [0, 4]),
+        prepare: (page, text) => openCompare(page, text("Clinics", "机构"), [0, 4]),
+    },
+    {
+        name: "compare-different-treatments",
+        path: "/search?query=Lanting",
+        prepare: (page, text) => openCompare(page, text("Offers", "服务"), [0, 1, 2]),
+    },
+    {
+        name: "compare-one-item",
+        path: EYELID_SEARCH_PATH,
+        async prepare(page, text) {
+            await selectForCompare(page, text("Offers", "服务"), [0]);
+            await page.goto("/compare");
+        },
     },
     { name: "compare-empty", skipsStates: true, path: "/compare" },
     {
         name: "favourites",
-        login: "new",
+        login: "secondConsumer",
         async path({ account }) {
             const { items } = await account.get("/treatments?cityCode=310000&limit=3");
             for (const { id } of items) await account.put(`/favourites/treatment/${id}`);
@@ -78,4 +97,5 @@ export const discoveryScreens: ScreenCase[] = [
         },
     },
     { name: "favourites-empty", login: "new", path: "/favourites" },
+    { name: "favourites-signed-out", skipsStates: true, path: "/favourites" },
 ];

@@ -20,6 +20,11 @@ async function reportOvercharge(page: Page, text: SelectText) {
 
 export const evidenceScreens: ScreenCase[] = [
     {
+        name: "feedback-unanswered",
+        login: "consumer",
+        path: async ({ account }) => `${await getRedeemedOrderPath(account)}/feedback`,
+    },
+    {
         name: "feedback",
         login: "consumer",
         path: async ({ account }) => `${await getRedeemedOrderPath(account)}/feedback`,
@@ -39,6 +44,12 @@ export const evidenceScreens: ScreenCase[] = [
         name: "aftercare",
         login: "consumer",
         path: async ({ account }) => `${await getRedeemedOrderPath(account)}/aftercare`,
+    },
+    {
+        name: "aftercare-before-visit",
+        skipsStates: true,
+        login: "consumer",
+        path: async ({ account }) => `/orders/${(await account.get("/orders?state=booked")).items[0].id}/aftercare`,
     },
     { name: "recovery-treatments", path: "/recovery" },
     { name: "recovery-by-day", path: getRecoveryPath },

@@ -64,6 +64,7 @@ export const faceScreens: ScreenCase[] = [
         },
     },
     { name: "face-saved-empty", login: "new", path: "/face-analyses" },
+    { name: "face-saved-signed-out", skipsStates: true, path: "/face-analyses" },
     {
         name: "photo-viewer",
         login: "new",

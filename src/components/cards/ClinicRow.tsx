@@ -9,6 +9,7 @@ import { useDistance } from "@/hooks/usePosition";
 import type { ClinicSummary } from "@/types/catalog";
 import { joinDetails } from "@/utils/text";
 import { InsuredBadge } from "./InsuredBadge";
+import { LowPriceMatchNote } from "./LowPriceMatchNote";
 import { PhotoRow } from "./PhotoRow";
 import { RatingLine } from "./RatingLine";
 
@@ -33,6 +34,7 @@ export function ClinicRow({ clinic, trailing }: { clinic: ClinicSummary; trailin
                 {clinic.name}
             </AppText>
             <RatingLine clinic={clinic} details={joinDetails(clinic.district, distance)} />
+            <LowPriceMatchNote rate={clinic.priceMatchRate} />
             <View className="mt-0.5 flex-row flex-wrap gap-1">
                 <Badge icon="checkmark-circle" label={t("badges.licensed")} />
                 {clinic.insured && <InsuredBadge />}

@@ -4,7 +4,6 @@ import { Avatar } from "@/components/photo/Avatar";
 import { AppText } from "@/components/text/AppText";
 import { useDoctorLabels } from "@/hooks/useDoctorLabels";
 import type { DoctorSummary } from "@/types/catalog";
-import { joinDetails } from "@/utils/text";
 import { DoctorName } from "./DoctorName";
 import { PhotoRow } from "./PhotoRow";
 
@@ -20,7 +19,7 @@ interface DoctorRowProps {
 
 export function DoctorRow({ doctor, trailing, hasChevron, onPress, showsClinic = true }: DoctorRowProps): ReactNode {
     const navigation = useNavigation();
-    const { specialties, practiceYears } = useDoctorLabels(doctor);
+    const { summary } = useDoctorLabels(doctor);
     const affiliation = showsClinic ? doctor.clinicName : doctor.title;
     return (
         <PhotoRow
@@ -31,7 +30,7 @@ export function DoctorRow({ doctor, trailing, hasChevron, onPress, showsClinic =
         >
             <DoctorName name={doctor.name} numberOfLines={2} />
             <AppText variant="footnote" color="labelSecondary" numberOfLines={1}>
-                {joinDetails(specialties, practiceYears)}
+                {summary}
             </AppText>
             {affiliation ? (
                 <AppText variant="footnote" color="labelSecondary" numberOfLines={1}>

@@ -20,7 +20,7 @@ export function TreatmentRow({
                 <RemotePhoto
                     photoKey={treatment.photoKey}
                     displayWidth={112}
-                    className="h-[84px] w-[100px] rounded-image"
+                    className="h-[84px] w-[100px] max-w-[32%] rounded-image"
                 />
             }
             trailing={trailing}

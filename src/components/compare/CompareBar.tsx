@@ -2,25 +2,24 @@ import { useNavigation } from "@react-navigation/native";
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "@/components/button/Button";
 import { IconButton } from "@/components/button/IconButton";
 import { FloatingBar } from "@/components/layout/FloatingBar";
 import { RemotePhoto } from "@/components/photo/RemotePhoto";
 import { AppText } from "@/components/text/AppText";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { clearCompareItems, MAX_COMPARE_COUNT, MIN_COMPARE_COUNT, useCompareStore } from "@/stores/compare";
 
 const THUMBNAIL_SIZE = 36;
 const MAX_THUMBNAIL_COUNT = 3;
-/** On a narrower screen the text needs the room. */
-const MIN_WIDTH_FOR_THUMBNAILS = 360;
 
 /** Floats over a screen without a footer while Compare holds anything. Pad the content by `useCompareBarInset`. */
 export function CompareBar(): ReactNode {
     const { t } = useTranslation("discovery");
     const navigation = useNavigation();
     const items = useCompareStore((state) => state.items);
-    const hasThumbnails = useWindowDimensions().width >= MIN_WIDTH_FOR_THUMBNAILS;
+    const hasThumbnails = !useIsNarrowScreen();
     if (items.length === 0) return null;
     const canCompare = items.length >= MIN_COMPARE_COUNT;
     return (

@@ -15,6 +15,7 @@ export function CompareButton(props: CompareTarget & Pick<ButtonProps, "classNam
         <Button
             variant="tinted"
             label={isSelected ? t("compare.open", { itemCount }) : t("compare.title")}
+            accessibilityLabel={isSelected ? t("compare.openSpoken", { itemCount }) : undefined}
             onPress={isSelected ? () => navigation.navigate("Compare") : addItem}
             className={props.className}
         />

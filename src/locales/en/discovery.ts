@@ -17,6 +17,7 @@ export const discovery = {
     },
     search: {
         placeholder: "Treatments, clinics, doctors",
+        shortPlaceholder: "Search",
         types: {
             listing: "Offers",
             treatment: "Treatments",
@@ -45,6 +46,7 @@ export const discovery = {
         price: "Price",
         minPrice: "From",
         maxPrice: "To",
+        anyPrice: "Any",
         priceUpTo: "Up to {{amount}}",
         priceFrom: "From {{amount}}",
         invalidRange: "Must not be below “From”.",
@@ -53,7 +55,8 @@ export const discovery = {
     },
     compare: {
         title: "Compare",
-        open: "Compare ({{itemCount}})",
+        open: "View ({{itemCount}})",
+        openSpoken: "View the comparison, {{itemCount}} selected",
         toggle: "Compare {{name}}",
         full: "You can compare up to {{max}} at a time. Remove one first.",
         restart: {
@@ -82,6 +85,7 @@ export const discovery = {
             distance: "Distance",
         },
         best: { lowest: "Lowest", highest: "Highest", most: "Most", nearest: "Nearest" },
+        low: "Low",
         insured: "Included",
         insuredOffers: "Available",
         none: "None",

@@ -25,7 +25,8 @@ export const evidence = {
         doctorMatched: "Yes",
         doctorDifferent: "No, someone else did",
         skip: "I’d rather not say",
-        privacy: "The clinic never sees who answered what. You can change your answers later.",
+        privacy:
+            "Your name is never shown with your answers, though a clinic with few patients may guess them from its totals. You can change them later.",
         submit: "Submit",
         update: "Save changes",
         offline: "You can submit this once you’re back online.",

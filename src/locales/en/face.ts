@@ -12,7 +12,7 @@ export const face = {
             text: "Our own server measures it. It isn’t used to identify you or to train AI.",
         },
         retention: {
-            title: "It is deleted unless you save it",
+            title: "It is deleted unless saved",
             text: "Within an hour, or within a day if the connection drops. Saved results stay until you delete them.",
         },
         access: {
@@ -128,8 +128,8 @@ export const face = {
         },
         jaw_width: { name: "Jawline", low: "Tapered", high: "Squarer", meaning: "Jaw width compared with the cheeks" },
         midface_length: {
-            name: "Facial thirds",
-            low: "Longer chin area",
+            name: "Thirds",
+            low: "Longer chin",
             high: "Longer midface",
             meaning: "Brows to nose, compared with nose to chin",
         },

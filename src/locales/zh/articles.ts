@@ -4,7 +4,7 @@ export const articles: typeof english = {
     channel: {
         title: "美学设计",
         heroTitle: "适合你的方案",
-        heroText: "说出目标和预算，认证医生将在线免费回复。",
+        heroText: "说出你的目标和预算，\n认证医生在线免费解答。",
         trends: "趋势与科普",
         emptyTitle: "暂无文章",
         emptyText: "你仍然可以请医生为你定制方案。",

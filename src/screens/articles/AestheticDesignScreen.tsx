@@ -12,6 +12,7 @@ import { useArticles } from "@/hooks/useArticles";
 import { useRequireAccount } from "@/hooks/useRequireAccount";
 import type { ScreenProps } from "@/navigation/types";
 import { ArticleRow } from "./components/ArticleRow";
+import { ArticleListSkeleton } from "./components/ArticleSkeletons";
 import { DesignInvitation } from "./components/DesignInvitation";
 
 export function AestheticDesignScreen({ navigation }: ScreenProps<"AestheticDesign">): ReactNode {
@@ -21,6 +22,7 @@ export function AestheticDesignScreen({ navigation }: ScreenProps<"AestheticDesi
         <Screen title={t("channel.title")}>
             <PagedList
                 query={useArticles()}
+                skeleton={<ArticleListSkeleton hasFeaturedRow />}
                 header={
                     <View className="gap-2.5 pb-2.5">
                         <RiskBanner />

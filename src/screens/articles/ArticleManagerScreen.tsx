@@ -10,6 +10,7 @@ import { useDateFormat } from "@/hooks/useDateFormat";
 import type { ScreenProps } from "@/navigation/types";
 import { joinDetails } from "@/utils/text";
 import { ArticleRow } from "./components/ArticleRow";
+import { ArticleListSkeleton } from "./components/ArticleSkeletons";
 
 function PublicationBadge({ publishedAt }: { publishedAt: string | null }): ReactNode {
     const { t } = useTranslation("articles");
@@ -31,6 +32,7 @@ export function ArticleManagerScreen({ navigation }: ScreenProps<"ArticleManager
         <Screen title={t("editor.title")} headerRight={<IconButton icon="add" {...newArticleAction} />}>
             <PagedList
                 query={useEditableArticles()}
+                skeleton={<ArticleListSkeleton />}
                 renderItem={(article) => (
                     <ArticleRow
                         article={article}

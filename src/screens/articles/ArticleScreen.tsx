@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/feedback/Notice";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
-import { DetailSkeleton } from "@/components/feedback/Skeleton";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { RemotePhoto } from "@/components/photo/RemotePhoto";
@@ -12,6 +11,7 @@ import { useDateFormat } from "@/hooks/useDateFormat";
 import type { ScreenProps } from "@/navigation/types";
 import { joinDetails } from "@/utils/text";
 import { ArticleBody } from "./components/ArticleBody";
+import { ArticleSkeleton } from "./components/ArticleSkeletons";
 import { DesignInvitation } from "./components/DesignInvitation";
 
 export function ArticleScreen({ route }: ScreenProps<"Article">): ReactNode {
@@ -20,7 +20,7 @@ export function ArticleScreen({ route }: ScreenProps<"Article">): ReactNode {
     const query = useArticle(route.params.articleId);
     return (
         <Screen title={t("channel.title")} background="plain">
-            <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
+            <QueryBoundary query={query} skeleton={<ArticleSkeleton />}>
                 {({ title, summary, body, photoKey, publishedAt }) => (
                     <ScrollContent onRefresh={query.refetch}>
                         {photoKey && (

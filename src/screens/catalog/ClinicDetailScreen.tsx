@@ -49,7 +49,7 @@ export function ClinicDetailScreen({ route }: ScreenProps<"ClinicDetail">): Reac
     const clinicQuery = useClinic(clinicId);
 
     return (
-        <DetailBoundary query={clinicQuery} loadingScreen={<HeroSkeleton />}>
+        <DetailBoundary query={clinicQuery} title={t("clinic.title")} loadingScreen={<HeroSkeleton />}>
             {(clinic) => (
                 <HeroLayout
                     title={clinic.name}

@@ -13,6 +13,7 @@ import { ClinicLinkRow } from "./components/ClinicLinkRow";
 import { DetailBoundary } from "./components/DetailBoundary";
 import { DiaryStrip } from "./components/DiaryStrip";
 import { DoctorProfileCard } from "./components/DoctorProfileCard";
+import { DoctorSkeleton } from "./components/DoctorSkeleton";
 import { FavouriteButton } from "./components/FavouriteButton";
 import { LicenceRow } from "./components/LicenceRow";
 import { ListingPreview } from "./components/ListingPreview";
@@ -25,7 +26,7 @@ export function DoctorDetailScreen({ route, navigation }: ScreenProps<"DoctorDet
     const doctorQuery = useDoctor(doctorId);
 
     return (
-        <DetailBoundary query={doctorQuery}>
+        <DetailBoundary query={doctorQuery} title={t("doctor.title")} loadingScreen={<DoctorSkeleton />}>
             {(doctor) => (
                 <Screen
                     headerRight={

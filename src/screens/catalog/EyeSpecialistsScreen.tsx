@@ -1,7 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/button/Button";
+import { IconButton } from "@/components/button/IconButton";
 import { DoctorRow } from "@/components/cards/DoctorRow";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { DecorativeImage } from "@/components/icon/DecorativeImage";
@@ -12,9 +14,11 @@ import { AppText } from "@/components/text/AppText";
 import { SectionHeader } from "@/components/text/SectionHeader";
 import { useCity } from "@/hooks/useCity";
 import { useDoctors } from "@/hooks/useDoctors";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { useRequireAccount } from "@/hooks/useRequireAccount";
 import type { ScreenProps } from "@/navigation/types";
 import { categoryArtwork } from "@/theme/homeArtwork";
+import type { DoctorSummary } from "@/types/catalog";
 import { CityButton } from "./components/CityButton";
 import { DiaryStrip } from "./components/DiaryStrip";
 
@@ -32,7 +36,7 @@ function ChannelIntroduction(): ReactNode {
                 </View>
             </Card>
             <DiaryStrip title={t("diaries")} filter={{ category: "eye" }} />
-            <View className="flex-row items-end justify-between gap-3">
+            <View className="-my-2 flex-row items-end justify-between gap-3">
                 <SectionHeader title={t("doctors")} className="min-h-11 shrink" />
                 <CityButton />
             </View>
@@ -40,9 +44,19 @@ function ChannelIntroduction(): ReactNode {
     );
 }
 
+function ConsultButton({ doctor }: { doctor: DoctorSummary }): ReactNode {
+    const { t } = useTranslation("catalog");
+    const navigation = useNavigation();
+    const requireAccount = useRequireAccount();
+    const isNarrow = useIsNarrowScreen();
+    const label = t("doctor.consult", { name: doctor.name });
+    const openChat = (): void => requireAccount(() => navigation.navigate("Chat", { doctorId: doctor.id }));
+    if (isNarrow) return <IconButton icon="chatbubble" variant="tinted" size={34} label={label} onPress={openChat} />;
+    return <Button variant="tinted" size="small" label={t("consult")} accessibilityLabel={label} onPress={openChat} />;
+}
+
 export function EyeSpecialistsScreen({ navigation }: ScreenProps<"EyeSpecialists">): ReactNode {
     const { t } = useTranslation("catalog");
-    const requireAccount = useRequireAccount();
     const city = useCity();
     const doctorsQuery = useDoctors({ specialty: "eye", cityCode: city.code });
 
@@ -54,20 +68,7 @@ export function EyeSpecialistsScreen({ navigation }: ScreenProps<"EyeSpecialists
                 header={<ChannelIntroduction />}
                 renderItem={(doctor) => (
                     <View className="px-3.5">
-                        <DoctorRow
-                            doctor={doctor}
-                            trailing={
-                                <Button
-                                    variant="tinted"
-                                    size="small"
-                                    label={t("consult")}
-                                    accessibilityLabel={t("doctor.consult", { name: doctor.name })}
-                                    onPress={() =>
-                                        requireAccount(() => navigation.navigate("Chat", { doctorId: doctor.id }))
-                                    }
-                                />
-                            }
-                        />
+                        <DoctorRow doctor={doctor} trailing={<ConsultButton doctor={doctor} />} />
                     </View>
                 )}
                 empty={

@@ -31,7 +31,7 @@ export function ListingDetailScreen({ route, navigation }: ScreenProps<"ListingD
     const listingQuery = useListing(route.params.listingId);
 
     return (
-        <DetailBoundary query={listingQuery} loadingScreen={<HeroSkeleton />}>
+        <DetailBoundary query={listingQuery} title={t("listing.title")} loadingScreen={<HeroSkeleton />}>
             {(listing) => (
                 <HeroLayout
                     title={listing.title}
@@ -42,6 +42,7 @@ export function ListingDetailScreen({ route, navigation }: ScreenProps<"ListingD
                     footer={<PurchaseBar listing={listing} />}
                 >
                     <DetailTitle title={listing.title} badge={listing.insured && <InsuredBadge />}>
+                        <AppText variant="title3">{formatYuan(listing.priceCny)}</AppText>
                         {listing.lowestRecentPrice !== null && (
                             <View className="flex-row items-center gap-1.5">
                                 <Icon name="time-outline" size={15} color="labelSecondary" />

@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from "react";
+import { useCallback, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ListingRow } from "@/components/cards/ListingRow";
 import { CompareBar } from "@/components/compare/CompareBar";
@@ -11,6 +11,8 @@ import { useCompareBarInset } from "@/hooks/useCompare";
 import { useListings } from "@/hooks/useListings";
 import type { ScreenProps } from "@/navigation/types";
 import type { Listing } from "@/types/catalog";
+import type { Category } from "@/types/category";
+import { CategoryTabs } from "./components/CategoryTabs";
 import { CityButton } from "./components/CityButton";
 import { NoOffersState } from "./components/NoOffersState";
 
@@ -20,11 +22,13 @@ export function OfferListScreen({ route }: ScreenProps<"OfferList">): ReactNode 
     const { t } = useTranslation("catalog");
     const city = useCity();
     const compareBarInset = useCompareBarInset();
+    const [category, setCategory] = useState<Category>();
     const isCityList = !clinicId && !doctorId;
     const listingsQuery = useListings({
         treatmentId,
         clinicId,
         doctorId,
+        category,
         cityCode: isCityList ? city.code : undefined,
     });
     const photoSubject = treatmentId ? "clinic" : "treatment";
@@ -42,7 +46,9 @@ export function OfferListScreen({ route }: ScreenProps<"OfferList">): ReactNode 
             subtitle={t("offers.order")}
             headerRight={isCityList && <CityButton />}
         >
+            {!treatmentId && <CategoryTabs category={category} onChange={setCategory} />}
             <PagedList
+                key={category}
                 query={listingsQuery}
                 layout="separated"
                 extraBottomInset={compareBarInset}
@@ -54,7 +60,7 @@ export function OfferListScreen({ route }: ScreenProps<"OfferList">): ReactNode 
                         <EmptyState
                             icon="pricetags-outline"
                             title={t("offers.noneTitle")}
-                            text={t("offers.noneText")}
+                            text={t(category ? "treatment.emptyText" : "offers.noneText")}
                         />
                     )
                 }

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { InsuredBadge } from "@/components/cards/InsuredBadge";
 import { Notice } from "@/components/feedback/Notice";
-import { QueryBoundary } from "@/components/feedback/QueryBoundary";
 import { ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
 import { AppText } from "@/components/text/AppText";
@@ -25,6 +24,7 @@ import { NoOffersState } from "./components/NoOffersState";
 import { OfferOption } from "./components/OfferOption";
 import { PaidPricesCard } from "./components/PaidPricesCard";
 import { PurchaseBar } from "./components/PurchaseBar";
+import { SectionBoundary } from "./components/SectionBoundary";
 import { ShareButton } from "./components/ShareButton";
 import { TreatmentFigures } from "./components/TreatmentFigures";
 
@@ -51,7 +51,7 @@ export function TreatmentDetailScreen({ route, navigation }: ScreenProps<"Treatm
     };
 
     return (
-        <DetailBoundary query={treatmentQuery} loadingScreen={<HeroSkeleton />}>
+        <DetailBoundary query={treatmentQuery} title={t("treatment.title")} loadingScreen={<HeroSkeleton />}>
             {({ priceRange, ...treatment }) => (
                 <HeroLayout
                     title={treatment.name}
@@ -62,7 +62,7 @@ export function TreatmentDetailScreen({ route, navigation }: ScreenProps<"Treatm
                             <FavouriteButton type="treatment" id={treatmentId} />
                         </>
                     }
-                    footer={selectedOffer && <PurchaseBar listing={selectedOffer} />}
+                    footer={selectedOffer && <PurchaseBar listing={selectedOffer} namesOffer />}
                 >
                     <DetailTitle title={treatment.name} badge={treatment.insured && <InsuredBadge />}>
                         <AppText variant="footnote" color="labelSecondary">
@@ -82,7 +82,7 @@ export function TreatmentDetailScreen({ route, navigation }: ScreenProps<"Treatm
                     <Notice tone="warning" lead={t("treatment.risks")} text={treatment.risks} />
 
                     <SectionHeader title={t("offers.title")} action={offers.length > 0 ? seeAllOffers : undefined} />
-                    <QueryBoundary query={offersQuery}>
+                    <SectionBoundary query={offersQuery}>
                         {() =>
                             offers.length === 0 ? (
                                 <NoOffersState />
@@ -99,7 +99,7 @@ export function TreatmentDetailScreen({ route, navigation }: ScreenProps<"Treatm
                                 </ListGroup>
                             )
                         }
-                    </QueryBoundary>
+                    </SectionBoundary>
 
                     <AboutSection text={treatment.description} footnote={t("treatment.disclaimer")} />
                     <ListGroup>

@@ -41,6 +41,14 @@ describe("Clinic detail", () => {
         expect(await screen.findByTestId("map")).toBeOnTheScreen();
     });
 
+    it("opens a photo in the viewer", async () => {
+        await openClinic({ photoKeys: ["photo-1", "photo-2"] });
+
+        await pressButton("Photo 2 of 2");
+
+        expect(await screen.findByRole("heading", { name: "2 of 2" })).toBeOnTheScreen();
+    });
+
     it("shows a match rate with its sample count", async () => {
         await openClinic({ priceMatchRate: { matchCount: 18, sampleCount: 20 } });
 
@@ -64,7 +72,7 @@ describe("Clinic detail", () => {
         await openClinic({ doctors }, { user: buildUser() });
 
         await pressButton("Consult");
-        const sheet = within(screen.getByLabelText("Choose a doctor to consult"));
+        const sheet = within(screen.getByLabelText("Choose a doctor"));
         await userEvent.press(sheet.getByRole("button", { name: /Gu Mingyuan/ }));
 
         await waitFor(() => expect(mockApi.history.post[0]?.data).toBe(JSON.stringify({ doctorId: "doctor-2" })));
@@ -138,6 +146,16 @@ describe("Clinic list", () => {
 
         expect(await screen.findByText(/We couldn’t get your location/)).toBeOnTheScreen();
         expect(screen.getByRole("tab", { name: "Top rated" })).toBeSelected();
+    });
+
+    it("warns about a clinic that often charged more", async () => {
+        mockApi
+            .onGet("/clinics")
+            .reply(200, buildPage([buildClinic({ priceMatchRate: { matchCount: 4, sampleCount: 10 } })]));
+
+        await renderApp({ path: "clinics" });
+
+        expect(await screen.findByText("Only 4 of 10 paid as listed")).toBeOnTheScreen();
     });
 
     it("offers another city when this one has no clinics", async () => {

@@ -55,6 +55,24 @@ describe("Treatment detail", () => {
         expect(await screen.findByText("Only 4 of 10 paid as listed")).toBeOnTheScreen();
     });
 
+    it("names the selected offer above Buy", async () => {
+        await openTreatment([cheapOffer, buildListing()]);
+
+        await pressControl("radio", /Xinglan/);
+
+        expect(screen.getByText("Xinglan · Double eyelid, incisional")).toBeOnTheScreen();
+    });
+
+    it("loads its offers again after a failure", async () => {
+        mockApi.onGet("/diaries").reply(200, buildPage([]));
+        mockApi.onGet("/listings").replyOnce(429, { code: "rate_limited", message: "Please wait." });
+        await openTreatment([buildListing()]);
+
+        await pressButton("Retry");
+
+        expect(await screen.findByRole("radio", { name: /Lanting/ })).toBeOnTheScreen();
+    });
+
     it("opens checkout for the selected offer", async () => {
         mockApi.onGet("/listings/listing-cheap").reply(200, cheapOffer);
         await openTreatment([cheapOffer, buildListing()], { user: buildUser() });
@@ -152,4 +170,15 @@ it("lists a clinic's offers whatever the current city", async () => {
     await screen.findByText("Double eyelid, incisional");
 
     expect(mockApi.history.get.find(({ url }) => url === "/listings")?.params).toEqual({ clinicId: "clinic-1" });
+});
+
+it("narrows a clinic's offers to a category", async () => {
+    mockApi
+        .onGet("/listings")
+        .reply(({ params }) => [200, buildPage([buildListing({ title: `Offer: ${params.category}` })])]);
+    await renderApp({ path: "listings?clinicId=clinic-1" });
+
+    await pressControl("tab", "Nose");
+
+    expect(await screen.findByText("Offer: nose")).toBeOnTheScreen();
 });

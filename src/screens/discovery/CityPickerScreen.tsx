@@ -3,7 +3,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
+import { Skeleton, SkeletonBlock } from "@/components/feedback/Skeleton";
 import { SearchField } from "@/components/input/SearchField";
+import { Card } from "@/components/layout/Card";
 import { ListGroup } from "@/components/layout/ListGroup";
 import { RadioRow } from "@/components/layout/ListRow";
 import { Screen } from "@/components/layout/Screen";
@@ -32,6 +34,20 @@ function filterCities(cities: City[], searchText: string): City[] {
     );
 }
 
+function CityListSkeleton(): ReactNode {
+    return (
+        <Skeleton className="gap-2.5">
+            <SkeletonBlock className="h-[150px] rounded-card" />
+            <SkeletonBlock className="ml-3.5 mt-2.5 h-2.5 w-28 rounded-full" />
+            <Card className="gap-[34px] py-[17px]">
+                {[0, 1, 2, 3, 4, 5].map((index) => (
+                    <SkeletonBlock key={index} className="h-3.5 w-1/3 rounded-full" />
+                ))}
+            </Card>
+        </Skeleton>
+    );
+}
+
 interface CityGroupProps {
     title: string;
     cities: City[];
@@ -51,7 +67,7 @@ function CityGroup({ title, cities, onSelect }: CityGroupProps): ReactNode {
                         <RadioRow
                             key={city.code}
                             label={getCityName(city)}
-                            value={getCityName(city) === city.nameZh ? city.nameEn : city.nameZh}
+                            value={getCityName(city) === city.nameZh ? undefined : city.nameZh}
                             isSelected={city.code === currentCity.code}
                             onPress={() => onSelect(city)}
                         />
@@ -110,7 +126,9 @@ export function CityPickerScreen({ navigation }: ScreenProps<"CityPicker">): Rea
                 />
             </View>
             <ScrollContent>
-                <QueryBoundary query={citiesQuery}>{renderCities}</QueryBoundary>
+                <QueryBoundary query={citiesQuery} skeleton={<CityListSkeleton />}>
+                    {renderCities}
+                </QueryBoundary>
             </ScrollContent>
         </Screen>
     );

@@ -85,6 +85,12 @@ it("shows a match rate with its sample count", async () => {
     expect(await screen.findByLabelText("Charged the listed price")).toHaveTextContent(/90%18 of 20/);
 });
 
+it("marks a match rate below 80% as low, as the clinic's page does", async () => {
+    await renderComparison([{ clinic: buildClinic({ priceMatchRate: { matchCount: 15, sampleCount: 20 } }) }]);
+
+    expect(await screen.findByLabelText(/75%/)).toHaveTextContent(/Low$/);
+});
+
 it("says when a match rate is withheld", async () => {
     await renderComparison([{ clinic: buildClinic({ priceMatchRate: null }) }]);
 

@@ -6,7 +6,6 @@ import { Button } from "@/components/button/Button";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { Notice } from "@/components/feedback/Notice";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
-import { DetailSkeleton } from "@/components/feedback/Skeleton";
 import { ActionBar } from "@/components/layout/ActionBar";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
@@ -23,6 +22,7 @@ import { joinDetails } from "@/utils/text";
 import { findSharedTitle, haveSameTreatment } from "./compareRows";
 import { CompareColumnAction } from "./components/CompareColumnAction";
 import { CompareColumnHeader } from "./components/CompareColumnHeader";
+import { CompareSkeleton } from "./components/CompareSkeleton";
 import { CompareTable } from "./components/CompareTable";
 
 function AddAnotherButton({ columns }: { columns: CompareColumn[] }): ReactNode {
@@ -96,7 +96,7 @@ function Comparison({ items, kind }: { items: CompareItem[]; kind: CompareItem["
             }
             footer={footer}
         >
-            <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
+            <QueryBoundary query={query} skeleton={<CompareSkeleton columnCount={items.length} />}>
                 {renderColumns}
             </QueryBoundary>
         </Screen>

@@ -9,6 +9,7 @@ import { UnderlineTabs } from "@/components/input/UnderlineTabs";
 import { Screen } from "@/components/layout/Screen";
 import { useCity } from "@/hooks/useCity";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { useSaveSearch } from "@/hooks/useSearch";
 import type { ScreenProps } from "@/navigation/types";
 import type { Schemas } from "@/types/api";
@@ -41,6 +42,7 @@ function NoResults({ filters, onRemoveFilters }: { filters: SearchFilters; onRem
 export function SearchScreen({ navigation, route: { key: routeKey, params } }: ScreenProps<"Search">): ReactNode {
     const { t } = useTranslation(["discovery", "common"]);
     const currentCity = useCity();
+    const isNarrow = useIsNarrowScreen();
     const { mutate: saveSearch } = useSaveSearch();
     const [text, setText] = useState(params?.query ?? "");
     const [tab, setTab] = useState<SearchTab>("all");
@@ -79,7 +81,7 @@ export function SearchScreen({ navigation, route: { key: routeKey, params } }: S
                     value={text}
                     onChangeText={setText}
                     onSubmitEditing={() => submitSearch(text)}
-                    placeholder={t("search.placeholder")}
+                    placeholder={t(isNarrow ? "search.shortPlaceholder" : "search.placeholder")}
                     autoFocus={!params?.query && !params?.category}
                 />
             </View>

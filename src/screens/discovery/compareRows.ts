@@ -3,6 +3,7 @@ import type { IconName } from "@/components/icon/Icon";
 import type { ComparedRecord, CompareColumn } from "@/hooks/useCompareColumns";
 import type { Schemas } from "@/types/api";
 import { computeDistanceKm, formatDistance, type Coordinates } from "@/utils/distance";
+import { isMatchRateLow } from "@/utils/matchRate";
 import { formatYuan } from "@/utils/money";
 
 type Translate = TFunction<"discovery">;
@@ -16,7 +17,8 @@ interface CompareCell {
     caption?: string;
     /** Ranks the cell within its row; the highest is marked. */
     score?: number;
-    isWarning?: boolean;
+    /** Marks the cell as a risk. */
+    warningLabel?: string;
 }
 
 export interface CompareRow {
@@ -32,15 +34,13 @@ interface CellContext {
 }
 
 const EMPTY_CELL: CompareCell = { value: "—" };
-/** A match rate below this percentage is shown as a risk. */
-const MIN_ACCEPTABLE_MATCH_PERCENT = 70;
 
 function buildMatchRateCell(matchRate: Schemas["ClinicOverview"]["priceMatchRate"], t: Translate): CompareCell {
     if (!matchRate) return { ...EMPTY_CELL, caption: t("compare.tooFewAnswers") };
     const percent = Math.floor((100 * matchRate.matchCount) / matchRate.sampleCount);
-    const isWarning = percent < MIN_ACCEPTABLE_MATCH_PERCENT;
+    const warningLabel = isMatchRateLow(matchRate) ? t("compare.low") : undefined;
     const caption = t("compare.matchCount", matchRate);
-    return { value: `${percent}%`, caption, score: percent, isWarning };
+    return { value: `${percent}%`, caption, score: percent, warningLabel };
 }
 
 function buildPriceCell({ price }: ComparedRecord, { arePricesComparable }: CellContext): CompareCell {
@@ -85,7 +85,9 @@ const SHARED_ROW_NAMES = ["insurance", "rating", "priceMatch", "doctorMatch", "d
 function markBestCells(cells: CompareCell[], bestLabel: string): CompareRow["cells"] {
     const scores = cells.flatMap(({ score }) => score ?? []);
     if (new Set(scores).size < 2) return cells;
-    return cells.map((cell) => (cell.score === Math.max(...scores) && !cell.isWarning ? { ...cell, bestLabel } : cell));
+    return cells.map((cell) =>
+        cell.score === Math.max(...scores) && !cell.warningLabel ? { ...cell, bestLabel } : cell,
+    );
 }
 
 /** The clinic's current name, or the stored one of a withdrawn item. */

@@ -5,7 +5,6 @@ import { AftercareRemindersRow } from "@/components/evidence/AftercareRemindersR
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { Notice } from "@/components/feedback/Notice";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
-import { DetailSkeleton } from "@/components/feedback/Skeleton";
 import { Card } from "@/components/layout/Card";
 import { ICON_ROW_INSET, ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
@@ -19,6 +18,7 @@ import type { ScreenProps } from "@/navigation/types";
 import type { Order } from "@/types/orders";
 import { toBeijingCalendar } from "@/utils/time";
 import { RecoveryProgress } from "./components/RecoveryProgress";
+import { VisitSkeleton } from "./components/VisitSkeleton";
 import { VisitSummary } from "./components/VisitSummary";
 
 /** Counts Beijing calendar days, as the reminders do. */
@@ -87,7 +87,7 @@ function VisitActions({ order }: { order: Order }): ReactNode {
                     icon="shield-checkmark"
                     iconColor="green"
                     label={t("feedback.claimAction")}
-                    value={t("aftercare.claimDeadline", { date: formatDate(compensationDeadline, "day") })}
+                    detail={t("aftercare.claimDeadline", { date: formatDate(compensationDeadline, "day") })}
                     onPress={() => navigation.navigate("ClaimForm", { orderId, type: "compensation" })}
                 />
             )}
@@ -130,7 +130,7 @@ export function AftercareScreen({ route }: ScreenProps<"Aftercare">): ReactNode 
 
     return (
         <Screen title={t("aftercare.title")}>
-            <QueryBoundary query={orderQuery} skeleton={<DetailSkeleton />}>
+            <QueryBoundary query={orderQuery} skeleton={<VisitSkeleton />}>
                 {renderAftercare}
             </QueryBoundary>
         </Screen>

@@ -38,6 +38,14 @@ describe("after-visit feedback", () => {
         expect(await screen.findByText("Please choose a rating.")).toBeOnTheScreen();
     });
 
+    it("announces an invalid field, which may be scrolled out of view", async () => {
+        await openOrderScreen("feedback", buildRedeemedOrder());
+
+        await pressButton("Submit");
+
+        expect(await screen.findByText("Please check the marked fields.")).toBeOnTheScreen();
+    });
+
     it("sends the listed price and the doctor answer", async () => {
         mockFeedbackSuccess();
         await openOrderScreen("feedback", buildRedeemedOrder());

@@ -18,7 +18,7 @@ export function ArticleRow({ article, status, isFeatured, onPress }: ArticleRowP
     const cover = { photoKey: article.photoKey, isPrivate: article.publishedAt === null };
     const texts = (
         <>
-            <AppText variant={isFeatured ? "title3" : "callout"} weight={600} numberOfLines={2}>
+            <AppText variant={isFeatured ? "title3" : "subhead"} weight={600} numberOfLines={3}>
                 {article.title}
             </AppText>
             {status ?? (

@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CaseCard } from "@/components/cards/CaseCard";
 import { DiaryCard } from "@/components/cards/DiaryCard";
-import { QueryBoundary } from "@/components/feedback/QueryBoundary";
 import { Skeleton, SkeletonBlock } from "@/components/feedback/Skeleton";
 import { HorizontalScroller } from "@/components/layout/HorizontalScroller";
 import { SectionHeader } from "@/components/text/SectionHeader";
 import { useDiaries } from "@/hooks/useDiaries";
 import type { DiaryParams } from "@/navigation/params/diaries";
+import { SectionBoundary } from "./SectionBoundary";
 
 const STRIP_LENGTH = 8;
 
@@ -27,8 +27,8 @@ export function DiaryStrip({ title, filter }: DiaryStripProps): ReactNode {
 
     const skeleton = (
         <Skeleton className="flex-row gap-2.5">
-            <SkeletonBlock className="h-52 flex-1 rounded-card" />
-            <SkeletonBlock className="h-52 flex-1 rounded-card" />
+            <SkeletonBlock className="h-72 flex-1 rounded-card" />
+            <SkeletonBlock className="h-72 flex-1 rounded-card" />
         </Skeleton>
     );
 
@@ -38,7 +38,7 @@ export function DiaryStrip({ title, filter }: DiaryStripProps): ReactNode {
                 title={title}
                 action={{ label: t("actions.seeAll"), onPress: () => navigation.navigate("DiaryList", filter) }}
             />
-            <QueryBoundary query={query} skeleton={skeleton}>
+            <SectionBoundary query={query} skeleton={skeleton}>
                 {(diaries) => (
                     <HorizontalScroller>
                         {diaries.map((diary) =>
@@ -54,7 +54,7 @@ export function DiaryStrip({ title, filter }: DiaryStripProps): ReactNode {
                         )}
                     </HorizontalScroller>
                 )}
-            </QueryBoundary>
+            </SectionBoundary>
         </View>
     );
 }

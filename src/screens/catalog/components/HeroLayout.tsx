@@ -25,7 +25,8 @@ interface HeroLayoutProps {
 
 /** A detail screen whose photos start behind the status bar, with floating header buttons. */
 export function HeroLayout({ title, photoKeys, headerRight, footer, children }: HeroLayoutProps): ReactNode {
-    const topInset = Math.max(useSafeAreaInsets().top, 8);
+    const insets = useSafeAreaInsets();
+    const topInset = Math.max(insets.top, 8);
     const queryClient = useQueryClient();
     // The sections of a detail screen load separately, so a pull refetches all of them.
     const refreshProps = usePullToRefresh(() => queryClient.refetchQueries({ type: "active" }));
@@ -40,7 +41,10 @@ export function HeroLayout({ title, photoKeys, headerRight, footer, children }: 
                 )}
                 style={[styles.header, { paddingTop: topInset }]}
             >
-                <View className="flex-row items-center gap-1 px-3.5" style={[styles.header, { height: HEADER_HEIGHT }]}>
+                <View
+                    className="flex-row items-center gap-1 px-3.5 pb-2"
+                    style={[styles.header, { height: HEADER_HEIGHT }]}
+                >
                     <BackButton />
                     <AppText
                         aria-hidden
@@ -55,6 +59,7 @@ export function HeroLayout({ title, photoKeys, headerRight, footer, children }: 
                 </View>
             </View>
             <ScrollView
+                contentContainerStyle={{ paddingBottom: footer ? 0 : insets.bottom }}
                 refreshControl={<RefreshControl {...refreshProps} progressViewOffset={topInset} />}
                 scrollEventThrottle={32}
                 onScroll={({ nativeEvent }) =>

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Touchable } from "@/components/button/Touchable";
 import { InsuredBadge } from "@/components/cards/InsuredBadge";
-import { QueryBoundary } from "@/components/feedback/QueryBoundary";
 import { ListGroup } from "@/components/layout/ListGroup";
 import { RemotePhoto } from "@/components/photo/RemotePhoto";
 import { AppText } from "@/components/text/AppText";
@@ -12,6 +11,7 @@ import { SectionHeader } from "@/components/text/SectionHeader";
 import { useListings } from "@/hooks/useListings";
 import type { Listing } from "@/types/catalog";
 import { formatYuan } from "@/utils/money";
+import { SectionBoundary } from "./SectionBoundary";
 
 const PREVIEW_COUNT = 4;
 const SEPARATOR_INSET = 72;
@@ -68,7 +68,7 @@ export function ListingPreview({
                 title={t("clinic.treatments")}
                 action={{ label, onPress: () => navigation.navigate("OfferList", filter) }}
             />
-            <QueryBoundary query={listingsQuery}>
+            <SectionBoundary query={listingsQuery}>
                 {(listings) => (
                     <ListGroup separatorInset={SEPARATOR_INSET}>
                         {listings.map((listing) => (
@@ -76,7 +76,7 @@ export function ListingPreview({
                         ))}
                     </ListGroup>
                 )}
-            </QueryBoundary>
+            </SectionBoundary>
         </>
     );
 }

@@ -79,7 +79,7 @@ function Distribution({ prices, cityName }: { prices: Schemas["PaidPrices"]; cit
     );
 }
 
-/** What patients in the current city reported paying. It is omitted if it cannot load, since the screen works without it. */
+/** What patients in the current city reported paying. Omitted without any report, or if it cannot load. */
 export function PaidPricesCard({ treatmentId }: { treatmentId: string }): ReactNode {
     const city = useCity();
     const { data: prices, isLoading } = usePaidPrices(treatmentId, city.code);
@@ -90,7 +90,7 @@ export function PaidPricesCard({ treatmentId }: { treatmentId: string }): ReactN
             </Skeleton>
         );
     }
-    if (!prices) return null;
+    if (!prices || prices.sampleCount === 0) return null;
     return (
         <Card className="gap-0.5">
             <Distribution prices={prices} cityName={city.name} />

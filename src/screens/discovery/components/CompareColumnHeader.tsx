@@ -20,8 +20,8 @@ export function CompareColumnHeader({ column }: { column: CompareColumn }): Reac
     const navigation = useNavigation();
     const { item, record } = column;
     const name = getColumnName(column);
-    const nameVariant = useWindowDimensions().width >= MIN_WIDTH_FOR_LARGER_NAME ? "caption1" : "caption2";
-    const textProps = { maxFontSizeMultiplier: 1.2, className: "-mx-0.5 text-center" };
+    const isCompact = useWindowDimensions().width < MIN_WIDTH_FOR_LARGER_NAME;
+    const textProps = { maxFontSizeMultiplier: 1.2, className: clsx("text-center", isCompact && "-mx-0.5") };
 
     function openDetail(): void {
         if (item.kind === "listing") navigation.navigate("ListingDetail", { listingId: item.id });
@@ -30,7 +30,7 @@ export function CompareColumnHeader({ column }: { column: CompareColumn }): Reac
 
     return (
         <View className="flex-1">
-            <Touchable disabled={!record} onPress={openDetail}>
+            <Touchable disabled={!record} onPress={openDetail} className="grow">
                 <RemotePhoto
                     photoKey={record?.clinic.photoKey}
                     displayWidth={160}
@@ -39,9 +39,9 @@ export function CompareColumnHeader({ column }: { column: CompareColumn }): Reac
                 />
                 <AppText
                     {...textProps}
-                    variant={nameVariant}
+                    variant={isCompact ? "caption2" : "caption1"}
                     weight={600}
-                    numberOfLines={2}
+                    numberOfLines={3}
                     style={{ letterSpacing: NAME_LETTER_SPACING }}
                 >
                     {name}
@@ -51,6 +51,7 @@ export function CompareColumnHeader({ column }: { column: CompareColumn }): Reac
                     variant="caption2"
                     color={record ? "labelSecondary" : "danger"}
                     numberOfLines={1}
+                    style={{ marginTop: "auto" }}
                 >
                     {record ? record.clinic.district : t("compare.unavailable")}
                 </AppText>

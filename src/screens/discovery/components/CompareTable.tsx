@@ -16,21 +16,22 @@ import { buildCompareRows, getColumnName, type CompareRow } from "../compareRows
 const MAX_FONT_SCALE = 1.3;
 
 function Cell({ cell, name }: { cell: CompareRow["cells"][number]; name: string }): ReactNode {
-    const { value, text, icon, caption, bestLabel, isWarning } = cell;
-    const emphasisColor = bestLabel ? "success" : isWarning ? "warning" : undefined;
+    const { value, text, icon, caption, bestLabel, warningLabel } = cell;
+    const emphasisLabel = bestLabel ?? warningLabel;
+    const emphasisColor = bestLabel ? "success" : warningLabel ? "warning" : undefined;
     const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE, className: "text-center" };
     return (
         <View
             accessible
             role="group"
-            accessibilityLabel={joinDetails(name, value, text, caption, bestLabel)}
+            accessibilityLabel={joinDetails(name, value, text, caption, emphasisLabel)}
             className={clsx(
-                "flex-1 items-center justify-center rounded-notice px-0.5 py-1.5",
+                "flex-1 items-center rounded-notice px-0.5 py-1.5",
                 bestLabel && "bg-successSoft",
-                isWarning && "bg-warningSoft",
+                warningLabel && "bg-warningSoft",
             )}
         >
-            {icon && <Icon name={icon} size={18} color="success" />}
+            {icon && <Icon name={icon} size={20} color="success" />}
             {value ? (
                 <AppText
                     {...textProps}
@@ -53,9 +54,9 @@ function Cell({ cell, name }: { cell: CompareRow["cells"][number]; name: string 
                     {caption}
                 </AppText>
             ) : null}
-            {bestLabel ? (
-                <AppText {...textProps} variant="caption2" weight={600} color="success">
-                    {bestLabel}
+            {emphasisLabel ? (
+                <AppText {...textProps} variant="caption2" weight={600} color={emphasisColor}>
+                    {emphasisLabel}
                 </AppText>
             ) : null}
         </View>
@@ -90,7 +91,7 @@ export function CompareTable({ columns }: { columns: CompareColumn[] }): ReactNo
     return (
         <ListGroup separatorInset={0}>
             {buildCompareRows(columns, position, t).map(({ name, cells }) => (
-                <View key={name} role="group" aria-label={t(`compare.rows.${name}`)} className="gap-1 pb-2 pt-2">
+                <View key={name} role="group" aria-label={t(`compare.rows.${name}`)} className="gap-1 py-2">
                     <View className="flex-row items-center justify-between pl-3.5">
                         <AppText variant="caption1" weight={500} color="labelSecondary" role="heading">
                             {t(`compare.rows.${name}`)}

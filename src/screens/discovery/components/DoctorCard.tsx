@@ -7,12 +7,11 @@ import { Avatar } from "@/components/photo/Avatar";
 import { AppText } from "@/components/text/AppText";
 import { useDoctorLabels } from "@/hooks/useDoctorLabels";
 import type { DoctorSummary } from "@/types/catalog";
-import { joinDetails } from "@/utils/text";
 
 /** A card for a horizontal scroller on the plain background. */
 export function DoctorCard({ doctor }: { doctor: DoctorSummary }): ReactNode {
     const navigation = useNavigation();
-    const { specialties, practiceYears } = useDoctorLabels(doctor);
+    const { summary } = useDoctorLabels(doctor);
     return (
         <Touchable
             onPress={() => navigation.navigate("DoctorDetail", { doctorId: doctor.id })}
@@ -22,7 +21,7 @@ export function DoctorCard({ doctor }: { doctor: DoctorSummary }): ReactNode {
             <View className="shrink gap-0.5">
                 <DoctorName name={doctor.name} />
                 <AppText variant="footnote" color="labelSecondary" numberOfLines={1}>
-                    {joinDetails(specialties, practiceYears)}
+                    {summary}
                 </AppText>
             </View>
         </Touchable>

@@ -112,6 +112,7 @@ function FilterForm({ filters, onApply }: FilterFormProps): ReactNode {
                         name={name}
                         label={t(`filters.${name}`)}
                         prefix="¥"
+                        placeholder={t("filters.anyPrice")}
                         inputMode="decimal"
                         InputComponent={SheetTextInput}
                         className="flex-1"

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Chip } from "@/components/button/Chip";
 import { Touchable } from "@/components/button/Touchable";
+import { CategoryRow } from "@/components/cards/CategoryRow";
 import { Icon } from "@/components/icon/Icon";
 import { RemotePhoto } from "@/components/photo/RemotePhoto";
 import { AppText } from "@/components/text/AppText";
@@ -11,7 +12,7 @@ import { useCity } from "@/hooks/useCity";
 import { useConfirm } from "@/hooks/useConfirm";
 import { useClearSearchHistory, useSearchHistory } from "@/hooks/useSearch";
 import { useTreatments } from "@/hooks/useTreatments";
-import { CATEGORIES, type Category } from "@/types/category";
+import type { Category } from "@/types/category";
 import { ResultScrollView } from "./ResultScrollView";
 
 const POPULAR_TREATMENT_COUNT = 6;
@@ -75,21 +76,13 @@ function PopularSearches({ onSelectQuery }: QuerySelection): ReactNode {
 
 /** Shown while there is nothing to search for. */
 export function SearchSuggestions(props: QuerySelection & { onSelectCategory(category: Category): void }): ReactNode {
-    const { t } = useTranslation(["discovery", "common"]);
+    const { t } = useTranslation("discovery");
     return (
         <ResultScrollView>
             <RecentSearches onSelectQuery={props.onSelectQuery} />
-            <View className="gap-3 pt-2">
+            <View className="gap-2 pt-2">
                 <SectionHeader title={t("search.browse")} />
-                <View className="flex-row flex-wrap gap-x-2 gap-y-2.5">
-                    {CATEGORIES.map((category) => (
-                        <Chip
-                            key={category}
-                            label={t(`common:categories.${category}`)}
-                            onPress={() => props.onSelectCategory(category)}
-                        />
-                    ))}
-                </View>
+                <CategoryRow onSelect={props.onSelectCategory} />
             </View>
             <PopularSearches onSelectQuery={props.onSelectQuery} />
         </ResultScrollView>

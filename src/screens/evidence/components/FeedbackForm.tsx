@@ -64,7 +64,7 @@ function Question({ control, name, question, matchedLabel, differentLabel, follo
 }
 
 export function FeedbackForm({ order, onSaved }: { order: Order; onSaved(order: Order): void }): ReactNode {
-    const { t } = useTranslation("evidence");
+    const { t } = useTranslation(["evidence", "common"]);
     const isOnline = useIsOnline();
     const saveFeedback = useSaveFeedback(order.id);
     const { control, handleSubmit, setError, formState } = useForm({
@@ -79,8 +79,10 @@ export function FeedbackForm({ order, onSaved }: { order: Order; onSaved(order: 
         else toast.error(error.message);
     }
 
-    const submitAnswers = handleSubmit((values) =>
-        saveFeedback.mutate(toFeedbackInput(values, order), { onSuccess: onSaved, onError: showError }),
+    const submitAnswers = handleSubmit(
+        (values) => saveFeedback.mutate(toFeedbackInput(values, order), { onSuccess: onSaved, onError: showError }),
+        // The invalid field may be scrolled out of view.
+        () => toast.error(t("common:validation.checkFields")),
     );
 
     const footer = (

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Chip } from "@/components/button/Chip";
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { SkeletonBlock } from "@/components/feedback/Skeleton";
 import { HorizontalScroller } from "@/components/layout/HorizontalScroller";
 import { ListGroup } from "@/components/layout/ListGroup";
 import { PagedList } from "@/components/layout/PagedList";
@@ -10,9 +11,10 @@ import { AppText } from "@/components/text/AppText";
 import { useCity } from "@/hooks/useCity";
 import { useDayLabel } from "@/hooks/useDayLabel";
 import { useRecoveryEntries, useRecoverySummary } from "@/hooks/useEvidence";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { useTreatment } from "@/hooks/useTreatments";
 import { getSentenceGap } from "@/utils/text";
-import { RecoveryEntryCard } from "./RecoveryEntryCard";
+import { RecoveryEntryCard, RecoveryEntrySkeleton } from "./RecoveryEntryCard";
 import { TreatmentOption } from "./TreatmentOption";
 
 const MILESTONE_DAYS = [0, 1, 3, 7, 14, 30, 60, 90];
@@ -35,7 +37,7 @@ function DaySummary({ treatmentId, dayNumber }: { treatmentId: string; dayNumber
     const { diaryCount, isDiaryCountCapped, fromDayNumber, toDayNumber } = summary;
     const dayRange = t("recovery.dayRange", { from: fromDayNumber, to: toDayNumber });
     return (
-        <View className="gap-0.5 px-1 pb-3">
+        <View className="gap-0.5 pb-3">
             <AppText variant="headline" role="heading">
                 {isDiaryCountCapped
                     ? t("recovery.cappedDiaryCount", { diaryCount, dayNumber })
@@ -58,17 +60,19 @@ export function RecoveryEntries(props: RecoveryEntriesProps): ReactNode {
     const { treatmentId, initialDayNumber = DEFAULT_DAY_NUMBER, onChangeTreatment } = props;
     const { t } = useTranslation("evidence");
     const getDayLabel = useDayLabel();
+    const isNarrow = useIsNarrowScreen();
     const [dayNumber, setDayNumber] = useState(initialDayNumber);
-    const { data: treatment } = useTreatment(treatmentId, useCity().code);
+    const { data: treatment, isLoading } = useTreatment(treatmentId, useCity().code);
     const entriesQuery = useRecoveryEntries({ treatmentId, dayNumber });
     return (
         <>
             <View className="px-4">
+                {isLoading && <SkeletonBlock className="h-[60px] rounded-card" />}
                 {treatment && (
                     <ListGroup>
                         <TreatmentOption
                             treatment={treatment}
-                            value={t("recovery.change")}
+                            value={isNarrow ? undefined : t("recovery.change")}
                             onPress={onChangeTreatment}
                         />
                     </ListGroup>
@@ -87,7 +91,12 @@ export function RecoveryEntries(props: RecoveryEntriesProps): ReactNode {
             <PagedList
                 key={dayNumber}
                 query={entriesQuery}
-                header={<DaySummary treatmentId={treatmentId} dayNumber={dayNumber} />}
+                header={
+                    entriesQuery.data?.length ? (
+                        <DaySummary treatmentId={treatmentId} dayNumber={dayNumber} />
+                    ) : undefined
+                }
+                skeleton={<RecoveryEntrySkeleton />}
                 renderItem={(entry) => <RecoveryEntryCard entry={entry} />}
                 empty={<EmptyState title={t("recovery.emptyTitle")} text={t("recovery.emptyText")} />}
             />

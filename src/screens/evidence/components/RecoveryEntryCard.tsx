@@ -4,7 +4,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Touchable } from "@/components/button/Touchable";
 import { Badge } from "@/components/feedback/Badge";
+import { Skeleton, SkeletonBlock } from "@/components/feedback/Skeleton";
 import { Icon } from "@/components/icon/Icon";
+import { Card } from "@/components/layout/Card";
 import { Avatar } from "@/components/photo/Avatar";
 import { RemotePhoto } from "@/components/photo/RemotePhoto";
 import { AppText } from "@/components/text/AppText";
@@ -64,5 +66,23 @@ export function RecoveryEntryCard({ entry }: { entry: Schemas["RecoveryEntry"] }
                 </AppText>
             </View>
         </Touchable>
+    );
+}
+
+export function RecoveryEntrySkeleton(): ReactNode {
+    return (
+        <Skeleton className="gap-2.5">
+            {[0, 1].map((index) => (
+                <Card key={index} className="gap-2.5">
+                    <View className="flex-row items-center gap-2.5">
+                        <SkeletonBlock className="h-[34px] w-[34px] rounded-full" />
+                        <SkeletonBlock className="h-3.5 w-1/3 rounded-full" />
+                    </View>
+                    <SkeletonBlock className="aspect-[16/10] rounded-notice" />
+                    <SkeletonBlock className="h-3 rounded-full" />
+                    <SkeletonBlock className="h-3 w-2/3 rounded-full" />
+                </Card>
+            ))}
+        </Skeleton>
     );
 }

@@ -39,7 +39,7 @@ export function ResultActions({ analysis: { id, saved } }: { analysis: FaceAnaly
                     disabled={!isOnline}
                     isLoading={saveAnalysis.isPending}
                     onPress={() => saveAnalysis.mutate(id, { onSuccess: () => toast.success(t("result.savedToast")) })}
-                    className="w-[31%]"
+                    className="min-w-[31%]"
                 />
             )}
             <Button label={t("actions.consult")} disabled={!isOnline} onPress={consultDoctor} className="flex-1" />

@@ -6,11 +6,13 @@ import { Touchable } from "@/components/button/Touchable";
 import { RiskBanner } from "@/components/feedback/RiskBanner";
 import { Icon } from "@/components/icon/Icon";
 import { AppText } from "@/components/text/AppText";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 
 /** Pinned above the scrolling content, so the risk banner is always visible. */
 export function HomeHeader({ cityName }: { cityName: string }): ReactNode {
-    const { t } = useTranslation("catalog");
+    const { t } = useTranslation(["catalog", "discovery"]);
     const navigation = useNavigation();
+    const isNarrow = useIsNarrowScreen();
     return (
         <View className="gap-1.5 px-4 pb-2.5 pt-1">
             <View className="flex-row items-center gap-3">
@@ -39,7 +41,7 @@ export function HomeHeader({ cityName }: { cityName: string }): ReactNode {
                             maxFontSizeMultiplier={1.3}
                             className="flex-1"
                         >
-                            {t("home.search")}
+                            {t(isNarrow ? "discovery:search.shortPlaceholder" : "discovery:search.placeholder")}
                         </AppText>
                     </View>
                 </Touchable>

@@ -1,25 +1,20 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Touchable } from "@/components/button/Touchable";
 import { DecorativeImage } from "@/components/icon/DecorativeImage";
 import { AppText } from "@/components/text/AppText";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { categoryArtwork } from "@/theme/homeArtwork";
-import { CATEGORIES } from "@/types/category";
+import { CATEGORIES, type Category } from "@/types/category";
 
-export function CategoryLinks(): ReactNode {
+export function CategoryRow({ onSelect }: { onSelect(category: Category): void }): ReactNode {
     const { t } = useTranslation();
-    const navigation = useNavigation();
-    const size = useWindowDimensions().width < 360 ? 44 : 50;
+    const size = useIsNarrowScreen() ? 40 : 50;
     return (
         <View className="mt-1 flex-row justify-between">
             {CATEGORIES.map((category) => (
-                <Touchable
-                    key={category}
-                    onPress={() => navigation.navigate("TreatmentList", { category })}
-                    className="items-center gap-1"
-                >
+                <Touchable key={category} onPress={() => onSelect(category)} className="min-w-11 items-center gap-1">
                     <DecorativeImage
                         source={categoryArtwork[category]}
                         style={{ width: size, height: size, borderRadius: size / 2 }}
