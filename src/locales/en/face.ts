@@ -79,6 +79,8 @@ export const face = {
         start: "Analyse a photo",
         emptyTitle: "No saved analyses",
         emptyText: "Results that you save appear here, and you can read them offline.",
+        offlineTitle: "None on this phone",
+        offlineText: "Analyses saved in your account appear once you’re back online.",
         privacy: "Private to you and any doctor you send one to. Signing out removes them from this phone.",
     },
     types: {

@@ -65,6 +65,8 @@ export const face: typeof english = {
         start: "开始分析",
         emptyTitle: "还没有保存的分析",
         emptyText: "保存的结果会显示在这里，离线也能查看。",
+        offlineTitle: "本机暂无分析记录",
+        offlineText: "恢复网络后会同步账号中的记录。",
         privacy: "仅你本人和获你分享的医生可见。退出登录后会从本机移除。",
     },
     types: {

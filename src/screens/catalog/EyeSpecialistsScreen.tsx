@@ -6,6 +6,7 @@ import { Button } from "@/components/button/Button";
 import { IconButton } from "@/components/button/IconButton";
 import { DoctorRow } from "@/components/cards/DoctorRow";
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { ListRowsSkeleton } from "@/components/feedback/ListRowsSkeleton";
 import { DecorativeImage } from "@/components/icon/DecorativeImage";
 import { Card } from "@/components/layout/Card";
 import { PagedList } from "@/components/layout/PagedList";
@@ -65,6 +66,7 @@ export function EyeSpecialistsScreen({ navigation }: ScreenProps<"EyeSpecialists
             <PagedList
                 query={doctorsQuery}
                 layout="grouped"
+                skeleton={<ListRowsSkeleton leading="largeAvatar" />}
                 header={<ChannelIntroduction />}
                 renderItem={(doctor) => (
                     <View className="px-3.5">

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { InsuredBadge } from "@/components/cards/InsuredBadge";
+import { ListRowsSkeleton } from "@/components/feedback/ListRowsSkeleton";
 import { Notice } from "@/components/feedback/Notice";
 import { ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
@@ -82,7 +83,7 @@ export function TreatmentDetailScreen({ route, navigation }: ScreenProps<"Treatm
                     <Notice tone="warning" lead={t("treatment.risks")} text={treatment.risks} />
 
                     <SectionHeader title={t("offers.title")} action={offers.length > 0 ? seeAllOffers : undefined} />
-                    <SectionBoundary query={offersQuery}>
+                    <SectionBoundary query={offersQuery} skeleton={<ListRowsSkeleton leading="thumbnail" />}>
                         {() =>
                             offers.length === 0 ? (
                                 <NoOffersState />

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { ListRowsSkeleton } from "@/components/feedback/ListRowsSkeleton";
 import { PagedList } from "@/components/layout/PagedList";
 import { Screen } from "@/components/layout/Screen";
 import { useCity } from "@/hooks/useCity";
@@ -16,6 +17,7 @@ function TreatmentChooser({ onSelect }: { onSelect(treatmentId: string): void })
         <PagedList
             query={treatmentsQuery}
             layout="grouped"
+            skeleton={<ListRowsSkeleton leading="thumbnail" rowCount={8} />}
             renderItem={(treatment) => <TreatmentOption treatment={treatment} onPress={() => onSelect(treatment.id)} />}
             empty={<EmptyState title={t("recovery.emptyTitle")} text={t("recovery.emptyText")} />}
         />

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/button/IconButton";
 import { Notice } from "@/components/feedback/Notice";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
-import { Skeleton, SkeletonBlock } from "@/components/feedback/Skeleton";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { useUser } from "@/hooks/useAccount";
@@ -18,17 +17,8 @@ import { BeautyTypeCard } from "./components/BeautyTypeCard";
 import { ProportionsCard } from "./components/ProportionsCard";
 import { ReferenceNotice } from "./components/ReferenceNotice";
 import { ResultActions } from "./components/ResultActions";
+import { ResultSkeleton } from "./components/ResultSkeleton";
 import { SuggestedTreatments } from "./components/SuggestedTreatments";
-
-function ResultSkeleton(): ReactNode {
-    return (
-        <Skeleton className="gap-2.5 px-4">
-            <SkeletonBlock className="h-[210px] rounded-card" />
-            <SkeletonBlock className="h-14 rounded-notice" />
-            <SkeletonBlock className="h-80 rounded-card" />
-        </Skeleton>
-    );
-}
 
 /** The owner can save and delete the result. A doctor with whom it is shared can only read it. */
 export function FaceAnalysisResultScreen({ navigation, route }: ScreenProps<"FaceAnalysisResult">): ReactNode {

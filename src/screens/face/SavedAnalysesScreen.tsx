@@ -12,6 +12,7 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { AppText } from "@/components/text/AppText";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useSavedAnalyses } from "@/hooks/useFaceAnalyses";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import type { ScreenProps } from "@/navigation/types";
 import type { FaceAnalysis } from "@/types/face";
 import { LandmarkPhoto } from "./components/LandmarkPhoto";
@@ -38,9 +39,20 @@ function AnalysisRow({ analysis, onPress }: { analysis: FaceAnalysis; onPress():
 export function SavedAnalysesScreen({ navigation }: ScreenProps<"SavedAnalyses">): ReactNode {
     const { t } = useTranslation("face");
     const query = useSavedAnalyses();
+    const isOnline = useIsOnline();
     const startAnalysis = (): void => navigation.navigate("FaceAnalysis", undefined, { pop: true });
 
     function renderAnalyses(analyses: FaceAnalysis[]): ReactNode {
+        // The account may have analyses that this phone has not copied yet.
+        if (analyses.length === 0 && !isOnline) {
+            return (
+                <EmptyState
+                    icon="cloud-offline-outline"
+                    title={t("saved.offlineTitle")}
+                    text={t("saved.offlineText")}
+                />
+            );
+        }
         if (analyses.length === 0) {
             return (
                 <EmptyState

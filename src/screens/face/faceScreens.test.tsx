@@ -204,7 +204,7 @@ describe("SavedAnalysesScreen", () => {
 
         await renderApp({ path: "face-analyses", user: buildUser({ id: "user-2" }), isOnline: false, adapters });
 
-        expect(await screen.findByText("No saved analyses")).toBeOnTheScreen();
+        expect(await screen.findByText("None on this phone")).toBeOnTheScreen();
     });
 
     it("removes a deleted analysis and the phone's copy of its photo", async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Touchable } from "@/components/button/Touchable";
 import { InsuredBadge } from "@/components/cards/InsuredBadge";
+import { ListRowsSkeleton } from "@/components/feedback/ListRowsSkeleton";
 import { ListGroup } from "@/components/layout/ListGroup";
 import { RemotePhoto } from "@/components/photo/RemotePhoto";
 import { AppText } from "@/components/text/AppText";
@@ -68,7 +69,7 @@ export function ListingPreview({
                 title={t("clinic.treatments")}
                 action={{ label, onPress: () => navigation.navigate("OfferList", filter) }}
             />
-            <SectionBoundary query={listingsQuery}>
+            <SectionBoundary query={listingsQuery} skeleton={<ListRowsSkeleton leading="thumbnail" />}>
                 {(listings) => (
                     <ListGroup separatorInset={SEPARATOR_INSET}>
                         {listings.map((listing) => (

@@ -2,7 +2,6 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button/Button";
-import { RowsSkeleton } from "@/components/feedback/Skeleton";
 import { Icon } from "@/components/icon/Icon";
 import { ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
@@ -10,16 +9,12 @@ import { getAvailableData } from "@/utils/apiError";
 
 interface SectionBoundaryProps<Data> {
     query: Pick<UseQueryResult<Data>, "error" | "fetchStatus"> & { data: Data | undefined; refetch(): unknown };
-    skeleton?: ReactNode;
+    skeleton: ReactNode;
     children(data: Data): ReactNode;
 }
 
 /** A QueryBoundary for one section of a screen. Its offline and error states take a single row. */
-export function SectionBoundary<Data>({
-    query,
-    skeleton = <RowsSkeleton />,
-    children,
-}: SectionBoundaryProps<Data>): ReactNode {
+export function SectionBoundary<Data>({ query, skeleton, children }: SectionBoundaryProps<Data>): ReactNode {
     const { t } = useTranslation();
     const data = getAvailableData(query);
     if (data !== undefined) return children(data);

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CaseCard } from "@/components/cards/CaseCard";
 import { DiaryCard } from "@/components/cards/DiaryCard";
+import { DiaryMasonrySkeleton } from "@/components/cards/DiaryMasonrySkeleton";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { Skeleton, SkeletonBlock } from "@/components/feedback/Skeleton";
 import { PagedList } from "@/components/layout/PagedList";
@@ -17,21 +18,6 @@ interface DiaryCollectionProps {
     header?: ReactElement;
     /** Given while the user has narrowed the list. The empty state then offers it. */
     onClearFilter?: () => void;
-}
-
-function MasonrySkeleton(): ReactNode {
-    return (
-        <Skeleton className="flex-row gap-2.5 px-[5px]">
-            <View className="flex-1 gap-2.5">
-                <SkeletonBlock className="h-[310px] rounded-card" />
-                <SkeletonBlock className="h-[236px] rounded-card" />
-            </View>
-            <View className="flex-1 gap-2.5">
-                <SkeletonBlock className="h-[236px] rounded-card" />
-                <SkeletonBlock className="h-[310px] rounded-card" />
-            </View>
-        </Skeleton>
-    );
 }
 
 function CasesSkeleton(): ReactNode {
@@ -92,7 +78,7 @@ export function DiaryCollection({ filter, header, onClearFilter }: DiaryCollecti
             query={query}
             header={header}
             empty={empty}
-            skeleton={<MasonrySkeleton />}
+            skeleton={<DiaryMasonrySkeleton />}
             paddingHorizontal={GUTTER - HALF_COLUMN_GAP}
             renderItem={renderDiary}
         />

@@ -1,5 +1,6 @@
 import { useCallback, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
+import { DiaryMasonrySkeleton } from "@/components/cards/DiaryMasonrySkeleton";
 import { PagedList } from "@/components/layout/PagedList";
 import { useCompareBarInset } from "@/hooks/useCompare";
 import { useSearchResults, type SearchRequest } from "@/hooks/useSearch";
@@ -33,6 +34,7 @@ export function TypedResults({ request, empty }: { request: SearchRequest; empty
             masonry
             numColumns={2}
             paddingHorizontal={GUTTER - COLUMN_PADDING}
+            skeleton={<DiaryMasonrySkeleton />}
             renderItem={renderCard}
         />
     );
