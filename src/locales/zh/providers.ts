@@ -8,8 +8,8 @@ export const providers: typeof english = {
         stepsTitle: "入驻流程",
         steps: {
             apply: { title: "提交资质", text: "证号和清晰的证件照片" },
-            review: { title: "平台审核", text: "审核结果将在通知中送达" },
-            start: { title: "开通工作台", text: "使用本账号，在本 App 内操作" },
+            review: { title: "平台审核", text: "结果将通过站内通知告知" },
+            start: { title: "开通工作台", text: "沿用当前账号，无需另行注册" },
         },
     },
     kinds: {
@@ -22,7 +22,7 @@ export const providers: typeof english = {
         },
     },
     status: {
-        pending: { title: "审核中", text: "审核员正在核验你的资料，有结果后会通知你。" },
+        pending: { title: "审核中", text: "资料正在核验，结果会及时通知你。" },
         verified: { badge: "已认证", title: "认证已通过", text: "你的主页已公开，工作台已开通。" },
         rejected: { title: "暂未通过", text: "请根据审核意见修改后重新提交。" },
         revoked: { title: "认证已撤销", text: "你的主页已隐藏，可凭有效证件重新申请。" },
@@ -47,9 +47,9 @@ export const providers: typeof english = {
         },
         nameEnPlaceholder: "在英文界面中显示",
         nameEn: "英文名（选填）",
-        licenceNo: "证号",
+        licenceNo: "执业证号",
         documents: "证件照片",
-        privacy: "证件照片仅明颜审核员可见。名称和证号在认证后公开。",
+        privacy: "照片仅审核员可见，名称和证号认证后公开。",
         locked: "此前已认证，无法在此修改。",
     },
     form: {
@@ -114,7 +114,7 @@ export const providers: typeof english = {
     change: {
         action: "变更姓名或证号",
         title: "姓名与证号",
-        explanation: "每次变更都需审核。通过前，顾客看到的仍是已认证的信息。",
+        explanation: "变更需经审核，通过前仍展示原认证信息。",
         pendingLead: "变更审核中。",
         pendingText: "申请变更为：{{name}}，{{licenceNo}}。通过前仍展示以上信息。",
         rejectedLead: "变更未通过：",

@@ -21,6 +21,7 @@ export function ClaimOrderEvidence({ claim }: { claim: Schemas["ClaimEvidence"] 
             )}
             <FactTable
                 facts={[
+                    [t("provider.types.clinic"), order.clinicName],
                     [t("claim.listedPrice"), formatYuan(order.amount)],
                     [
                         t("claim.reportedFinalPrice"),

@@ -9,7 +9,7 @@ export function useClaimSummary(): (claim: Schemas["ClaimDetail"]) => CaseSummar
     const { t } = useTranslation("claims");
     return ({ type, requestedAmount, order, createdAt }) => ({
         title: joinDetails(t(`types.${type}`), formatYuan(requestedAmount)),
-        detail: joinDetails(order.title, order.clinicName),
+        detail: order.title,
         waitingSince: createdAt,
         renderPicture: (size) => (
             <RemotePhoto
