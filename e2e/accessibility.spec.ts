@@ -5,8 +5,8 @@ import { resolveScreenCase, waitUntilSettled } from "./support/screens";
 
 for (const screenCase of screenCases.filter(({ isMain }) => isMain)) {
     test(`${screenCase.name} has no accessibility violation`, async ({ api, openApp }) => {
-        const { account, path } = await resolveScreenCase(screenCase, api);
-        const page = await openApp(path, { account });
+        const { path, ...options } = await resolveScreenCase(screenCase, api);
+        const page = await openApp(path, options);
         await waitUntilSettled(page);
 
         const { violations } = await new AxeBuilder({ page })

@@ -31,9 +31,9 @@ for (const screenCase of screenCases.filter(
 )) {
     for (const [state, handleRoute] of Object.entries(API_BEHAVIOURS)) {
         test(`${screenCase.name} ${state}`, async ({ api, openApp }) => {
-            const { account, path } = await resolveScreenCase(screenCase, api);
+            const { path, ...options } = await resolveScreenCase(screenCase, api);
             const page = await openApp(path, {
-                account,
+                ...options,
                 beforeLoad: (page) => page.route(`${api.url}/**`, handleRoute),
             });
             await (state === "loading" ? waitForSkeleton(page) : waitUntilSettled(page));

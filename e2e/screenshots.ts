@@ -5,8 +5,8 @@ import { resolveScreenCase, waitUntilSettled } from "./support/screens";
 for (const screenCase of screenCases) {
     test(screenCase.name, async ({ api, openApp, locale }) => {
         const isChinese = locale === "zh-CN";
-        const { account, path } = await resolveScreenCase(screenCase, api);
-        const page = await openApp(path, { account });
+        const { path, ...options } = await resolveScreenCase(screenCase, api);
+        const page = await openApp(path, options);
         await waitUntilSettled(page);
         await screenCase.prepare?.(page, (english, chinese) => (isChinese ? chinese : english));
 

@@ -1,4 +1,3 @@
-import type { Page } from "@playwright/test";
 import type { Api } from "../support/api";
 import type { ScreenCase } from "../support/screens";
 
@@ -12,15 +11,12 @@ function createPathResolver(resource: string, name: string): ScreenCase["path"] 
     return async ({ api }) => `/${resource}/${await findRecordId(api, resource, name)}`;
 }
 
-/** Stores a city without clinics as the phone's choice. */
-async function selectCityWithoutClinics(page: Page) {
-    const city = { code: "540100", nameZh: "拉萨", nameEn: "Lhasa" };
-    await page.evaluate(
-        (value) => localStorage.setItem("city", value),
-        JSON.stringify({ state: { city }, version: 0 }),
-    );
-    await page.reload();
-}
+const IN_CITY_WITHOUT_CLINICS: Partial<ScreenCase> = {
+    skipsStates: true,
+    getStoredItems: async () => ({
+        city: { state: { city: { code: "540100", nameZh: "拉萨", nameEn: "Lhasa" } }, version: 0 },
+    }),
+};
 
 const getTreatmentPath = createPathResolver("treatments", "Double eyelid");
 const getClinicPath = createPathResolver("clinics", "Lanting");
@@ -29,7 +25,7 @@ const getOfferListPath: ScreenCase["path"] = async ({ api }) =>
 
 export const catalogScreens: ScreenCase[] = [
     { name: "home", isMain: true, path: "/home" },
-    { name: "home-empty-city", path: "/home", prepare: selectCityWithoutClinics },
+    { name: "home-empty-city", path: "/home", ...IN_CITY_WITHOUT_CLINICS },
     { name: "treatment-list", path: "/treatments" },
     { name: "treatment-detail", isMain: true, path: getTreatmentPath },
     {
@@ -44,9 +40,9 @@ export const catalogScreens: ScreenCase[] = [
         },
     },
     { name: "treatment-not-found", skipsStates: true, path: `/treatments/${crypto.randomUUID()}` },
-    { name: "treatment-detail-empty-city", path: getTreatmentPath, prepare: selectCityWithoutClinics },
+    { name: "treatment-detail-empty-city", path: getTreatmentPath, ...IN_CITY_WITHOUT_CLINICS },
     { name: "offer-list", path: getOfferListPath },
-    { name: "offer-list-empty-city", path: getOfferListPath, prepare: selectCityWithoutClinics },
+    { name: "offer-list-empty-city", path: getOfferListPath, ...IN_CITY_WITHOUT_CLINICS },
     {
         name: "offer-list-clinic",
         skipsStates: true,
@@ -61,7 +57,7 @@ export const catalogScreens: ScreenCase[] = [
         },
     },
     { name: "clinic-list", path: "/clinics" },
-    { name: "clinic-list-empty-city", path: "/clinics", prepare: selectCityWithoutClinics },
+    { name: "clinic-list-empty-city", path: "/clinics", ...IN_CITY_WITHOUT_CLINICS },
     { name: "clinic-detail", isMain: true, path: getClinicPath },
     { name: "clinic-detail-low-match-rates", skipsStates: true, path: createPathResolver("clinics", "Xinglan") },
     {
@@ -76,5 +72,5 @@ export const catalogScreens: ScreenCase[] = [
     },
     { name: "doctor-detail", isMain: true, path: createPathResolver("doctors", "Shen") },
     { name: "eye-specialists", path: "/eye-specialists" },
-    { name: "eye-specialists-empty-city", path: "/eye-specialists", prepare: selectCityWithoutClinics },
+    { name: "eye-specialists-empty-city", path: "/eye-specialists", ...IN_CITY_WITHOUT_CLINICS },
 ];

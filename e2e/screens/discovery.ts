@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import type { Api } from "../support/api";
 import type { ScreenCase } from "../support/screens";
 
 const EYELID_SEARCH_PATH = "/search?query=double%20eyelid";
@@ -19,6 +20,16 @@ async function openCompare(page: Page, tabName: string, indexes: number[]) {
     await selectForCompare(page, tabName, indexes);
     await page.goto("/compare");
     await page.getByText(/ km$/).first().waitFor();
+}
+
+async function getCheapestListingId(api: Api): Promise<string> {
+    return (await api.get("/listings?cityCode=310000&limit=1")).items[0].id;
+}
+
+/** The stored name is shown only for a listing that the server no longer returns. */
+function buildStoredComparison(listingIds: string[]) {
+    const items = listingIds.map((id) => ({ kind: "listing", id, name: "Qinghe Clinic", photoKey: null }));
+    return { compare: { state: { items }, version: 0 } };
 }
 
 export const discoveryScreens: ScreenCase[] = [
@@ -79,12 +90,15 @@ export const discoveryScreens: ScreenCase[] = [
         prepare: (page, text) => openCompare(page, text("Offers", "服务"), [0, 1, 2]),
     },
     {
+        name: "compare-withdrawn",
+        path: "/compare",
+        getStoredItems: async (api) => buildStoredComparison([await getCheapestListingId(api), crypto.randomUUID()]),
+    },
+    {
         name: "compare-one-item",
-        path: EYELID_SEARCH_PATH,
-        async prepare(page, text) {
-            await selectForCompare(page, text("Offers", "服务"), [0]);
-            await page.goto("/compare");
-        },
+        skipsStates: true,
+        path: "/compare",
+        getStoredItems: async (api) => buildStoredComparison([await getCheapestListingId(api)]),
     },
     { name: "compare-empty", skipsStates: true, path: "/compare" },
     {

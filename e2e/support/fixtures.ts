@@ -7,6 +7,8 @@ export { expect };
 
 interface OpenOptions {
     account?: Account;
+    /** Written to the phone's storage, as JSON by key, before the app loads. */
+    storedItems?: Record<string, unknown>;
     /** Runs before the app loads. */
     beforeLoad?: (page: Page) => Promise<unknown>;
 }
@@ -49,9 +51,12 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         const contexts: BrowserContext[] = [];
         const consoleProblems: string[] = [];
 
-        await use(async (path, { account, beforeLoad } = {}) => {
+        await use(async (path, { account, storedItems = {}, beforeLoad } = {}) => {
             const localStorage = [{ name: "apiUrl", value: api.url }];
             if (account) localStorage.push({ name: "session", value: JSON.stringify(account.session) });
+            for (const [name, item] of Object.entries(storedItems)) {
+                localStorage.push({ name, value: JSON.stringify(item) });
+            }
             const context = await browser.newContext({
                 baseURL: previewUrl,
                 storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },

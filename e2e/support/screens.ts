@@ -16,6 +16,8 @@ export interface ScreenCase {
     /** A test login, "new" for a consumer without data, or "withoutBirthDate" for one who only signed in. Omit for a guest. */
     login?: TestLogin | "new" | "withoutBirthDate";
     path: string | ((context: { api: Api; account: Account }) => Promise<string>);
+    /** Returns the contents of the phone's storage, by key. */
+    getStoredItems?: (api: Api) => Promise<Record<string, unknown>>;
     /** Reaches the state through the UI. */
     prepare?: (page: Page, text: SelectText) => Promise<void>;
 }
@@ -26,9 +28,13 @@ function signInAs(login: NonNullable<ScreenCase["login"]>, api: Api) {
     return api.signIn(login);
 }
 
-export async function resolveScreenCase({ login, path }: ScreenCase, api: Api) {
+export async function resolveScreenCase({ login, path, getStoredItems }: ScreenCase, api: Api) {
     const account = login && (await signInAs(login, api));
-    return { account, path: typeof path === "string" ? path : await path({ api, account: account as Account }) };
+    return {
+        account,
+        storedItems: await getStoredItems?.(api),
+        path: typeof path === "string" ? path : await path({ api, account: account as Account }),
+    };
 }
 
 /** Waits until the app has rendered, no skeleton or spinner remains, images have loaded and nothing moves. */
