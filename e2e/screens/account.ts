@@ -43,7 +43,7 @@ export const accountScreens: ScreenCase[] = [
             return "/blocked-users";
         },
     },
-    { name: "blocked-users-empty", login: "new", path: "/blocked-users" },
+    { name: "blocked-users-empty", login: "consumer", path: "/blocked-users" },
     { name: "language", skipsStates: true, path: "/language" },
     { name: "privacy", skipsStates: true, login: "consumer", path: "/privacy" },
     { name: "about", skipsStates: true, path: "/about" },

@@ -10,6 +10,7 @@ import { useClaims } from "@/hooks/useClaims";
 import type { ScreenProps } from "@/navigation/types";
 import type { Schemas } from "@/types/api";
 import { ClaimCard } from "./components/ClaimCard";
+import { ClaimListSkeleton } from "./components/ClaimSkeletons";
 
 function renderClaim(claim: Schemas["ClaimDetail"]): ReactElement {
     return <ClaimCard claim={claim} />;
@@ -39,6 +40,7 @@ export function ClaimListScreen({ navigation }: ScreenProps<"ClaimList">): React
             <PagedList
                 query={query}
                 header={query.data?.length ? instantRefundsLink : undefined}
+                skeleton={<ClaimListSkeleton />}
                 renderItem={renderClaim}
                 empty={
                     <EmptyState

@@ -11,6 +11,7 @@ import { useDrafts } from "@/hooks/useDiaryDrafts";
 import type { ScreenProps } from "@/navigation/types";
 import type { Diary } from "@/types/diary";
 import { DraftCard } from "./components/DraftCard";
+import { OwnDiariesSkeleton } from "./components/OwnDiariesSkeleton";
 import { OwnDiaryCard } from "./components/OwnDiaryCard";
 import { useCanWriteDiary } from "./useCanWriteDiary";
 
@@ -45,6 +46,7 @@ export function MyDiariesScreen({ navigation }: ScreenProps<"MyDiaries">): React
             <PagedList
                 query={query}
                 header={drafts.length > 0 ? draftSection : undefined}
+                skeleton={<OwnDiariesSkeleton />}
                 renderItem={renderDiary}
                 empty={
                     drafts.length > 0 ? (

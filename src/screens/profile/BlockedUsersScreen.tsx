@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button/Button";
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { ListRowsSkeleton } from "@/components/feedback/ListRowsSkeleton";
 import { ListRow } from "@/components/layout/ListRow";
 import { PagedList } from "@/components/layout/PagedList";
 import { Screen } from "@/components/layout/Screen";
@@ -17,6 +18,7 @@ export function BlockedUsersScreen(): ReactNode {
             <PagedList
                 query={blockedUsers}
                 layout="grouped"
+                skeleton={<ListRowsSkeleton leading="avatar" rowCount={3} />}
                 empty={
                     <EmptyState artworkName="skincare" title={t("blocked.emptyTitle")} text={t("blocked.emptyText")} />
                 }

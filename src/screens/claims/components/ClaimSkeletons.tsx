@@ -44,3 +44,25 @@ export function ClaimDetailSkeleton(): ReactNode {
         </Skeleton>
     );
 }
+
+export function ClaimListSkeleton(): ReactNode {
+    return (
+        <Skeleton className="gap-2.5">
+            {Array.from({ length: 3 }, (_, index) => (
+                <Card key={index} className="gap-2.5">
+                    <View className="flex-row items-center justify-between">
+                        <SkeletonBlock className="h-3 w-1/3 rounded-full" />
+                        <SkeletonBlock className="h-5 w-20 rounded-full" />
+                    </View>
+                    <View className="flex-row items-center gap-3">
+                        <SkeletonBlock className="h-14 w-14 rounded-notice" />
+                        <View className="flex-1 gap-2.5">
+                            <SkeletonBlock className="h-3.5 w-3/4 rounded-full" />
+                            <SkeletonBlock className="h-2.5 w-1/2 rounded-full" />
+                        </View>
+                    </View>
+                </Card>
+            ))}
+        </Skeleton>
+    );
+}
