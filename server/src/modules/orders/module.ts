@@ -4,12 +4,11 @@ import { sendBookingReminders } from "./bookings/reminders";
 import { bookingRoutes } from "./bookings/routes";
 import { cancelExpiredOrders } from "./cancellation";
 import { enqueuePendingPayments, reconcilePaymentJob } from "./payments/reconciliation";
-import { paymentRoutes } from "./payments/routes";
 import { orderRoutes } from "./routes";
 import { enqueuePendingTransfers, sendTransferJob } from "./transfers/transfers";
 
 export const ordersModule: ServerModule = {
-    routers: [orderRoutes, paymentRoutes, bookingRoutes],
+    routers: [orderRoutes, bookingRoutes],
     jobs: [
         reconcilePaymentJob,
         sendTransferJob,

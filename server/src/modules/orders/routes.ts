@@ -7,8 +7,28 @@ import { cancelOwnOrder } from "./cancellation";
 import { placeOrder } from "./checkout";
 import { getOrder, listOrders } from "./order-queries";
 import { getOwnOrder } from "./own-order";
+import { payOrder } from "./payments/pay-order";
+import { reconcileOwnOrder } from "./payments/reconciliation";
 import { requestRefund } from "./refunds/refunds";
 import { orderInputSchema, orderListQuerySchema, orderSchema, orderSummarySchema, refundInputSchema } from "./schemas";
+
+/** The commands that take no body and answer with the updated order. */
+const COMMAND_ROUTES = [
+    { path: "/orders/{id}/cancellation", summary: "Cancel an unpaid order", runCommand: cancelOwnOrder },
+    {
+        path: "/orders/{id}/payments",
+        summary: "Pay for an order",
+        description:
+            "Answers 402 when the charge is declined. An order that is still `pending_payment` in a 200 response " +
+            "has a pending `payment`. Repeating the request charges at most once.",
+        runCommand: payOrder,
+    },
+    {
+        path: "/orders/{id}/reconciliation",
+        summary: "Ask the gateway for the result of a pending payment",
+        runCommand: reconcileOwnOrder,
+    },
+];
 
 export const orderRoutes = createRouter();
 
@@ -64,22 +84,23 @@ orderRoutes.openapi(
     },
 );
 
-orderRoutes.openapi(
-    createRoute({
-        method: "post",
-        path: "/orders/{id}/cancellation",
-        summary: "Cancel an unpaid order",
-        ...declareAccess("user"),
-        request: { params: idParameters },
-        responses: describeJsonResponse(orderSchema),
-    }),
-    async (context) => {
-        const { dependencies, locale } = context.var;
-        const ownOrder = getOwnOrder(context);
-        await cancelOwnOrder(dependencies, ownOrder);
-        return context.json(await getOrder(dependencies, ownOrder, locale), 200);
-    },
-);
+for (const { runCommand, ...route } of COMMAND_ROUTES) {
+    orderRoutes.openapi(
+        createRoute({
+            method: "post",
+            ...route,
+            ...declareAccess("user"),
+            request: { params: idParameters },
+            responses: describeJsonResponse(orderSchema),
+        }),
+        async (context) => {
+            const { dependencies, locale } = context.var;
+            const ownOrder = getOwnOrder(context);
+            await runCommand(dependencies, ownOrder);
+            return context.json(await getOrder(dependencies, ownOrder, locale), 200);
+        },
+    );
+}
 
 orderRoutes.openapi(
     createRoute({
