@@ -1,13 +1,8 @@
-import type { Database } from "@/database/client";
+import type { Transaction } from "@/database/client";
 import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import type { NotificationKind } from "@/locales";
-import {
-    approveIdentityChange,
-    findIdentityChange,
-    rejectIdentityChange,
-} from "@/modules/catalog/management/identity-changes";
 import {
     approveClinic,
     approveDoctor,
@@ -15,23 +10,53 @@ import {
     lockDoctor,
     rejectClinic,
     rejectDoctor,
-    setClinicCurated,
 } from "@/modules/catalog/management/verification";
 import { listOperatorUserIds } from "@/modules/catalog/staff";
+import type { ClinicRow, DoctorRow } from "@/modules/catalog/tables";
 import { restoreDoctorConversationAccess } from "@/modules/consultations/doctor-access";
-import { enqueueDiaryIndexing } from "@/modules/diaries/search-index";
-import { createNotification } from "@/modules/notifications/create-notification";
 import { revokeClinic, revokeDoctor } from "@/use-cases/withdraw-provider";
-import { assertNotOwnCase } from "../conflict-of-interest";
 import { recordDecision } from "../decisions";
-import type { ProviderDecision } from "./schemas";
-import { assertSubmissionUnchanged, resolveVerificationAction, type VerificationAction } from "./verification-rules";
+import { notifyApplicants } from "./notify-applicants";
+import type { ProviderDecision, ProviderType } from "./schemas";
+import { resolveVerificationAction, type VerificationAction } from "./verification-rules";
 
 export interface ProviderDecisionRequest {
     reviewerId: string;
     providerId: string;
     input: ProviderDecision;
 }
+
+/** The steps of a decision that differ between a clinic and a doctor. */
+interface ProviderOperations<Row> {
+    subjectType: ProviderType;
+    lock(transaction: Transaction, providerId: string): Promise<Row>;
+    listUserIds(transaction: Transaction, provider: Row): Promise<string[]>;
+    approve(transaction: Transaction, provider: Row, now: Date): Promise<unknown>;
+    reject(transaction: Transaction, provider: Row, reason: string | null): Promise<unknown>;
+    /** Returns the sum refunded. */
+    revoke(transaction: Transaction, provider: Row, reason: string | null, now: Date): Promise<number>;
+}
+
+const CLINIC_OPERATIONS: ProviderOperations<ClinicRow> = {
+    subjectType: "clinic",
+    lock: lockClinic,
+    listUserIds: (transaction, clinic) => listOperatorUserIds(transaction, clinic.id),
+    approve: approveClinic,
+    reject: rejectClinic,
+    revoke: revokeClinic,
+};
+
+const DOCTOR_OPERATIONS: ProviderOperations<DoctorRow> = {
+    subjectType: "doctor",
+    lock: lockDoctor,
+    listUserIds: async (_transaction, doctor) => (doctor.userId ? [doctor.userId] : []),
+    async approve(transaction, doctor, now) {
+        await approveDoctor(transaction, doctor, now);
+        await restoreDoctorConversationAccess(transaction, doctor.id);
+    },
+    reject: rejectDoctor,
+    revoke: revokeDoctor,
+};
 
 const NOTIFICATION_KINDS: Record<VerificationAction, NotificationKind> = {
     approve: "verification_approved",
@@ -40,109 +65,34 @@ const NOTIFICATION_KINDS: Record<VerificationAction, NotificationKind> = {
     reinstate: "verification_reinstated",
 };
 
-async function notifyApplicants(
-    transaction: Database,
-    userIds: (string | null)[],
-    kind: NotificationKind,
-    now: Date,
-): Promise<void> {
-    for (const userId of userIds) {
-        if (userId) await createNotification(transaction, { userId, kind, link: { type: "application" } }, now);
-    }
-}
-
-export function decideClinic(
+function decideProvider<Row extends ClinicRow | DoctorRow>(
     { database, clock }: Dependencies,
+    operations: ProviderOperations<Row>,
     { reviewerId, providerId, input }: ProviderDecisionRequest,
 ): Promise<void> {
     return runTransaction(database, async (transaction) => {
-        const clinic = await lockClinic(transaction, providerId);
-        await assertNotOwnCase(transaction, reviewerId, { clinicId: clinic.id });
-        const action = resolveVerificationAction(clinic, input);
+        const provider = await operations.lock(transaction, providerId);
+        const userIds = await operations.listUserIds(transaction, provider);
+        if (userIds.includes(reviewerId)) throw new ApiError("own_case");
+        const action = resolveVerificationAction(provider, input);
         const reason = input.reason ?? null;
         const now = clock.now();
 
         let amount: number | undefined;
-        if (action === "revoke") amount = await revokeClinic(transaction, clinic, reason, now);
-        else if (action === "reject") await rejectClinic(transaction, clinic, reason);
-        else await approveClinic(transaction, clinic, now);
+        if (action === "revoke") amount = await operations.revoke(transaction, provider, reason, now);
+        else if (action === "reject") await operations.reject(transaction, provider, reason);
+        else await operations.approve(transaction, provider, now);
 
-        const subject = { subjectType: "clinic", subjectId: clinic.id } as const;
+        const subject = { subjectType: operations.subjectType, subjectId: providerId };
         await recordDecision(transaction, { reviewerId, ...subject, action, amount, createdAt: now });
-        const operatorIds = await listOperatorUserIds(transaction, clinic.id);
-        await notifyApplicants(transaction, operatorIds, NOTIFICATION_KINDS[action], now);
+        await notifyApplicants(transaction, userIds, NOTIFICATION_KINDS[action], now);
     });
 }
 
-export function decideDoctor(
-    { database, clock }: Dependencies,
-    { reviewerId, providerId, input }: ProviderDecisionRequest,
-): Promise<void> {
-    return runTransaction(database, async (transaction) => {
-        const doctor = await lockDoctor(transaction, providerId);
-        await assertNotOwnCase(transaction, reviewerId, { userId: doctor.userId });
-        const action = resolveVerificationAction(doctor, input);
-        const reason = input.reason ?? null;
-        const now = clock.now();
-
-        let amount: number | undefined;
-        if (action === "revoke") amount = await revokeDoctor(transaction, doctor, reason, now);
-        else if (action === "reject") await rejectDoctor(transaction, doctor, reason);
-        else {
-            await approveDoctor(transaction, doctor, now);
-            await restoreDoctorConversationAccess(transaction, doctor.id);
-        }
-
-        const subject = { subjectType: "doctor", subjectId: doctor.id } as const;
-        await recordDecision(transaction, { reviewerId, ...subject, action, amount, createdAt: now });
-        await notifyApplicants(transaction, [doctor.userId], NOTIFICATION_KINDS[action], now);
-    });
+export function decideClinic(dependencies: Dependencies, request: ProviderDecisionRequest): Promise<void> {
+    return decideProvider(dependencies, CLINIC_OPERATIONS, request);
 }
 
-/** Decides a verified doctor's new name or licence. A rejection leaves the doctor verified. */
-export function decideIdentityChange(
-    { database, clock }: Dependencies,
-    { reviewerId, providerId, input }: ProviderDecisionRequest,
-): Promise<void> {
-    return runTransaction(database, async (transaction) => {
-        const doctor = await lockDoctor(transaction, providerId);
-        await assertNotOwnCase(transaction, reviewerId, { userId: doctor.userId });
-        const change = await findIdentityChange(transaction, doctor.id);
-        if (change?.state !== "pending") throw new ApiError("already_decided");
-        assertSubmissionUnchanged(change.submittedAt, input);
-        const isApproved = input.decision === "approve";
-        const now = clock.now();
-
-        if (isApproved) {
-            await approveIdentityChange(transaction, doctor.id);
-            await enqueueDiaryIndexing(transaction, "doctorId", doctor.id);
-        } else {
-            await rejectIdentityChange(transaction, doctor.id, input.reason ?? "");
-        }
-
-        const subject = { subjectType: "doctor", subjectId: doctor.id } as const;
-        await recordDecision(transaction, { reviewerId, ...subject, action: input.decision, createdAt: now });
-        const kind = isApproved ? "identity_change_approved" : "identity_change_rejected";
-        await notifyApplicants(transaction, [doctor.userId], kind, now);
-    });
-}
-
-export function curateClinic(
-    { database, clock }: Dependencies,
-    { reviewerId, clinicId, curated }: { reviewerId: string; clinicId: string; curated: boolean },
-): Promise<void> {
-    return runTransaction(database, async (transaction) => {
-        const clinic = await lockClinic(transaction, clinicId);
-        await assertNotOwnCase(transaction, reviewerId, { clinicId });
-        if (clinic.curated === curated) return;
-        if (curated && clinic.verification !== "verified") throw new ApiError("curation_requires_verification");
-        await setClinicCurated(transaction, clinicId, curated);
-        await recordDecision(transaction, {
-            reviewerId,
-            subjectType: "clinic",
-            subjectId: clinicId,
-            action: curated ? "curate" : "uncurate",
-            createdAt: clock.now(),
-        });
-    });
+export function decideDoctor(dependencies: Dependencies, request: ProviderDecisionRequest): Promise<void> {
+    return decideProvider(dependencies, DOCTOR_OPERATIONS, request);
 }

@@ -4,7 +4,9 @@ import { createRouter, describeJsonBody, describeJsonResponse } from "@/http/rou
 import { idParameters } from "@/http/schemas";
 import { declareAccess, getViewer } from "@/modules/accounts/access";
 import { previewWithdrawal } from "@/use-cases/withdraw-provider";
-import { curateClinic, decideClinic, decideDoctor, decideIdentityChange } from "./decide-provider";
+import { curateClinic } from "./curate-clinic";
+import { decideIdentityChange } from "./decide-identity-change";
+import { decideClinic, decideDoctor } from "./decide-provider";
 import { searchProviders } from "./lookup";
 import { getReviewProvider } from "./provider-records";
 import {
