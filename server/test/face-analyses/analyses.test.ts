@@ -4,7 +4,7 @@ import { loadReferenceData } from "@/modules/catalog/reference-data/load";
 import { treatments } from "@/modules/catalog/tables";
 import { purgeUnsavedAnalyses, UNSAVED_LIFETIME_MS } from "@/modules/face-analyses/retention";
 import { faceAnalyses } from "@/modules/face-analyses/tables";
-import { ORIGINAL_VARIANT } from "@/modules/media/artwork";
+import { ORIGINAL_VARIANT } from "@/modules/media/variants";
 import { DAY_MS } from "@/utils/time";
 import { createReviewer, createUser } from "../factories/accounts";
 import { createTreatment } from "../factories/catalog";

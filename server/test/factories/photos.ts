@@ -1,6 +1,6 @@
 import sharp from "sharp";
-import { ORIGINAL_VARIANT } from "@/modules/media/artwork";
 import { photos } from "@/modules/media/tables";
+import { ORIGINAL_VARIANT } from "@/modules/media/variants";
 import { database, dependencies } from "../support/test-server";
 
 /** Stores an unattached upload of `uploaderId` and returns its photo key. */

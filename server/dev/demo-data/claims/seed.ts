@@ -1,11 +1,10 @@
-import { fileURLToPath } from "node:url";
+import { readFile } from "node:fs/promises";
 import { and, desc, eq, lt, notExists, notInArray } from "drizzle-orm";
 import type { Database } from "@/database/client";
 import { getSingleRow } from "@/database/rows";
 import type { Dependencies } from "@/dependencies";
 import { users } from "@/modules/accounts/tables";
 import { clinics, treatments } from "@/modules/catalog/tables";
-import { storeArtwork } from "@/modules/media/artwork";
 import { decideClaim, openClaim } from "@/modules/moderation/claims/review-claim";
 import { recordDecision } from "@/modules/moderation/decisions";
 import { submitCompensationClaim } from "@/modules/orders/claims/submit-claim";
@@ -13,6 +12,7 @@ import { claims, orders, transfers, type OrderRow } from "@/modules/orders/table
 import { completeTransfer } from "@/modules/orders/transfers/transfers";
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from "@/utils/time";
 import { TEST_ACCOUNTS, TEST_PHONES } from "../../test-accounts";
+import { getArtworkPath, storeDemoUpload } from "../artwork-files";
 import { freezeClock } from "../freeze-clock";
 import { CLAIM_PLANS, type ClaimPlan } from "./claim-plans";
 
@@ -49,23 +49,6 @@ async function getClaimableOrder(
     );
 }
 
-async function attachArtwork(
-    dependencies: Dependencies,
-    claimId: string,
-    uploaderId: string,
-    artworkNames: string[],
-): Promise<void> {
-    const photos: string[] = [];
-    for (const name of artworkNames) {
-        const filePath = fileURLToPath(new URL(`../artwork/${name}.webp`, import.meta.url));
-        const owner = { type: "claim", id: claimId } as const;
-        photos.push(
-            await storeArtwork(dependencies, filePath, { owner, uploaderId, access: { isReviewerReadable: true } }),
-        );
-    }
-    await dependencies.database.update(claims).set({ photos }).where(eq(claims.id, claimId));
-}
-
 /** Runs the real claim functions with a clock set in the past, which keeps each order's totals consistent. */
 async function seedClaim(dependencies: Dependencies, reviewerId: string, plan: ClaimPlan): Promise<void> {
     const { database, clock } = dependencies;
@@ -74,14 +57,18 @@ async function seedClaim(dependencies: Dependencies, reviewerId: string, plan: C
     const delayClock = (delayMs: number): Dependencies =>
         freezeClock(dependencies, addMilliseconds(submittedAt, delayMs));
 
+    const photos = await Promise.all(
+        (plan.artworkNames ?? []).map(async (name) =>
+            storeDemoUpload(dependencies, buyerId, await readFile(getArtworkPath(name))),
+        ),
+    );
     const claimId = await submitCompensationClaim(delayClock(0), buyerId, {
         orderId: order.id,
         reason: plan.reason,
         description: plan.description,
         amount: getShareOfPayment(order, plan.requestedPercent),
-        photos: [],
+        photos,
     });
-    await attachArtwork(dependencies, claimId, buyerId, plan.artworkNames ?? []);
     if (plan.isOpened || plan.review) await openClaim(delayClock(OPENING_DELAY_MS), { reviewerId, claimId });
     if (!plan.review) return;
 

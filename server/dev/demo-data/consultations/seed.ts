@@ -1,4 +1,4 @@
-import path from "node:path";
+import { readFile } from "node:fs/promises";
 import { eq } from "drizzle-orm";
 import { getSingleRow } from "@/database/rows";
 import type { Dependencies } from "@/dependencies";
@@ -7,19 +7,10 @@ import { doctors, treatments } from "@/modules/catalog/tables";
 import { createDesignRequest } from "@/modules/consultations/design-requests/commands";
 import { openConversation } from "@/modules/consultations/open-conversation";
 import { sendMessage } from "@/modules/consultations/send-message";
-import { storeArtwork } from "@/modules/media/artwork";
-import { photos } from "@/modules/media/tables";
 import { addMilliseconds, MINUTE_MS } from "@/utils/time";
+import { getArtworkPath, storeDemoUpload } from "../artwork-files";
+import { freezeClock } from "../freeze-clock";
 import { TRANSCRIPTS, type Transcript } from "./transcripts";
-
-/** Stores an artwork as an unattached upload of `uploaderId`, which is what sending a photo requires. */
-async function storeUpload(dependencies: Dependencies, artworkName: string, uploaderId: string): Promise<string> {
-    const filePath = path.join(import.meta.dirname, "../artwork", `${artworkName}.webp`);
-    const owner = { type: "message", id: uploaderId } as const;
-    const photoKey = await storeArtwork(dependencies, filePath, { owner, access: {}, uploaderId });
-    await dependencies.database.update(photos).set({ ownerType: null, ownerId: null }).where(eq(photos.key, photoKey));
-    return photoKey;
-}
 
 async function getTreatmentId({ database }: Dependencies, slug: string): Promise<string> {
     return getSingleRow(await database.select().from(treatments).where(eq(treatments.slug, slug))).id;
@@ -36,7 +27,7 @@ async function seedTranscript(dependencies: Dependencies, transcript: Transcript
 
     for (const { sender, minutesAgo, text = "", artworkName, treatmentSlug, designRequest } of transcript.lines) {
         const sentAt = addMilliseconds(clock.now(), -minutesAgo * MINUTE_MS);
-        const pastDependencies = { ...dependencies, clock: { now: () => sentAt } };
+        const pastDependencies = freezeClock(dependencies, sentAt);
         if (designRequest) {
             await createDesignRequest(pastDependencies, patient.id, {
                 ...designRequest,
@@ -55,7 +46,9 @@ async function seedTranscript(dependencies: Dependencies, transcript: Transcript
             ),
             senderId,
             text,
-            photoKey: artworkName && (await storeUpload(dependencies, artworkName, senderId)),
+            photoKey:
+                artworkName &&
+                (await storeDemoUpload(dependencies, senderId, await readFile(getArtworkPath(artworkName)))),
             treatmentId: treatmentSlug && (await getTreatmentId(dependencies, treatmentSlug)),
         });
     }

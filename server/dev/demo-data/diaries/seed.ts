@@ -4,11 +4,12 @@ import { createDiary } from "@/modules/diaries/authoring";
 import { lockDiary } from "@/modules/diaries/publication";
 import { approvePendingEntries, rejectPendingEntries } from "@/modules/diaries/review";
 import { diaryEntries } from "@/modules/diaries/tables";
+import { storeDemoUpload } from "../artwork-files";
 import { freezeClock } from "../freeze-clock";
 import { EYE_STORIES } from "./eye-stories";
 import { NOSE_STORIES } from "./nose-stories";
 import { OTHER_STORIES } from "./other-stories";
-import { loadStoryImages, storeUpload } from "./photos";
+import { loadStoryImages } from "./photos";
 import { listDemoConsumers, planDiaries, type DiaryPlan } from "./plan";
 import { seedReactions, seedReports, type SeededDiary } from "./reactions";
 import { SKIN_STORIES } from "./skin-stories";
@@ -32,7 +33,7 @@ async function seedDiary(dependencies: Dependencies, plan: DiaryPlan): Promise<S
             dayNumber: Number(dayNumber),
             title: index === images.length - 1 ? story.title : "",
             text,
-            photoKeys: images[index] ? [await storeUpload(dependencies, authorId, images[index])] : [],
+            photoKeys: images[index] ? [await storeDemoUpload(dependencies, authorId, images[index])] : [],
         })),
     );
     const diaryId = await createDiary(

@@ -1,7 +1,7 @@
 import type { LocalizedText } from "@/locales/locale";
 import type { Category } from "@/modules/catalog/tables";
 
-export type OfferTemplate = [
+type OfferTemplate = [
     treatmentSlug: string,
     title: string,
     titleEn: string,

@@ -1,4 +1,3 @@
-import path from "node:path";
 import { v7 as createUuidV7 } from "uuid";
 import { getSingleRow } from "@/database/rows";
 import type { Dependencies } from "@/dependencies";
@@ -17,6 +16,7 @@ import { storeArtwork } from "@/modules/media/artwork";
 import type { PhotoOwner } from "@/modules/media/attachments";
 import { addMilliseconds, DAY_MS } from "@/utils/time";
 import { TEST_ACCOUNTS } from "../../test-accounts";
+import { getArtworkPath } from "../artwork-files";
 import type { ClinicProfile, DoctorProfile } from "./clinic-profiles";
 
 const CLINIC_ARTWORK = ["clinic-lobby", "clinic-facade", "clinic-treatment-room", "clinic-consultation-room"];
@@ -31,8 +31,7 @@ const SPECIALTY_NAMES: Record<Category, LocalizedText> = {
 };
 
 function storePublicArtwork(dependencies: Dependencies, name: string, owner: PhotoOwner): Promise<string> {
-    const filePath = path.join(import.meta.dirname, "../artwork", `${name}.webp`);
-    return storeArtwork(dependencies, filePath, { owner, access: { isPublic: true } });
+    return storeArtwork(dependencies, getArtworkPath(name), { owner, access: { isPublic: true } });
 }
 
 function getApprovalFields(now: Date): Pick<ClinicRow, "verification" | "createdAt" | "submittedAt" | "verifiedAt"> {

@@ -11,6 +11,7 @@ import { doctors } from "@/modules/catalog/tables";
 import { storeUpload } from "@/modules/media/uploads";
 import { addMilliseconds, HOUR_MS } from "@/utils/time";
 import { TEST_ACCOUNTS } from "../../test-accounts";
+import { getArtworkPath } from "../artwork-files";
 import { freezeClock } from "../freeze-clock";
 import { CLINIC_APPLICANTS, DOCTOR_APPLICANTS } from "./applicants";
 import { drawCertificate, type Certificate } from "./certificates";
@@ -29,7 +30,7 @@ async function uploadCertificate(
 }
 
 async function uploadArtwork(dependencies: Dependencies, userId: string, artworkName: string): Promise<string> {
-    const bytes = await readFile(new URL(`../artwork/${artworkName}.webp`, import.meta.url));
+    const bytes = await readFile(getArtworkPath(artworkName));
     return storeUpload(dependencies, userId, new File([bytes], `${artworkName}.webp`));
 }
 

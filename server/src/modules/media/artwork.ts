@@ -4,8 +4,7 @@ import sharp from "sharp";
 import type { Dependencies } from "@/dependencies";
 import type { PhotoAccess, PhotoOwner } from "./attachments";
 import { photos } from "./tables";
-
-export const ORIGINAL_VARIANT = "original.webp";
+import { ORIGINAL_VARIANT } from "./variants";
 
 /** Stores a WebP file that ships with the server, without re-encoding, and returns its photo key. */
 export async function storeArtwork(

@@ -3,10 +3,10 @@ import { runTransaction } from "@/database/run-transaction";
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
 import { addMilliseconds, DAY_MS } from "@/utils/time";
-import { ORIGINAL_VARIANT } from "./artwork";
 import { deleteFilesOfDeletedPhoto, deletePhotos, deletePhotosWhere } from "./attachments";
 import { normalizePhoto } from "./encoding";
 import { photos } from "./tables";
+import { ORIGINAL_VARIANT } from "./variants";
 
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 

@@ -1,9 +1,10 @@
 import type { Dependencies } from "@/dependencies";
 import { ApiError } from "@/http/api-error";
-import { ORIGINAL_VARIANT } from "./artwork";
 import { deleteFilesOfDeletedPhoto } from "./attachments";
 import { resizePhoto } from "./encoding";
 import type { PhotoRow } from "./tables";
+
+export const ORIGINAL_VARIANT = "original.webp";
 
 /** A fixed set bounds the number of files and of resize operations per photo. */
 export const VARIANT_WIDTHS = [40, 160, 320, 480, 640, 960, 1280];
