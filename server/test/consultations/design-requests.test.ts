@@ -194,12 +194,19 @@ describe("a shared analysis", () => {
         expect((await doctorClient.get(analysisPath)).status).toBe(200);
     });
 
-    it("becomes private, and its request closed, when the doctor's access ends", async () => {
-        const { patientClient, doctorClient, doctor, request, photoPath } = await createRequestWithAnalysis();
+    it("becomes private when the doctor's access ends", async () => {
+        const { doctorClient, doctor, photoPath } = await createRequestWithAnalysis();
 
         await endDoctorConversationAccess(database, doctor.id, dependencies.clock.now());
 
         expect((await doctorClient.get(photoPath)).status).toBe(404);
+    });
+
+    it("has its request closed when the doctor's access ends", async () => {
+        const { patientClient, doctor, request } = await createRequestWithAnalysis();
+
+        await endDoctorConversationAccess(database, doctor.id, dependencies.clock.now());
+
         expect((await patientClient.get(`/design-requests/${request.id}`)).body.state).toBe("closed");
     });
 });

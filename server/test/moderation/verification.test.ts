@@ -49,23 +49,39 @@ describe("GET /review/verifications", () => {
 });
 
 describe("deciding an application", () => {
-    it("publishes an approved clinic and gives its operator the role", async () => {
-        const { clinic, operatorClient } = await createClinic(PENDING);
+    it("publishes an approved clinic", async () => {
+        const { clinic } = await createClinic(PENDING);
         const { client } = await createReviewer();
 
         await client.post(`/review/clinics/${clinic.id}/decision`, APPROVAL);
 
         expect((await guestClient.get(`/clinics/${clinic.id}`)).status).toBe(200);
+    });
+
+    it("gives the operator of an approved clinic its role", async () => {
+        const { clinic, operatorClient } = await createClinic(PENDING);
+        const { client } = await createReviewer();
+
+        await client.post(`/review/clinics/${clinic.id}/decision`, APPROVAL);
+
         expect((await operatorClient.get("/me")).body.role).toBe("clinic");
     });
 
-    it("stores the reason of a rejection and notifies the applicant", async () => {
-        const { doctor, doctorUser } = await createDoctor(PENDING);
+    it("stores the reason of a rejection", async () => {
+        const { doctor } = await createDoctor(PENDING);
         const { client } = await createReviewer();
 
         const response = await client.post(`/review/doctors/${doctor.id}/decision`, REJECTION);
 
         expect(response.body).toMatchObject({ verification: "rejected", rejectionReason: REJECTION.reason });
+    });
+
+    it("notifies the applicant of a rejection", async () => {
+        const { doctor, doctorUser } = await createDoctor(PENDING);
+        const { client } = await createReviewer();
+
+        await client.post(`/review/doctors/${doctor.id}/decision`, REJECTION);
+
         expect(await listNotificationKinds(doctorUser.id)).toEqual(["verification_rejected"]);
     });
 

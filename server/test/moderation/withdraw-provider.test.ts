@@ -59,12 +59,19 @@ describe("revoking a clinic", () => {
         expect((await reloadOrder(order.id)).state).toBe("cancelled");
     });
 
-    it("refunds a paid order and tells its buyer", async () => {
-        const { clinic, order, buyer } = await createPaidOrder();
+    it("refunds a paid order", async () => {
+        const { clinic, order } = await createPaidOrder();
 
         await postDecision("clinics", clinic.id);
 
         expect(await reloadOrder(order.id)).toMatchObject({ state: "refunded", refunded: 680_000 });
+    });
+
+    it("notifies the buyer of a refunded order", async () => {
+        const { clinic, buyer } = await createPaidOrder();
+
+        await postDecision("clinics", clinic.id);
+
         expect(await listNotificationKinds(buyer.id)).toContain("withdrawn_order_refunded");
     });
 
@@ -171,21 +178,35 @@ describe("revoking a doctor", () => {
 });
 
 describe("ending a membership", () => {
-    it("refunds the doctor's orders when the clinic ends it, and tells the doctor", async () => {
-        const { doctor, doctorUser, operatorClient, order } = await createPaidOrder();
+    it("refunds the doctor's orders when the clinic ends it", async () => {
+        const { doctor, operatorClient, order } = await createPaidOrder();
 
         await operatorClient.delete(`/clinic/doctors/${doctor.id}`);
 
         expect((await reloadOrder(order.id)).state).toBe("refunded");
+    });
+
+    it("notifies the doctor when the clinic ends it", async () => {
+        const { doctor, doctorUser, operatorClient } = await createPaidOrder();
+
+        await operatorClient.delete(`/clinic/doctors/${doctor.id}`);
+
         expect(await listNotificationKinds(doctorUser.id)).toEqual(["clinic_membership_ended"]);
     });
 
-    it("hides the listing when the doctor ends it, and tells the clinic", async () => {
-        const { clinic, operator, doctorClient, listing } = await createListing();
+    it("hides the listing when the doctor ends it", async () => {
+        const { clinic, doctorClient, listing } = await createListing();
 
         await doctorClient.delete(`/doctor/clinics/${clinic.id}`);
 
         expect((await guestClient.get(`/listings/${listing.id}`)).status).toBe(404);
+    });
+
+    it("notifies the clinic when the doctor ends it", async () => {
+        const { clinic, operator, doctorClient } = await createListing();
+
+        await doctorClient.delete(`/doctor/clinics/${clinic.id}`);
+
         expect(await listNotificationKinds(operator.id)).toEqual(["clinic_doctor_withdrawn"]);
     });
 

@@ -82,7 +82,7 @@ describe("a production server", () => {
         expect((await sendRequest("/dev/accounts")).status).toBe(404);
     });
 
-    it("serves metrics on METRICS_PORT only", async () => {
+    it("serves metrics on METRICS_PORT", async () => {
         const metricsPort = await findFreePort();
         const { sendRequest } = await startDeployment({ METRICS_PORT: String(metricsPort) });
         await sendRequest("/health");
@@ -91,6 +91,11 @@ describe("a production server", () => {
 
         expect(body).toContain('route="/health"');
         expect(body).toContain("jobs_overdue 0");
+    });
+
+    it("serves no metrics on PORT", async () => {
+        const { sendRequest } = await startDeployment({ METRICS_PORT: String(await findFreePort()) });
+
         expect((await sendRequest("/metrics")).status).toBe(404);
     });
 });
