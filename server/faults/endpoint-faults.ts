@@ -17,7 +17,7 @@ const FAULT_WEIGHTS = {
     processing_after_timeout: 2,
 };
 
-export interface EndpointFaults {
+interface EndpointFaults {
     counter: Counter;
     /** Ends the faults, waits for the delayed requests, and resolves the charges that are pending. */
     stop(): Promise<void>;

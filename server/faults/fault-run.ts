@@ -16,7 +16,7 @@ import { checkUnfinishedRows, monitorJobLocks, waitForSettlement } from "./settl
 const RESTART_MODES = ["immediate", "fast", "immediate"] as const;
 const POSTGRES_DOWNTIME_MS = 3000;
 
-export interface FaultRun {
+interface FaultRun {
     dependencies: Dependencies;
     cluster: PostgresCluster;
     servers: ServerGroup;

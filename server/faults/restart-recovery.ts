@@ -12,7 +12,7 @@ interface Participant {
     receivedTexts: Set<string>;
 }
 
-export interface RecoveryTimes {
+interface RecoveryTimes {
     chatMs: number;
     jobsMs: number;
 }

@@ -2,7 +2,7 @@ import type { ContentfulStatusCode } from "hono/utils/http-status";
 import { errorDefinitions, type ErrorCode } from "@/locales";
 import { renderText, type Locale, type TextParameters } from "@/locales/locale";
 
-export interface ErrorBody {
+interface ErrorBody {
     code: ErrorCode;
     message: string;
 }

@@ -34,7 +34,7 @@ it.each([
 });
 
 it("limits the request rate of each address separately", async () => {
-    const app = createApp({ ...dependencies, settings: { trustedProxyCount: 0, requestsPerMinute: 2 } });
+    const app = createApp({ ...dependencies, settings: { ...dependencies.settings, requestsPerMinute: 2 } });
     const statuses = [];
 
     for (const remoteAddress of ["127.0.0.1", "127.0.0.1", "127.0.0.1", "127.0.0.2"]) {

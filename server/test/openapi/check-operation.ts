@@ -24,13 +24,13 @@ import type { ValueSource } from "./valid-values";
 /** A scenario's state is usually consumed by its first success, so each one receives few inputs. */
 const INPUTS_PER_SCENARIO = 6;
 
-export interface CheckOptions {
+interface CheckOptions {
     seed: number;
     runCount: number;
     knownValues: KnownValues;
 }
 
-export interface Exchange {
+interface Exchange {
     input: RequestInput;
     status: number;
 }

@@ -1,4 +1,4 @@
-import openApiFile from "../../openapi.json";
+import { readFileSync } from "node:fs";
 import type { AccessRule } from "@/modules/accounts/access";
 
 /** The JSON Schema keywords that the API's inputs use. */
@@ -35,10 +35,12 @@ export interface Operation {
     inputSchema: Schema;
 }
 
-const document = openApiFile as unknown as {
+interface OpenApiDocument {
     paths: Record<string, Record<string, OperationObject>>;
     components: { schemas: Record<string, Schema> };
-};
+}
+
+const document: OpenApiDocument = JSON.parse(readFileSync(new URL("../../openapi.json", import.meta.url), "utf8"));
 
 export function resolveSchema(schema: Schema): Schema {
     if (schema.$ref) return resolveSchema(document.components.schemas[schema.$ref.split("/").at(-1) ?? ""] ?? {});

@@ -42,5 +42,3 @@ export async function createDeployment(build: ProductionBuild, overrides: Record
 
     return { endpoints, environment, startServer };
 }
-
-export type ProductionServer = Awaited<ReturnType<Awaited<ReturnType<typeof createDeployment>>["startServer"]>>;

@@ -2,7 +2,7 @@ import { appendFileSync, existsSync, readFileSync } from "node:fs";
 import type { ChargeResult, PaymentGateway, TransferRequest, TransferResult } from "@/adapters/payment-gateway";
 
 /** `lose_request` times out before the gateway acts, and `lose_response` after it has moved the money. */
-export type PaymentOutcome = "succeed" | "decline" | "pend" | "lose_request" | "lose_response";
+type PaymentOutcome = "succeed" | "decline" | "pend" | "lose_request" | "lose_response";
 export type TransferOutcome = "succeed" | "fail" | "lose_request" | "lose_response";
 
 type LedgerEntry =

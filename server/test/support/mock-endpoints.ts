@@ -8,14 +8,14 @@ import type { ChargeRequest, TransferRequest } from "@/adapters/payment-gateway"
 import type { SmsMessage } from "@/adapters/sms-sender";
 import { createFakePaymentGateway } from "./fake-payment-gateway";
 
-export type EndpointRequest =
+type EndpointRequest =
     | ({ type: "sms.send" } & SmsMessage)
     | { type: "charge.create"; data: ChargeRequest }
     | { type: "charge.get"; data: { paymentId: string } }
     | { type: "transfer.create"; data: TransferRequest };
 
 /** Runs around each verified request. It may delay or skip `handleRequest`; a rejection is answered with 503. */
-export type Interceptor = (request: EndpointRequest, handleRequest: () => Promise<object>) => Promise<object>;
+type Interceptor = (request: EndpointRequest, handleRequest: () => Promise<object>) => Promise<object>;
 
 const passThrough: Interceptor = (_request, handleRequest) => handleRequest();
 

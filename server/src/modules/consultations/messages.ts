@@ -12,7 +12,7 @@ import { isParticipant, isUnblocked } from "./participants";
 import type { Message, MessageQuery } from "./schemas";
 import { conversations, messages, type MessageRow } from "./tables";
 
-export interface Participants {
+interface Participants {
     patientId: string;
     doctorUserId: string | null;
     isDoctorVisible: boolean;

@@ -9,7 +9,7 @@ interface ClinicNames {
     nameEn: string | null;
 }
 
-export type ConsultingDoctorRow = Pick<DoctorRow, "id" | "userId" | "name" | "nameEn" | "photoKey"> & {
+type ConsultingDoctorRow = Pick<DoctorRow, "id" | "userId" | "name" | "nameEn" | "photoKey"> & {
     verified: boolean;
     clinic: ClinicNames | null;
 };

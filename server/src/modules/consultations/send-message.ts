@@ -15,9 +15,9 @@ import { isParticipant, isUnblocked } from "./participants";
 import type { Message, MessageInput } from "./schemas";
 import { CLIENT_MESSAGE_ID_INDEX, conversations, designRequests, messages } from "./tables";
 
-export type NewMessage = MessageInput & { senderId: string; designRequestId?: string };
+type NewMessage = MessageInput & { senderId: string; designRequestId?: string };
 
-export interface StoredMessage {
+interface StoredMessage {
     message: Message;
     recipientId: string;
 }

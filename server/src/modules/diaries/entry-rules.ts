@@ -9,7 +9,7 @@ const graphemeSegmenter = new Intl.Segmenter();
 
 export type EntryContent = Pick<PublishedDiaryEntryRow, "dayNumber" | "title" | "text" | "photoKeys">;
 
-export type EntrySummary = Pick<
+type EntrySummary = Pick<
     DiaryRow,
     "title" | "entryCount" | "lastDayNumber" | "coverPhotoKey" | "coverDayNumber" | "beforePhotoKey"
 >;

@@ -15,7 +15,7 @@ const SIGNATURE_LENGTH = 32;
 // The operation cache would keep decoded private photos in memory, and no operation here repeats.
 sharp.cache(false);
 
-export interface EncodedPhoto {
+interface EncodedPhoto {
     bytes: Buffer;
     width: number;
     height: number;

@@ -8,7 +8,7 @@ const COMPENSATION_WINDOW_MS = 90 * DAY_MS;
 export const OPEN_CLAIM_STATES = ["submitted", "reviewing"] as const;
 export const REFUND_MODES = ["instant", "reviewed", "unavailable"] as const;
 
-export type RefundMode = (typeof REFUND_MODES)[number];
+type RefundMode = (typeof REFUND_MODES)[number];
 
 type Amounts = Pick<OrderRow, "paid" | "refunded" | "compensated">;
 type Booking = Pick<OrderRow, "state" | "bookingAt" | "bookingStatus">;

@@ -10,7 +10,7 @@ interface Transition {
     to: OrderState | ((order: OrderRow) => OrderState);
 }
 
-export type TransitionType = Exclude<OrderEventType, "created">;
+type TransitionType = Exclude<OrderEventType, "created">;
 
 /** Returns the state before the refund request. The unredeemed order of a deleted account has no further use. */
 function getStateAfterRejectedRefund(order: OrderRow): OrderState {

@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, isNull, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, isNull, sql, type SQL } from "drizzle-orm";
 import { MAX as MAX_UUID } from "uuid";
 import type { Database } from "@/database/client";
 import { preparePageQuery } from "@/database/prepare-page-query";
@@ -18,24 +18,25 @@ const ownListingColumns = {
     photoKey: treatments.photoKey,
 };
 
-// Ids are UUIDv7, so descending id order is newest first.
-const getOwnListingsQuery = preparePageQuery("list_own_listings", (database) =>
-    database
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle derives the row type from the inferred builder type.
+function selectOwnListings(database: Database, condition: SQL | undefined) {
+    return database
         .select(ownListingColumns)
         .from(listings)
         .innerJoin(treatments, eq(treatments.id, listings.treatmentId))
-        .where(
-            and(
-                eq(listings.clinicId, sql.placeholder("clinicId")),
-                isNull(listings.archivedAt),
-                sql`${listings.active} = coalesce(${sql.placeholder("active")}, ${listings.active})`,
-                sql`${listings.id} < ${sql.placeholder("beforeId")}`,
-            ),
-        )
-        .orderBy(desc(listings.id)),
-);
+        .where(and(eq(listings.clinicId, sql.placeholder("clinicId")), isNull(listings.archivedAt), condition));
+}
 
-type OwnListingRow = Awaited<ReturnType<ReturnType<typeof getOwnListingsQuery>["execute"]>>[number];
+// Ids are UUIDv7, so descending id order is newest first.
+const getOwnListingsQuery = preparePageQuery("list_own_listings", (database) => {
+    const condition = and(
+        sql`${listings.active} = coalesce(${sql.placeholder("active")}, ${listings.active})`,
+        sql`${listings.id} < ${sql.placeholder("beforeId")}`,
+    );
+    return selectOwnListings(database, condition).orderBy(desc(listings.id));
+});
+
+type OwnListingRow = Awaited<ReturnType<typeof selectOwnListings>>[number];
 
 function toOwnListing({ treatmentNameEn, ...row }: OwnListingRow, locale: Locale): OwnListing {
     return {
@@ -64,18 +65,7 @@ export async function listOwnListings(
 }
 
 const getOwnListingQuery = prepareQuery((database) =>
-    database
-        .select(ownListingColumns)
-        .from(listings)
-        .innerJoin(treatments, eq(treatments.id, listings.treatmentId))
-        .where(
-            and(
-                eq(listings.id, sql.placeholder("id")),
-                eq(listings.clinicId, sql.placeholder("clinicId")),
-                isNull(listings.archivedAt),
-            ),
-        )
-        .prepare("get_own_listing"),
+    selectOwnListings(database, eq(listings.id, sql.placeholder("id"))).prepare("get_own_listing"),
 );
 
 export async function getOwnListing(

@@ -23,7 +23,7 @@ export const teamSchema = z
 
 type TeamParty = z.infer<typeof teamPartySchema>;
 
-export type Team = z.infer<typeof teamSchema>;
+type Team = z.infer<typeof teamSchema>;
 
 function toDoctorParty(doctor: PartyRow["doctor"], locale: Locale): TeamParty {
     return {

@@ -12,7 +12,7 @@ import { applyTransition, assertTransition, lockOrder, ORDER_TRANSITIONS } from 
 import { REMINDER_LEAD_MS } from "./reminders";
 import { createInterval, listBookedIntervals } from "./schedule";
 
-export interface BookingResponse {
+interface BookingResponse {
     clinicId: string;
     orderId: string;
     /** The time that the operator saw. The response is refused if the buyer has rescheduled since. */

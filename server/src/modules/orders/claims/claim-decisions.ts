@@ -11,7 +11,7 @@ import { createTransfer } from "../transfers/transfers";
 import { applyTransition, lockOrder } from "../transitions";
 import { assertAmountReturnable } from "./submit-claim";
 
-export interface LockedClaim {
+interface LockedClaim {
     claim: ClaimRow;
     order: OrderRow;
 }
