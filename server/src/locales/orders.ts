@@ -36,7 +36,7 @@ export const orderErrors = {
     deposit_changed: {
         status: 409,
         en: "The deposit for “{title}” has changed to {deposit}. You haven’t been charged.",
-        zh: "“{title}”的定金已调整为 {deposit}，未产生扣款。",
+        zh: "“{title}”的预约金已调整为 {deposit}，未产生扣款。",
     },
     deposit_unavailable: { status: 400, en: "“{title}” can only be paid in full.", zh: "“{title}”仅支持全款支付。" },
     order_key_reused: {

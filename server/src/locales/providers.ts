@@ -52,7 +52,7 @@ export const providerErrors = {
         zh: "未找到该证号的已认证医生，请先让医生在明颜完成认证。",
     },
     doctor_already_member: { status: 409, en: "This doctor is already on your team.", zh: "该医生已在你的团队中。" },
-    deposit_exceeds_price: { status: 400, en: "The deposit can’t be more than the price.", zh: "定金不能高于价格。" },
+    deposit_exceeds_price: { status: 400, en: "The deposit can’t be more than the price.", zh: "预约金不能高于价格。" },
     listing_treatment_unknown: {
         status: 400,
         en: "Please choose a treatment from the list.",
