@@ -9,7 +9,7 @@ const SAMPLE_ROW_COUNT = sql.raw("100");
 /** The scan in sort order gives up when fewer than one row in this many match. */
 const PROBE_ROWS_PER_RESULT = 80;
 
-export interface MatchSpecification {
+interface MatchSpecification {
     table: PgTable & { id: AnyPgColumn; searchVector: AnyPgColumn };
     orderBy: SQL;
     /** Keyset condition for `orderBy`. */

@@ -22,7 +22,7 @@ export interface SearchCriteria extends Pick<SearchRequest, "cityCode" | "catego
     viewerId: string | null;
 }
 
-export interface PositionedResult {
+interface PositionedResult {
     result: SearchResult;
     position: Position;
 }

@@ -23,7 +23,7 @@ export interface SearchVariant {
     hasCursor: boolean;
 }
 
-export type SearchValues = {
+type SearchValues = {
     tsquery: string | undefined;
     /** Rows that match this belong to an earlier tier. */
     excludedTsquery: string | undefined;
@@ -50,7 +50,7 @@ export const placeholders: Record<keyof SearchValues, SQL> = {
     rowLimit: createOpaquePlaceholder("rowLimit", "integer"),
 };
 
-export interface SearchMatch {
+interface SearchMatch {
     result: SearchResult;
     /** Value of the leading sort column, or 0 when the source sorts by id alone. */
     sortValue: number;
