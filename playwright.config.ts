@@ -9,8 +9,6 @@ export default defineConfig({
     expect: { timeout: 20_000 },
     fullyParallel: true,
     workers: 2,
-    // A test that passes only on its retry is listed as flaky in the report.
-    retries: process.env.CI ? 1 : 0,
     reporter: "list",
     use: {
         viewport: { width: 390, height: 844 },

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-/** Returns `value`, or its last defined value, so that a sheet keeps its content while it slides away. */
+/** Returns `value`, or its last defined value. */
 export function useLastDefined<Value extends object>(value: Value | undefined): Value | undefined {
     const [lastValue, setLastValue] = useState(value);
     if (value !== undefined && value !== lastValue) setLastValue(value);

@@ -21,7 +21,7 @@ jest.mock("@react-native-community/netinfo", () => require("@react-native-commun
 jest.mock("@react-native-async-storage/async-storage", () =>
     require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
-jest.mock("@gorhom/bottom-sheet", () => require("./bottomSheetMock"));
+jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom/bottom-sheet/mock") }));
 jest.mock("expo-sqlite", () => require("./sqlite"));
 jest.mock("socket.io-client", () => ({ io: () => require("./fakeSocket").fakeSocket }));
 jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));

@@ -11,7 +11,6 @@ import { RadioRow } from "@/components/layout/ListRow";
 import { Sheet, SheetTextInput } from "@/components/layout/Sheet";
 import { AppText } from "@/components/text/AppText";
 import { useConfirmBlock } from "@/hooks/useConfirmBlock";
-import { useLastDefined } from "@/hooks/useLastDefined";
 import { useCreateReport } from "@/hooks/useReports";
 import type { Schemas } from "@/types/api";
 import { createTextSchema } from "@/utils/formSchemas";
@@ -97,14 +96,13 @@ function ReportForm({ target, onClose }: { target: ReportTarget; onClose(): void
 /** Reports a diary, a comment or a chat message. It is open while `target` is set, and requires a signed-in user. */
 export function ReportSheet({ target, onClose }: { target: ReportTarget | undefined; onClose(): void }): ReactNode {
     const { t } = useTranslation("diaries");
-    const shownTarget = useLastDefined(target);
     return (
         <Sheet
-            title={t(`report.titles.${shownTarget?.type ?? "diary"}`)}
+            title={t(`report.titles.${target?.type ?? "diary"}`)}
             isOpen={target !== undefined}
             onClose={onClose}
         >
-            {shownTarget && <ReportForm key={shownTarget.id} target={shownTarget} onClose={onClose} />}
+            {target && <ReportForm key={target.id} target={target} onClose={onClose} />}
         </Sheet>
     );
 }

@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { PortalProvider } from "@gorhom/portal";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSheetStore } from "@/stores/sheets";
@@ -7,7 +7,7 @@ import { useSheetStore } from "@/stores/sheets";
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
     const isCovered = useSheetStore(({ openCount }) => openCount > 0);
     return (
-        <BottomSheetModalProvider>
+        <PortalProvider>
             <View
                 // A flattened view would be inserted natively when these props change, which reparents every screen.
                 collapsable={false}
@@ -17,6 +17,6 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
             >
                 {children}
             </View>
-        </BottomSheetModalProvider>
+        </PortalProvider>
     );
 }

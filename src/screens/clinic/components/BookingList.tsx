@@ -7,7 +7,6 @@ import { KeyValueRow } from "@/components/layout/KeyValueRow";
 import { ListGroup } from "@/components/layout/ListGroup";
 import { Sheet } from "@/components/layout/Sheet";
 import { BookingBadge } from "@/components/provider/BookingBadge";
-import { useLastDefined } from "@/hooks/useLastDefined";
 import type { PagedQuery } from "@/hooks/usePagedQuery";
 import type { ProviderOrder } from "@/types/providers";
 import { BookingActions } from "./BookingActions";
@@ -28,7 +27,6 @@ export function BookingList({ query, listDate, empty }: BookingListProps): React
     const [selectedId, setSelectedId] = useState<string>();
     // Read from the list, so that the sheet follows a change by the patient or another operator.
     const selectedBooking = query.data?.find(({ id }) => id === selectedId);
-    const shownBooking = useLastDefined(selectedBooking);
     const closeSheet = (): void => setSelectedId(undefined);
     // Otherwise the sheet would open again when the patient books another time.
     if (selectedId && !selectedBooking) closeSheet();
@@ -64,12 +62,15 @@ export function BookingList({ query, listDate, empty }: BookingListProps): React
                 />
             )}
             <Sheet title={t("booking.title")} isOpen={selectedBooking !== undefined} onClose={closeSheet}>
-                {shownBooking && (
+                {selectedBooking && (
                     <>
-                        <OrderDetails order={shownBooking}>
-                            <KeyValueRow label={t("order.status")} trailing={<BookingBadge booking={shownBooking} />} />
+                        <OrderDetails order={selectedBooking}>
+                            <KeyValueRow
+                                label={t("order.status")}
+                                trailing={<BookingBadge booking={selectedBooking} />}
+                            />
                         </OrderDetails>
-                        <BookingActions key={shownBooking.id} booking={shownBooking} onAnswered={closeSheet} />
+                        <BookingActions key={selectedBooking.id} booking={selectedBooking} onAnswered={closeSheet} />
                     </>
                 )}
             </Sheet>

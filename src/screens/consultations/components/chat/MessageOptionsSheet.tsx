@@ -5,7 +5,6 @@ import { ICON_ROW_INSET, ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
 import { Sheet } from "@/components/layout/Sheet";
 import { useUser } from "@/hooks/useAccount";
-import { useLastDefined } from "@/hooks/useLastDefined";
 import type { Message } from "@/types/consultations";
 import { toast } from "@/utils/toast";
 
@@ -17,13 +16,12 @@ interface MessageOptionsSheetProps {
 }
 
 export function MessageOptionsSheet({
-    message: selectedMessage,
+    message,
     onClose,
     onReport,
 }: MessageOptionsSheetProps): ReactNode {
     const { t } = useTranslation("consultations");
     const userId = useUser()?.id;
-    const message = useLastDefined(selectedMessage);
 
     async function handleCopy(text: string): Promise<void> {
         onClose();
@@ -37,7 +35,7 @@ export function MessageOptionsSheet({
     }
 
     return (
-        <Sheet title={t("chat.messageOptions")} isOpen={selectedMessage !== undefined} onClose={onClose}>
+        <Sheet title={t("chat.messageOptions")} isOpen={message !== undefined} onClose={onClose}>
             <ListGroup separatorInset={ICON_ROW_INSET}>
                 {message?.text ? (
                     <ListRow
