@@ -24,8 +24,7 @@ export interface PhotoPickerController {
     recoveredPhotos: PickedPhoto[];
     /** Opens the choice between camera and library. */
     open(): void;
-    closeSourceChoice(): void;
-    closeCamera(): void;
+    close(): void;
     /** Opens the library instead if the camera permission is refused. */
     openCamera(): Promise<void>;
     openLibrary(): Promise<void>;
@@ -52,8 +51,6 @@ export function usePhotoPicker({ maxCount = 1, onPick }: PhotoPickerOptions): Ph
         });
     }, []);
 
-    const closeSourceChoice = (): void => setStep((current) => (current === "source" ? "closed" : current));
-
     async function acceptPhotos(pickedPhotos: PickedPhoto[]): Promise<void> {
         setStep("closed");
         setRecoveredPhotos([]);
@@ -75,7 +72,7 @@ export function usePhotoPicker({ maxCount = 1, onPick }: PhotoPickerOptions): Ph
     }
 
     async function openLibrary(): Promise<void> {
-        closeSourceChoice();
+        setStep("closed");
         const result = await launchImageLibraryAsync({
             mediaTypes: ["images"],
             allowsMultipleSelection: maxCount > 1,
@@ -86,7 +83,7 @@ export function usePhotoPicker({ maxCount = 1, onPick }: PhotoPickerOptions): Ph
     }
 
     async function openCamera(): Promise<void> {
-        closeSourceChoice();
+        setStep("closed");
         const { granted, canAskAgain } = await Camera.requestCameraPermissionsAsync();
         setIsCameraBlocked(!granted && !canAskAgain);
         if (granted) return setStep("camera");
@@ -100,8 +97,7 @@ export function usePhotoPicker({ maxCount = 1, onPick }: PhotoPickerOptions): Ph
         isCameraBlocked,
         recoveredPhotos,
         open: () => setStep("source"),
-        closeSourceChoice,
-        closeCamera: () => setStep("closed"),
+        close: () => setStep("closed"),
         openCamera,
         openLibrary,
         acceptPhotos,

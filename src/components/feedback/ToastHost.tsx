@@ -11,6 +11,7 @@ export function ToastHost(): ReactNode {
         <Toaster
             position="top-center"
             visibleToasts={1}
+            maxFontSizeMultiplier={2}
             animation={{ enter: FadeInUp, exit: FadeOut }}
             toastOptions={{
                 style: { backgroundColor: colors.surfaceRaised, borderRadius: radii.card, ...shadows.floating },

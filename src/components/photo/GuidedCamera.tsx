@@ -1,7 +1,7 @@
 import { CameraView, type CameraType } from "expo-camera";
 import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/button/IconButton";
 import { Touchable } from "@/components/button/Touchable";
 import { AppText } from "@/components/text/AppText";
@@ -40,6 +40,7 @@ export function GuidedCamera(props: GuidedCameraProps): ReactNode {
     const [isCapturing, setIsCapturing] = useState(false);
     const [hasFailed, setHasFailed] = useState(false);
     const [isOverlayShown, setIsOverlayShown] = useState(true);
+    const [isVisible, setIsVisible] = useState(true);
     const hint = props.hint ?? (overlay && isOverlayShown ? t("camera.overlayHint") : t("camera.hint"));
     const canCapture = isReady && !isCapturing;
 
@@ -49,6 +50,13 @@ export function GuidedCamera(props: GuidedCameraProps): ReactNode {
         setIsCapturing(false);
         setHasFailed(!picture);
         if (picture) onCapture({ uri: picture.uri, fileName: "camera.jpg" });
+    }
+
+    // The library returns its photos while it is still sliding out, when iOS cannot dismiss a modal beneath it.
+    // There the camera is dismissed first, and `onDismiss`, which only iOS calls, opens the library.
+    function switchToLibrary(): void {
+        if (Platform.OS === "ios") setIsVisible(false);
+        else onOpenLibrary();
     }
 
     const overlayToggle = overlay && (
@@ -61,7 +69,7 @@ export function GuidedCamera(props: GuidedCameraProps): ReactNode {
     );
 
     return (
-        <PhotoModal title={t("camera.title")} headerRight={overlayToggle} isAnimated={false} onClose={onClose}>
+        <PhotoModal title={t("camera.title")} headerRight={overlayToggle} isAnimated={false} visible={isVisible} onDismiss={isVisible ? undefined : onOpenLibrary} onClose={onClose}>
             <View className="flex-1 items-center justify-center" onLayout={handleLayout}>
                 <View
                     className="overflow-hidden rounded-sheet"
@@ -101,7 +109,7 @@ export function GuidedCamera(props: GuidedCameraProps): ReactNode {
                     label={t("picker.chooseFromLibrary")}
                     variant="scrim"
                     size={50}
-                    onPress={onOpenLibrary}
+                    onPress={switchToLibrary}
                 />
                 <Touchable
                     accessibilityLabel={t("camera.shutter")}

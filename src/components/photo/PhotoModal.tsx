@@ -1,14 +1,15 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, View } from "react-native";
+import { Modal, Platform, View, type ModalProps } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/button/IconButton";
+import { ToastHost } from "@/components/feedback/ToastHost";
 import { AppText } from "@/components/text/AppText";
 import { darkColors } from "@/theme/tokens";
 
-interface PhotoModalProps {
+interface PhotoModalProps extends Pick<ModalProps, "visible" | "onDismiss"> {
     title: string;
     headerRight?: ReactNode;
     /** Set to false if another modal may open right after this one: iOS cannot present during a dismissal. */
@@ -18,7 +19,7 @@ interface PhotoModalProps {
 }
 
 /** The black full-screen frame of the camera, the cropper and the viewer. */
-export function PhotoModal({ title, headerRight, isAnimated = true, onClose, children }: PhotoModalProps): ReactNode {
+export function PhotoModal({ title, headerRight, isAnimated = true, onClose, children, ...modalProps }: PhotoModalProps): ReactNode {
     const { t } = useTranslation();
     const insets = useSafeAreaInsets();
     const rootStyle = {
@@ -29,13 +30,14 @@ export function PhotoModal({ title, headerRight, isAnimated = true, onClose, chi
     };
     return (
         <Modal
+{...modalProps}
             animationType={isAnimated ? "fade" : "none"}
             statusBarTranslucent
             navigationBarTranslucent
             aria-label={title}
             onRequestClose={onClose}
         >
-            {/* On Android a modal is a separate window, outside the app's gesture root. */}
+            {/* On Android a modal is a separate window, outside the app's gesture root and above its toasts. */}
             <GestureHandlerRootView style={rootStyle}>
                 <StatusBar style="light" />
                 <View className="flex-row items-center gap-2 px-3.5 pb-2">
@@ -48,6 +50,7 @@ export function PhotoModal({ title, headerRight, isAnimated = true, onClose, chi
                     <View className="flex-1 items-end">{headerRight}</View>
                 </View>
                 {children}
+{Platform.OS === "android" && <ToastHost />}
             </GestureHandlerRootView>
         </Modal>
     );

@@ -12,7 +12,7 @@ export function PhotoPicker({ picker, ...guidance }: CameraGuidance & { picker: 
     const { t } = useTranslation("photos");
     return (
         <>
-            <Sheet title={t("picker.title")} isOpen={picker.step === "source"} onClose={picker.closeSourceChoice}>
+            <Sheet title={t("picker.title")} isOpen={picker.step === "source"} onClose={picker.close}>
                 <ListGroup separatorInset={ICON_ROW_INSET}>
                     <ListRow icon="camera" label={t("picker.takePhoto")} onPress={picker.openCamera} />
                     <ListRow
@@ -29,7 +29,7 @@ export function PhotoPicker({ picker, ...guidance }: CameraGuidance & { picker: 
                     {...guidance}
                     onCapture={(photo) => picker.acceptPhotos([photo])}
                     onOpenLibrary={picker.openLibrary}
-                    onClose={picker.closeCamera}
+                    onClose={picker.close}
                 />
             )}
         </>
