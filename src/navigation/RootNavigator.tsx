@@ -1,10 +1,9 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
-import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 import { useColorScheme } from "react-native";
-import { CrashFallback } from "@/components/feedback/CrashFallback";
+import { ScreenErrorBoundary } from "@/components/feedback/ScreenErrorBoundary";
 import { SignedOutState } from "@/components/feedback/SignedOutState";
 import { Screen } from "@/components/layout/Screen";
 import { SheetHost } from "@/components/layout/SheetHost";
@@ -30,7 +29,7 @@ function BackgroundTask({ useTask }: { useTask(): void }): ReactNode {
     return null;
 }
 
-/** A crash stays within its screen, and a guest sees the signed-out state where an account is required. */
+/** Shows a guest the signed-out state where an account is required. */
 function ScreenGuard({ requiresAccount, children }: { requiresAccount?: boolean; children: ReactNode }): ReactNode {
     const isGuest = useUser() === undefined;
     if (requiresAccount && isGuest) {
@@ -40,7 +39,7 @@ function ScreenGuard({ requiresAccount, children }: { requiresAccount?: boolean;
             </Screen>
         );
     }
-    return <ErrorBoundary FallbackComponent={CrashFallback}>{children}</ErrorBoundary>;
+    return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
 }
 
 export function RootNavigator({ onReady }: { onReady(): void }): ReactNode {

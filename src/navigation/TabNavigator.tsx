@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
+import { ScreenErrorBoundary } from "@/components/feedback/ScreenErrorBoundary";
 import { useUser } from "@/hooks/useAccount";
 import { useSettingsStore } from "@/stores/settings";
 import { FloatingTabBar } from "./FloatingTabBar";
@@ -13,7 +14,11 @@ export function TabNavigator(): ReactNode {
     const userRole = useUser()?.role ?? "consumer";
     const role = useSettingsStore((state) => (state.isMarketplaceMode ? "consumer" : userRole));
     return (
-        <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabBar {...props} />}>
+        <Tab.Navigator
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+            tabBar={(props) => <FloatingTabBar {...props} />}
+        >
             {TABS_BY_ROLE[role].map((name) => (
                 <Tab.Screen key={name} navigationKey={role} name={name} component={tabDefinitions[name].component} />
             ))}

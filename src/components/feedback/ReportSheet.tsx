@@ -97,11 +97,7 @@ function ReportForm({ target, onClose }: { target: ReportTarget; onClose(): void
 export function ReportSheet({ target, onClose }: { target: ReportTarget | undefined; onClose(): void }): ReactNode {
     const { t } = useTranslation("diaries");
     return (
-        <Sheet
-            title={t(`report.titles.${target?.type ?? "diary"}`)}
-            isOpen={target !== undefined}
-            onClose={onClose}
-        >
+        <Sheet title={t(`report.titles.${target?.type ?? "diary"}`)} isOpen={target !== undefined} onClose={onClose}>
             {target && <ReportForm key={target.id} target={target} onClose={onClose} />}
         </Sheet>
     );

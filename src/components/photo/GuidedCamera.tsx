@@ -69,7 +69,14 @@ export function GuidedCamera(props: GuidedCameraProps): ReactNode {
     );
 
     return (
-        <PhotoModal title={t("camera.title")} headerRight={overlayToggle} isAnimated={false} visible={isVisible} onDismiss={isVisible ? undefined : onOpenLibrary} onClose={onClose}>
+        <PhotoModal
+            title={t("camera.title")}
+            headerRight={overlayToggle}
+            isAnimated={false}
+            visible={isVisible}
+            onDismiss={isVisible ? undefined : onOpenLibrary}
+            onClose={onClose}
+        >
             <View className="flex-1 items-center justify-center" onLayout={handleLayout}>
                 <View
                     className="overflow-hidden rounded-sheet"

@@ -19,7 +19,14 @@ interface PhotoModalProps extends Pick<ModalProps, "visible" | "onDismiss"> {
 }
 
 /** The black full-screen frame of the camera, the cropper and the viewer. */
-export function PhotoModal({ title, headerRight, isAnimated = true, onClose, children, ...modalProps }: PhotoModalProps): ReactNode {
+export function PhotoModal({
+    title,
+    headerRight,
+    isAnimated = true,
+    onClose,
+    children,
+    ...modalProps
+}: PhotoModalProps): ReactNode {
     const { t } = useTranslation();
     const insets = useSafeAreaInsets();
     const rootStyle = {
@@ -30,7 +37,7 @@ export function PhotoModal({ title, headerRight, isAnimated = true, onClose, chi
     };
     return (
         <Modal
-{...modalProps}
+            {...modalProps}
             animationType={isAnimated ? "fade" : "none"}
             statusBarTranslucent
             navigationBarTranslucent
@@ -50,7 +57,7 @@ export function PhotoModal({ title, headerRight, isAnimated = true, onClose, chi
                     <View className="flex-1 items-end">{headerRight}</View>
                 </View>
                 {children}
-{Platform.OS === "android" && <ToastHost />}
+                {Platform.OS === "android" && <ToastHost />}
             </GestureHandlerRootView>
         </Modal>
     );

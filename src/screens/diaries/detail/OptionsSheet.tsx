@@ -24,7 +24,7 @@ export function OptionsSheet({ menu, onClose }: { menu: OptionMenu | undefined; 
                         hasChevron={false}
                         onPress={() => {
                             onClose();
-onPress();
+                            onPress();
                         }}
                     />
                 ))}

@@ -15,11 +15,7 @@ interface MessageOptionsSheetProps {
     onReport(message: Message): void;
 }
 
-export function MessageOptionsSheet({
-    message,
-    onClose,
-    onReport,
-}: MessageOptionsSheetProps): ReactNode {
+export function MessageOptionsSheet({ message, onClose, onReport }: MessageOptionsSheetProps): ReactNode {
     const { t } = useTranslation("consultations");
     const userId = useUser()?.id;
 
