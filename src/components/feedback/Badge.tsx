@@ -11,9 +11,15 @@ export function Badge({ label, tone = "info", icon }: { label: string; tone?: To
     return (
         // The outer row keeps the badge at its own width inside a column.
         <View className="flex-row">
-            <View className="min-h-5 flex-row items-center gap-1 rounded-full px-2" style={{ backgroundColor }}>
+            <View className="min-h-5 shrink flex-row items-center gap-1 rounded-full px-2" style={{ backgroundColor }}>
                 {icon && <Icon name={icon} size={12} color={foreground} />}
-                <AppText variant="caption2" weight={600} color={foreground} maxFontSizeMultiplier={1.4}>
+                <AppText
+                    variant="caption2"
+                    weight={600}
+                    color={foreground}
+                    maxFontSizeMultiplier={1.4}
+                    className="shrink"
+                >
                     {label}
                 </AppText>
             </View>

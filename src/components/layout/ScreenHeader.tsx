@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { BackButton } from "@/components/button/BackButton";
 import { AppText } from "@/components/text/AppText";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 
 export interface HeaderProps {
     title?: string;
@@ -12,13 +13,15 @@ export interface HeaderProps {
     isModal?: boolean;
 }
 
+/** The left side matches the right side's width to centre the title, and shrinks first when the title is long. */
 export function StackHeader({ title, subtitle, headerRight, background, isModal }: HeaderProps): ReactNode {
+    const [rightSize, handleRightLayout] = useLayoutSize();
     return (
         <View className="flex-row items-center gap-2 px-3.5 pb-2">
-            <View className="min-w-11 flex-1 items-start">
+            <View className="min-w-11 items-start" style={{ flexBasis: rightSize.width, flexShrink: 1000 }}>
                 <BackButton variant={background === "plain" ? "gray" : "surface"} isModal={isModal} />
             </View>
-            <View className="max-w-[56%] items-center">
+            <View className="flex-auto items-center">
                 {title ? (
                     <AppText
                         variant="headline"
@@ -42,7 +45,9 @@ export function StackHeader({ title, subtitle, headerRight, background, isModal 
                     </AppText>
                 ) : null}
             </View>
-            <View className="min-w-11 flex-1 flex-row items-center justify-end gap-1">{headerRight}</View>
+            <View className="min-w-11 max-w-[45%] flex-row items-center justify-end gap-1" onLayout={handleRightLayout}>
+                {headerRight}
+            </View>
         </View>
     );
 }
