@@ -59,7 +59,7 @@ export function RowsSkeleton({ rowCount = 4, isPlain = false, className }: RowsS
     );
 }
 
-/** For a screen that shows one record or a form. It brings its own gutter. */
+/** For a screen that shows one record. It brings its own gutter. */
 export function DetailSkeleton(): ReactNode {
     return (
         <Skeleton className="gap-2.5 px-4">
@@ -68,6 +68,20 @@ export function DetailSkeleton(): ReactNode {
             <SkeletonBlock className="mb-2 h-3.5 w-1/2 rounded-full" />
             <SkeletonBlock className="h-20 rounded-card" />
             <SkeletonBlock className="h-36 rounded-card" />
+        </Skeleton>
+    );
+}
+
+/** For a form of labelled fields. It brings its own gutter. */
+export function FormSkeleton(): ReactNode {
+    return (
+        <Skeleton className="gap-8 px-4 pt-1">
+            {["h-[50px]", "h-[50px]", "h-[122px]", "h-[50px]"].map((heightClassName, index) => (
+                <View key={index} className="gap-2">
+                    <SkeletonBlock className="mx-3.5 h-2.5 w-1/4 rounded-full" />
+                    <SkeletonBlock className={clsx("rounded-notice", heightClassName)} />
+                </View>
+            ))}
         </Skeleton>
     );
 }

@@ -4,7 +4,7 @@ import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button/Button";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
-import { DetailSkeleton } from "@/components/feedback/Skeleton";
+import { FormSkeleton } from "@/components/feedback/Skeleton";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
 import { isClientError } from "@/utils/apiError";
@@ -88,7 +88,7 @@ export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Dat
     if (query.data !== undefined && !isClientError(query.error)) return children(query.data);
     return (
         <Screen title={title} isModal>
-            <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
+            <QueryBoundary query={query} skeleton={<FormSkeleton />}>
                 {() => null}
             </QueryBoundary>
         </Screen>
