@@ -1,5 +1,5 @@
 import type { Locator } from "@playwright/test";
-import { addLibraryPhotos, DIARY_PHOTO_PATHS } from "./support/photoGrid";
+import { addLibraryPhotos, DIARY_PHOTO_PATHS } from "./support/photoLibrary";
 import { getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 

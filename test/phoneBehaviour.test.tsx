@@ -1,9 +1,10 @@
 import NetInfo from "@react-native-community/netinfo";
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { useCameraPermissions } from "expo-camera";
 import { AppState, BackHandler, Linking } from "react-native";
 import { buildUser } from "./fixtures/accounts";
 import { buildOrder } from "./fixtures/orders";
+import { pressButton } from "./support/controls";
 import { mockApi, renderApp } from "./support/renderApp";
 
 function returnToForeground() {
@@ -36,7 +37,7 @@ describe("an open sheet", () => {
     async function openSheet() {
         mockApi.onGet("/orders/order-1").reply(200, buildOrder({ refundMode: "reviewed" }));
         await renderApp({ path: "orders/order-1/claim/refund", user: buildUser() });
-        await userEvent.press(await screen.findByRole("button", { name: /^Add photo/ }));
+        await pressButton(/^Add photo/);
         await screen.findByText("Choose from library");
     }
 

@@ -1,7 +1,8 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { openLocalDatabase } from "@/storage/database";
 import { buildHome } from "./fixtures/catalog";
 import { expectConsoleOutput } from "./support/consoleGuard";
+import { pressButton } from "./support/controls";
 import { mockApi, renderApp } from "./support/renderApp";
 import { openDatabaseAsync } from "./support/sqlite";
 import { createTestAdapters } from "./support/testAdapters";
@@ -40,7 +41,7 @@ it("recovers on retry when the database cannot be opened", async () => {
     openDatabaseAsync.mockRejectedValueOnce(new Error("database is locked"));
     await renderApp();
 
-    await userEvent.press(screen.getByRole("button", { name: /Retry|Try again/ }));
+    await pressButton("Retry");
 
     expect(await screen.findByText(CLINIC_NAME)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import type { Account } from "../support/api";
-import { addLibraryPhotos, DIARY_PHOTO_PATHS } from "../support/photoGrid";
+import { addLibraryPhotos, DIARY_PHOTO_PATHS } from "../support/photoLibrary";
 import type { ScreenCase } from "../support/screens";
 
 async function getClaimFormPath({ account }: { account: Account }) {

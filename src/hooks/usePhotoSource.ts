@@ -6,7 +6,7 @@ import { useServices } from "./useServices";
 /** Requests are rounded up to few widths, so that screens share cached images. */
 const REQUEST_WIDTHS = [160, 320, 640, 1280];
 
-export interface PhotoSource {
+interface PhotoSource {
     uri: string;
     headers?: Record<string, string>;
 }

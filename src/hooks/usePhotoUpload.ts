@@ -4,7 +4,7 @@ import { uploadPhoto, type UploadOptions } from "@/services/photos";
 import type { LocalPhoto, PickedPhoto } from "@/utils/localPhoto";
 import { useServices } from "./useServices";
 
-export interface PhotoUpload {
+interface PhotoUpload {
     id: string;
     photo: LocalPhoto;
     status: "uploading" | "failed";
@@ -12,7 +12,7 @@ export interface PhotoUpload {
     error?: unknown;
 }
 
-export interface PhotoUploadQueue {
+interface PhotoUploadQueue {
     /** Uploads that are waiting, in progress or failed. */
     uploads: PhotoUpload[];
     addPhotos(photos: LocalPhoto[]): void;

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
 import { View } from "react-native";
 import { Chip } from "@/components/button/Chip";
-import { AppText } from "@/components/text/AppText";
+import { FieldLabel } from "./FieldLabel";
 import { FieldMessage } from "./FieldMessage";
 
 interface ChipsFieldProps<Values extends FieldValues, Output> {
@@ -31,9 +31,7 @@ export function ChipsField<Values extends FieldValues, Output>({
 
     return (
         <View className="gap-1.5">
-            <AppText variant="footnote" weight={500} color="labelSecondary" className="px-3.5">
-                {label}
-            </AppText>
+            <FieldLabel>{label}</FieldLabel>
             <View className="flex-row flex-wrap gap-2.5">
                 {options.map((option) => (
                     <Chip

@@ -11,9 +11,10 @@ import { RadioRow } from "@/components/layout/ListRow";
 import { Sheet } from "@/components/layout/Sheet";
 import { AppText } from "@/components/text/AppText";
 import { GroupLabel } from "@/components/text/GroupLabel";
+import { FieldLabel } from "./FieldLabel";
 import { FieldMessage } from "./FieldMessage";
 
-export interface SelectOption {
+interface SelectOption {
     value: string;
     label: string;
     /** Options with the same group are listed together under it. */
@@ -65,9 +66,7 @@ export function SelectField({ name, label, optionsQuery, hint, disabled }: Selec
 
     return (
         <View className="gap-1">
-            <AppText variant="footnote" weight={500} color="labelSecondary" className="px-3.5" aria-hidden>
-                {label}
-            </AppText>
+            <FieldLabel aria-hidden>{label}</FieldLabel>
             <Touchable
                 accessibilityLabel={`${label}: ${valueText ?? t("form.choose")}`}
                 disabled={disabled}

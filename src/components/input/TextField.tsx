@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from "react-native";
 import { AppText } from "@/components/text/AppText";
 import { getTextStyle, inputTextStyle } from "@/theme/typography";
 import { useColors } from "@/theme/useColors";
+import { FieldLabel } from "./FieldLabel";
 import { FieldMessage } from "./FieldMessage";
 
 export interface TextFieldProps extends Omit<TextInputProps, "style"> {
@@ -34,9 +35,7 @@ export function TextField({
         : { ...inputTextStyle, minHeight: 47 };
     return (
         <View className={clsx("gap-1", className)}>
-            <AppText variant="footnote" weight={500} color="labelSecondary" className="px-3.5" aria-hidden>
-                {label}
-            </AppText>
+            <FieldLabel aria-hidden>{label}</FieldLabel>
             <View
                 className={clsx(
                     "flex-row items-center gap-2 rounded-notice border-[1.5px] bg-surface px-3.5",

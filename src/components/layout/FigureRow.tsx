@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/text/AppText";
 import type { ColorName } from "@/theme/tokens";
 
-export interface Figure {
+interface Figure {
     value: string | number;
     label: string;
     color?: ColorName;

@@ -2,12 +2,9 @@ import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-na
 import { toast } from "@/utils/toast";
 import { buildUser } from "../../../test/fixtures/accounts";
 import { buildOrder } from "../../../test/fixtures/orders";
+import { pressButton } from "../../../test/support/controls";
 import { mockLibraryPick } from "../../../test/support/photoLibrary";
 import { mockApi, renderApp } from "../../../test/support/renderApp";
-
-async function pressButton(name: string | RegExp) {
-    await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 /** Picks `fileNames` in the photo field of the refund form. */
 async function pickPhotos(...fileNames: string[]) {

@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "rea
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { FieldLabel } from "@/components/input/FieldLabel";
 import { FieldMessage } from "@/components/input/FieldMessage";
-import { AppText } from "@/components/text/AppText";
 import { usePhotoPicker } from "@/hooks/usePhotoPicker";
 import { usePhotoUploadQueue, type PhotoUploadStatus } from "@/hooks/usePhotoUpload";
 import { ApiError } from "@/utils/apiError";
@@ -67,9 +67,7 @@ export function PhotoField<Values extends FieldValues, Output>(props: PhotoField
     const uploadMessage = uploadError instanceof ApiError ? uploadError.message : t("grid.failed");
     return (
         <View className="gap-1">
-            <AppText variant="footnote" weight={500} color="labelSecondary" className="px-3.5">
-                {label}
-            </AppText>
+            <FieldLabel>{label}</FieldLabel>
             <PhotoGrid
                 tiles={tiles}
                 maxCount={maxCount}

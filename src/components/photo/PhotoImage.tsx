@@ -4,7 +4,10 @@ import { StyleSheet } from "react-native";
 import { usePhotoSource } from "@/hooks/usePhotoSource";
 import type { PhotoReference } from "@/utils/localPhoto";
 
-interface PhotoImageProps extends Pick<ImageProps, "contentFit" | "allowDownscaling" | "style" | "onLoad" | "onError"> {
+interface PhotoImageProps extends Pick<
+    ImageProps,
+    "contentFit" | "contentPosition" | "recyclingKey" | "allowDownscaling" | "style" | "onLoad" | "onError"
+> {
     photo: PhotoReference;
     /** The approximate displayed width in points. Omit for the full size. */
     displayWidth?: number;
@@ -24,6 +27,7 @@ export function PhotoImage({
 }: PhotoImageProps): ReactNode {
     const getPhotoSource = usePhotoSource();
     const { uri, photoKey } = photo;
+    // expo-image can load a photo again whenever the source object changes.
     const source = useMemo(
         () => (uri || !photoKey ? { uri } : getPhotoSource(photoKey, { width: displayWidth, isPrivate })),
         [getPhotoSource, uri, photoKey, displayWidth, isPrivate],

@@ -9,7 +9,7 @@ import { clamp } from "@/utils/photoGeometry";
 import { PhotoModal } from "./PhotoModal";
 import { ZoomablePhoto } from "./ZoomablePhoto";
 
-export interface ViewerPhoto extends PhotoReference {
+interface ViewerPhoto extends PhotoReference {
     caption?: string;
 }
 

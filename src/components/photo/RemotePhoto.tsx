@@ -1,9 +1,9 @@
 import { clsx } from "clsx";
-import { Image, type ImageProps } from "expo-image";
-import { useMemo, type ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import type { ImageProps } from "expo-image";
+import type { ReactNode } from "react";
+import { View, type StyleProp, type ViewStyle } from "react-native";
 import { Icon, type IconName } from "@/components/icon/Icon";
-import { usePhotoSource } from "@/hooks/usePhotoSource";
+import { PhotoImage } from "./PhotoImage";
 
 interface RemotePhotoProps extends Pick<ImageProps, "contentFit" | "contentPosition"> {
     photoKey: string | null | undefined;
@@ -20,37 +20,13 @@ interface RemotePhotoProps extends Pick<ImageProps, "contentFit" | "contentPosit
 
 /** A server photo over a placeholder. `className` or `style` sets its size and radius. */
 export function RemotePhoto(props: RemotePhotoProps): ReactNode {
-    const {
-        photoKey,
-        displayWidth,
-        isPrivate,
-        alt = "",
-        placeholderIcon = "image-outline",
-        className,
-        style,
-        ...imageProps
-    } = props;
-    const getPhotoSource = usePhotoSource();
-    // expo-image can load a photo again whenever the source object changes.
-    const source = useMemo(
-        () => (photoKey ? getPhotoSource(photoKey, { width: displayWidth, isPrivate }) : undefined),
-        [getPhotoSource, photoKey, displayWidth, isPrivate],
-    );
+    const { photoKey, isPrivate = false, placeholderIcon = "image-outline", className, style, ...imageProps } = props;
     return (
         <View className={clsx("items-center justify-center overflow-hidden bg-fillStrong", className)} style={style}>
-            {source ? (
-                <Image
-                    {...imageProps}
-                    source={source}
-                    recyclingKey={photoKey}
-                    cachePolicy={isPrivate ? "memory" : "memory-disk"}
-                    transition={200}
-                    accessible={alt !== ""}
-                    accessibilityLabel={alt}
-                    style={StyleSheet.absoluteFill}
-                />
+            {photoKey ? (
+                <PhotoImage {...imageProps} photo={{ photoKey }} isPrivate={isPrivate} recyclingKey={photoKey} />
             ) : (
-                <Icon name={placeholderIcon} size={Math.min(displayWidth * 0.4, 40)} color="gray" />
+                <Icon name={placeholderIcon} size={Math.min(props.displayWidth * 0.4, 40)} color="gray" />
             )}
         </View>
     );

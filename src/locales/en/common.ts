@@ -7,7 +7,6 @@ export const common = {
         confirm: "Confirm",
         done: "Done",
         save: "Save",
-        edit: "Edit",
         delete: "Delete",
         retry: "Retry",
         seeAll: "See all",

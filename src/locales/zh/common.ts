@@ -9,7 +9,6 @@ export const common: typeof english = {
         confirm: "确认",
         done: "完成",
         save: "保存",
-        edit: "编辑",
         delete: "删除",
         retry: "重试",
         seeAll: "查看全部",

@@ -3,11 +3,11 @@ import { useState, type ReactNode } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { FieldLabel } from "@/components/input/FieldLabel";
 import { FieldMessage } from "@/components/input/FieldMessage";
 import { PhotoCropper } from "@/components/photo/PhotoCropper";
 import { PhotoGrid } from "@/components/photo/PhotoGrid";
 import { PhotoPicker } from "@/components/photo/PhotoPicker";
-import { AppText } from "@/components/text/AppText";
 import { useDraftStorage } from "@/hooks/useDiaryDrafts";
 import { usePhotoPicker } from "@/hooks/usePhotoPicker";
 import { useServices } from "@/hooks/useServices";
@@ -77,9 +77,7 @@ export function EntryPhotos({ form, draft, entryIndex, uploadStates, onRetry }: 
 
     return (
         <View className="mt-2 gap-1">
-            <AppText variant="footnote" weight={500} color="labelSecondary" className="px-3.5">
-                {t("editor.photosLabel")}
-            </AppText>
+            <FieldLabel>{t("editor.photosLabel")}</FieldLabel>
             <PhotoGrid
                 tiles={photos.map((photo) => ({
                     id: photo.id,

@@ -5,7 +5,7 @@ import { PhotoImage } from "@/components/photo/PhotoImage";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useColors } from "@/theme/useColors";
 import type { FaceAnalysis } from "@/types/face";
-import { getFaceFraming } from "@/utils/photoGeometry";
+import { getFaceFraming } from "@/utils/faceFraming";
 
 interface LandmarkPhotoProps {
     analysis: FaceAnalysis;
