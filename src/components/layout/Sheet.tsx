@@ -26,7 +26,7 @@ function usePanelKey(isOpen: boolean): string | undefined {
  * A bottom sheet that keeps its last title and content while it slides out. Android back and navigation close it.
  *
  * `isOpen` alone decides whether it is mounted. The library's BottomSheetModal unmounts in an animation callback, and
- * stays mounted if a resize cancels the animation or a render follows the callback.
+ * stays mounted if a hiding keyboard cancels the animation, or if a render is pending when the callback runs.
  */
 export function Sheet(props: SheetProps): ReactNode {
     const { isOpen, onClose } = props;
