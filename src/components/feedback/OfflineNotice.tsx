@@ -5,11 +5,13 @@ import { View } from "react-native";
 import { Button } from "@/components/button/Button";
 import { Icon } from "@/components/icon/Icon";
 import { AppText } from "@/components/text/AppText";
+import { useUser } from "@/hooks/useAccount";
 import { recheckConnectivity, useIsOnline } from "@/hooks/useIsOnline";
 
 /** Renders nothing while online. */
 export function OfflineNotice({ className }: { className?: string }): ReactNode {
     const { t } = useTranslation();
+    const role = useUser()?.role ?? "consumer";
     if (useIsOnline()) return null;
     return (
         <View
@@ -22,7 +24,7 @@ export function OfflineNotice({ className }: { className?: string }): ReactNode 
                     {t("offline.title")}
                 </AppText>
                 <AppText variant="caption1" color="background">
-                    {t("offline.text")}
+                    {t(role === "consumer" ? "offline.text" : "offline.staffText")}
                 </AppText>
             </View>
             <Button variant="gray" size="small" label={t("actions.retry")} onPress={recheckConnectivity} />

@@ -41,8 +41,9 @@ export const common = {
     offline: {
         title: "You’re offline",
         text: "Checkout, chat and analysis are paused.",
+        staffText: "Changes need a connection.",
         notSavedTitle: "Not saved on this phone yet",
-        notSavedText: "This will load as soon as you’re back online.",
+        notSavedText: "It will load once you’re back online.",
     },
     errors: {
         loadTitle: "This didn’t load",

@@ -40,6 +40,7 @@ export const common: typeof english = {
     offline: {
         title: "当前处于离线状态",
         text: "下单、咨询和面部分析暂不可用。",
+        staffText: "联网后才能提交操作。",
         notSavedTitle: "本机还没有这部分内容",
         notSavedText: "恢复网络后会自动加载。",
     },
