@@ -20,6 +20,7 @@ import type { Schemas } from "@/types/api";
 import { selectText } from "@/utils/bilingualText";
 import { joinDetails } from "@/utils/text";
 import { parseBeijingTime } from "@/utils/time";
+import { getCurrentDate } from "./calendar";
 import { BookingList } from "./components/BookingList";
 import { ScanBanner } from "./components/ScanBanner";
 
@@ -105,7 +106,7 @@ export function ClinicTodayScreen(): ReactNode {
             title={t("common:tabs.ClinicToday")}
             subtitle={joinDetails(
                 clinicName,
-                today.data && formatDate(parseBeijingTime(today.data.date), "weekdayDate"),
+                formatDate(parseBeijingTime(today.data?.date ?? getCurrentDate()), "weekdayDate"),
             )}
             headerRight={
                 clinic && (

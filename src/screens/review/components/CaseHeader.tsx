@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Badge } from "@/components/feedback/Badge";
 import { AppText } from "@/components/text/AppText";
 import { useDateFormat } from "@/hooks/useDateFormat";
-import { useIsNarrowWindow } from "./useIsNarrowWindow";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 
 export interface CaseHeaderProps {
     picture: ReactNode;
@@ -15,7 +15,7 @@ export interface CaseHeaderProps {
 }
 
 export function CaseHeader({ picture, title, detail, trailing, detailLineCount }: CaseHeaderProps): ReactNode {
-    const isNarrow = useIsNarrowWindow();
+    const isNarrow = useIsNarrowScreen();
     return (
         <View className="flex-row items-center gap-3">
             {picture}

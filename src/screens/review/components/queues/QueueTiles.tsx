@@ -6,10 +6,10 @@ import { Touchable } from "@/components/button/Touchable";
 import type { IconName } from "@/components/icon/Icon";
 import { IconTile } from "@/components/icon/IconTile";
 import { AppText } from "@/components/text/AppText";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import type { ColorName } from "@/theme/tokens";
 import type { Schemas } from "@/types/api";
 import { QUEUE_NAMES, type QueueName } from "@/types/review";
-import { useIsNarrowWindow } from "../useIsNarrowWindow";
 
 const MAX_DISPLAYED_COUNT = 99;
 
@@ -33,7 +33,7 @@ function formatCount(count: number | undefined): string {
 
 export function QueueTiles({ summary, selectedName, onSelect }: QueueTilesProps): ReactNode {
     const { t } = useTranslation("review");
-    const isNarrow = useIsNarrowWindow();
+    const isNarrow = useIsNarrowScreen();
     return (
         <View role="tablist" className="flex-row gap-1.5">
             {QUEUE_NAMES.map((queueName) => {

@@ -1,7 +1,0 @@
-import { useWindowDimensions } from "react-native";
-
-const NARROW_WINDOW_WIDTH = 370;
-
-export function useIsNarrowWindow(): boolean {
-    return useWindowDimensions().width < NARROW_WINDOW_WIDTH;
-}
