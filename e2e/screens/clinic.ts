@@ -73,6 +73,8 @@ export const clinicScreens: ScreenCase[] = [
         path: "/clinic/redeem",
         async prepare(page, text) {
             await page.context().grantPermissions(["camera"]);
+            // Without a BarcodeDetector, which Chromium lacks on Linux, expo-camera downloads a decoder from a CDN.
+            await page.addInitScript("window.BarcodeDetector = class { detect = async () => [] }");
             await page.reload();
             await page.getByText(text("Point at the QR code", "请对准")).waitFor();
         },

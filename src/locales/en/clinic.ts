@@ -17,6 +17,7 @@ export const clinic = {
         allDays: "All days",
         allAnswered: "Every request is answered",
         allAnsweredText: "New booking requests appear here.",
+        nothingOnSaleText: "Add a listing to take bookings.",
         noBookings: "No bookings today",
         noBookingsText: "A paid order can be redeemed without one.",
     },
@@ -39,9 +40,9 @@ export const clinic = {
         decline: "Decline",
         release: "Release this time",
         submit: { decline: "Decline booking", release: "Release booking" },
-        keep: "Keep the booking",
+        keep: "Keep",
         reason: "Message to the patient (optional)",
-        reasonHint: "For example, a time that would suit you.",
+        reasonPlaceholder: "Suggest another time",
         endKeepsOrder: "The patient is told at once. Their order stays paid, and they can choose another time.",
         endRefunds: "The patient has asked for a refund, so releasing this time refunds the order in full.",
         refundRequested: "A reviewer is deciding the patient’s refund request. The code can’t be redeemed until then.",
@@ -98,7 +99,7 @@ export const clinic = {
         empty: {
             all: {
                 title: "No listings yet",
-                text: "List a treatment with its full price, and patients in your city can book it.",
+                text: "List a treatment with its full price, so that patients can book it.",
             },
             active: {
                 title: "Nothing is on sale",
@@ -171,6 +172,6 @@ export const clinic = {
         deposit: "Deposit",
         basis: "Online payments only. A refund or compensation counts in the month in which its order was paid.",
         emptyTitle: "No payments this month",
-        emptyText: "Orders appear here as soon as they are paid.",
+        emptyText: "Paid orders appear here.",
     },
 };

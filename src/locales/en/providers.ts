@@ -6,7 +6,7 @@ export const providers = {
         stepsTitle: "How it works",
         steps: {
             apply: { title: "Send your licence", text: "Its number and a clear photo" },
-            review: { title: "A reviewer checks it", text: "The answer arrives in your notifications" },
+            review: { title: "A reviewer checks it", text: "You’re notified of the answer" },
             start: { title: "Your console opens", text: "In this app, with this account" },
         },
     },
@@ -25,11 +25,11 @@ export const providers = {
         },
     },
     status: {
-        pending: { title: "In review", text: "A reviewer is checking your documents. We’ll notify you of the answer." },
+        pending: { title: "In review", text: "We’re checking your documents." },
         verified: {
             badge: "Verified",
             title: "You’re verified",
-            text: "Your profile is public, and your console is ready.",
+            text: "Your profile is now public.",
         },
         rejected: {
             title: "Not approved yet",
@@ -139,7 +139,7 @@ export const providers = {
         accept: "Accept",
         decline: "Decline",
         emptyTitle: "No clinic yet",
-        emptyText: "When a clinic invites you, you can accept here.",
+        emptyText: "Invitations from clinics appear here.",
         licenceNo: "Your licence number",
         howToJoin: "A clinic needs it to invite you.",
         copy: "Copy licence number",

@@ -14,6 +14,7 @@ import { Avatar } from "@/components/photo/Avatar";
 import { SectionHeader } from "@/components/text/SectionHeader";
 import { useClinicBookings, useClinicToday, useRefreshConsole, useUnconfirmedBookings } from "@/hooks/useClinicConsole";
 import { useDateFormat } from "@/hooks/useDateFormat";
+import { useOwnListings } from "@/hooks/useOwnListings";
 import { useOwnClinic } from "@/hooks/useProviders";
 import { useRefetchOnFocus } from "@/hooks/useRefetchOnFocus";
 import type { Schemas } from "@/types/api";
@@ -37,6 +38,24 @@ function TodaySkeleton(): ReactNode {
     );
 }
 
+/** Renders nothing while the clinic has a listing on sale. */
+function NothingOnSaleRow(): ReactNode {
+    const { t } = useTranslation("clinic");
+    const navigation = useNavigation();
+    if (useOwnListings(true).data?.length !== 0) return null;
+    return (
+        <ListGroup>
+            <ListRow
+                icon="pricetags"
+                iconColor="star"
+                label={t("listings.empty.active.title")}
+                detail={t("today.nothingOnSaleText")}
+                onPress={() => navigation.navigate("Tabs", { screen: "ClinicListings" })}
+            />
+        </ListGroup>
+    );
+}
+
 function TodayContent({ today }: { today: Schemas["ClinicToday"] }): ReactNode {
     const { t } = useTranslation("clinic");
     const navigation = useNavigation();
@@ -54,6 +73,7 @@ function TodayContent({ today }: { today: Schemas["ClinicToday"] }): ReactNode {
                 />
             </Card>
             <ScanBanner onPress={() => navigation.navigate("Tabs", { screen: "ClinicRedeem" })} />
+            <NothingOnSaleRow />
             <SectionHeader title={t("today.toConfirm")} />
             <BookingList
                 query={unconfirmedBookings}

@@ -39,6 +39,15 @@ describe("Today", () => {
         expect(await screen.findByText("14:30")).toBeOnTheScreen();
     });
 
+    it("leads a clinic with nothing on sale to its listings", async () => {
+        mockApi.onGet("/clinic/listings").reply(200, buildPage([]));
+        await renderToday({});
+
+        await userEvent.press(await screen.findByRole("button", { name: /Nothing is on sale/ }));
+
+        expect(await screen.findByRole("button", { name: "Create your first listing" })).toBeOnTheScreen();
+    });
+
     it("confirms the time that the row shows", async () => {
         const booking = buildProviderOrder();
         await renderToday({ unconfirmed: [booking] });

@@ -13,7 +13,7 @@ const MAX_REASON_LENGTH = 200;
 
 /** The answers that a booking allows. Declining and releasing take a second step, which states the consequence. */
 export function BookingActions({ booking, onAnswered }: { booking: ProviderOrder; onAnswered(): void }): ReactNode {
-    const { t } = useTranslation(["clinic", "common"]);
+    const { t } = useTranslation("clinic");
     const answerBooking = useAnswerBooking();
     const [isEnding, setIsEnding] = useState(false);
     const [reason, setReason] = useState("");
@@ -34,19 +34,22 @@ export function BookingActions({ booking, onAnswered }: { booking: ProviderOrder
                 />
                 <TextField
                     label={t("booking.reason")}
-                    hint={t("booking.reasonHint")}
+                    placeholder={t("booking.reasonPlaceholder")}
                     value={reason}
                     onChangeText={setReason}
                     maxLength={MAX_REASON_LENGTH}
                     InputComponent={SheetTextInput}
                 />
-                <Button
-                    variant="destructive"
-                    label={t(`booking.submit.${endingAnswer}`)}
-                    isLoading={answerBooking.isPending}
-                    onPress={() => sendAnswer({ answer: endingAnswer, reason })}
-                />
-                <Button variant="plain" label={t("booking.keep")} onPress={() => setIsEnding(false)} />
+                <View className="flex-row gap-2.5">
+                    <Button variant="gray" label={t("booking.keep")} onPress={() => setIsEnding(false)} />
+                    <Button
+                        variant="destructive"
+                        label={t(`booking.submit.${endingAnswer}`)}
+                        isLoading={answerBooking.isPending}
+                        onPress={() => sendAnswer({ answer: endingAnswer, reason })}
+                        className="flex-1"
+                    />
+                </View>
             </>
         );
     }

@@ -47,9 +47,9 @@ export function RedemptionReview({ code, order, onClose }: RedemptionReviewProps
                         {t("redeem.doneTitle")}
                     </AppText>
                 </View>
-                <OrderDetails order={order} />
                 {balanceNotice}
                 <Button label={t("redeem.next")} onPress={onClose} />
+                <OrderDetails order={order} />
             </>
         );
     }

@@ -61,6 +61,7 @@ export function TreatmentForm({ treatment }: { treatment?: Schemas["EditableTrea
                     control={control}
                     name={nameField}
                     label={t(`treatment.fields.${nameField}`)}
+                    placeholder={t(`treatment.placeholders.${nameField}`)}
                 />
             ))}
             <ChipsField
@@ -82,6 +83,7 @@ export function TreatmentForm({ treatment }: { treatment?: Schemas["EditableTrea
                 control={control}
                 name="recoveryDays"
                 label={t("treatment.recoveryDays")}
+                placeholder={t("treatment.placeholders.recoveryDays")}
                 keyboardType="number-pad"
             />
             <FormTextField

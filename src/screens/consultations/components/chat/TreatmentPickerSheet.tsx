@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Button } from "@/components/button/Button";
 import { Chip } from "@/components/button/Chip";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { ListRowsSkeleton } from "@/components/feedback/ListRowsSkeleton";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
-import { HorizontalScroller } from "@/components/layout/HorizontalScroller";
 import { ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
 import { Sheet } from "@/components/layout/Sheet";
@@ -68,7 +68,7 @@ export function TreatmentPickerSheet({ isOpen, onClose, onPick }: TreatmentPicke
 
     return (
         <Sheet title={t("chat.shareTreatment")} isOpen={isOpen} onClose={onClose}>
-            <HorizontalScroller className="gap-2">
+            <View className="flex-row flex-wrap gap-2">
                 {CATEGORIES.map((category) => (
                     <Chip
                         key={category}
@@ -77,7 +77,7 @@ export function TreatmentPickerSheet({ isOpen, onClose, onPick }: TreatmentPicke
                         onPress={() => setSelectedCategory(category)}
                     />
                 ))}
-            </HorizontalScroller>
+            </View>
             <TreatmentOptions category={selectedCategory} onPick={handlePick} />
         </Sheet>
     );

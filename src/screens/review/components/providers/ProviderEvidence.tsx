@@ -16,6 +16,7 @@ export function ProviderEvidence({ provider }: { provider: ReviewProvider }): Re
     const documentKeys = (change ?? provider).licencePhotoKeys;
     return (
         <>
+            {change && <Notice text={t("provider.identityChangeText")} />}
             {provider.isLicenceDuplicated && <Notice tone="warning" lead={t("provider.duplicateLicence")} />}
             {provider.verification === "pending" && hasBeenVerified && (
                 <Notice tone="warning" lead={t("provider.previouslyRevoked")} />
