@@ -19,7 +19,10 @@ async function openCompare(page: Page, tabName: string, indexes: number[]) {
     await page.context().setGeolocation({ latitude: 31.222, longitude: 121.455 });
     await selectForCompare(page, tabName, indexes);
     await page.goto("/compare");
-    await page.getByText(/ km$/).first().waitFor();
+    await page
+        .getByText(/^[\d.]+ km$/)
+        .first()
+        .waitFor();
 }
 
 async function getCheapestListingId(api: Api): Promise<string> {

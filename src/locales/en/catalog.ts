@@ -141,6 +141,6 @@ export const catalog = {
         doctors: "Specialists",
         diaries: "Eye diaries",
         emptyTitle: "No eye specialists in {{city}} yet",
-        emptyText: "Doctors in other cities can advise you online.",
+        emptyText: "Doctors elsewhere can advise online.",
     },
 };

@@ -12,7 +12,7 @@ export const discovery = {
         outOfRange: "You’re not near any of our cities. Choose one from the list.",
         withClinics: "Cities with clinics",
         withoutClinics: "No clinics yet",
-        noMatchTitle: "No such city",
+        noMatchTitle: "City not found",
         noMatchText: "Try its Chinese name or pinyin, or choose the nearest large city.",
     },
     search: {

@@ -51,7 +51,7 @@ export const discovery: typeof english = {
     },
     compare: {
         title: "对比",
-        open: "去对比 {{itemCount}}",
+        open: "对比 ({{itemCount}})",
         openSpoken: "查看对比，已选 {{itemCount}} 项",
         toggle: "对比{{name}}",
         full: "最多同时对比 {{max}} 项，请先移除一项。",

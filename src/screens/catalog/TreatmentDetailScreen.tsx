@@ -22,7 +22,7 @@ import { FavouriteButton } from "./components/FavouriteButton";
 import { HeroLayout } from "./components/HeroLayout";
 import { HeroSkeleton } from "./components/HeroSkeleton";
 import { NoOffersState } from "./components/NoOffersState";
-import { OfferOption } from "./components/OfferOption";
+import { OfferOptions } from "./components/OfferOptions";
 import { PaidPricesCard } from "./components/PaidPricesCard";
 import { PurchaseBar } from "./components/PurchaseBar";
 import { SectionBoundary } from "./components/SectionBoundary";
@@ -30,7 +30,6 @@ import { ShareButton } from "./components/ShareButton";
 import { TreatmentFigures } from "./components/TreatmentFigures";
 
 const OFFER_PREVIEW_COUNT = 5;
-const OFFER_SEPARATOR_INSET = 72;
 
 /** The preview holds the cheapest offers. The best rated leads and is preselected, since price alone should not decide. */
 function sortByRating(offers: Listing[]): Listing[] {
@@ -88,16 +87,7 @@ export function TreatmentDetailScreen({ route, navigation }: ScreenProps<"Treatm
                             offers.length === 0 ? (
                                 <NoOffersState />
                             ) : (
-                                <ListGroup separatorInset={OFFER_SEPARATOR_INSET}>
-                                    {offers.map((listing) => (
-                                        <OfferOption
-                                            key={listing.id}
-                                            listing={listing}
-                                            isSelected={listing === selectedOffer}
-                                            onSelect={() => setSelectedId(listing.id)}
-                                        />
-                                    ))}
-                                </ListGroup>
+                                <OfferOptions offers={offers} selectedId={selectedOffer?.id} onSelect={setSelectedId} />
                             )
                         }
                     </SectionBoundary>

@@ -101,13 +101,20 @@ function VisitActions({ order }: { order: Order }): ReactNode {
     );
 }
 
-export function AftercareScreen({ route }: ScreenProps<"Aftercare">): ReactNode {
+export function AftercareScreen({ route, navigation }: ScreenProps<"Aftercare">): ReactNode {
     const { t } = useTranslation("evidence");
     const orderQuery = useOrder(route.params.orderId);
 
     function renderAftercare(order: Order): ReactNode {
         if (!order.redeemedAt) {
-            return <EmptyState title={t("feedback.notRedeemedTitle")} text={t("aftercare.notRedeemedText")} />;
+            const openOrder = (): void => navigation.navigate("OrderDetail", { orderId: order.id }, { pop: true });
+            return (
+                <EmptyState
+                    title={t("feedback.notRedeemedTitle")}
+                    text={t("aftercare.notRedeemedText")}
+                    action={{ label: t("aftercare.viewOrder"), onPress: openOrder }}
+                />
+            );
         }
         const dayNumber = countDaysSince(order.redeemedAt);
         return (

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,22 +10,25 @@ import { LowPriceMatchNote } from "@/components/cards/LowPriceMatchNote";
 import { RatingLine } from "@/components/cards/RatingLine";
 import { Badge } from "@/components/feedback/Badge";
 import { SelectionMark } from "@/components/input/SelectionMark";
+import { ListGroup } from "@/components/layout/ListGroup";
 import { RemotePhoto } from "@/components/photo/RemotePhoto";
 import { AppText } from "@/components/text/AppText";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { useDistance } from "@/hooks/usePosition";
 import type { Listing } from "@/types/catalog";
 import { formatYuan } from "@/utils/money";
 
-/** One clinic's offer of a treatment, as a radio option. The selected one links to its details. */
-export function OfferOption({
-    listing,
-    isSelected,
-    onSelect,
-}: {
+const PHOTO_ROW_INSET = 72;
+
+interface OfferOptionProps {
     listing: Listing;
+    hasPhoto: boolean;
     isSelected: boolean;
     onSelect(): void;
-}): ReactNode {
+}
+
+/** One clinic's offer of a treatment, as a radio option. The selected one links to its details. */
+function OfferOption({ listing, hasPhoto, isSelected, onSelect }: OfferOptionProps): ReactNode {
     const { t } = useTranslation("catalog");
     const navigation = useNavigation();
     const { clinic } = listing;
@@ -38,12 +42,14 @@ export function OfferOption({
                 onPress={onSelect}
                 className="flex-row items-center gap-2.5 py-2.5"
             >
-                <RemotePhoto
-                    photoKey={clinic.photoKey}
-                    displayWidth={64}
-                    placeholderIcon="business-outline"
-                    className="h-12 w-12 rounded-thumbnail"
-                />
+                {hasPhoto && (
+                    <RemotePhoto
+                        photoKey={clinic.photoKey}
+                        displayWidth={64}
+                        placeholderIcon="business-outline"
+                        className="h-12 w-12 rounded-thumbnail"
+                    />
+                )}
                 <View className="flex-1 gap-px">
                     <AppText variant="subhead" weight={600} numberOfLines={2}>
                         {clinic.name}
@@ -60,7 +66,12 @@ export function OfferOption({
                 <SelectionMark isSelected={isSelected} />
             </Touchable>
             {isSelected && (
-                <View className="-mt-1 flex-row flex-wrap items-center justify-between gap-2 pb-2.5 pl-[58px]">
+                <View
+                    className={clsx(
+                        "-mt-1 flex-row flex-wrap items-center justify-between gap-2 pb-2.5",
+                        hasPhoto && "pl-[58px]",
+                    )}
+                >
                     {listing.insured ? <InsuredBadge /> : <Badge tone="neutral" label={t("protection.noInsurance")} />}
                     <Button
                         variant="tinted"
@@ -71,5 +82,28 @@ export function OfferOption({
                 </View>
             )}
         </View>
+    );
+}
+
+interface OfferOptionsProps {
+    offers: Listing[];
+    selectedId: string | undefined;
+    onSelect(listingId: string): void;
+}
+
+export function OfferOptions({ offers, selectedId, onSelect }: OfferOptionsProps): ReactNode {
+    const hasPhotos = !useIsNarrowScreen();
+    return (
+        <ListGroup separatorInset={hasPhotos ? PHOTO_ROW_INSET : undefined}>
+            {offers.map((listing) => (
+                <OfferOption
+                    key={listing.id}
+                    listing={listing}
+                    hasPhoto={hasPhotos}
+                    isSelected={listing.id === selectedId}
+                    onSelect={() => onSelect(listing.id)}
+                />
+            ))}
+        </ListGroup>
     );
 }
