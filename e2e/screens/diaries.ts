@@ -47,7 +47,10 @@ export const diaryScreens: ScreenCase[] = [
     {
         name: "diary-comments",
         path: getCasePath,
-        prepare: (page) => page.getByRole("button", { name: /^\d+ (comments|条评论)$/ }).click(),
+        async prepare(page) {
+            await page.getByRole("button", { name: /^\d+ (comments|条评论)$/ }).click();
+            await expect(page.getByRole("button", { name: /’s comment$|的评论$/ }).last()).toBeInViewport({ ratio: 1 });
+        },
     },
     {
         name: "diary-options",

@@ -43,7 +43,7 @@ export const claims = {
         refundAmount: "To refund",
         refunded: "Your order has been refunded.",
         openClaimTitle: "Already under review",
-        openClaimText: "An order can have one request at a time.",
+        openClaimText: "An order takes one request at a time.",
         viewClaim: "View the request",
         unavailableTitle: "Not available for this order",
         unavailableText: {

@@ -44,6 +44,7 @@ export const diaries = {
         emptyText: "A verified diary becomes a case once it covers the whole recovery.",
     },
     detail: {
+        title: "Diary",
         more: "More options",
         share: "{{title}} – a diary on Mingyan {{url}}",
         resultsVary: "Results vary from person to person",
@@ -151,6 +152,7 @@ export const diaries = {
         photosHint: "Crop a photo to the treated area if you’d rather not show your whole face.",
         photoSaveFailed: "We couldn’t save that photo. Check that your phone has free space.",
         addEntry: "Add another day",
+        rejectionLead: "From the reviewer:",
         reviewLead: "Honesty helps most.",
         reviewText:
             "We check each entry for ads and other people’s details before it’s public, never for a negative opinion.",

@@ -46,6 +46,7 @@ export const diaries: typeof english = {
         emptyText: "认证日记覆盖完整恢复期后即成为案例。",
     },
     detail: {
+        title: "日记详情",
         more: "更多操作",
         share: "{{title}}｜来自明颜的日记 {{url}}",
         resultsVary: "效果因人而异",
@@ -104,11 +105,11 @@ export const diaries: typeof english = {
         sent: "感谢举报，审核员会尽快处理。",
     },
     block: {
-        action: "屏蔽{{nickname}}",
-        confirmTitle: "屏蔽{{nickname}}？",
+        action: "屏蔽“{{nickname}}”",
+        confirmTitle: "屏蔽“{{nickname}}”？",
         confirmText: "你将不再看到对方的日记和评论，可在“我的”中解除。",
         confirm: "屏蔽",
-        done: "已屏蔽{{nickname}}",
+        done: "已屏蔽“{{nickname}}”",
     },
     own: {
         title: "我的日记",
@@ -153,6 +154,7 @@ export const diaries: typeof english = {
         photosHint: "不想露全脸，可以把照片裁剪到治疗部位。",
         photoSaveFailed: "照片保存失败，请检查手机存储空间。",
         addEntry: "再记一天",
+        rejectionLead: "审核意见：",
         reviewLead: "真实记录最有价值。",
         reviewText: "公开前仅审核广告、他人隐私等内容，不会因负面评价而驳回。",
         submit: "提交审核",

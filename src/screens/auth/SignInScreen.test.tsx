@@ -35,3 +35,23 @@ it("submits a pasted code without a further tap", async () => {
     await waitFor(() => expect(adapters.secureItems.has("session")).toBe(true));
     expect(JSON.parse(mockApi.history.post[1].data)).toEqual({ phone: "13800130426", code: "482713" });
 });
+
+it("clears a code that the server refused", async () => {
+    mockApi.onPost("/auth/sessions").reply(400, { code: "invalid_code", message: "That code isn’t right." });
+    await requestCode();
+
+    fireEvent.changeText(await screen.findByLabelText("Sign-in code"), "000000");
+
+    await screen.findByText("That code isn’t right.");
+    expect(screen.getByLabelText("Sign-in code")).toHaveDisplayValue("");
+});
+
+it("keeps a code whose request did not reach the server", async () => {
+    mockApi.onPost("/auth/sessions").networkError();
+    await requestCode();
+
+    fireEvent.changeText(await screen.findByLabelText("Sign-in code"), "482713");
+
+    await screen.findByText(/can’t reach Mingyan/);
+    expect(screen.getByLabelText("Sign-in code")).toHaveDisplayValue("482713");
+});

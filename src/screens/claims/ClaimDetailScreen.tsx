@@ -19,7 +19,7 @@ export function ClaimDetailScreen({ route, navigation }: ScreenProps<"ClaimDetai
     const { t } = useTranslation("claims");
     const query = useClaim(route.params.claimId);
     return (
-        <Screen title={query.data && t(`types.${query.data.type}`)}>
+        <Screen title={t(query.data ? `types.${query.data.type}` : "detail.request")}>
             <QueryBoundary query={query} skeleton={<ClaimDetailSkeleton />}>
                 {(claim) => (
                     <ScrollContent onRefresh={query.refetch}>

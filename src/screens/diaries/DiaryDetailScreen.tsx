@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { QueryFallback } from "@/components/feedback/QueryBoundary";
 import { Screen } from "@/components/layout/Screen";
 import { useDiary } from "@/hooks/useDiaries";
@@ -8,12 +9,13 @@ import { DiaryContent } from "./detail/DiaryContent";
 import { DiarySkeleton } from "./detail/DiarySkeleton";
 
 export function DiaryDetailScreen({ route }: ScreenProps<"DiaryDetail">): ReactNode {
+    const { t } = useTranslation("diaries");
     const query = useDiary(route.params.diaryId);
     const diary = getAvailableData(query);
     if (diary) return <DiaryContent diary={diary} />;
 
     return (
-        <Screen background="plain">
+        <Screen title={t("detail.title")} background="plain">
             <QueryFallback query={query} skeleton={<DiarySkeleton />} />
         </Screen>
     );

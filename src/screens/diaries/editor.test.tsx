@@ -117,6 +117,14 @@ describe("an update", () => {
         expect(getLastBody("patch", "/diaries/diary-1").entries).toMatchObject([{ dayNumber: 30, text: "Healed." }]);
     });
 
+    it("shows the reviewer's reason while a rejected entry is edited", async () => {
+        const entries = [buildDiaryEntry({ status: "rejected", rejectionReason: "It contains a phone number." })];
+
+        await openUpdateEditor("diaryId=diary-1&isResubmission=true", { entries });
+
+        expect(await screen.findByText(/It contains a phone number/)).toBeOnTheScreen();
+    });
+
     it("resubmits only the rejected entries, with their photos", async () => {
         const rejectedEntry = buildDiaryEntry({ id: "entry-2", status: "rejected", photoKeys: ["photo-1"] });
         await openUpdateEditor("diaryId=diary-1&isResubmission=true", { entries: [buildDiaryEntry(), rejectedEntry] });

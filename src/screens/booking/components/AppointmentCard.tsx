@@ -6,7 +6,7 @@ import { Avatar } from "@/components/photo/Avatar";
 import { AppText } from "@/components/text/AppText";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import type { Order } from "@/types/orders";
-import { joinDetails } from "@/utils/text";
+import { joinDetails, preventLineBreaks } from "@/utils/text";
 
 export function AppointmentCard({ order }: { order: Order }): ReactNode {
     const { t } = useTranslation("orders");
@@ -20,7 +20,7 @@ export function AppointmentCard({ order }: { order: Order }): ReactNode {
                     {doctor ? t("doctor.name", { ns: "catalog", name: doctor.name }) : clinic.name}
                 </AppText>
                 <AppText variant="caption1" color="labelSecondary">
-                    {joinDetails(order.title, t("booking.duration", { minutes: order.durationMinutes }))}
+                    {joinDetails(order.title, preventLineBreaks(t("booking.duration", { minutes: order.durationMinutes })))}
                 </AppText>
                 {order.bookingAt && (
                     <AppText variant="caption1" weight={500} color="tint">

@@ -5,11 +5,11 @@ import { CaseCard } from "@/components/cards/CaseCard";
 import { DiaryCard } from "@/components/cards/DiaryCard";
 import { DiaryMasonrySkeleton } from "@/components/cards/DiaryMasonrySkeleton";
 import { EmptyState } from "@/components/feedback/EmptyState";
-import { Skeleton, SkeletonBlock } from "@/components/feedback/Skeleton";
 import { PagedList } from "@/components/layout/PagedList";
 import { useDiaries } from "@/hooks/useDiaries";
 import { GUTTER } from "@/theme/tokens";
 import type { DiaryFilter, DiarySummary } from "@/types/diary";
+import { CasesSkeleton } from "./CasesSkeleton";
 
 const HALF_COLUMN_GAP = 5;
 
@@ -18,15 +18,6 @@ interface DiaryCollectionProps {
     header?: ReactElement;
     /** Given while the user has narrowed the list. The empty state then offers it. */
     onClearFilter?: () => void;
-}
-
-function CasesSkeleton(): ReactNode {
-    return (
-        <Skeleton className="gap-2.5">
-            <SkeletonBlock className="h-[246px] rounded-card" />
-            <SkeletonBlock className="h-[246px] rounded-card" />
-        </Skeleton>
-    );
 }
 
 function renderCase(diary: DiarySummary): ReactElement {

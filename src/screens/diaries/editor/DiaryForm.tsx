@@ -24,7 +24,7 @@ import type { EntryPhotosProps } from "./EntryPhotos";
 import { SubjectField } from "./SubjectField";
 import { useDraftAutosave } from "./useDraftAutosave";
 
-export function DiaryForm({ draft }: { draft: DiaryDraft }): ReactNode {
+export function DiaryForm({ draft, rejectionReason }: { draft: DiaryDraft; rejectionReason?: string }): ReactNode {
     const { t } = useTranslation(["diaries", "common"]);
     const navigation = useNavigation();
     const isOnline = useIsOnline();
@@ -122,6 +122,7 @@ export function DiaryForm({ draft }: { draft: DiaryDraft }): ReactNode {
             footer={footer}
         >
             <ScrollContent>
+{rejectionReason && <Notice tone="warning" lead={t("editor.rejectionLead")} text={rejectionReason} />}
                 {/* An edit made during the upload would be missing from the submission. */}
                 <View className="gap-2" style={{ pointerEvents: submission.isPending ? "none" : "auto" }}>
                     <SubjectField form={form} isFixed={draft.diaryId !== undefined} />

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { ActionBar } from "@/components/layout/ActionBar";
 
-/** Stacks its `flex-auto` buttons when their labels do not fit on one row. */
+/** Stacks its buttons when their labels do not fit on one row. */
 export function OrderActionBar({ children }: { children: ReactNode }): ReactNode {
     return (
         <ActionBar>

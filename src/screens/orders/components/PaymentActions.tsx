@@ -42,7 +42,7 @@ export function PaymentActions({ order }: { order: Order }): ReactNode {
                 disabled={!isOnline || cancelOrder.isPending}
                 isLoading={payOrder.isPending}
                 onPress={payOrder.mutate}
-                className="flex-auto"
+                className="shrink grow-[8]"
             />
         </OrderActionBar>
     );
