@@ -24,7 +24,7 @@ export function AvatarEditor({ name, avatarKey, isUploading, onPick, onRemove }:
     return (
         <View className="items-center gap-2 py-3">
             <Avatar name={name} photoKey={avatarKey} size={96} isPrivate />
-            <View className="flex-row">
+            <View className="flex-row flex-wrap justify-center">
                 <Button
                     variant="plain"
                     size="medium"
