@@ -184,8 +184,8 @@ test("one reviewer and no other data suffice to go from applications to a paid c
 
     await test.step("the clinic's statement shows the compensation", async () => {
         // The statement opens on the current month, which may have changed since the payment.
-        const [order] = (await patientAccount.get("/orders")).items;
-        await operator.clock.setFixedTime(order.paidAt);
+        const [{ id }] = (await patientAccount.get("/orders")).items;
+        await operator.clock.setFixedTime((await patientAccount.get(`/orders/${id}`)).paidAt);
         await openProfileRow(operator, /Statement/);
         await expect(operator.getByText("Compensated −¥1,200")).toBeVisible();
     });

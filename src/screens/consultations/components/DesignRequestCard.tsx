@@ -65,7 +65,7 @@ export function DesignRequestCard({ request }: { request: DesignRequest }): Reac
                 {request.goals || t("chat.removed")}
             </AppText>
             <DesignRequestSummary request={request} />
-            <View className="mt-0.5 flex-row gap-2.5">
+            <View className="mt-0.5 flex-row flex-wrap gap-2.5">
                 {isAuthor && request.state !== "closed" && <CloseButton requestId={request.id} />}
                 <Button
                     variant="tinted"
