@@ -35,7 +35,7 @@ function ListingPreviewRow({ listing }: { listing: Listing }): ReactNode {
                 <AppText variant="subhead" weight={600} numberOfLines={2}>
                     {listing.title}
                 </AppText>
-                <View className="flex-row items-center gap-1.5">
+                <View className="flex-row flex-wrap items-center gap-x-1.5">
                     {listing.insured && <InsuredBadge />}
                     <AppText variant="caption1" color="labelSecondary">
                         {t("treatment.minutes", { count: listing.durationMinutes })}

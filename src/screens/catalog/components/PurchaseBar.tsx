@@ -35,8 +35,8 @@ export function PurchaseBar({ listing, namesOffer }: PurchaseBarProps): ReactNod
                         {joinDetails(listing.clinic.name, listing.title)}
                     </AppText>
                 )}
-                <View className="flex-row items-center gap-2.5">
-                    <View accessible className="flex-1">
+                <View className="flex-row flex-wrap items-center justify-end gap-2.5">
+                    <View accessible className="min-w-16 flex-1">
                         <AppText variant="title3" numberOfLines={1} adjustsFontSizeToFit>
                             {formatYuan(listing.priceCny)}
                         </AppText>

@@ -35,7 +35,7 @@ export function RecoveryEntryCard({ entry }: { entry: Schemas["RecoveryEntry"] }
                     </AppText>
                     <View className="flex-row items-center gap-1">
                         <Icon name="checkmark-circle" size={13} color="tint" />
-                        <AppText variant="caption1" color="labelSecondary">
+                        <AppText variant="caption1" color="labelSecondary" className="shrink">
                             {t("recovery.verified")}
                         </AppText>
                     </View>

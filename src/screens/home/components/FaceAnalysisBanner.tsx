@@ -43,7 +43,13 @@ export function FaceAnalysisBanner(): ReactNode {
                 </AppText>
                 <View className="mt-4 min-h-9 flex-row items-center gap-1.5 rounded-full bg-tintFill px-4">
                     <Icon name="scan" size={18} color="onTint" />
-                    <AppText variant="subhead" weight={600} color="onTint" maxFontSizeMultiplier={1.3}>
+                    <AppText
+                        variant="subhead"
+                        weight={600}
+                        color="onTint"
+                        maxFontSizeMultiplier={1.3}
+                        className="shrink"
+                    >
                         {t("home.faceAction")}
                     </AppText>
                 </View>
