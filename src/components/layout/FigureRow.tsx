@@ -17,10 +17,15 @@ export function FigureRow({ figures }: { figures: Figure[] }): ReactNode {
                 <Fragment key={label}>
                     {index > 0 && <View className="my-1 w-px bg-separator" />}
                     <View accessible className="flex-1 items-center px-1">
-                        <AppText variant="headline" color={color} className="text-center">
+                        <AppText variant="headline" color={color} maxFontSizeMultiplier={1.3} className="text-center">
                             {value}
                         </AppText>
-                        <AppText variant="caption1" color="labelSecondary" className="text-center">
+                        <AppText
+                            variant="caption1"
+                            color="labelSecondary"
+                            maxFontSizeMultiplier={1.3}
+                            className="text-center"
+                        >
                             {label}
                         </AppText>
                     </View>
