@@ -1,11 +1,13 @@
 import { execSync } from "node:child_process";
-import { readdirSync, readFileSync, statSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-// Builds the production Hermes bundles, and fails if one is too large or holds development code.
+// Builds the production Hermes bundles, and fails if one is too large, holds development code or has no styles.
 
 const MAX_BUNDLE_BYTES = 7_000_000;
 const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|test|e2e|server)\//;
+/** Only the output of NativeWind's compiler holds this name. If that output is empty, the build still succeeds. */
+const STYLE_VARIABLE_NAME = "--color-tintFill";
 
 function checkBundle(platform: string): void {
     const bundleDirectory = path.join("dist/_expo/static/js", platform);
@@ -18,7 +20,10 @@ function checkBundle(platform: string): void {
     const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
     if (developmentSources.length > 0) throw new Error(`The ${platform} bundle holds ${developmentSources.join(", ")}`);
 
-    const { size } = statSync(bundlePath);
+    const bundle = readFileSync(bundlePath);
+    if (!bundle.includes(STYLE_VARIABLE_NAME)) throw new Error(`The ${platform} bundle lacks ${STYLE_VARIABLE_NAME}`);
+
+    const size = bundle.length;
     if (size > MAX_BUNDLE_BYTES)
         throw new Error(`The ${platform} bundle has ${size} bytes; the limit is ${MAX_BUNDLE_BYTES}`);
     console.log(`${platform}: ${size} bytes, ${sources.length} modules, no development code`);
