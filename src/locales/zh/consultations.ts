@@ -95,7 +95,7 @@ export const consultations: typeof english = {
         sections: { unanswered: "待回复", all: "全部会话", requests: "设计需求" },
         waiting: "已等 {{duration}}",
         empty: {
-            unanswered: { title: "都已回复", text: "新的提问会按等待时长排列在这里。" },
+            unanswered: { title: "已全部回复", text: "新的提问会按等待时长排列在这里。" },
             all: { title: "还没有咨询", text: "完善个人资料，让顾客更了解你。" },
             requests: { title: "暂无需求", text: "同城且专长相符的需求会分配给你。" },
         },

@@ -3,6 +3,7 @@ import { useCameraPermissions } from "expo-camera";
 import type { ProviderOrder } from "@/types/providers";
 import { buildPage, buildUser } from "../../../test/fixtures/accounts";
 import { buildOwnClinic, buildProviderOrder } from "../../../test/fixtures/providers";
+import { fakeSocket } from "../../../test/support/fakeSocket";
 import { mockApi, renderApp } from "../../../test/support/renderApp";
 
 const operator = buildUser({ role: "clinic" });
@@ -20,6 +21,11 @@ async function renderToday({ unconfirmed = [], scheduled = [] }: Record<string, 
     mockApi.onGet("/clinic/bookings").reply(200, buildPage(scheduled));
     mockApi.onPost("/clinic/bookings/order-1/answer").reply(200, buildProviderOrder());
     await renderApp({ path: "clinic/today", user: operator });
+}
+
+function replaceUnconfirmedBookings(bookings: ProviderOrder[]) {
+    mockApi.onGet("/clinic/unconfirmed-bookings").reply(200, buildPage(bookings));
+    return act(async () => fakeSocket.receive("notification:new"));
 }
 
 async function checkCode(text: string) {
@@ -84,6 +90,18 @@ describe("Today", () => {
         await userEvent.press(screen.getByRole("button", { name: "Decline booking" }));
 
         await waitFor(() => expect(screen.queryByRole("button", { name: "Decline booking" })).not.toBeOnTheScreen());
+    });
+
+    it("does not reopen the sheet of a withdrawn booking that is requested again", async () => {
+        await renderToday({ unconfirmed: [buildProviderOrder()] });
+        await userEvent.press(await screen.findByText(/^Wenwen/));
+        await replaceUnconfirmedBookings([]);
+        await screen.findByText("Every request is answered");
+
+        await replaceUnconfirmedBookings([buildProviderOrder()]);
+
+        await screen.findByRole("button", { name: "Confirm Wenwen’s booking" });
+        expect(screen.queryByRole("button", { name: "Decline" })).toBeNull();
     });
 
     it("warns that a release refunds an order with an open refund request", async () => {

@@ -3,15 +3,12 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button/Button";
 import { ListRowsSkeleton } from "@/components/feedback/ListRowsSkeleton";
 import { QueryBoundary } from "@/components/feedback/QueryBoundary";
-import { KeyValueRow } from "@/components/layout/KeyValueRow";
 import { ListGroup } from "@/components/layout/ListGroup";
 import { Sheet } from "@/components/layout/Sheet";
-import { BookingBadge } from "@/components/provider/BookingBadge";
 import type { PagedQuery } from "@/hooks/usePagedQuery";
 import type { ProviderOrder } from "@/types/providers";
-import { BookingActions } from "./BookingActions";
+import { BookingDetails } from "./BookingDetails";
 import { BookingRow } from "./BookingRow";
-import { OrderDetails } from "./OrderDetails";
 
 const TIME_COLUMN_INSET = 72;
 
@@ -63,15 +60,7 @@ export function BookingList({ query, listDate, empty }: BookingListProps): React
             )}
             <Sheet title={t("booking.title")} isOpen={selectedBooking !== undefined} onClose={closeSheet}>
                 {selectedBooking && (
-                    <>
-                        <OrderDetails order={selectedBooking}>
-                            <KeyValueRow
-                                label={t("order.status")}
-                                trailing={<BookingBadge booking={selectedBooking} />}
-                            />
-                        </OrderDetails>
-                        <BookingActions key={selectedBooking.id} booking={selectedBooking} onAnswered={closeSheet} />
-                    </>
+                    <BookingDetails key={selectedBooking.id} booking={selectedBooking} onAnswered={closeSheet} />
                 )}
             </Sheet>
         </>
