@@ -12,7 +12,7 @@ export const face = {
             text: "Our own server measures it. It isn’t used to identify you or to train AI.",
         },
         retention: {
-            title: "It is deleted unless saved",
+            title: "It is deleted unless you save it",
             text: "Within an hour, or within a day if the connection drops. Saved results stay until you delete them.",
         },
         access: {

@@ -11,7 +11,7 @@ export const face: typeof english = {
             title: "不保存即删除",
             text: "一小时内删除；若网络中断，一天内删除。已保存的结果保留至你删除为止。",
         },
-        access: { title: "仅你本人可见", text: "除非你发送给医生。可随时在“隐私”中撤回。" },
+        access: { title: "仅你本人可见", text: "除非你发送给医生。你可随时在“隐私”中撤回同意。" },
         agree: "我同意明颜按上述说明处理我的面部照片（敏感个人信息）。",
         rowLabel: "面部分析授权",
         givenOn: "{{date}}授权",

@@ -74,7 +74,7 @@ export function SearchScreen({ navigation, route: { key: routeKey, params } }: S
         ...RESULT_TYPES.map((type) => ({ value: type, label: t(`search.types.${type}`) })),
     ];
     const header = (
-        <View className="flex-row items-center gap-2 pb-1 pl-3.5 pr-4">
+        <View className="flex-row items-center gap-2 pb-2 pl-3.5 pr-4">
             <BackButton variant="gray" />
             <View className="flex-1">
                 <SearchField

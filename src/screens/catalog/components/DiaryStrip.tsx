@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CaseCard } from "@/components/cards/CaseCard";
 import { DiaryCard } from "@/components/cards/DiaryCard";
-import { Skeleton, SkeletonBlock } from "@/components/feedback/Skeleton";
+import { DiaryStripSkeleton } from "@/components/cards/DiarySkeletons";
 import { HorizontalScroller } from "@/components/layout/HorizontalScroller";
 import { SectionHeader } from "@/components/text/SectionHeader";
 import { useDiaries } from "@/hooks/useDiaries";
@@ -25,20 +25,13 @@ export function DiaryStrip({ title, filter }: DiaryStripProps): ReactNode {
     const query = useDiaries({ ...filter, limit: STRIP_LENGTH });
     if (query.data?.length === 0) return null;
 
-    const skeleton = (
-        <Skeleton className="flex-row gap-2.5">
-            <SkeletonBlock className="h-72 flex-1 rounded-card" />
-            <SkeletonBlock className="h-72 flex-1 rounded-card" />
-        </Skeleton>
-    );
-
     return (
         <View className="gap-2.5">
             <SectionHeader
                 title={title}
                 action={{ label: t("actions.seeAll"), onPress: () => navigation.navigate("DiaryList", filter) }}
             />
-            <SectionBoundary query={query} skeleton={skeleton}>
+            <SectionBoundary query={query} skeleton={<DiaryStripSkeleton />}>
                 {(diaries) => (
                     <HorizontalScroller>
                         {diaries.map((diary) =>

@@ -44,7 +44,7 @@ export function HeroPhotos({ photoKeys, height, topInset }: HeroPhotosProps): Re
                         <RemotePhoto photoKey={photoKey} displayWidth={width} style={{ width, height }} />
                     </Touchable>
                 ))}
-                {count === 0 && <RemotePhoto photoKey={null} displayWidth={width} style={{ width, height }} />}
+                {count === 0 && <View className="bg-fillStrong" style={{ width, height }} />}
             </ScrollView>
             <LinearGradient
                 colors={[`${background}B3`, `${background}00`]}

@@ -37,7 +37,7 @@ export function PurchaseBar({ listing, namesOffer }: PurchaseBarProps): ReactNod
                 )}
                 <View className="flex-row flex-wrap items-center justify-end gap-2.5">
                     <View accessible className="min-w-16 flex-1">
-                        <AppText variant="title3" numberOfLines={1} adjustsFontSizeToFit>
+                        <AppText variant="title3" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
                             {formatYuan(listing.priceCny)}
                         </AppText>
                         <AppText variant="caption1" color="labelSecondary" maxFontSizeMultiplier={1.3}>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CaseCard } from "@/components/cards/CaseCard";
 import { DiaryCard } from "@/components/cards/DiaryCard";
-import { DiaryMasonrySkeleton } from "@/components/cards/DiaryMasonrySkeleton";
+import { DiaryMasonrySkeleton } from "@/components/cards/DiarySkeletons";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { PagedList } from "@/components/layout/PagedList";
 import { useDiaries } from "@/hooks/useDiaries";

@@ -21,7 +21,7 @@ export function CompareColumnHeader({ column }: { column: CompareColumn }): Reac
     const { item, record } = column;
     const name = getColumnName(column);
     const isCompact = useWindowDimensions().width < MIN_WIDTH_FOR_LARGER_NAME;
-    const textProps = { maxFontSizeMultiplier: 1.2, className: clsx("text-center", isCompact && "-mx-0.5") };
+    const textProps = { maxFontSizeMultiplier: 1.2, className: clsx("text-center", isCompact ? "-mx-0.5" : "mx-0.5") };
 
     function openDetail(): void {
         if (item.kind === "listing") navigation.navigate("ListingDetail", { listingId: item.id });

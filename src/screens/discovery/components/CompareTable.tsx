@@ -31,7 +31,7 @@ function Cell({ cell, name }: { cell: CompareRow["cells"][number]; name: string 
                 warningLabel && "bg-warningSoft",
             )}
         >
-            {icon && <Icon name={icon} size={20} color="success" />}
+            {icon && <Icon name={icon} size={19} color="success" />}
             {value ? (
                 <AppText
                     {...textProps}

@@ -1,6 +1,6 @@
 import { useCallback, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
-import { DiaryMasonrySkeleton } from "@/components/cards/DiaryMasonrySkeleton";
+import { DiaryMasonrySkeleton } from "@/components/cards/DiarySkeletons";
 import { PagedList } from "@/components/layout/PagedList";
 import { useCompareBarInset } from "@/hooks/useCompare";
 import { useSearchResults, type SearchRequest } from "@/hooks/useSearch";

@@ -29,7 +29,7 @@ export function ChannelLinks(): ReactNode {
                     onPress={() => navigation.navigate(routeName)}
                     className={clsx(
                         "min-h-[50px] flex-1 items-center gap-1.5 rounded-image bg-surfaceSecondary",
-                        isStacked ? "p-2" : "flex-row pl-2 pr-0.5",
+                        isStacked ? "px-0.5 py-2" : "flex-row pl-2 pr-0.5",
                     )}
                 >
                     <IconTile name={icon} color={color} size={28} />
