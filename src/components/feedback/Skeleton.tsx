@@ -59,19 +59,6 @@ export function RowsSkeleton({ rowCount = 4, isPlain = false, className }: RowsS
     );
 }
 
-/** For a screen that shows one record. It brings its own gutter. */
-export function DetailSkeleton(): ReactNode {
-    return (
-        <Skeleton className="gap-2.5 px-4">
-            <SkeletonBlock className="h-44 rounded-card" />
-            <SkeletonBlock className="mt-2 h-5 w-2/3 rounded-full" />
-            <SkeletonBlock className="mb-2 h-3.5 w-1/2 rounded-full" />
-            <SkeletonBlock className="h-20 rounded-card" />
-            <SkeletonBlock className="h-36 rounded-card" />
-        </Skeleton>
-    );
-}
-
 /** For a form of labelled fields. It brings its own gutter. */
 export function FormSkeleton(): ReactNode {
     return (
