@@ -26,6 +26,9 @@ function createProject(platform) {
     };
 }
 
-// `test:app` limits the heap. Without the limit a worker grows to 900 MB of mostly garbage, and freeing that can
-// outlast the 500 ms that Jest waits for it to exit.
-module.exports = { projects: [createProject("ios"), createProject("android")], testTimeout: 60_000 };
+module.exports = {
+    projects: [createProject("ios"), createProject("android")],
+    testTimeout: 60_000,
+    // An unlimited worker grows to 900 MB, and freeing that can outlast the 500 ms that Jest waits for it to exit.
+    workerIdleMemoryLimit: "400MB",
+};

@@ -5,7 +5,7 @@ import "../index";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
 jest.mock("expo-constants", () => ({ expoConfig: { extra: { apiUrl: "https://api.test" } } }));
-jest.mock("expo-secure-store", () => ({ getItemAsync: async () => null }));
+jest.mock("expo-secure-store", () => ({ getItemAsync: async () => null, deleteItemAsync: async () => undefined }));
 jest.mock("react-native-maps", () => ({}));
 jest.mock("@react-native-community/datetimepicker", () => ({}));
 

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { openLocalDatabase } from "@/storage/database";
+import { buildUser } from "./fixtures/accounts";
 import { buildHome } from "./fixtures/catalog";
 import { expectConsoleOutput } from "./support/consoleGuard";
 import { pressButton } from "./support/controls";
@@ -25,6 +26,32 @@ it("starts as a guest when the secure store cannot be read", async () => {
     await renderApp({ path: "profile", adapters });
 
     expect(await screen.findByRole("button", { name: /Sign in/ })).toBeOnTheScreen();
+});
+
+describe("with a keychain that survives an uninstall", () => {
+    function createKeychainAdapters() {
+        const adapters = createTestAdapters();
+        adapters.secureStore.survivesUninstall = true;
+        return adapters;
+    }
+
+    it("starts as a guest on the first launch after a reinstall", async () => {
+        await renderApp({ path: "profile", user: buildUser(), adapters: createKeychainAdapters() });
+
+        expect(await screen.findByRole("button", { name: /Sign in/ })).toBeOnTheScreen();
+    });
+
+    it("keeps the session on a later launch", async () => {
+        await openLocalDatabase();
+
+        await renderApp({
+            path: "profile",
+            user: buildUser({ nickname: "Ruoxi" }),
+            adapters: createKeychainAdapters(),
+        });
+
+        expect(await screen.findByText("Ruoxi")).toBeOnTheScreen();
+    });
 });
 
 it("loads Home when the stored cache can be neither read nor written", async () => {

@@ -7,6 +7,7 @@ import "./preview.css";
 
 export const browserAdapters: Adapters = {
     secureStore: {
+        survivesUninstall: false,
         getItem: async (key) => localStorage.getItem(key),
         setItem: async (key, value) => localStorage.setItem(key, value),
         deleteItem: async (key) => localStorage.removeItem(key),

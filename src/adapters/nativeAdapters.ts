@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { Image } from "expo-image";
 import * as SecureStore from "expo-secure-store";
-import { Alert } from "react-native";
+import { Alert, Platform } from "react-native";
 import { NativeDateTimeInput } from "./NativeDateTimeInput";
 import { nativeFiles } from "./nativeFiles";
 import { isMapAvailable, NativePinMap } from "./NativePinMap";
@@ -29,6 +29,7 @@ function showConfirmation({
 
 export const nativeAdapters: Adapters = {
     secureStore: {
+        survivesUninstall: Platform.OS === "ios",
         getItem: (key) => SecureStore.getItemAsync(key),
         setItem: (key, value) =>
             SecureStore.setItemAsync(key, value, { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY }),

@@ -2,6 +2,8 @@ import type { ComponentType } from "react";
 import type { TextInputProps } from "react-native";
 
 export interface SecureStoreAdapter {
+    /** True for the iOS keychain, whose items remain after the app is uninstalled. */
+    survivesUninstall: boolean;
     getItem(key: string): Promise<string | null>;
     setItem(key: string, value: string): Promise<void>;
     deleteItem(key: string): Promise<void>;

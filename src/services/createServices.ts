@@ -14,7 +14,7 @@ import { createApi, type Api } from "./api";
 import { recheckConnectivity } from "./connectivity";
 import { createHttpClient } from "./httpClient";
 import { createQueryClient } from "./queryClient";
-import { createSessionService, type SessionService } from "./sessionService";
+import { createSessionService, deleteSessionOfPreviousInstall, type SessionService } from "./sessionService";
 
 export interface SignInFooterProps {
     onSession(session: Schemas["Session"]): void;
@@ -48,7 +48,7 @@ async function restorePreferences(): Promise<void> {
 /** Builds the services and restores the stored preferences, session and query cache. */
 export async function createServices(options: AppOptions): Promise<Services> {
     const { adapters, apiUrl } = options;
-    const database = await openLocalDatabase();
+    const database = await openLocalDatabase(() => deleteSessionOfPreviousInstall(adapters));
     const queryClient = createQueryClient();
     const sessionService = createSessionService(adapters, database, queryClient);
 

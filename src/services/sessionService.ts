@@ -16,6 +16,11 @@ export interface SessionService {
     clearSession(options: { keepsDrafts: boolean }): Promise<void>;
 }
 
+/** A reinstalled app starts as a guest: whoever deleted it expects the account to be gone from the phone. */
+export async function deleteSessionOfPreviousInstall({ secureStore }: Adapters): Promise<void> {
+    if (secureStore.survivesUninstall) await secureStore.deleteItem(SESSION_KEY);
+}
+
 export function createSessionService(
     adapters: Adapters,
     database: LocalDatabase,

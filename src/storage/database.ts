@@ -9,11 +9,14 @@ const MIGRATIONS = [
      CREATE TABLE saved_analyses (id TEXT PRIMARY KEY, user_id TEXT NOT NULL, content TEXT NOT NULL, photo_path TEXT);`,
 ];
 
-export async function openLocalDatabase(): Promise<LocalDatabase> {
+/** `onFirstLaunch` runs before the first migration, so it runs again if the app stops before it has finished. */
+export async function openLocalDatabase(onFirstLaunch?: () => Promise<void>): Promise<LocalDatabase> {
     const database = await openDatabaseAsync("mingyan.db");
     const version = await database.getFirstAsync<{ user_version: number }>("PRAGMA user_version");
+    const appliedCount = version?.user_version ?? 0;
+    if (appliedCount === 0) await onFirstLaunch?.();
     for (const [index, migration] of MIGRATIONS.entries()) {
-        if (index < (version?.user_version ?? 0)) continue;
+        if (index < appliedCount) continue;
         await database.withTransactionAsync(() =>
             database.execAsync(`${migration} PRAGMA user_version = ${index + 1};`),
         );

@@ -27,6 +27,7 @@ export function createTestAdapters() {
         secureItems,
         storedFiles,
         secureStore: {
+            survivesUninstall: false,
             getItem: async (key: string) => secureItems.get(key) ?? null,
             setItem: async (key: string, value: string) => void secureItems.set(key, value),
             deleteItem: async (key: string) => void secureItems.delete(key),
