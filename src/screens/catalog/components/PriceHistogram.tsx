@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Svg, { Rect } from "react-native-svg";
+import { useChartProgress } from "@/hooks/useChartProgress";
 import { useColors } from "@/theme/useColors";
 import type { Schemas } from "@/types/api";
 
@@ -22,11 +23,18 @@ interface PriceHistogramProps {
 /** The median's bin is solid, the bins of the interquartile range are tinted, and the others are gray. */
 export function PriceHistogram({ bins, median, lowerQuartile, upperQuartile, label }: PriceHistogramProps): ReactNode {
     const colors = useColors();
+    const progress = useChartProgress();
+    const growthStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: progress.get() }] }));
     const maxCount = Math.max(...bins.map(({ count }) => count));
     const slotWidth = Math.min(MAX_SLOT_WIDTH, 100 / bins.length);
     const firstSlotX = (100 - slotWidth * bins.length) / 2;
     return (
-        <View accessible role="img" accessibilityLabel={label}>
+        <Animated.View
+            accessible
+            role="img"
+            accessibilityLabel={label}
+            style={[{ transformOrigin: "bottom" }, growthStyle]}
+        >
             <Svg width="100%" height={CHART_HEIGHT}>
                 {bins.map(({ from, to, count }, index) => {
                     const height = Math.max(MIN_BAR_HEIGHT, (count / maxCount) * CHART_HEIGHT);
@@ -46,6 +54,6 @@ export function PriceHistogram({ bins, median, lowerQuartile, upperQuartile, lab
                     );
                 })}
             </Svg>
-        </View>
+        </Animated.View>
     );
 }

@@ -1,20 +1,38 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Svg, { Line, Rect } from "react-native-svg";
+import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated";
+import Svg, { Line } from "react-native-svg";
 import { AppText } from "@/components/text/AppText";
+import { useChartProgress } from "@/hooks/useChartProgress";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useColors } from "@/theme/useColors";
 import type { FeatureScore } from "@/types/face";
 
 const HEIGHT = 20;
-const MARKER_WIDTH = 8;
+const MARKER_WIDTH = 10;
 /** Equals the server's range for an oval face, so that the scale agrees with the beauty type. */
 const MIDDLE_RANGE = { min: 44, max: 56 };
 
 function getNearerEnd(score: number): "low" | "high" | undefined {
     if (score < MIDDLE_RANGE.min) return "low";
     return score > MIDDLE_RANGE.max ? "high" : undefined;
+}
+
+/** Slides from `startX` to `endX` when it appears. */
+function Marker({ startX, endX }: { startX: number; endX: number }): ReactNode {
+    const progress = useChartProgress();
+    const slideStyle = useAnimatedStyle(() => ({
+        transform: [{ translateX: interpolate(progress.get(), [0, 1], [startX, endX]) }],
+    }));
+    return (
+        <Animated.View style={[{ position: "absolute", left: -MARKER_WIDTH / 2 }, slideStyle]}>
+            <View
+                className="rounded-full border-2 border-surface bg-tint"
+                style={{ width: MARKER_WIDTH, height: HEIGHT }}
+            />
+        </Animated.View>
+    );
 }
 
 /** A score as a marker between two neutral descriptions. No bar is filled, since neither end is more or better. */
@@ -76,17 +94,8 @@ export function ProportionScale({ feature, score }: FeatureScore): ReactNode {
                         strokeWidth={1}
                         opacity={0.6}
                     />
-                    <Rect
-                        x={getX(score) - MARKER_WIDTH / 2}
-                        y={1}
-                        width={MARKER_WIDTH}
-                        height={HEIGHT - 2}
-                        rx={MARKER_WIDTH / 2}
-                        fill={colors.tint}
-                        stroke={colors.surface}
-                        strokeWidth={2}
-                    />
                 </Svg>
+                {width > 0 && <Marker startX={getX(50)} endX={getX(score)} />}
             </View>
         </View>
     );
