@@ -73,7 +73,7 @@ export const profile = {
             },
             location: {
                 title: "Your location",
-                text: "It never leaves your phone. We only learn which city you chose.",
+                text: "It never leaves your phone. We store the city you chose. When you sort by distance, your phone asks us for the nearest clinics’ details, and we keep no record of that.",
             },
             orders: {
                 title: "Orders and ratings",
