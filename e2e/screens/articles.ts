@@ -1,4 +1,5 @@
 import type { Api } from "../support/api";
+import { EMPTY_PAGE, replaceResponses } from "../support/responses";
 import type { ScreenCase } from "../support/screens";
 
 async function getNewestArticleId(api: Api): Promise<string> {
@@ -10,8 +11,15 @@ const getEditorPath: ScreenCase["path"] = async ({ api }) =>
 
 export const articleScreens: ScreenCase[] = [
     { name: "design-channel", path: "/design" },
+    { name: "design-channel-empty", path: "/design", prepare: replaceResponses({ "/articles": EMPTY_PAGE }) },
     { name: "design-article", path: async ({ api }) => `/articles/${await getNewestArticleId(api)}` },
     { name: "article-manager", login: "reviewer", path: "/review/articles" },
+    {
+        name: "article-manager-empty",
+        login: "reviewer",
+        path: "/review/articles",
+        prepare: replaceResponses({ "/review/articles": EMPTY_PAGE }),
+    },
     { name: "article-editor", login: "reviewer", path: getEditorPath },
     {
         name: "article-editor-errors",

@@ -1,4 +1,5 @@
 import type { Api } from "../support/api";
+import { EMPTY_PAGE, replaceResponses } from "../support/responses";
 import type { ScreenCase } from "../support/screens";
 
 /** Returns the id of the Shanghai record in `resource` whose English name or title starts with `name`. */
@@ -27,6 +28,7 @@ export const catalogScreens: ScreenCase[] = [
     { name: "home", isMain: true, path: "/home" },
     { name: "home-empty-city", path: "/home", ...IN_CITY_WITHOUT_CLINICS },
     { name: "treatment-list", path: "/treatments" },
+    { name: "treatment-list-empty", path: "/treatments", prepare: replaceResponses({ "/treatments": EMPTY_PAGE }) },
     { name: "treatment-detail", isMain: true, path: getTreatmentPath },
     {
         name: "treatment-detail-offers",

@@ -1,5 +1,6 @@
 import type { Account } from "../support/api";
 import { applyAsDoctor, approveProvider, rejectProvider } from "../support/providers";
+import { EMPTY_PAGE, replaceResponses } from "../support/responses";
 import type { ScreenCase } from "../support/screens";
 
 /** Resolves to `screenPath` followed by the id of the item at `index` of the API list at `listPath`. */
@@ -14,20 +15,6 @@ function pressControl(role: "tab" | "button", english: string, chinese: string):
     return (page, text) => page.getByRole(role, { name: text(english, chinese) }).click();
 }
 
-/** The demo data fills every reviewer list, so an empty state needs its responses replaced. */
-function replaceResponses(bodiesByPath: Record<string, object>): ScreenCase["prepare"] {
-    return async (page) => {
-        const apiUrl = await page.evaluate(() => localStorage.getItem("apiUrl"));
-        for (const [path, json] of Object.entries(bodiesByPath)) {
-            await page.route(`${apiUrl}${path}*`, (route) =>
-                route.fulfill({ json, headers: { "access-control-allow-origin": "*" } }),
-            );
-        }
-        await page.reload();
-    };
-}
-
-const EMPTY_PAGE = { items: [], nextCursor: null };
 const EMPTY_SUMMARY = Object.fromEntries(
     ["verifications", "diaries", "reports", "claims", "transfers"].map((name) => [name, { count: 0, oldestAt: null }]),
 );

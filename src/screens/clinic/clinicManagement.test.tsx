@@ -1,5 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { useSettingsStore } from "@/stores/settings";
 import { buildPage, buildUser } from "../../../test/fixtures/accounts";
+import { buildHome } from "../../../test/fixtures/catalog";
 import { buildOwnClinic, buildOwnListing } from "../../../test/fixtures/providers";
 import { mockApi, renderApp } from "../../../test/support/renderApp";
 
@@ -94,6 +96,17 @@ describe("listing editor", () => {
 
         expect(adapters.showConfirmation).toHaveBeenCalled();
         expect(mockApi.history.delete).toEqual([]);
+    });
+
+    it("reloads the public screens after a listing is archived", async () => {
+        useSettingsStore.setState({ isMarketplaceMode: true });
+        mockApi.onGet("/home").reply(200, buildHome());
+        mockApi.onDelete("/clinic/listings/listing-1").reply(204);
+        await renderListingEditor();
+
+        await userEvent.press(screen.getByRole("button", { name: "Archive listing" }));
+
+        await waitFor(() => expect(mockApi.history.get.filter(({ url }) => url === "/home")).toHaveLength(2));
     });
 
     it("asks for a doctor before the first listing", async () => {
