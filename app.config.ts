@@ -23,7 +23,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         name: "Mingyan",
         slug: "mingyan",
         scheme: "mingyan",
-        version: "1.0.0",
+        version: "1.1.0",
         platforms: ["ios", "android"],
         orientation: "portrait",
         userInterfaceStyle: "automatic",
