@@ -12,7 +12,7 @@ import { submitDraft, type SubmissionContext } from "@/services/draftSubmission"
 import { createDraftStorage, type DraftStorage } from "@/storage/diaryDrafts";
 import type { Diary } from "@/types/diary";
 import type { StoredDraft } from "@/types/diaryDraft";
-import { ApiError, isClientError } from "@/utils/apiError";
+import { ApiError, isPermanentError } from "@/utils/apiError";
 import { toast } from "@/utils/toast";
 import { useUser } from "./useAccount";
 import { useConfirm } from "./useConfirm";
@@ -67,7 +67,7 @@ export function useConfirmDeleteDraft(): (draftId: string) => Promise<boolean> {
 
 /** False for a failure that a later attempt can resolve: a 401 after the next sign-in, a 429 or a 5xx in time. */
 export function isRefusal(error: unknown): error is ApiError {
-    return error instanceof ApiError && isClientError(error) && error.status !== 401 && error.status !== 429;
+    return error instanceof ApiError && isPermanentError(error) && error.status !== 401;
 }
 
 /**

@@ -18,7 +18,7 @@ import { createSavedAnalysisStore, type SavedAnalysisStore } from "@/storage/sav
 import { useSessionStore } from "@/stores/session";
 import type { Schemas } from "@/types/api";
 import type { FaceAnalysis } from "@/types/face";
-import { hasErrorCode, isClientError } from "@/utils/apiError";
+import { hasErrorCode, isPermanentError } from "@/utils/apiError";
 import { useUser } from "./useAccount";
 import { usePhotoSource } from "./usePhotoSource";
 import { useServices } from "./useServices";
@@ -70,7 +70,7 @@ export function useSavedAnalyses(): UseQueryResult<FaceAnalysis[]> {
             try {
                 if (onlineManager.isOnline()) await store.replaceAll(await listAllSavedAnalyses(api, signal));
             } catch (error) {
-                if (isClientError(error) || (await store.list()).length === 0) throw error;
+                if (isPermanentError(error) || (await store.list()).length === 0) throw error;
             }
             return store.list();
         },
@@ -91,7 +91,7 @@ export function useFaceAnalysis(id: string): UseQueryResult<FaceAnalysis> {
                 return { ...(await getAnalysis(api, id)), photoUri: storedAnalysis?.photoUri };
             } catch (error) {
                 if (hasErrorCode(error, "not_found")) await store.delete(id);
-                if (!storedAnalysis || isClientError(error)) throw error;
+                if (!storedAnalysis || isPermanentError(error)) throw error;
                 return storedAnalysis;
             }
         },

@@ -1,11 +1,11 @@
 import {
     useMutation,
+    useQueries,
     useQuery,
     useQueryClient,
     type UseMutationResult,
     type UseQueryResult,
 } from "@tanstack/react-query";
-import { useEffect } from "react";
 import type { Api } from "@/services/api";
 import {
     bookOrder,
@@ -54,20 +54,18 @@ export function useOrder(orderId: string): UseQueryResult<Order> {
     });
 }
 
-/** Caches the order list and each upcoming order, so that a code can be reached offline without an earlier visit. */
+/** Keeps the order list and each upcoming order cached, so that a code can be reached offline without an earlier visit. */
 export function useOrderPrefetch(): void {
     const { api } = useServices();
-    const queryClient = useQueryClient();
     useOrders();
-    const { data: upcomingOrders } = useOrders({ group: "upcoming" });
-    useEffect(() => {
-        for (const { id } of upcomingOrders ?? []) {
-            void queryClient.prefetchQuery({
-                queryKey: orderKeys.detail(id),
-                queryFn: () => fetchReconciledOrder(api, id),
-            });
-        }
-    }, [api, queryClient, upcomingOrders]);
+    const { data: upcomingOrders = [] } = useOrders({ group: "upcoming" });
+    useQueries({
+        queries: upcomingOrders.map(({ id }) => ({
+            queryKey: orderKeys.detail(id),
+            queryFn: () => fetchReconciledOrder(api, id),
+            notifyOnChangeProps: [],
+        })),
+    });
 }
 
 /** A mutation that returns the changed order. After a failure the cached orders may be outdated, so all are refetched. */

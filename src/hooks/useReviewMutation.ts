@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
 import type { Api } from "@/services/api";
-import { isClientError } from "@/utils/apiError";
+import { isPermanentError } from "@/utils/apiError";
 import { useServices } from "./useServices";
 
 /** Evidence is never written to the phone's disk, and is reloaded whenever a screen shows it. */
@@ -18,7 +18,7 @@ export function useReviewMutation<Input>(
     return useMutation({
         mutationFn: (input) => sendRequest(api, input),
         onSettled(_result, error) {
-            if (!error || isClientError(error)) void queryClient.invalidateQueries();
+            if (!error || isPermanentError(error)) void queryClient.invalidateQueries();
         },
     });
 }

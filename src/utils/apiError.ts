@@ -14,11 +14,11 @@ export function hasErrorCode(error: unknown, code: string): boolean {
 }
 
 /** True when the server answered and repeating the same request would give the same result. */
-export function isClientError(error: unknown): boolean {
-    return error instanceof ApiError && error.status !== undefined && error.status < 500;
+export function isPermanentError(error: unknown): boolean {
+    return error instanceof ApiError && error.status !== undefined && error.status < 500 && error.status !== 429;
 }
 
 /** Returns the query's data, unless a refusal outranks it: the record was withdrawn, or is no longer this user's to see. */
 export function getAvailableData<Data>(query: { data: Data | undefined; error: unknown }): Data | undefined {
-    return isClientError(query.error) ? undefined : query.data;
+    return isPermanentError(query.error) ? undefined : query.data;
 }

@@ -7,7 +7,7 @@ import { QueryBoundary } from "@/components/feedback/QueryBoundary";
 import { FormSkeleton } from "@/components/feedback/Skeleton";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
-import { isClientError } from "@/utils/apiError";
+import { isPermanentError } from "@/utils/apiError";
 import { toast } from "@/utils/toast";
 import { ActionBar } from "./ActionBar";
 import { Screen } from "./Screen";
@@ -85,7 +85,7 @@ type FormLoaderProps<Data> = Omit<ComponentProps<typeof QueryBoundary<Data>>, "s
 
 /** Shows the loading, offline or error state in a modal's frame until the record to edit is available. */
 export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Data>): ReactNode {
-    if (query.data !== undefined && !isClientError(query.error)) return children(query.data);
+    if (query.data !== undefined && !isPermanentError(query.error)) return children(query.data);
     return (
         <Screen title={title} isModal>
             <QueryBoundary query={query} skeleton={<FormSkeleton />}>

@@ -10,7 +10,7 @@ import { useBottomInset } from "@/hooks/useBottomInset";
 import type { PagedQuery } from "@/hooks/usePagedQuery";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { GUTTER } from "@/theme/tokens";
-import { isClientError } from "@/utils/apiError";
+import { isPermanentError } from "@/utils/apiError";
 import { Separator } from "./Separator";
 
 /** A paged query whose `data` may be derived from the loaded items, such as sections. */
@@ -80,7 +80,7 @@ export function PagedList<Item extends object>(props: PagedListProps<Item>): Rea
     } = props;
     const paddingBottom = useBottomInset() + extraBottomInset;
     const refreshProps = usePullToRefresh(query.refetch);
-    const items = isClientError(query.error) && !query.isFetchNextPageError ? [] : (query.data ?? []);
+    const items = isPermanentError(query.error) && !query.isFetchNextPageError ? [] : (query.data ?? []);
 
     function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
         const isLast = index === items.length - 1;

@@ -46,6 +46,16 @@ it("clears a code that the server refused", async () => {
     expect(screen.getByLabelText("Sign-in code")).toHaveDisplayValue("");
 });
 
+it("keeps a code whose request was rate limited", async () => {
+    mockApi.onPost("/auth/sessions").reply(429, { code: "rate_limited", message: "Too many requests." });
+    await requestCode();
+
+    fireEvent.changeText(await screen.findByLabelText("Sign-in code"), "482713");
+
+    await screen.findByText("Too many requests.");
+    expect(screen.getByLabelText("Sign-in code")).toHaveDisplayValue("482713");
+});
+
 it("keeps a code whose request did not reach the server", async () => {
     mockApi.onPost("/auth/sessions").networkError();
     await requestCode();

@@ -3,7 +3,7 @@ import { useSettingsStore } from "@/stores/settings";
 import { buildPage, buildUser } from "../../../test/fixtures/accounts";
 import { buildHome } from "../../../test/fixtures/catalog";
 import { buildOwnClinic, buildOwnListing } from "../../../test/fixtures/providers";
-import { mockApi, renderApp } from "../../../test/support/renderApp";
+import { mockApi, renderApp, setOnline } from "../../../test/support/renderApp";
 
 const operator = buildUser({ role: "clinic" });
 const doctor = { id: "doctor-1", name: "Shen Yiran", detail: "Chief physician", photoKey: null };
@@ -78,6 +78,21 @@ describe("listing editor", () => {
 
         expect(await screen.findByText("Can’t be more than the price.")).toBeOnTheScreen();
         expect(mockApi.history.patch).toEqual([]);
+    });
+
+    it("keeps a typed price when a refresh is rate limited", async () => {
+        await renderListingEditor();
+        await userEvent.paste(screen.getByLabelText("Full price"), "7200");
+        mockApi.onGet("/clinic/listings/listing-1").reply(429, { code: "rate_limited", message: "Too many requests." });
+
+        await setOnline(false);
+        await setOnline(true);
+
+        // The first load, the refresh and its retry.
+        await waitFor(() =>
+            expect(mockApi.history.get.filter(({ url }) => url === "/clinic/listings/listing-1")).toHaveLength(3),
+        );
+        expect(screen.getByLabelText("Full price")).toHaveDisplayValue("7200");
     });
 
     it("drops a doctor who has left the team", async () => {

@@ -6,7 +6,7 @@ import { FieldMessage } from "@/components/input/FieldMessage";
 import { useCreateSession, useRequestSignInCode } from "@/hooks/useAccount";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import type { Schemas } from "@/types/api";
-import { isClientError } from "@/utils/apiError";
+import { isPermanentError } from "@/utils/apiError";
 import { maskPhone } from "@/utils/phone";
 import { CODE_LENGTH, CodeCells } from "./CodeCells";
 import { StepHeading } from "./StepHeading";
@@ -40,14 +40,17 @@ export function CodeStep({ phone, onChangeNumber, onSession }: CodeStepProps): R
     const showError = (error: Error): void => setErrorMessage(error.message);
 
     function submitCode(completeCode: string): void {
-        createSession.mutate({ phone, code: completeCode }, {
-onSuccess: onSession,
-onError(error) {
-// A refused code is cleared for the next attempt. After a network error it can be sent again.
-if (isClientError(error)) setCode("");
-showError(error);
-},
-});
+        createSession.mutate(
+            { phone, code: completeCode },
+            {
+                onSuccess: onSession,
+                onError(error) {
+                    // A refused code is cleared for the next attempt. After a network error it can be sent again.
+                    if (isPermanentError(error)) setCode("");
+                    showError(error);
+                },
+            },
+        );
     }
 
     function changeCode(nextCode: string): void {

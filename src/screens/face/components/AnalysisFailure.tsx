@@ -5,7 +5,7 @@ import { Button } from "@/components/button/Button";
 import { Card } from "@/components/layout/Card";
 import { PhotoImage } from "@/components/photo/PhotoImage";
 import { AppText } from "@/components/text/AppText";
-import { ApiError, hasErrorCode, isClientError } from "@/utils/apiError";
+import { ApiError, hasErrorCode, isPermanentError } from "@/utils/apiError";
 import type { LocalPhoto } from "@/utils/localPhoto";
 
 interface AnalysisFailureProps {
@@ -17,7 +17,7 @@ interface AnalysisFailureProps {
 
 export function AnalysisFailure({ photo, error, canStart, onRetry }: AnalysisFailureProps): ReactNode {
     const { t } = useTranslation(["face", "common"]);
-    const isTransient = !isClientError(error) || hasErrorCode(error, "face_analysis_busy");
+    const isTransient = !isPermanentError(error) || hasErrorCode(error, "face_analysis_busy");
     return (
         <Card className="flex-row items-center gap-3.5">
             <View className="h-32 w-24 overflow-hidden rounded-image bg-fillStrong">
