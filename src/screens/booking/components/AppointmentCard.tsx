@@ -20,7 +20,10 @@ export function AppointmentCard({ order }: { order: Order }): ReactNode {
                     {doctor ? t("doctor.name", { ns: "catalog", name: doctor.name }) : clinic.name}
                 </AppText>
                 <AppText variant="caption1" color="labelSecondary">
-                    {joinDetails(order.title, preventLineBreaks(t("booking.duration", { minutes: order.durationMinutes })))}
+                    {joinDetails(
+                        order.title,
+                        preventLineBreaks(t("booking.duration", { minutes: order.durationMinutes })),
+                    )}
                 </AppText>
                 {order.bookingAt && (
                     <AppText variant="caption1" weight={500} color="tint">

@@ -122,7 +122,7 @@ export function DiaryForm({ draft, rejectionReason }: { draft: DiaryDraft; rejec
             footer={footer}
         >
             <ScrollContent>
-{rejectionReason && <Notice tone="warning" lead={t("editor.rejectionLead")} text={rejectionReason} />}
+                {rejectionReason && <Notice tone="warning" lead={t("editor.rejectionLead")} text={rejectionReason} />}
                 {/* An edit made during the upload would be missing from the submission. */}
                 <View className="gap-2" style={{ pointerEvents: submission.isPending ? "none" : "auto" }}>
                     <SubjectField form={form} isFixed={draft.diaryId !== undefined} />
