@@ -1,11 +1,12 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import type { Schemas } from "@/types/api";
 import type { Diary } from "@/types/diary";
-import { buildPage } from "../fixtures/accounts";
+import { buildPage, buildUser } from "../fixtures/accounts";
 import { buildDiary, buildDiaryEntry, buildEligibleOrder } from "../fixtures/diaries";
 import { pressButton } from "./controls";
 import { mockApi } from "./mockApi";
 import { mockLibraryPick } from "./photoLibrary";
+import { renderApp } from "./renderApp";
 
 export const ENTRY_TEXT = "Swollen, but not painful.";
 
@@ -47,4 +48,11 @@ export async function addPhotos(...fileNames: string[]) {
 
 export function waitForSubmission() {
     return screen.findByText("Your diary was sent for review.");
+}
+
+export async function openOrderEditor() {
+    mockDiaryLists();
+    const app = await renderApp({ path: "diary-editor?orderId=order-1", user: buildUser() });
+    await screen.findByText("Double eyelid, incisional");
+    return app;
 }
