@@ -1,6 +1,6 @@
 import { MutationCache, QueryClient } from "@tanstack/react-query";
 import { i18n } from "@/locales/i18n";
-import { ApiError, isPermanentError } from "@/utils/apiError";
+import { ApiError, isClientError } from "@/utils/apiError";
 import { toast } from "@/utils/toast";
 
 declare module "@tanstack/react-query" {
@@ -25,7 +25,7 @@ export function createQueryClient(): QueryClient {
                 staleTime: STALE_TIME_MS,
                 // Visited screens stay readable offline. The stored cache is bounded at each start.
                 gcTime: Infinity,
-                retry: (failureCount, error) => failureCount < 1 && !isPermanentError(error),
+                retry: (failureCount, error) => failureCount < 1 && !isClientError(error),
             },
             mutations: {
                 // Offline, a mutation fails at once with a message; the default would run it unannounced later.

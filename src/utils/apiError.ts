@@ -13,9 +13,14 @@ export function hasErrorCode(error: unknown, code: string): boolean {
     return error instanceof ApiError && error.code === code;
 }
 
-/** True when the server answered and repeating the same request would give the same result. */
+/** True for a 4xx status. Repeating the request at once would give the same result. */
+export function isClientError(error: unknown): error is ApiError {
+    return error instanceof ApiError && error.status !== undefined && error.status < 500;
+}
+
+/** True when a later request would also give the same result. A rate limit expires. */
 export function isPermanentError(error: unknown): boolean {
-    return error instanceof ApiError && error.status !== undefined && error.status < 500 && error.status !== 429;
+    return isClientError(error) && error.status !== 429;
 }
 
 /** Returns the query's data, unless a refusal outranks it: the record was withdrawn, or is no longer this user's to see. */
