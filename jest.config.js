@@ -29,6 +29,7 @@ function createProject(platform) {
 module.exports = {
     projects: [createProject("ios"), createProject("android")],
     testTimeout: 60_000,
+    maxWorkers: "100%",
     // An unlimited worker grows to 900 MB, and freeing that can outlast the 500 ms that Jest waits for it to exit.
     workerIdleMemoryLimit: "400MB",
 };

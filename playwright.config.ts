@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import which from "which";
 
@@ -8,7 +9,7 @@ export default defineConfig({
     timeout: 120_000,
     expect: { timeout: 20_000 },
     fullyParallel: true,
-    workers: 2,
+    workers: Math.max(2, availableParallelism() - 1),
     reporter: "list",
     use: {
         viewport: { width: 390, height: 844 },
